@@ -1,0 +1,93 @@
+import js from '@eslint/js';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}'];
+const tooling = ['./dev', './test', './bench', './scripts'];
+
+export default defineConfig(
+  globalIgnores(['android', 'ios', 'dist', '.cache', '.dev-data', 'geo/pack*', 'test-results']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  importX.flatConfigs.typescript,
+  {
+    rules: {
+      eqeqeq: ['error', 'always'],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['{src,domain,geo,functions,dev,scripts,bench}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['index.js', '{src,domain,geo,functions}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./index.js', './src'], from: [...tooling, './functions'] },
+            { target: './functions', from: [...tooling, './src'] },
+            { target: './geo', from: [...tooling, './src', './functions'] },
+            { target: './domain', from: [...tooling, './src', './functions', './geo'] },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/theme/**', ...tests],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
+          message: 'Colours live in src/theme.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/services/**', ...tests],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?firebase', message: 'Only src/services talks to Firebase.' }] },
+      ],
+    },
+  },
+  {
+    files: ['src/{modules,screens,navigation}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Button', 'Alert'],
+          message: 'Use src/components, which hold the minimum text and target sizes.',
+        },
+      ],
+    },
+  },
+);

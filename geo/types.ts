@@ -1,0 +1,47 @@
+import type { Point } from '../domain/geometry';
+import type { Language } from '../domain/language';
+import type { FoundPlace, LocatedPoint, Stop } from '../domain/places';
+
+export interface Route {
+  distanceM: number;
+  durationS: number;
+  /** True when any part was worked out without street data. */
+  estimated: boolean;
+  path: Point[];
+}
+
+export type Vessel = 'boat' | 'yacht';
+
+export interface SearchOptions {
+  near?: Point;
+  language?: Language;
+  limit?: number;
+}
+
+export interface Gazetteer {
+  /** Best first. Known foreign places are included, with `inNorway` false. */
+  search(text: string, options?: SearchOptions): FoundPlace[];
+  locate(point: Point, language?: Language): LocatedPoint;
+  inNorway(point: Point): boolean;
+  /** Nearest first. */
+  harboursNear(point: Point, withinM: number): Stop[];
+}
+
+/** A router answers null when there is no way between the points. */
+export interface Routers {
+  road(from: Point, to: Point): Route | null;
+  water(from: Point, to: Point, vessel: Vessel): Route | null;
+}
+
+export type Geo = Gazetteer & Routers;
+
+/** What each step of the pack's build is given. */
+export interface BuildContext {
+  /** The committed sources and the operator's lists. */
+  dataDir: string;
+  /** The operator's OpenStreetMap extracts. */
+  areasDir: string;
+  /** The pack being made: `app/` ships in the app and `server/` with the functions. */
+  outDir: string;
+  report(line: string): void;
+}

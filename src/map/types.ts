@@ -1,0 +1,39 @@
+import type { Point } from '../../domain/geometry';
+
+export interface MapMarker {
+  id: string;
+  point: Point;
+  kind: 'me' | 'pickup' | 'searching' | 'destination' | 'station';
+  /** Read by screen readers. */
+  label: string;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export interface VehiclePosition extends Point {
+  heading: number;
+  /** When it was measured, in epoch milliseconds. */
+  at: number;
+}
+
+/** Positions reach the marker through `subscribe`, so that the screen around it does not re-render. */
+export interface MapVehicle {
+  kind: 'car' | 'boat';
+  label: string;
+  /** Calls the listener with the latest position, if there is one, and then with each new one. */
+  subscribe(listener: (position: VehiclePosition) => void): () => void;
+}
+
+export interface MapRoute {
+  path: readonly Point[];
+  /** Drawn dashed. */
+  estimated: boolean;
+}
+
+/** What a platform's map adapter draws. */
+export interface MapViewProps {
+  route?: MapRoute | null;
+  markers?: readonly MapMarker[];
+  vehicle?: MapVehicle | null;
+  onLongPress?: (point: Point) => void;
+}
