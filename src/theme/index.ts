@@ -1,0 +1,6 @@
+export { STATUSES, TONE_COLOURS, type Status, type Tone } from './colours';
+export { makeStyles } from './makeStyles';
+export { MIN_TARGET, radii, spacing, type Space } from './sizes';
+export { TextScaleContext, useStacked, useTextScale } from './textScale';
+export { ThemeProvider, useTheme, type Appearance, type Theme } from './ThemeProvider';
+export { PINNED_TEXT_SCALE, typeStyle, type TextVariant } from './typography';
