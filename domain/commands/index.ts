@@ -1,0 +1,20 @@
+import type { z } from 'zod';
+import { accountCommands } from './account';
+import { rentalCommands } from './rental';
+import { rideCommands } from './ride';
+
+export const commands = { ...rideCommands, ...rentalCommands, ...accountCommands };
+
+type Commands = typeof commands;
+export type CommandName = keyof Commands;
+/** What the app sends. */
+export type CommandInput<Name extends CommandName> = z.input<Commands[Name]['input']>;
+/** What the server's handler gets. */
+export type CommandRequest<Name extends CommandName> = z.output<Commands[Name]['input']>;
+export type CommandResult<Name extends CommandName> = Exclude<Commands[Name]['result'], undefined>;
+
+/** Every reply carries the server's time, by which the app corrects a wrong device clock. */
+export interface Reply<Result> {
+  result: Result;
+  now: number;
+}

@@ -1,0 +1,17 @@
+export type CommonErrorCode =
+  | 'unreachable'
+  | 'unexpected'
+  | 'signed_out'
+  | 'not_allowed'
+  | 'not_found'
+  | 'invalid_input'
+  | 'rate_limited'
+  | 'wrong_state'
+  | 'service_inactive'
+  | 'price_changed'
+  | 'fee_changed'
+  | 'payments_not_set_up'
+  | 'card_missing'
+  | 'card_declined'
+  | 'payment_timeout'
+  | 'payment_due';

@@ -1,0 +1,27 @@
+import type { AccountErrorCode } from './account';
+import type { CommonErrorCode } from './common';
+import type { RentalErrorCode } from './rental';
+import type { RideErrorCode } from './ride';
+
+export type ErrorCode = CommonErrorCode | RideErrorCode | RentalErrorCode | AccountErrorCode;
+
+/** How a refusal travels: as the `details` of the callable's error. */
+export interface RefusalDetails {
+  code: ErrorCode;
+  /** The true amount, with `price_changed` and `fee_changed`. */
+  amountOre?: number;
+}
+
+/** A request turned down for a reason that the app can put in words. */
+export class Refusal extends Error implements RefusalDetails {
+  constructor(
+    readonly code: ErrorCode,
+    readonly amountOre?: number,
+  ) {
+    super(code);
+  }
+}
+
+export function errorCodeOf(error: unknown): ErrorCode {
+  return error instanceof Refusal ? error.code : 'unexpected';
+}

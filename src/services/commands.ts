@@ -1,0 +1,36 @@
+import { FirebaseError } from 'firebase/app';
+import { httpsCallable } from 'firebase/functions';
+import type { CommandInput, CommandName, CommandResult, Reply } from '../../domain/commands';
+import { Refusal, type RefusalDetails } from '../../domain/errors';
+import { SECOND } from '../../domain/time';
+import type { FirebaseClient } from './firebase';
+import { noteServerTime } from './serverClock';
+
+/** The server puts details on every error of its own, so one without them never got an answer. */
+function asRefusal(error: unknown): Refusal {
+  if (!(error instanceof FirebaseError)) return new Refusal('unexpected');
+  const { details } = error as { details?: RefusalDetails };
+  return new Refusal(details?.code ?? 'unreachable', details?.amountOre);
+}
+
+/** Runs a command on the server. It rejects with a `Refusal` and nothing else. */
+export async function call<Name extends CommandName>(
+  firebase: FirebaseClient,
+  name: Name,
+  input: CommandInput<Name>,
+  timeout: number = 30 * SECOND,
+): Promise<CommandResult<Name>> {
+  const send = httpsCallable<CommandInput<Name>, Reply<CommandResult<Name>>>(
+    firebase.functions,
+    name,
+    { timeout },
+  );
+  const sentAt = Date.now();
+  try {
+    const { data } = await send(input);
+    noteServerTime(data.now, sentAt);
+    return data.result;
+  } catch (error) {
+    throw asRefusal(error);
+  }
+}
