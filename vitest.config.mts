@@ -1,10 +1,37 @@
 import { defineConfig } from 'vitest/config';
 
+// These files share one emulator and wipe it, so they run one at a time.
+const againstEmulator = { fileParallelism: false, testTimeout: 60_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
+    teardownTimeout: 60_000,
     projects: [
-      { test: { name: 'unit', include: ['{domain,geo,functions,src,dev,scripts}/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'unit',
+          include: ['{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+      {
+        test: {
+          name: 'rules',
+          include: ['test/rules/**/*.test.ts'],
+          globalSetup: ['test/setup/rules.ts'],
+          ...againstEmulator,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['test/{server,simulation}/**/*.test.ts'],
+          globalSetup: ['test/setup/server.ts'],
+          ...againstEmulator,
+        },
+      },
     ],
   },
 });

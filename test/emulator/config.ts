@@ -1,0 +1,71 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fromRoot } from '../../scripts/root';
+import { HOST, PORTS, PROJECT_ID, type PortName } from './ports';
+
+export type EmulatorName = 'auth' | 'firestore' | 'functions';
+
+/** Where the functions' dev build goes, inside the emulators' folder. */
+export const FUNCTIONS_FOLDER = 'functions';
+
+const PORTS_OF: Record<EmulatorName, PortName[]> = {
+  auth: ['auth'],
+  firestore: ['firestore', 'firestoreWebsocket'],
+  functions: ['functions', 'eventarc', 'tasks'],
+};
+
+export function portsFor(emulators: readonly EmulatorName[]): PortName[] {
+  return [...emulators.flatMap(name => PORTS_OF[name]), 'hub', 'logging'];
+}
+
+/** Points firebase-admin at the emulators, and stops it looking for Google's metadata server. */
+export const ADMIN_ENV = {
+  GCLOUD_PROJECT: PROJECT_ID,
+  FIRESTORE_EMULATOR_HOST: `${HOST}:${PORTS.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${PORTS.auth}`,
+  METADATA_SERVER_DETECTION: 'none',
+};
+
+function writeJson(file: string, value: unknown): void {
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, JSON.stringify(value));
+}
+
+/** Writes the CLI's settings into a private folder, and returns the environment that uses them. */
+export function configureCli(workDir: string): NodeJS.ProcessEnv {
+  const at = (name: PortName) => ({ host: HOST, port: PORTS[name] });
+  writeJson(path.join(workDir, 'firebase.json'), {
+    firestore: { rules: fromRoot('firestore.rules') },
+    functions: { source: FUNCTIONS_FOLDER },
+    emulators: {
+      auth: at('auth'),
+      firestore: { ...at('firestore'), websocketPort: PORTS.firestoreWebsocket },
+      functions: at('functions'),
+      eventarc: at('eventarc'),
+      tasks: at('tasks'),
+      hub: at('hub'),
+      logging: at('logging'),
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  });
+  writeJson(path.join(workDir, 'configstore', 'firebase-tools.json'), {
+    usage: false,
+    motd: { fetched: Date.now() },
+  });
+  return {
+    JAVA_TOOL_OPTIONS: '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+    ...process.env,
+    // Together with the settings above, these keep the CLI from calling anything beyond loopback.
+    XDG_CONFIG_HOME: workDir,
+    CI: 'true',
+    NO_UPDATE_NOTIFIER: '1',
+    npm_config_offline: 'true',
+    METADATA_SERVER_DETECTION: 'none',
+    // The CLI finds its running emulators through a file here, so each set needs its own.
+    TMPDIR: workDir,
+    // Each call in flight takes a whole Node process.
+    FUNCTIONS_EMULATOR_PARALLEL: '4',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  };
+}

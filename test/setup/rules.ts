@@ -1,0 +1,3 @@
+import { emulatorsForTests } from '../emulator/forTests';
+
+export default () => emulatorsForTests(['firestore']);
