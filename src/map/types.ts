@@ -1,3 +1,6 @@
+import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { FeatureCollection } from 'geojson';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import type { Point } from '../../domain/geometry';
 
 export interface MapMarker {
@@ -21,7 +24,7 @@ export interface MapVehicle {
   kind: 'car' | 'boat';
   label: string;
   /** Calls the listener with the latest position, if there is one, and then with each new one. */
-  subscribe(listener: (position: VehiclePosition) => void): () => void;
+  subscribe: (listener: (position: VehiclePosition) => void) => () => void;
 }
 
 export interface MapRoute {
@@ -30,10 +33,52 @@ export interface MapRoute {
   estimated: boolean;
 }
 
-/** What a platform's map adapter draws. */
+/** How much of the map lies under a banner or a sheet, in points. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+export interface Camera {
+  /** The middle of the whole view, covered parts included. */
+  centre: Point;
+  zoom: number;
+}
+
+export interface MapHandle {
+  moveTo(camera: Camera, durationMs: number): void;
+}
+
+/** Holds a view with its middle on a point of the map. */
+export interface MapPinProps {
+  point: Point;
+  /** Without it, touches go through to the map. */
+  onPress?: () => void;
+  children: ReactElement;
+}
+
+/** Lines that change while the style stays. */
+export interface MapOverlay {
+  id: string;
+  data: FeatureCollection;
+  layers: LineLayerSpecification[];
+  /** The style's layer that they are drawn under. */
+  beforeId: string;
+}
+
+/** What a platform's map adapter draws. North stays up, and the adapter decides nothing. */
 export interface MapViewProps {
-  route?: MapRoute | null;
-  markers?: readonly MapMarker[];
-  vehicle?: MapVehicle | null;
+  ref: Ref<MapHandle>;
+  /** Gives the style for the address, ending in a slash, where the platform keeps the pack. */
+  styleAt: (packUrl: string) => StyleSpecification;
+  overlay: MapOverlay;
+  /** Read once. Later moves come through the ref. */
+  initialCamera: Camera;
+  maxZoom: number;
+  /** The user has started to pan or zoom. */
+  onGesture: () => void;
+  /** The camera has come to rest, whoever moved it. */
+  onRest: (camera: Camera) => void;
   onLongPress?: (point: Point) => void;
+  children: (Pin: ComponentType<MapPinProps>) => ReactNode;
 }

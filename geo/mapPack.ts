@@ -1,0 +1,47 @@
+import type { Point } from '../domain/geometry';
+
+/** West, south, east and north, in degrees. */
+export type Bounds = [number, number, number, number];
+
+/** Loose vector tiles at `tiles/<name>/{z}/{x}/{y}.pbf` in the app's part of the pack. */
+export interface TileSet {
+  name: string;
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+}
+
+export function boundsOf(points: readonly Point[]): Bounds {
+  return points.reduce<Bounds>(
+    ([west, south, east, north], { lat, lng }) => [
+      Math.min(west, lng),
+      Math.min(south, lat),
+      Math.max(east, lng),
+      Math.max(north, lat),
+    ],
+    [180, 90, -180, -90],
+  );
+}
+
+export function contains([west, south, east, north]: Bounds, { lat, lng }: Point): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
+/** Northern Europe's land in outline, which shows wherever the base has no tile. */
+export const BACKDROP_TILES: TileSet = {
+  name: 'backdrop',
+  bounds: [-75, 30, 110, 85],
+  minZoom: 0,
+  maxZoom: 4,
+};
+
+/** Norway: shore, lakes, glaciers, main roads and places. */
+export const BASE_TILES: TileSet = {
+  name: 'base',
+  bounds: [3, 57, 33, 72],
+  minZoom: 0,
+  maxZoom: 10,
+};
+
+/** The folders under `glyphs/`. */
+export const MAP_FONTS = { regular: 'Inter-Regular', strong: 'Inter-SemiBold', icons: 'Ionicons' };

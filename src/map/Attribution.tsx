@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { useStyles } from './styles';
+
+interface Props {
+  bottom: number;
+  /** Leaves room for a row of buttons beside it. */
+  narrow: boolean;
+}
+
+/** Like the map's labels, the credit is small print that does not follow the text size. */
+export function Attribution({ bottom, narrow }: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+
+  return (
+    <Text
+      testID="map-attribution"
+      allowFontScaling={false}
+      style={[styles.attribution, narrow && styles.narrowAttribution, { bottom }]}
+    >
+      {t('attribution')}
+    </Text>
+  );
+}

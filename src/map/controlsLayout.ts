@@ -1,0 +1,27 @@
+import { MIN_TARGET, spacing } from '../theme/sizes';
+import { openHeight, type Obstruction, type Viewport } from './camera';
+
+export interface ControlsLayout {
+  direction: 'column' | 'row';
+  /** From the map's lower edge. */
+  bottom: number;
+  obstruction: Obstruction;
+}
+
+/** A column at the right above the lower inset, or a row where a column would not fit. */
+export function layOutControls(viewport: Viewport): ControlsLayout {
+  const open = openHeight(viewport);
+  const thickness = MIN_TARGET + spacing.sm;
+
+  if (open >= 3 * thickness + spacing.md) {
+    const bottom = viewport.bottom + spacing.md;
+    return { direction: 'column', bottom, obstruction: { right: thickness / 2, bottom: 0 } };
+  }
+  const gap = Math.min(spacing.sm, Math.max(0, (open - MIN_TARGET) / 2));
+  return {
+    direction: 'row',
+    bottom: viewport.bottom + gap,
+    obstruction:
+      open >= 2 * thickness ? { right: 0, bottom: thickness } : { right: 3 * thickness, bottom: 0 },
+  };
+}

@@ -1,0 +1,84 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import { BASE_TILES, MAP_FONTS } from '../../../geo/mapPack';
+import type { MapColours } from '../../theme/mapColours';
+import { byZoom } from './layers';
+
+/** The lowest layer of labels. Routes are drawn under it. */
+export const LABEL_LAYER = 'landmarks';
+
+/** Least important first: where two labels would collide, the later layer's stays. */
+export function labelLayers(colours: MapColours, language: string): SymbolLayerSpecification[] {
+  const name: ExpressionSpecification = ['coalesce', ['get', `name_${language}`], ['get', 'name']];
+  const font = (face: string): ExpressionSpecification => ['literal', [face]];
+
+  function labels(
+    id: string,
+    kinds: string[],
+    colour: string | ExpressionSpecification,
+    layout: SymbolLayerSpecification['layout'],
+  ): SymbolLayerSpecification {
+    return {
+      id,
+      type: 'symbol',
+      source: BASE_TILES.name,
+      'source-layer': 'places',
+      filter: [
+        'all',
+        ['match', ['get', 'kind'], kinds, true, false],
+        ['>=', ['zoom'], ['get', 'minZoom']],
+      ],
+      layout: {
+        'text-field': name,
+        'text-font': [MAP_FONTS.regular],
+        'text-max-width': 8,
+        'text-padding': 4,
+        'symbol-sort-key': ['get', 'rank'],
+        ...layout,
+      },
+      paint: { 'text-color': colour, 'text-halo-color': colours.halo, 'text-halo-width': 1.4 },
+    };
+  }
+
+  return [
+    labels(
+      LABEL_LAYER,
+      ['harbour', 'sight', 'airport', 'station'],
+      [
+        'match',
+        ['get', 'kind'],
+        'harbour',
+        colours.harbour,
+        'sight',
+        colours.sight,
+        colours.transport,
+      ],
+      {
+        'text-field': [
+          'format',
+          ['get', 'icon'],
+          { 'text-font': font(MAP_FONTS.icons), 'font-scale': 1.3 },
+          '\n',
+          {},
+          name,
+          {},
+        ],
+        'text-size': 12,
+        'text-anchor': 'top',
+        'text-offset': [0, -0.8],
+      },
+    ),
+    labels('districts', ['district'], colours.district, {
+      'text-size': byZoom({ 9: 10, 13: 13 }),
+      'text-transform': 'uppercase',
+      'text-letter-spacing': 0.08,
+    }),
+    labels('towns', ['town', 'village'], colours.town, { 'text-size': byZoom({ 4: 11, 11: 16 }) }),
+    labels('cities', ['city'], colours.town, {
+      'text-font': [MAP_FONTS.strong],
+      'text-size': byZoom({ 3: 12, 11: 20 }),
+    }),
+  ];
+}
