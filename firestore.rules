@@ -1,9 +1,140 @@
 rules_version = '2';
 
+// Whatever is not allowed here is refused. The server and the operator's console are not bound by
+// these rules, so a collection with no write rule is theirs alone.
 service cloud.firestore {
   match /databases/{database}/documents {
-    match /{document=**} {
-      allow read, write: if false;
+    function signedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(uid) {
+      return signedIn() && request.auth.uid == uid;
+    }
+
+    function stored(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+    }
+
+    function isBetween(value, least, most) {
+      return value is number && value >= least && value <= most;
+    }
+
+    match /users/{uid} {
+      function isProfileEdit(user) {
+        let changed = user.diff(resource.data).affectedKeys();
+        return changed.hasOnly(['name', 'phone', 'receiptEmail', 'textScale', 'language'])
+          && (!('name' in changed) || isText(user.name, 80))
+          && (!('phone' in changed) || user.phone.matches('[+][0-9]{7,15}'))
+          && (!('receiptEmail' in changed) || isEmail(user.receiptEmail))
+          && (!('textScale' in changed) || isBetween(user.textScale, 1, 2))
+          && (!('language' in changed) || user.language in ['nb', 'en']);
+      }
+
+      function isEmail(value) {
+        return isText(value, 254) && value.matches("[A-Za-z0-9_'+.-]+@[A-Za-z0-9.-]+[.][A-Za-z]{2,}");
+      }
+
+      allow get: if isUser(uid);
+      allow update: if isUser(uid) && isProfileEdit(request.resource.data);
+
+      // Favourites are written through a function, since rules can neither count them nor
+      // compare labels with æ, ø and å whatever their case.
+      match /places/{id} {
+        allow read: if isUser(uid);
+      }
+
+      match /pickupCodes/{bookingId} {
+        allow read: if isUser(uid);
+      }
+
+      match /pushTokens/{id} {
+        function isPushToken(entry) {
+          return entry.keys().hasOnly(['token', 'updatedAt'])
+            && isText(entry.token, 4096)
+            && entry.updatedAt is int;
+        }
+
+        allow read, delete: if isUser(uid);
+        allow create, update: if isUser(uid) && isPushToken(request.resource.data);
+      }
+    }
+
+    match /driverStatus/{uid} {
+      function isStatus(status) {
+        return status.keys().hasOnly([
+            'driverId', 'online', 'vehicleId', 'serviceCode',
+            'lat', 'lng', 'geohash', 'heading', 'updatedAt'
+          ])
+          && status.driverId == uid
+          && status.online is bool
+          && isText(status.vehicleId, 128)
+          && status.serviceCode in ['taxi', 'limo', 'boat', 'yacht']
+          && isBetween(status.lat, -90, 90)
+          && isBetween(status.lng, -180, 180)
+          && isText(status.geohash, 22)
+          && isBetween(status.heading, 0, 360)
+          && status.updatedAt is int;
+      }
+
+      function namesOwnVehicle(status) {
+        let vehicle = stored('vehicles', status.vehicleId);
+        return vehicle.driverId == uid && vehicle.serviceCode == status.serviceCode;
+      }
+
+      function isRiderOfLiveJob() {
+        let job = stored('bookings', stored('driverLocks', uid).bookingId);
+        return job.riderId == request.auth.uid
+          && job.driverId == uid
+          && job.state in ['accepted', 'driver_arriving', 'arrived', 'in_progress'];
+      }
+
+      allow get: if isUser(uid) || (signedIn() && isRiderOfLiveJob());
+      allow create, update: if isUser(uid)
+        && isStatus(request.resource.data)
+        && 'driver' in stored('users', uid).roles
+        && namesOwnVehicle(request.resource.data);
+    }
+
+    match /driverProfiles/{uid} {
+      allow get: if isUser(uid);
+    }
+
+    match /bookings/{id} {
+      allow read: if isUser(resource.data.riderId) || isUser(resource.data.visibleToDriver);
+    }
+
+    match /offers/{id} {
+      allow read: if isUser(resource.data.driverId);
+    }
+
+    match /paymentMethods/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /receipts/{id} {
+      allow read: if isUser(resource.data.riderId);
+    }
+
+    match /ratings/{id} {
+      allow read: if isUser(resource.data.riderId);
+    }
+
+    match /serviceTypes/{code} {
+      allow read: if signedIn();
+    }
+
+    match /rentalStations/{id} {
+      allow read: if signedIn();
+    }
+
+    match /vehicles/{id} {
+      allow read: if isUser(resource.data.driverId)
+        || (signedIn() && resource.data.serviceCode in ['boat_rental', 'yacht_rental', 'bike_rental']);
     }
   }
 }
