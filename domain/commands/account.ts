@@ -1,1 +1,35 @@
-export const accountCommands = {};
+import { z } from 'zod';
+import { favouriteEditSchema } from '../account/favourites';
+import { contactSchema, emailSchema } from '../account/profile';
+import { ratingSchema } from '../account/rating';
+import { idSchema } from '../fields';
+import { languageSchema } from '../language';
+import type { PaymentMethod } from '../user';
+import { command } from './define';
+
+const MAX_CARD_TOKEN_LENGTH = 4096;
+
+const inLanguage = z.object({ language: languageSchema });
+const card = z.object({ paymentMethodId: idSchema });
+
+export const accountCommands = {
+  sendVerification: command()(inLanguage),
+  /** Needs no sign-in, and answers the same whether or not the account exists. */
+  sendPasswordReset: command()(inLanguage.extend({ email: emailSchema })),
+  /** Makes the User of a sign-in whose email is verified. */
+  createAccount: command()(inLanguage.extend(contactSchema.shape)),
+  deleteAccount: command()(z.object({})),
+
+  editFavourite: command()(favouriteEditSchema),
+
+  addCard: command<PaymentMethod>()(
+    z.object({ token: z.string().min(1).max(MAX_CARD_TOKEN_LENGTH) }),
+  ),
+  setDefaultCard: command()(card),
+  removeCard: command()(card),
+
+  rateTrip: command()(
+    ratingSchema.pick({ bookingId: true, stars: true, tags: true, comment: true }),
+  ),
+  resendReceipt: command()(z.object({ bookingId: idSchema })),
+};

@@ -1,1 +1,16 @@
-export type AccountErrorCode = never;
+export type AccountErrorCode =
+  | 'wrong_credentials'
+  | 'email_in_use'
+  | 'weak_password'
+  | 'account_disabled'
+  | 'social_sign_in_failed'
+  | 'email_unverified'
+  | 'mail_not_sent'
+  | 'account_in_use'
+  | 'too_many_favourites'
+  | 'label_taken'
+  | 'too_many_cards'
+  | 'card_in_use'
+  | 'already_rated'
+  | 'rating_closed'
+  | 'resend_limit';

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { fareLineSchema } from '../fare';
+import { idSchema, oreSchema } from '../fields';
+import { serviceCodeSchema } from '../fleet';
+import { instantSchema } from '../time';
+
+export const sellerSchema = z.object({
+  name: z.string().trim().min(1),
+  address: z.string().trim().min(1),
+  organisationNumber: z.string().trim().min(1),
+});
+export type Seller = z.infer<typeof sellerSchema>;
+
+/** `receipts/{bookingId}`. It holds all that bookkeeping needs, since it outlives the account. */
+export const receiptSchema = z.object({
+  bookingId: idSchema,
+  riderId: idSchema,
+  number: z.int().min(1),
+  issuedAt: instantSchema,
+  seller: sellerSchema,
+  serviceCode: serviceCodeSchema,
+  lines: z.array(fareLineSchema),
+  totalOre: oreSchema,
+  vatPercent: z.number(),
+  vatOre: oreSchema,
+  status: z.enum(['queued', 'sent', 'failed']),
+  /** Counts the first mail and each resend, so that a late retry cannot undo a newer outcome. */
+  delivery: z.int().min(1),
+  /** Empty until the first mail has gone, and again once the account is deleted. */
+  sentTo: z.string(),
+  sentAt: instantSchema.nullable(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** The VAT inside a price that includes it. */
+export function vatIncluded(totalOre: number, vatPercent: number): number {
+  return Math.round((totalOre * vatPercent) / (100 + vatPercent));
+}
