@@ -1,11 +1,50 @@
 import { z } from 'zod';
-import { idSchema } from '../fields';
+import { idSchema, oreSchema } from '../fields';
 import { instantSchema } from '../time';
+import { declarationSchema } from './licence';
 
-/** The fields of a booking that are particular to a rental. */
+export const PICKUP_CODE_LENGTH = 4;
+export const MAX_WRONG_CODES = 5;
+export const MAX_DEPOSIT_REASON_LENGTH = 200;
+
+export const HOST_CANCEL_REASONS = ['vehicle_problem', 'conditions', 'other'] as const;
+export type HostCancelReason = (typeof HOST_CANCEL_REASONS)[number];
+
+export const depositKeptSchema = z.object({
+  amountOre: oreSchema.min(1),
+  reason: z.string().trim().min(1).max(MAX_DEPOSIT_REASON_LENGTH),
+});
+export type DepositKept = z.infer<typeof depositKeptSchema>;
+
+/** The fields of a booking that are particular to a rental. Its deposit is in its tariff. */
 export const rentalFields = {
   dropoff: z.null(),
   scheduledFor: instantSchema,
+  /** Extensions included. */
   rentalHours: z.int(),
+  /** When the vehicle is due back. */
+  endsAt: instantSchema,
   stationId: idSchema,
+  vehicleId: idSchema,
+  /** The host. */
+  driverId: idSchema,
+  /** What the rider declared. Null when the vehicle asks for no licence. */
+  declaration: declarationSchema.nullable(),
+  /** Further hours whose time is reserved while the bank is asked. */
+  extension: z.object({ id: idSchema, hours: z.int() }).nullable(),
+  /** `waiting`: the previous renter is overdue. `over`: they came back after this rental's start. */
+  delay: z.enum(['waiting', 'over']).nullable(),
+  handOver: z.object({ at: instantSchema, checked: z.enum(['code', 'id']) }).nullable(),
+  depositKept: depositKeptSchema.nullable(),
 };
+
+/** `users/{uid}/pickupCodes/{bookingId}`, kept apart from the booking, which the host can read. */
+export const pickupCodeSchema = z.object({ code: z.string(), wrongTries: z.int() });
+export type PickupCode = z.infer<typeof pickupCodeSchema>;
+
+/** A code as a host types it, perhaps in pairs. */
+export const typedCodeSchema = z
+  .string()
+  .max(PICKUP_CODE_LENGTH * 4)
+  .overwrite(text => text.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${PICKUP_CODE_LENGTH}}$`));

@@ -1,4 +1,85 @@
 import type { RentalErrorCode } from '../../../domain/errors/rental';
 import type { Wording } from './wording';
 
-export const rentalErrors: Wording<RentalErrorCode> = {};
+export const rentalErrors: Wording<RentalErrorCode> = {
+  hours_too_few: { en: 'A rental lasts at least 1 hour.', nb: 'En leie varer minst 1 time.' },
+  hours_too_many: { en: 'A rental lasts at most 12 hours.', nb: 'En leie varer høyst 12 timer.' },
+  hours_not_whole: { en: 'Rentals go by the whole hour.', nb: 'Du leier for hele timer.' },
+  start_off_half_hour: {
+    en: 'A rental starts on the hour or half-hour.',
+    nb: 'En leie starter på hel eller halv time.',
+  },
+  start_passed: {
+    en: 'That start time has passed. Choose a later one.',
+    nb: 'Starttiden er passert. Velg en senere.',
+  },
+  closed_at_start: {
+    en: 'The station is closed at that time.',
+    nb: 'Utleiestedet er stengt på den tiden.',
+  },
+  closed_at_return: {
+    en: 'The station would be closed when you come back.',
+    nb: 'Utleiestedet er stengt når du skal levere.',
+  },
+  station_inactive: {
+    en: 'This station takes no bookings at the moment.',
+    nb: 'Dette utleiestedet tar ikke imot bestillinger nå.',
+  },
+  vehicle_elsewhere: {
+    en: 'That one belongs to another station.',
+    nb: 'Denne hører til et annet utleiested.',
+  },
+  vehicle_inactive: {
+    en: 'That one is not for rent at the moment.',
+    nb: 'Denne leies ikke ut akkurat nå.',
+  },
+  time_taken: {
+    en: 'Someone else has booked that time. You have not been charged.',
+    nb: 'Noen andre har bestilt den tiden. Du er ikke belastet.',
+  },
+  licence_needed: {
+    en: 'This boat has a licence requirement. Say how you meet it.',
+    nb: 'Denne båten har krav til føreren. Oppgi hvordan du oppfyller det.',
+  },
+  deposit_declined: {
+    en: 'The card was declined for the deposit, so nothing was booked or held. Try another card.',
+    nb: 'Kortet ble avvist for depositumet, så ingenting er bestilt eller reservert. Prøv et annet kort.',
+  },
+  extension_too_short: {
+    en: 'That return time has already passed. Add more hours.',
+    nb: 'Den leveringstiden er allerede passert. Legg til flere timer.',
+  },
+  extension_pending: {
+    en: 'The bank has not answered your last extension yet. Try again in a few minutes.',
+    nb: 'Banken har ikke svart på forrige forlengelse ennå. Prøv igjen om noen minutter.',
+  },
+  too_early_to_hand_over: {
+    en: 'You can hand over from 30 minutes before the start.',
+    nb: 'Du kan levere ut fra 30 minutter før start.',
+  },
+  too_early_for_no_show: {
+    en: 'You can mark a no-show from 30 minutes after the start.',
+    nb: 'Du kan registrere «ikke møtt» fra 30 minutter etter start.',
+  },
+  vehicle_out: { en: 'Another renter still has it.', nb: 'En annen leietaker har den fortsatt.' },
+  wrong_code: {
+    en: 'That is not the code. Ask the renter to read it again.',
+    nb: 'Koden stemmer ikke. Be leietakeren lese den på nytt.',
+  },
+  code_locked: {
+    en: 'Too many wrong codes. Check the renter’s ID instead.',
+    nb: 'For mange feil koder. Sjekk leietakerens legitimasjon i stedet.',
+  },
+  licence_unchecked: {
+    en: 'Check the licence requirement before you hand over.',
+    nb: 'Sjekk førerkravet før du leverer ut.',
+  },
+  late_hours_too_many: {
+    en: 'That is more hours than the rental is late.',
+    nb: 'Det er flere timer enn forsinkelsen.',
+  },
+  deposit_exceeded: {
+    en: 'You cannot keep more than the deposit.',
+    nb: 'Du kan ikke holde tilbake mer enn depositumet.',
+  },
+};

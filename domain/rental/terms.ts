@@ -1,0 +1,75 @@
+import type { Rental } from '../booking';
+import { sumOfLines, type Fare, type FareLine } from '../fare';
+import type { ServiceType } from '../fleet';
+import { HOUR, MINUTE } from '../time';
+import { endOf, hoursProblem, type PeriodProblem } from './period';
+import { takesBackAt, type OpeningHours } from './station';
+
+export const RENTAL_CANCEL_FEE_ORE = 5000;
+export const HAND_OVER_EARLY_MS = 30 * MINUTE;
+export const NO_SHOW_AFTER_MS = 30 * MINUTE;
+export const LATE_GRACE_MS = 15 * MINUTE;
+
+interface Extras {
+  lateHours?: number;
+  depositKeptOre?: number;
+}
+
+export function rentalFare(
+  { perHourOre }: Pick<ServiceType, 'perHourOre'>,
+  hours: number,
+  { lateHours = 0, depositKeptOre = 0 }: Extras = {},
+): Fare {
+  const lines: FareLine[] = [{ kind: 'hours', amountOre: perHourOre * hours, quantity: hours }];
+  if (lateHours > 0) {
+    lines.push({ kind: 'late_hours', amountOre: perHourOre * lateHours, quantity: lateHours });
+  }
+  if (depositKeptOre > 0) lines.push({ kind: 'deposit_kept', amountOre: depositKeptOre });
+  return { totalOre: sumOfLines(lines), lines };
+}
+
+/**
+ * Free until the start, and for a rider who was kept waiting. From its end, a rental that was
+ * never collected lapses free, so cancelling cannot cost more than doing nothing.
+ */
+export function rentalCancelFeeOre(
+  { scheduledFor, endsAt, delay }: Pick<Rental, 'scheduledFor' | 'endsAt' | 'delay'>,
+  now: number,
+): number {
+  return now <= scheduledFor || now >= endsAt || delay !== null ? 0 : RENTAL_CANCEL_FEE_ORE;
+}
+
+export function handOverFrom({ scheduledFor }: Pick<Rental, 'scheduledFor'>): number {
+  return scheduledFor - HAND_OVER_EARLY_MS;
+}
+
+export function noShowFrom({ scheduledFor }: Pick<Rental, 'scheduledFor'>): number {
+  return scheduledFor + NO_SHOW_AFTER_MS;
+}
+
+export function isOverdue(
+  { state, endsAt }: Pick<Rental, 'state' | 'endsAt'>,
+  now: number,
+): boolean {
+  return state === 'active' && now >= endsAt;
+}
+
+/** The most a host may add: none within the grace, then every hour started since the end. */
+export function chargeableLateHours({ endsAt }: Pick<Rental, 'endsAt'>, now: number): number {
+  const lateMs = now - endsAt;
+  return lateMs > LATE_GRACE_MS ? Math.ceil(lateMs / HOUR) : 0;
+}
+
+/** Why the rental cannot grow to `hours` in all, whether or not the time is free. */
+export function extensionProblem(
+  { scheduledFor }: Pick<Rental, 'scheduledFor'>,
+  hours: number,
+  openingHours: OpeningHours | null,
+  now: number,
+): PeriodProblem | 'extension_too_short' | null {
+  const wrongLength = hoursProblem(hours);
+  if (wrongLength) return wrongLength;
+  const end = endOf({ start: scheduledFor, hours });
+  if (end <= now) return 'extension_too_short';
+  return takesBackAt(openingHours, end) ? null : 'closed_at_return';
+}
