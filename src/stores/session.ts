@@ -4,8 +4,11 @@ import { userSchema } from '../../domain/user';
 import { createUserStore } from './userStore';
 
 interface SignIn {
-  /** `newcomer`: signed in, but has not given a name and phone number yet. */
-  status: 'starting' | 'signedOut' | 'newcomer' | 'signedIn';
+  /**
+   * Between `signedOut` and `signedIn` lie `unverified` (the emailed link has not been opened),
+   * `opening` (the User has not arrived yet) and `newcomer` (no name and phone number given yet).
+   */
+  status: 'starting' | 'signedOut' | 'unverified' | 'opening' | 'newcomer' | 'signedIn';
   uid: string | null;
 }
 
@@ -15,7 +18,12 @@ export const useSession = createUserStore(
   'session',
   {
     version: 1,
-    schema: z.object({ user: userSchema.nullable(), mode: z.enum(['rider', 'driver']) }),
+    schema: z.object({
+      user: userSchema.nullable(),
+      /** Profile edits that `user` already shows, and that the server has not confirmed. */
+      unsent: userSchema.partial().nullable(),
+      mode: z.enum(['rider', 'driver']),
+    }),
   },
-  { user: null, mode: 'rider' },
+  { user: null, unsent: null, mode: 'rider' },
 );

@@ -1,0 +1,43 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  orderBy,
+  query,
+  setDoc,
+  type DocumentReference,
+} from 'firebase/firestore';
+import { noticeSchema, type Notice, type PushToken } from '../../domain/account/notice';
+import type { FirebaseClient } from './firebase';
+import { listenToQuery, type Listener, type Unsubscribe } from './listen';
+import { serverNow } from './serverClock';
+
+export function listenToNotices(
+  { db }: FirebaseClient,
+  uid: string,
+  listener: Listener<Notice[]>,
+): Unsubscribe {
+  const waiting = query(collection(db, 'users', uid, 'notices'), orderBy('createdAt'));
+  return listenToQuery(waiting, noticeSchema, listener);
+}
+
+export function deleteNotice({ db }: FirebaseClient, uid: string, id: string): Promise<void> {
+  return deleteDoc(doc(db, 'users', uid, 'notices', id));
+}
+
+function tokenRef({ db }: FirebaseClient, uid: string, token: string): DocumentReference {
+  return doc(db, 'users', uid, 'pushTokens', encodeURIComponent(token));
+}
+
+export function savePushToken(firebase: FirebaseClient, uid: string, token: string): Promise<void> {
+  const saved: PushToken = { token, updatedAt: serverNow() };
+  return setDoc(tokenRef(firebase, uid, token), saved);
+}
+
+export function deletePushToken(
+  firebase: FirebaseClient,
+  uid: string,
+  token: string,
+): Promise<void> {
+  return deleteDoc(tokenRef(firebase, uid, token));
+}
