@@ -28,15 +28,19 @@ service cloud.firestore {
       function isProfileEdit(user) {
         let changed = user.diff(resource.data).affectedKeys();
         return changed.hasOnly(['name', 'phone', 'receiptEmail', 'textScale', 'language'])
-          && (!('name' in changed) || isText(user.name, 80))
-          && (!('phone' in changed) || user.phone.matches('[+][0-9]{7,15}'))
+          && (!('name' in changed) || isName(user.name))
+          && (!('phone' in changed) || user.phone.matches('[+][1-9][0-9]{5,14}'))
           && (!('receiptEmail' in changed) || isEmail(user.receiptEmail))
           && (!('textScale' in changed) || isBetween(user.textScale, 1, 2))
           && (!('language' in changed) || user.language in ['nb', 'en']);
       }
 
+      function isName(value) {
+        return isText(value, 80) && value.matches('[^[:cntrl:]]+');
+      }
+
       function isEmail(value) {
-        return isText(value, 254) && value.matches("[A-Za-z0-9_'+.-]+@[A-Za-z0-9.-]+[.][A-Za-z]{2,}");
+        return isText(value, 254) && value.matches('[^@,;<>[:space:]]+@[^@,;<>[:space:]]+');
       }
 
       allow get: if isUser(uid);
@@ -48,6 +52,10 @@ service cloud.firestore {
         allow read: if isUser(uid);
       }
 
+      match /notices/{id} {
+        allow read, delete: if isUser(uid);
+      }
+
       match /pickupCodes/{bookingId} {
         allow read: if isUser(uid);
       }
@@ -55,7 +63,7 @@ service cloud.firestore {
       match /pushTokens/{id} {
         function isPushToken(entry) {
           return entry.keys().hasOnly(['token', 'updatedAt'])
-            && isText(entry.token, 4096)
+            && isText(entry.token, 1024)
             && entry.updatedAt is int;
         }
 
