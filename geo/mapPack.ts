@@ -45,3 +45,9 @@ export const BASE_TILES: TileSet = {
 
 /** The folders under `glyphs/`. */
 export const MAP_FONTS = { regular: 'Inter-Regular', strong: 'Inter-SemiBold', icons: 'Ionicons' };
+
+/**
+ * The blocks of 256 characters that labels are drawn from: Latin with æøå, its extensions with
+ * the letters of the Sámi languages, and punctuation.
+ */
+export const TEXT_BLOCKS = [0x00, 0x01, 0x02, 0x20];

@@ -52,8 +52,8 @@ export function useCamera({
   const maxZoom = zoomLimits([visibleCentre(resting, viewport)], streetAreas).closest;
 
   function moveTo(camera: Camera): void {
-    target.current = camera;
     map.current?.moveTo(camera, reducedMotion ? 0 : MOVE_MS);
+    target.current = camera;
   }
 
   function showFocus(): void {

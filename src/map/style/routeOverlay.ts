@@ -1,5 +1,6 @@
 import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapColours } from '../../theme/mapColours';
+import { toLngLat } from '../lngLat';
 import type { MapOverlay, MapRoute } from '../types';
 import { LABEL_LAYER } from './labelLayers';
 
@@ -8,7 +9,7 @@ const SOURCE = 'route';
 export function routeOverlay({ path, estimated }: MapRoute, colours: MapColours): MapOverlay {
   const geometry = {
     type: 'LineString' as const,
-    coordinates: path.map(({ lat, lng }) => [lng, lat]),
+    coordinates: path.map(toLngLat),
   };
   const stroke = { 'line-color': colours.route, 'line-width': 5 };
 

@@ -1,0 +1,107 @@
+/// <reference types="vite/client" />
+import { Map, setWorkerCount, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { MIN_ZOOM } from '../../../src/map/camera';
+import { fromLngLat, toLngLat } from '../../../src/map/lngLat';
+import type { MapOverlay, MapViewProps } from '../../../src/map/types';
+import { BrowserPin, MapContext } from './BrowserPin';
+import { onLongPress } from './longPress';
+
+setWorkerUrl(workerUrl);
+setWorkerCount(1);
+
+export function BrowserMapView({
+  ref,
+  styleAt,
+  overlay,
+  maxZoom,
+  children,
+  ...props
+}: MapViewProps): ReactElement {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Map | null>(null);
+  const [start] = useState(props.initialCamera);
+  const latest = useEffectEvent(() => props);
+
+  useLayoutEffect(() => {
+    if (!container.current) return;
+    const created = new Map({
+      container: container.current,
+      center: toLngLat(start.centre),
+      zoom: start.zoom,
+      minZoom: MIN_ZOOM,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      renderWorldCopies: false,
+      // Fading labels would redraw the map many times after each move.
+      fadeDuration: 0,
+    });
+    created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+    created.on('movestart', event => event.originalEvent && latest().onGesture());
+    created.on('moveend', () =>
+      latest().onRest({
+        centre: fromLngLat(created.getCenter().toArray()),
+        zoom: created.getZoom(),
+      }),
+    );
+    onLongPress(created, point => latest().onLongPress?.(point));
+    markWhenDrawn(created);
+    setMap(created);
+    return () => created.remove();
+  }, [start]);
+
+  useEffect(() => {
+    map?.setStyle(withOverlay(styleAt(`${location.origin}/map/`), overlay));
+  }, [map, styleAt, overlay]);
+
+  useEffect(() => {
+    map?.setMaxZoom(maxZoom);
+  }, [map, maxZoom]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveTo: ({ centre, zoom }, duration) =>
+        map?.easeTo({ center: toLngLat(centre), zoom, duration }),
+    }),
+    [map],
+  );
+
+  return (
+    <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
+      <MapContext value={map}>{children(BrowserPin)}</MapContext>
+    </div>
+  );
+}
+
+/** MapLibre compares each new style with the last, and redraws only what differs. */
+function withOverlay(
+  style: ReturnType<MapViewProps['styleAt']>,
+  { id, data, layers, beforeId }: MapOverlay,
+): StyleSpecification {
+  return {
+    ...style,
+    sources: { ...style.sources, [id]: { type: 'geojson', data } },
+    layers: style.layers.flatMap(layer => (layer.id === beforeId ? [...layers, layer] : layer)),
+  } as StyleSpecification;
+}
+
+/** Screenshots wait for `data-map-drawn="true"`. */
+function markWhenDrawn(map: Map): void {
+  const { dataset } = map.getContainer();
+  dataset.mapDrawn = 'false';
+  map.on('render', () => (dataset.mapDrawn = 'false'));
+  map.on('idle', () => (dataset.mapDrawn = 'true'));
+}
