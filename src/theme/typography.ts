@@ -7,6 +7,9 @@ const MAX_TEXT_SCALE = 3.6;
 /** How far text grows in controls that must stay on screen. */
 export const PINNED_TEXT_SCALE = 2;
 
+/** How far a title grows in a bar that does not scroll. */
+export const HEADER_TEXT_SCALE = 1.4;
+
 const variants = {
   body: { fontFamily: fonts.regular, size: BODY_SIZE },
   strong: { fontFamily: fonts.semiBold, size: BODY_SIZE },

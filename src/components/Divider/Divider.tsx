@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStyles } from './styles';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().line} />;
+}

@@ -1,0 +1,150 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../helpers/useBottomInset';
+import { useHeight } from '../../helpers/useHeight';
+import { MIN_TARGET, spacing } from '../../theme';
+import { Footer } from '../Footer/Footer';
+import { IconButton } from '../IconButton/IconButton';
+import { ScrollArea } from '../ScrollArea/ScrollArea';
+import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
+import { sheetHeights } from './sheetHeights';
+import { useStyles } from './styles';
+
+interface Props {
+  /** Pinned beside the button that expands the sheet. */
+  title: ReactNode;
+  /** Pinned at full width under the title. */
+  header?: ReactNode;
+  /** Pinned to the bottom of the screen. */
+  footer?: ReactNode;
+  /** How much of the content shows while collapsed. */
+  peek?: number;
+  /** How much map, below the status bar, stays uncovered while collapsed. */
+  mapClearance?: number;
+  /** The same while expanded. */
+  topClearance?: number;
+  /** How much of the map is covered, footer included. */
+  onHeightChange?: (height: number, expanded: boolean) => void;
+  children: ReactNode;
+}
+
+// The library takes its handle as a component. A context feeds it, so that it never remounts.
+const HandleContext = createContext<ReactNode>(null);
+const Handle = (): ReactNode => useContext(HandleContext);
+
+/** Lies over its parent, which holds the map. */
+export function MapSheet({
+  title,
+  header,
+  footer,
+  peek = 200,
+  mapClearance = 200,
+  topClearance = spacing.md,
+  onHeightChange,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const [area, measureArea] = useHeight();
+  const [handle, measureHandle] = useHeight();
+  const [content, measureContent] = useHeight();
+  const [base, measureBase] = useHeight();
+  const [wantsMore, setWantsMore] = useState(false);
+
+  const [low, high] = sheetHeights({
+    area,
+    handle: Math.max(handle, MIN_TARGET),
+    content,
+    peek,
+    mapClearance: top + mapClearance,
+    topClearance: top + topClearance,
+  });
+  const snapPoints = useMemo(() => (high ? [low, high] : [low]), [low, high]);
+  const expanded = wantsMore && high !== undefined;
+  const covered = (expanded ? high : low) + base;
+
+  const report = useEffectEvent(() => onHeightChange?.(covered, expanded));
+  useEffect(() => {
+    if (handle > 0) report();
+  }, [covered, expanded, handle]);
+
+  // The content ends where the screen does, so that all of it can be scrolled to at any height.
+  const position = useSharedValue(0);
+  const visiblePart = useAnimatedStyle(
+    () => ({ height: Math.max(area - position.get() - handle, 0) }),
+    [area, handle, position],
+  );
+
+  const pinned = (
+    <View onLayout={measureHandle} style={styles.handle}>
+      <View style={[styles.grip, !high && styles.invisible]} />
+      <TextScaleCap>
+        <View style={styles.titleRow}>
+          <View style={styles.title}>{title}</View>
+          <View style={styles.toggleSlot}>
+            {!!high && (
+              <IconButton
+                icon={expanded ? 'chevron-down' : 'chevron-up'}
+                label={t(expanded ? 'showLess' : 'showMore')}
+                variant="outlined"
+                onPress={() => setWantsMore(!expanded)}
+              />
+            )}
+          </View>
+        </View>
+        {header}
+      </TextScaleCap>
+    </View>
+  );
+
+  return (
+    <View style={styles.overlay}>
+      <View onLayout={measureArea} style={styles.area}>
+        <HandleContext value={pinned}>
+          <BottomSheet
+            index={expanded ? 1 : 0}
+            snapPoints={snapPoints}
+            onChange={index => setWantsMore(index === 1)}
+            animatedPosition={position}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={styles.sheet}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel=""
+          >
+            <Animated.View style={visiblePart}>
+              <ScrollArea>
+                <View onLayout={measureContent} style={styles.content}>
+                  {children}
+                </View>
+              </ScrollArea>
+            </Animated.View>
+          </BottomSheet>
+        </HandleContext>
+      </View>
+      <View onLayout={measureBase} style={styles.base}>
+        {footer ? <Footer>{footer}</Footer> : <View style={{ height: bottomInset }} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { expect, it } from 'vitest';
+import { sheetHeights } from './sheetHeights';
+
+const phone = {
+  area: 700,
+  handle: 100,
+  content: 900,
+  peek: 200,
+  mapClearance: 220,
+  topClearance: 60,
+};
+
+it('shows the peek when collapsed and fills the room when expanded', () => {
+  expect(sheetHeights(phone)).toEqual([300, 640]);
+});
+
+it('grows no further than its content', () => {
+  expect(sheetHeights({ ...phone, content: 300 })).toEqual([300, 400]);
+});
+
+it('has one height when nearly everything shows already', () => {
+  expect(sheetHeights({ ...phone, content: 210 })).toEqual([310]);
+});
+
+it('gives up the peek for the map, but never the handle', () => {
+  expect(sheetHeights({ ...phone, area: 400 })).toEqual([180, 340]);
+  expect(sheetHeights({ ...phone, area: 400, handle: 250 })).toEqual([250, 340]);
+});

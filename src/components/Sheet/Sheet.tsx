@@ -1,0 +1,93 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_TEXT_SCALE, spacing } from '../../theme';
+import { Button } from '../Button/Button';
+import { Footer } from '../Footer/Footer';
+import { IconButton } from '../IconButton/IconButton';
+import { ScrollArea } from '../ScrollArea/ScrollArea';
+import { Text } from '../Text/Text';
+import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
+import { ToastHost } from '../Toast/ToastHost';
+import { useStyles } from './styles';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Asks before closing, so that typed text is not lost. */
+  unsaved?: boolean;
+  /** Stays under the content and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, unsaved, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  if (asking && !visible) setAsking(false);
+
+  const dismiss = (): void => (unsaved ? setAsking(true) : onClose());
+  const actions = asking ? (
+    <>
+      <Text variant="strong" role="alert">
+        {t('unsaved.question')}
+      </Text>
+      <Button label={t('unsaved.keep')} onPress={() => setAsking(false)} />
+      <Button label={t('unsaved.discard')} variant="danger" onPress={onClose} />
+    </>
+  ) : (
+    footer
+  );
+
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={dismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, { paddingTop: insets.top + spacing.md }]}
+      >
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismiss}
+        />
+        <View style={styles.sheet} onAccessibilityEscape={dismiss}>
+          <TextScaleCap max={HEADER_TEXT_SCALE}>
+            <View style={styles.header}>
+              <Text variant="heading" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={dismiss} />
+            </View>
+          </TextScaleCap>
+          <ScrollArea
+            style={styles.scroll}
+            contentContainerStyle={[
+              styles.content,
+              !actions && { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            {children}
+          </ScrollArea>
+          {/* The sheet covers the tab bar, so its footer must clear the home bar itself. */}
+          <BottomTabBarHeightContext value={0}>
+            {!!actions && <Footer>{actions}</Footer>}
+          </BottomTabBarHeightContext>
+        </View>
+      </KeyboardAvoidingView>
+      {visible && <ToastHost />}
+    </Modal>
+  );
+}
