@@ -1,0 +1,54 @@
+import { driverProfileSchema } from '../../domain/account/driverProfile';
+import type { Booking } from '../../domain/booking';
+import { Refusal } from '../../domain/errors';
+import {
+  serviceTypeSchema,
+  type ServiceCode,
+  type ServiceType,
+  type Vehicle,
+} from '../../domain/fleet';
+import type { User } from '../../domain/user';
+import { checked } from './documents';
+import type { Services } from './services';
+
+type Reader = Pick<Services, 'db' | 'log'>;
+
+/** Those of the services that are on offer, in the order asked for. */
+export async function activeTariffs(
+  reader: Reader,
+  codes: readonly ServiceCode[],
+): Promise<ServiceType[]> {
+  const { db, log } = reader;
+  const documents = await db.getAll(...codes.map(code => db.doc(`serviceTypes/${code}`)));
+  return documents.flatMap(document => {
+    const tariff = checked(reader, serviceTypeSchema, document);
+    if (!tariff?.active) return [];
+    if (tariff.code === document.id) return [tariff];
+    log.error(`${document.ref.path} is left out. code: must be the same as the document's id`);
+    return [];
+  });
+}
+
+export async function activeTariff(reader: Reader, code: ServiceCode): Promise<ServiceType> {
+  const [tariff] = await activeTariffs(reader, [code]);
+  if (!tariff) throw new Refusal('service_inactive');
+  return tariff;
+}
+
+/** What a rider sees of a driver or host. Null for one who gets no new work. */
+export async function driverSummary(reader: Reader, uid: string): Promise<Booking['driver']> {
+  const { db } = reader;
+  const [profileDocument, userDocument] = await db.getAll(
+    db.doc(`driverProfiles/${uid}`),
+    db.doc(`users/${uid}`),
+  );
+  const profile = checked(reader, driverProfileSchema, profileDocument);
+  const user = userDocument?.data() as User | undefined;
+  if (!profile?.active || !user) return null;
+  return { name: user.name, phone: user.phone, photoUrl: profile.photoUrl, rating: profile.rating };
+}
+
+export function vehicleSummary(vehicle: Vehicle): NonNullable<Booking['vehicle']> {
+  const { id, driverId, active, ...summary } = vehicle;
+  return summary;
+}

@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { Refusal } from '../../domain/errors';
+import { MINUTE } from '../../domain/time';
+import type { Services } from './services';
+import { transact, type Work } from './transact';
+
+export interface Limit {
+  max: number;
+  windowMs: number;
+}
+
+/**
+ * Counts calls by the minute in this instance's memory, so that a flood is refused without a read.
+ * What costs money or sends mail also has a stored limit, which all instances share.
+ */
+export function burstLimiter(): (key: string, perMinute: number, now: number) => void {
+  const calls = new Map<string, number>();
+  let countingSince = 0;
+  return (key, perMinute, now) => {
+    if (Math.abs(now - countingSince) >= MINUTE) {
+      calls.clear();
+      countingSince = now;
+    }
+    const count = (calls.get(key) ?? 0) + 1;
+    if (count > perMinute) throw new Refusal('rate_limited');
+    calls.set(key, count);
+  };
+}
+
+/** The key is hashed, since it may hold an email address. */
+export function limitRef(db: Firestore, key: string): DocumentReference {
+  return db.doc(`limits/${createHash('sha256').update(key).digest('hex')}`);
+}
+
+/** Counts one use against a stored limit, whose document the transaction has read. */
+export function countTurn({ tx, now }: Work, counter: DocumentSnapshot, limit: Limit): void {
+  const earlier = (counter.get('turns') ?? []) as number[];
+  const recent = earlier.filter(at => now - at < limit.windowMs);
+  if (recent.length >= limit.max) throw new Refusal('rate_limited');
+  tx.set(counter.ref, { turns: [...recent, now], deleteAt: new Date(now + limit.windowMs) });
+}
+
+/** Counts one use against a stored limit, or refuses with `rate_limited`. */
+export function takeTurn(services: Services, key: string, limit: Limit): Promise<void> {
+  return transact(services, async work =>
+    countTurn(work, await work.tx.get(limitRef(work.db, key)), limit),
+  );
+}

@@ -1,0 +1,51 @@
+import type { Booking } from '../../domain/booking';
+import { Refusal } from '../../domain/errors';
+import type { Services } from '../core/services';
+import { transact, type Work } from '../core/transact';
+import { beginAttempt, finishAttempt, type Promote } from './attempts';
+import { findBill } from './bills';
+import type { ChosenCard } from './cards';
+import { openAttempt, type Cover, type Ledger } from './ledger';
+import { cardVendor } from './paymentService';
+
+interface Wanted {
+  cover: Cover[];
+  /** By default, the card that the booking last used. */
+  card?: ChosenCard;
+}
+
+export interface FurtherHolds<B extends Booking> {
+  bookingId: string;
+  /** Names what they are for. A second call with the same intent joins one that is under way. */
+  intent: string;
+  /**
+   * Checks the booking, takes any locks, and says what to hold, or null when nothing is needed.
+   * The subject's `afterAbandon` gives the locks up.
+   */
+  reserve(work: Work, booking: B, ledger: Ledger): Wanted | null | Promise<Wanted | null>;
+  /** Applies the change once the card has agreed. If it refuses, the holds are released. */
+  promote?: Promote<B>;
+}
+
+/** Takes further holds for a booking, in Confirm's three steps. Check first whose booking it is. */
+export async function addHolds<B extends Booking>(
+  services: Services,
+  { bookingId, intent, reserve, promote = (_work, booking) => booking }: FurtherHolds<B>,
+): Promise<void> {
+  cardVendor(services);
+  const ledger = await transact(services, async work => {
+    const bill = await findBill(work, bookingId);
+    if (!bill) throw new Refusal('not_found');
+    const underWay = openAttempt(bill.ledger);
+    if (underWay?.intent === intent) return bill.ledger;
+    if (underWay) throw new Refusal('payment_timeout');
+
+    const wanted = await reserve(work, bill.booking as B, bill.ledger);
+    if (!wanted) return null;
+    const card =
+      wanted.card ?? bill.ledger.attempts.filter(({ outcome }) => outcome === 'kept').pop();
+    if (!card) throw new Refusal('card_missing');
+    return beginAttempt(work, bill, intent, card, wanted.cover).ledger;
+  });
+  if (ledger) await finishAttempt(services, ledger, promote);
+}

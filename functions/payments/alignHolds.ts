@@ -1,0 +1,120 @@
+import { hasEnded } from '../../domain/booking';
+import { errorCodeOf } from '../../domain/errors';
+import { findBooking } from '../bookings/store';
+import type { Services } from '../core/services';
+import { transact } from '../core/transact';
+import type { Job } from '../jobs/job';
+import { addHolds } from './addHolds';
+import { abandon } from './attempts';
+import { readRecords, saveLedger, type Records } from './bills';
+import { capture, release, trace } from './holdCalls';
+import { holdsIn, worthTrying, type Bill } from './ledger';
+import { askForCard, cancelIfCardless, cardDeadline, renewHolds } from './renewal';
+import { chargeableOre, REST, shares, standing } from './settlement';
+
+interface Step {
+  /** A step is tried at most once in a run of the job. */
+  name: string;
+  notBefore?: number;
+  run(): Promise<unknown>;
+}
+
+function* cleanUpSteps(services: Services, { ledger }: Records): Generator<Step> {
+  for (const attempt of ledger.attempts) {
+    if (attempt.outcome === 'open') {
+      const run = () => abandon(services, ledger, attempt, 'payment_timeout');
+      yield { name: 'give up', notBefore: attempt.giveUpAt, run };
+      continue;
+    }
+    for (const hold of attempt.holds.filter(({ status }) => status === 'asked')) {
+      yield { name: `trace ${hold.key}`, run: () => trace(services, ledger, attempt, hold) };
+    }
+  }
+  for (const hold of holdsIn(ledger, 'spare')) {
+    yield { name: `release ${hold.key}`, run: () => release(services, ledger, hold) };
+  }
+}
+
+function* renewalSteps(services: Services, { booking, ledger }: Bill): Generator<Step> {
+  const { id } = booking;
+  if (ledger.renewAt !== null && booking.paymentStatus === 'held') {
+    yield worthTrying(ledger, 'renew')
+      ? { name: 'renew', notBefore: ledger.renewAt, run: () => renewHolds(services, id) }
+      : { name: 'ask for a card', run: () => askForCard(services, id) };
+  }
+  const deadline = cardDeadline(booking);
+  if (deadline !== null) {
+    const run = () =>
+      transact(services, async work => {
+        const current = await findBooking(work, id);
+        if (current) cancelIfCardless(work, current);
+      });
+    yield { name: 'cancel', notBefore: deadline, run };
+  }
+}
+
+function chargeRest(services: Services, bookingId: string): Promise<void> {
+  return addHolds(services, {
+    bookingId,
+    intent: REST,
+    reserve(_work, booking, ledger) {
+      const amountOre = chargeableOre({ booking, ledger });
+      return amountOre > 0 ? { cover: [{ purpose: 'rest', amountOre }] } : null;
+    },
+  });
+}
+
+function* settlingSteps(services: Services, bill: Bill): Generator<Step> {
+  const { booking, ledger } = bill;
+  const all = shares(bill);
+  for (const { hold } of all.filter(({ amountOre }) => amountOre === 0)) {
+    yield { name: `release ${hold.key}`, run: () => release(services, ledger, hold) };
+  }
+
+  // One capture at a time: while its outcome is unknown, the next could charge the rider twice.
+  const next = all.find(({ amountOre }) => amountOre > 0);
+  if (next) {
+    yield { name: `capture ${next.hold.key}`, run: () => capture(services, ledger, next) };
+  } else if (chargeableOre(bill) > 0) {
+    yield { name: 'charge the rest', run: () => chargeRest(services, booking.id) };
+  }
+
+  if (standing(bill).paymentStatus !== booking.paymentStatus) {
+    const run = () =>
+      transact(services, async work => saveLedger(work, await readRecords(work, booking.id)));
+    yield { name: 'show the standing', run };
+  }
+}
+
+function* stepsFor(services: Services, { booking, ledger }: Records): Generator<Step> {
+  yield* cleanUpSteps(services, { booking, ledger });
+  if (!booking) return;
+  yield* (hasEnded(booking) ? settlingSteps : renewalSteps)(services, { booking, ledger });
+}
+
+/**
+ * The one job that brings a booking's holds in line with its state. It works from what is stored,
+ * a step at a time, so it can be cut short anywhere. A step that fails does not hold up the others.
+ */
+export async function alignHolds(services: Services, { bookingId }: Job): Promise<number | void> {
+  const tried = new Set<string>();
+  const failures: unknown[] = [];
+
+  for (;;) {
+    const records = await readRecords(services, bookingId);
+    const now = services.clock.now();
+    const steps = [...stepsFor(services, records)];
+    const step = steps.find(({ name, notBefore = now }) => notBefore <= now && !tried.has(name));
+    if (!step) {
+      if (failures.length > 0) throw failures[0];
+      if (steps.length > 0) return Math.min(...steps.map(({ notBefore = now }) => notBefore));
+      return;
+    }
+
+    tried.add(step.name);
+    await step.run().catch((error: unknown) => {
+      // A declined authorisation is an answer, which the ledger now holds.
+      if (!errorCodeOf(error).endsWith('_declined')) failures.push(error);
+    });
+  }
+}

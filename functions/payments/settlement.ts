@@ -1,0 +1,64 @@
+import type { Booking } from '../../domain/booking';
+import { sumOfLines } from '../../domain/fare';
+import { holdsIn, MAX_TRIES, worthTrying, type Bill, type Hold } from './ledger';
+
+/** The intent of the server's own charge for what the holds did not cover. */
+export const REST = 'rest';
+
+export interface Share {
+  hold: Hold;
+  /** What to capture of the hold. With 0 it is released. */
+  amountOre: number;
+}
+
+function captured(holds: Hold[]): number {
+  return holds.reduce((sum, hold) => sum + hold.capturedOre, 0);
+}
+
+function depositKeptOre({ fareLines }: Booking): number {
+  return sumOfLines(fareLines.filter(line => line.kind === 'deposit_kept'));
+}
+
+function unpaidOre({ booking, ledger }: Bill): number {
+  return ledger.waived ? 0 : (booking.finalOre ?? 0) - captured(holdsIn(ledger, 'captured'));
+}
+
+/** How what an ended booking still owes falls on its holds, oldest first. */
+export function shares(bill: Bill): Share[] {
+  const deposit = depositKeptOre(bill.booking);
+  const owed = { price: (bill.booking.finalOre ?? 0) - deposit, deposit, rest: Infinity };
+  for (const hold of holdsIn(bill.ledger, 'captured')) owed[hold.purpose] -= hold.capturedOre;
+
+  let unpaid = unpaidOre(bill);
+  return holdsIn(bill.ledger, 'held').map(hold => {
+    const amountOre = Math.min(hold.amountOre, owed[hold.purpose], unpaid);
+    owed[hold.purpose] -= amountOre;
+    unpaid -= amountOre;
+    return { hold, amountOre };
+  });
+}
+
+/** What may still be charged without asking the rider: up to twice the quote in all. */
+export function chargeableOre(bill: Bill): number {
+  const { booking, ledger } = bill;
+  const cardRefuses = ledger.attempts.some(({ holds }) =>
+    holds.some(hold => hold.declinedCaptures >= MAX_TRIES),
+  );
+  if (cardRefuses || !worthTrying(ledger, REST)) return 0;
+  const ceiling = 2 * booking.quoteOre + depositKeptOre(booking);
+  return Math.max(0, Math.min(unpaidOre(bill), ceiling - captured(holdsIn(ledger, 'captured'))));
+}
+
+/** Where the payment of an ended booking stands. */
+export function standing(bill: Bill): Pick<Booking, 'paymentStatus' | 'dueOre'> {
+  const pending = shares(bill);
+  const hopeful = pending.filter(({ hold }) => hold.failedCaptures < MAX_TRIES);
+  const dueOre = hopeful.reduce((rest, share) => rest - share.amountOre, unpaidOre(bill));
+  const stuck = hopeful.length < pending.length;
+  const working = pending.some(share => share.amountOre > 0) || chargeableOre(bill) > 0;
+
+  if (dueOre > 0 && (stuck || !working)) return { paymentStatus: 'due', dueOre };
+  if (dueOre > 0 || pending.length > 0) return { paymentStatus: 'settling', dueOre: 0 };
+  const paid = holdsIn(bill.ledger, 'captured').length > 0;
+  return { paymentStatus: paid ? 'paid' : 'released', dueOre: 0 };
+}

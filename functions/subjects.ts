@@ -1,0 +1,13 @@
+import type { CommandName } from '../domain/commands';
+import { accounts } from './accounts';
+import { bookings } from './bookings';
+import type { CommandHandler, Subject } from './core/subject';
+import { rentals } from './rentals';
+
+export const subjects: readonly Subject[] = [bookings, rentals, accounts];
+
+export const commandHandlers = subjects.flatMap(
+  ({ commands }) => Object.entries(commands) as [CommandName, CommandHandler<CommandName>][],
+);
+
+export const triggers = subjects.flatMap(subject => Object.entries(subject.triggers ?? {}));

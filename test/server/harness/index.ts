@@ -1,0 +1,33 @@
+import { onTestFinished } from 'vitest';
+import { RIDE_TARIFFS } from '../../../dev/sample/tariffs';
+import { Refusal, type ErrorCode } from '../../../domain/errors';
+import type { Providers } from '../../../functions/core/services';
+import { put } from './people';
+import { TestServer } from './server';
+
+export * from './flatGeo';
+export * from './people';
+export * from './server';
+
+/** A server of this test's own, with the sample ride tariffs and nothing else. */
+export async function testServer(overrides?: Partial<Providers>): Promise<TestServer> {
+  const server = new TestServer(overrides);
+  onTestFinished(() => server.close());
+  const tariffs = Object.values(RIDE_TARIFFS).map(tariff => [
+    `serviceTypes/${tariff.code}`,
+    tariff,
+  ]);
+  await put(server, Object.fromEntries(tariffs));
+  return server;
+}
+
+/** `ok`, or the code that the call was refused with. */
+export async function outcomeOf(call: Promise<unknown>): Promise<ErrorCode | 'ok'> {
+  try {
+    await call;
+    return 'ok';
+  } catch (error) {
+    if (error instanceof Refusal) return error.code;
+    throw error;
+  }
+}

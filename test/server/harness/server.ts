@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { Booking } from '../../../domain/booking';
+import type { CommandInput, CommandName, CommandResult } from '../../../domain/commands';
+import { errorCodeOf, Refusal } from '../../../domain/errors';
+import { findBooking } from '../../../functions/bookings/store';
+import { serve } from '../../../functions/core/serve';
+import type { Providers, Services } from '../../../functions/core/services';
+import type { Caller } from '../../../functions/core/subject';
+import { jobsIn } from '../../../functions/jobs/job';
+import { runJob } from '../../../functions/jobs/runner';
+import type { Mail } from '../../../functions/mail/mailer';
+import type { Push } from '../../../functions/notifications/pushSender';
+import { commandHandlers, subjects, triggers } from '../../../functions/subjects';
+import { Bank } from './bank';
+import { flatGeo } from './flatGeo';
+
+/** Monday 1 February 2027, 10:00 in Norway. */
+export const START = Date.UTC(2027, 1, 1, 9);
+
+const SELLER = {
+  name: 'Eksempel Skyss AS',
+  address: 'Eksempelveien 1, 0150 Oslo',
+  organisationNumber: '999 999 999',
+};
+
+/** The real handlers in this process, on an empty project of the emulator, with a clock that stands still. */
+export class TestServer {
+  readonly projectId = `demo-${randomUUID().slice(0, 8)}`;
+  private readonly app = initializeApp({ projectId: this.projectId }, this.projectId);
+  readonly db = getFirestore(this.app);
+  readonly auth = getAuth(this.app);
+  /** Set it to move the clock without running any job. */
+  now = START;
+  geo = flatGeo();
+  readonly bank = new Bank();
+  readonly mails: Mail[] = [];
+  readonly pushes: (Push & { tokens: string[] })[] = [];
+  /** Wake-ups are only noted. Jobs run in `runJobs` and `advance`. */
+  readonly wakeUps: { jobId: string; dueAt: number }[] = [];
+  readonly logged: string[] = [];
+  private readonly endpoints = new Map(
+    commandHandlers.map(([name, handler]) => [name, serve(name, handler)]),
+  );
+
+  constructor(readonly overrides: Partial<Providers> = {}) {}
+
+  /** One run of a function. If the bank has it crash, this rejects with `unreachable`. */
+  run<Result>(work: (services: Services) => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const die = () => new Promise<never>(() => reject(new Refusal('unreachable')));
+      work(this.services(die)).then(resolve, reject);
+    });
+  }
+
+  /** `who` is a uid, a caller in full, or null for someone signed out. */
+  async call<Name extends CommandName>(
+    who: string | Caller | null,
+    name: Name,
+    input: CommandInput<Name>,
+  ): Promise<CommandResult<Name>> {
+    const endpoint = this.endpoints.get(name);
+    if (!endpoint) throw new Error(`No subject handles ${name}.`);
+    const caller =
+      typeof who === 'string'
+        ? { uid: who, email: `${who}@example.com`, emailVerified: true }
+        : who;
+    const body = JSON.stringify(input);
+    const incoming = { caller, ip: '127.0.0.1', data: JSON.parse(body), bytes: body.length };
+    const { result } = await this.run(services => endpoint(services, incoming));
+    return result as CommandResult<Name>;
+  }
+
+  /** Writes a document as the operator would in the console (null deletes), and runs its triggers. */
+  async operatorWrites(path: string, data: object | null): Promise<void> {
+    const ref = this.db.doc(path);
+    await (data ? ref.set(data, { merge: true }) : ref.delete());
+    for (const [, { collection, run }] of triggers) {
+      if (collection === ref.parent.path) await this.run(services => run(services, ref.id));
+    }
+  }
+
+  /** Runs jobs one by one until none is due. */
+  runJobs(): Promise<void> {
+    return this.advance(0);
+  }
+
+  /** Lets time pass, running each job at its due time. */
+  async advance(ms: number): Promise<void> {
+    const until = this.now + ms;
+    for (;;) {
+      const due = jobsIn(this.db).where('dueAt', '<=', until).orderBy('dueAt');
+      const job = (await due.get()).docs.find(next => !(next.get('leasedUntil') > until));
+      if (!job) break;
+      this.now = Math.max(this.now, job.get('dueAt'), job.get('leasedUntil') ?? 0);
+      await this.run(services => runJob(services, job.id)).catch(error => {
+        if (errorCodeOf(error) !== 'unreachable') throw error;
+      });
+    }
+    this.now = until;
+  }
+
+  async booking<Kind extends Booking['kind']>(
+    id: string,
+    kind?: Kind,
+  ): Promise<Extract<Booking, { kind: Kind }>> {
+    const booking = await findBooking(this, id, kind);
+    if (!booking) throw new Error(`There is no booking ${id}.`);
+    return booking;
+  }
+
+  /** Every document of a collection. */
+  async all<Data = Record<string, unknown>>(path: string): Promise<Data[]> {
+    return (await this.db.collection(path).get()).docs.map(document => document.data() as Data);
+  }
+
+  async close(): Promise<void> {
+    await this.db.terminate();
+    await deleteApp(this.app);
+  }
+
+  private services(die: () => Promise<never>): Services {
+    return {
+      subjects,
+      db: this.db,
+      auth: this.auth,
+      seller: SELLER,
+      clock: { now: () => this.now },
+      geo: () => this.geo,
+      payments: this.bank.service(die),
+      mailer: { send: async mail => void this.mails.push(mail) },
+      waker: { wake: async (jobId, dueAt) => void this.wakeUps.push({ jobId, dueAt }) },
+      push: {
+        send: async (tokens, push) => {
+          this.pushes.push({ ...push, tokens });
+          return { expiredTokens: [] };
+        },
+      },
+      log: {
+        warn: (...parts) => void this.logged.push(parts.join(' ')),
+        error: (message, ...causes) => {
+          this.logged.push(message);
+          if (causes.length > 0) console.error(message, ...causes);
+        },
+      },
+      ...this.overrides,
+    };
+  }
+}
