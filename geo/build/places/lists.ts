@@ -1,0 +1,99 @@
+import { join } from 'node:path';
+import { z } from 'zod';
+import type { Point } from '../../../domain/geometry';
+import { isInside, type Border } from '../../places/border';
+import type { Place } from '../../places/place';
+import { wordsOf } from '../../search/words';
+import { choiceCell, DataError, latitudeCell, longitudeCell, readCsv } from '../csv';
+
+/** The size of a place that gives none. */
+export const USUAL_SIZE = {
+  town: 2000,
+  district: 5000,
+  village: 300,
+  airport: 5000,
+  station: 2000,
+  sight: 2000,
+  hotel: 500,
+  restaurant: 200,
+  address: 500,
+  harbour: 1000,
+};
+const LISTED_KINDS = (Object.keys(USUAL_SIZE) as (keyof typeof USUAL_SIZE)[]).filter(
+  kind => kind !== 'harbour',
+);
+
+const textCell = (max: number) => z.string().max(max, `must be at most ${max} characters`);
+const nameCell = textCell(80).refine(name => wordsOf(name).length > 0, 'needs a letter or digit');
+
+const harbourRow = z.object({
+  name: nameCell,
+  municipality: nameCell,
+  lat: latitudeCell,
+  lng: longitudeCell,
+  aliases: z
+    .string()
+    .transform(text => text.split(/\s*[/|,;]\s*/).filter(Boolean))
+    .optional(),
+});
+
+const placeRow = harbourRow
+  .extend({
+    nameEn: nameCell.optional(),
+    kind: choiceCell(LISTED_KINDS),
+    size: z
+      .string()
+      .regex(/^[1-9]\d*([ .,]\d{3})*([.,]00?)?$/, 'must be a whole number such as 12000')
+      .transform(text => Number(text.replace(/[.,]00?$|\D/g, '')))
+      .optional(),
+    lineNb: textCell(120).optional(),
+    lineEn: textCell(120).optional(),
+  })
+  .refine(row => !row.lineNb === !row.lineEn, 'give both line_nb and line_en, or neither');
+
+/** Two rows with the same identity are the same place. */
+export function identityOf({ name, municipality, kind }: Place): string {
+  return [wordsOf(name), wordsOf(municipality), kind === 'harbour'].join('/');
+}
+
+/** The operator's places.csv and harbours.csv. */
+export function readLists(dataDir: string, border: Border): Place[] {
+  const placesFile = join(dataDir, 'places.csv');
+  const places = readCsv(placesFile, placeRow).map(({ line, lineNb, lineEn, size, ...row }) => ({
+    line,
+    place: {
+      ...row,
+      size: size ?? USUAL_SIZE[row.kind],
+      line: lineNb && lineEn ? { nb: lineNb, en: lineEn } : undefined,
+    },
+  }));
+
+  const harboursFile = join(dataDir, 'harbours.csv');
+  const harbours = readCsv(harboursFile, harbourRow).map(({ line, ...row }) => ({
+    line,
+    place: { ...row, kind: 'harbour' as const, size: USUAL_SIZE.harbour },
+  }));
+
+  return [...checked(placesFile, places, border), ...checked(harboursFile, harbours, border)];
+}
+
+function checked(file: string, rows: { line: number; place: Place }[], border: Border): Place[] {
+  const firstLines = new Map<string, number>();
+  return rows.map(({ line, place }) => {
+    if (!isInside(border, place)) {
+      throw new DataError(file, line, `${place.name} ${whyOutside(place, border)}`);
+    }
+    const firstLine = firstLines.get(identityOf(place));
+    if (firstLine) {
+      const cause = `${place.name} in ${place.municipality} is already on line ${firstLine}`;
+      throw new DataError(file, line, cause);
+    }
+    firstLines.set(identityOf(place), line);
+    return place;
+  });
+}
+
+function whyOutside({ lat, lng }: Point, border: Border): string {
+  const swapped = isInside(border, { lat: lng, lng: lat });
+  return swapped ? 'has lat and lng the wrong way round' : `at ${lat}, ${lng} is outside Norway`;
+}

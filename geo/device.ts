@@ -1,0 +1,15 @@
+// The app's way into geo. Nothing imported from here may use a Node module.
+import pack from './pack/app/places.json';
+import type { Border } from './places/border';
+import { createDirectory } from './places/directory';
+import type { Place } from './places/place';
+
+export type { Sight } from './places/directory';
+
+const { border, places } = pack as { border: Border; places: Place[] };
+
+export const {
+  search: searchOnDevice,
+  locate: locateOnDevice,
+  sightsNear,
+} = createDirectory({ border: () => border, places: () => places });

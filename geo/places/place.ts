@@ -1,0 +1,34 @@
+import type { Point } from '../../domain/geometry';
+import type { Language } from '../../domain/language';
+import type { FoundPlace, PlaceKind } from '../../domain/places';
+
+/** A place as the pack stores it. */
+export interface Place extends Point {
+  name: string;
+  nameEn?: string;
+  /** Other names that find the place and are never shown. */
+  aliases?: string[];
+  /** Words that may be typed with the name and find nothing alone, such as a postcode. */
+  keywords?: string;
+  kind: PlaceKind;
+  /** For a foreign place, its country. */
+  municipality: string;
+  municipalityEn?: string;
+  foreign?: true;
+  /** Inhabitants, or those of a town that is asked for about as often. */
+  size: number;
+  /** Why a sight is worth the trip. */
+  line?: Record<Language, string>;
+}
+
+export function toFoundPlace(place: Place, language: Language = 'en'): FoundPlace {
+  const english = language === 'en';
+  return {
+    label: (english && place.nameEn) || place.name,
+    municipality: (english && place.municipalityEn) || place.municipality,
+    kind: place.kind,
+    lat: place.lat,
+    lng: place.lng,
+    inNorway: !place.foreign,
+  };
+}

@@ -1,0 +1,23 @@
+/**
+ * What each difference between the typed text and a name costs. Costs add up and the cheapest
+ * place comes first; size and nearness only order places of equal cost.
+ */
+export const COST = {
+  exact: 0,
+  /** "tromso" for Tromsø. */
+  respelled: 1,
+  /** A word found in the municipality or the kind of place, and not in the name. */
+  context: 1,
+  /** The least an alias costs, so that the place whose own name it is comes first. */
+  alias: 1,
+  /** A space too many or too few. */
+  respaced: 2,
+  /** Below `halfTyped`: a foreign name typed in full beats the start of a Norwegian one. */
+  foreign: 3,
+  halfTyped: 4,
+  /** The name has more words than were typed. */
+  wordsLeft: 4,
+  typo: 9,
+  twoTypos: 15,
+  none: 255,
+} as const;

@@ -1,0 +1,128 @@
+import type { Place } from '../places/place';
+import type { SearchOptions } from '../types';
+import { createCatalogue, type Catalogue, type Entry } from './catalogue';
+import { COST } from './costs';
+import { createRanking, type Match, type Ranking } from './ranking';
+import type { Meanings, Vocabulary } from './vocabulary';
+import { wordsOf } from './words';
+
+const DEFAULT_LIMIT = 10;
+/** Well above the longest address. Longer text names no place. */
+const MAX_WORDS = 16;
+const MAX_CHARACTERS = 300;
+
+export type Search<Row> = (text: string, options?: SearchOptions) => Match<Row>[];
+
+interface TypedWord extends Meanings {
+  /** What the word costs when it is read as a filler, which fits every place. */
+  fillerCost: number;
+}
+
+/** Indexes the rows for search as people type. docs/places.md tells how it ranks. */
+export function createSearch<Row extends Place>(rows: readonly Row[]): Search<Row> {
+  const catalogue = createCatalogue(rows);
+
+  return (text, { near, limit = DEFAULT_LIMIT } = {}) => {
+    const words = text.length > MAX_CHARACTERS ? [] : wordsOf(text);
+    if (words.length === 0 || words.length > MAX_WORDS) return [];
+    const ranking = createRanking<Row>(limit, near);
+    const costAt = (rank: number) => ranking.best[rank]?.cost ?? Infinity;
+
+    collect(catalogue, ranking, { words });
+    if (costAt(0) < COST.respaced) return ranking.best;
+
+    for (const respaced of respacings(words, catalogue.vocabulary)) {
+      collect(catalogue, ranking, { words: respaced, extraCost: COST.respaced });
+    }
+    if (costAt(limit - 1) >= COST.typo) collect(catalogue, ranking, { words, allowTypos: true });
+    return ranking.best;
+  };
+}
+
+/** The words with one space taken out ("lille hammer") or put in ("akerbrygge"). */
+function respacings(words: string[], vocabulary: Vocabulary): string[][] {
+  const found: string[][] = [];
+  const replace = (at: number, count: number, parts: string[]) =>
+    found.push([...words.slice(0, at), ...parts, ...words.slice(at + count)]);
+
+  words.forEach((word, at) => {
+    if (/\d/.test(word)) return;
+    const next = words[at + 1];
+    if (next && vocabulary.hasStart(word + next)) replace(at, 2, [word + next]);
+    for (let cut = 2; cut < word.length - 2; cut++) {
+      const [head, tail] = [word.slice(0, cut), word.slice(cut)];
+      if (vocabulary.has(head) && vocabulary.hasStart(tail)) replace(at, 1, [head, tail]);
+    }
+  });
+  return found;
+}
+
+interface Reading {
+  words: string[];
+  extraCost?: number;
+  allowTypos?: boolean;
+}
+
+/** Offers the ranking every place that fits one reading of the text. */
+function collect<Row extends Place>(
+  { vocabulary, entriesWith, fillers }: Catalogue<Row>,
+  ranking: Ranking<Row>,
+  { words, extraCost = 0, allowTypos = false }: Reading,
+): void {
+  // Longest first, so that the "s" of "s stavanger" doesn't take the word that "stavanger" needs.
+  const typed = [...words]
+    .sort((a, b) => b.length - a.length)
+    .map(word => vocabulary.meaningsOf(word, allowTypos))
+    .map(({ ids, costs }) => ({ ids, costs, fillerCost: cheapest(fillers, costs) }));
+
+  for (const id of rarestMeanings(typed, entriesWith)) {
+    for (const entry of entriesWith[id]!) {
+      const cost = costOf(entry, typed);
+      if (cost < Infinity) ranking.offer(entry.row, cost + extraCost);
+    }
+  }
+}
+
+/** Every word but a filler must fit, so the places with the rarest word are all there is to try. */
+function rarestMeanings(typed: TypedWord[], entriesWith: unknown[][]): number[] {
+  const [rarest] = typed
+    .filter(word => word.fillerCost === COST.none)
+    .map(({ ids }) => ({ ids, count: ids.reduce((sum, id) => sum + entriesWith[id]!.length, 0) }))
+    .sort((a, b) => a.count - b.count);
+  return rarest?.ids ?? [...new Set(typed.flatMap(word => word.ids))];
+}
+
+function cheapest(ids: number[], costs: Uint8Array): number {
+  let least: number = COST.none;
+  for (const id of ids) least = Math.min(least, costs[id]!);
+  return least;
+}
+
+/** Infinity unless every typed word fits, and at least one of them is in the name. */
+function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord[]): number {
+  let total = 0;
+  let takenBits = 0;
+  let takenCount = 0;
+
+  for (const { costs, fillerCost } of typed) {
+    let cost = Math.min(cheapest(context, costs), fillerCost) + COST.context;
+    let taken = -1;
+    for (let at = 0; at < words.length; at++) {
+      const inName = costs[words[at]!]!;
+      if (inName > cost || takenBits & (1 << at)) continue;
+      cost = inName;
+      taken = at;
+    }
+    if (cost >= COST.none) return Infinity;
+    total += cost;
+    if (taken >= 0) {
+      takenBits |= 1 << taken;
+      takenCount++;
+    }
+  }
+
+  if (takenCount === 0) return Infinity;
+  if (takenCount < words.length) total += COST.wordsLeft;
+  if (isAlias) total = Math.max(total, COST.alias);
+  return row.foreign ? total + COST.foreign : total;
+}
