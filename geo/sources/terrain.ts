@@ -7,6 +7,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { TERRAIN_BOUNDS } from '../build/terrain';
+import { BACKDROP_TILES } from '../mapPack';
 
 const SMALLEST_LAKE_M2 = 400_000;
 const SMALLEST_FOREIGN_LAKE_M2 = 20_000_000;
@@ -18,10 +19,10 @@ if (!packages || !naturalEarth) {
 const mapshaper = join(packages, 'mapshaper/bin/mapshaper');
 const dataDir = join(__dirname, '../data');
 
-function cut(source: string, name: string, commands: string[][]): void {
+function cut(source: string, name: string, commands: string[][], bounds = TERRAIN_BOUNDS): void {
   const steps = [
     ['-i', source, `name=${name}`],
-    ['-clip', `bbox2=${TERRAIN_BOUNDS.join(',')}`],
+    ['-clip', `bbox2=${bounds.join(',')}`],
     ['-explode'],
     ...commands,
     ['-o', join(dataDir, `${name}.json`), 'format=geojson', 'geojson-type=FeatureCollection'],
@@ -52,3 +53,7 @@ cut(join(naturalEarth, 'cultural/ne_10m_roads.shp'), 'roads', [
   ['-each', 'kind = expressway ? "motorway" : type.endsWith("Highway") ? "trunk" : "main"'],
   ['-filter-fields', 'kind'],
 ]);
+
+const shapesOnly = [['-drop', 'fields=*']];
+cut(join(naturalEarth, 'cultural/ne_10m_urban_areas.shp'), 'built-up', shapesOnly);
+cut(join(naturalEarth, 'physical/ne_50m_land.shp'), 'land', shapesOnly, BACKDROP_TILES.bounds);
