@@ -18,7 +18,7 @@ function worklets(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.tsx?$/, exclude: /node_modules/ },
+        id: { include: /\.(tsx?|js)$/, exclude: [/node_modules\/(?!@gorhom)/, /\.cache/] },
         code: 'react-native-reanimated',
       },
       async handler(source, filename) {
@@ -69,7 +69,12 @@ export default defineConfig(({ mode }) => {
     },
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: {
-      rolldownOptions: { moduleTypes, resolve: { extensions }, transform: { define } },
+      rolldownOptions: {
+        plugins: [worklets()],
+        moduleTypes,
+        resolve: { extensions },
+        transform: { define },
+      },
     },
     server: { fs: { allow: [project, realpathSync(path.join(project, 'node_modules'))] } },
     build: {

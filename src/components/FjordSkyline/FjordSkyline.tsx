@@ -15,7 +15,7 @@ export function FjordSkyline(): ReactElement {
 
   return (
     <View aria-hidden style={styles.skyline}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 120" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 0 390 130" preserveAspectRatio="xMidYMax slice">
         <Circle cx={204} cy={44} r={17} fill={paint.sun} />
         <Path
           d="M0 44l34-20 22 12 40-30 44 38 16-8 44 34 36-30 16 8 44-38 40 32 20-12 34 22v40H0z"
@@ -26,7 +26,7 @@ export function FjordSkyline(): ReactElement {
           fill={paint.heroSnow}
         />
         <Path d="M0 36q34 0 62 22t106 24H0zM390 42q-38 0-66 20t-92 20h158z" fill={paint.heroNear} />
-        <Rect y={80} width={390} height={40} fill={paint.heroWater} />
+        <Rect y={80} width={390} height={50} fill={paint.heroWater} />
         <Path
           d="M188 84h32M196 89h16"
           stroke={paint.sun}

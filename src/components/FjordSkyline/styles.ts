@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  skyline: { width: '100%', aspectRatio: 390 / 120 },
+  skyline: { width: '100%', aspectRatio: 390 / 130 },
 });

@@ -39,7 +39,7 @@ function Scene({ service }: { service: ServiceCode }): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 320 160" preserveAspectRatio="xMidYMid slice">
       <Rect width={320} height={160} fill={paint.sky} />
-      <Circle cx={196} cy={38} r={14} fill={paint.sun} />
+      <Circle cx={172} cy={28} r={13} fill={paint.sun} />
       <Path
         d="M0 70l30-18 18 10 38-34 40 40 16-8 42 36 34-34 14 8 32-36 56 48v40H0z"
         fill={paint.farPeaks}

@@ -1,0 +1,59 @@
+import { collection, doc, query, setDoc, updateDoc, where } from 'firebase/firestore';
+import { geohashForLocation } from 'geofire-common';
+import { bookingSchema, type Ride } from '../../domain/booking';
+import { vehicleSchema, type DriverStatus, type Vehicle } from '../../domain/fleet';
+import { offerSchema, type Offer } from '../../domain/offer';
+import type { FirebaseClient } from './firebase';
+import { listenToQuery, type Listener, type Unsubscribe } from './listen';
+
+/** Without a signal this stays pending, so no button may wait for it. */
+export function writeDriverStatus(
+  { db }: FirebaseClient,
+  status: Omit<DriverStatus, 'geohash'>,
+): Promise<void> {
+  const geohash = geohashForLocation([status.lat, status.lng]);
+  return setDoc(doc(db, 'driverStatus', status.driverId), { ...status, geohash });
+}
+
+export function writeDriverOffline({ db }: FirebaseClient, driverId: string): Promise<void> {
+  return updateDoc(doc(db, 'driverStatus', driverId), { online: false });
+}
+
+export function listenToOwnVehicles(
+  { db }: FirebaseClient,
+  driverId: string,
+  listener: Listener<Vehicle[]>,
+): Unsubscribe {
+  const own = query(collection(db, 'vehicles'), where('driverId', '==', driverId));
+  return listenToQuery(own, vehicleSchema, listener);
+}
+
+export function listenToOffers(
+  { db }: FirebaseClient,
+  driverId: string,
+  listener: Listener<Offer[]>,
+): Unsubscribe {
+  const pending = query(
+    collection(db, 'offers'),
+    where('driverId', '==', driverId),
+    where('result', '==', 'pending'),
+  );
+  return listenToQuery(pending, offerSchema, listener);
+}
+
+/** The driver's live ride, and those that ended within the hour. */
+export function listenToJobs(
+  { db }: FirebaseClient,
+  driverId: string,
+  { onData, onLink }: Listener<Ride[]>,
+): Unsubscribe {
+  const jobs = query(
+    collection(db, 'bookings'),
+    where('visibleToDriver', '==', driverId),
+    where('kind', '==', 'ride'),
+  );
+  return listenToQuery(jobs, bookingSchema, {
+    onData: bookings => onData(bookings.filter(booking => booking.kind === 'ride')),
+    onLink,
+  });
+}
