@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Language } from '../../domain/language';
 import { account } from './account';
+import { booking } from './booking';
 import { common } from './common';
 import { driver } from './driver';
 import { host } from './host';
@@ -10,7 +11,7 @@ import { rental } from './rental';
 import { ride } from './ride';
 import { trips } from './trips';
 
-const subjects = { account, common, driver, host, map, rental, ride, trips };
+const subjects = { account, booking, common, driver, host, map, rental, ride, trips };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

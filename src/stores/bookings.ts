@@ -19,7 +19,7 @@ function keyed(bookings: readonly Booking[]): Record<string, Booking> {
   return Object.fromEntries(bookings.map(booking => [booking.id, booking]));
 }
 
-function remember(bookings: readonly Booking[]): void {
+export function rememberBookings(bookings: readonly Booking[]): void {
   useBookings.setState(({ byId }) => ({ byId: { ...byId, ...keyed(bookings) } }));
 }
 
@@ -33,7 +33,7 @@ function knownOpen(): Booking[] {
 
 function followOne(firebase: FirebaseClient, bookingId: string): Unsubscribe {
   return listenToBooking(firebase, bookingId, {
-    onData: booking => booking && remember([booking]),
+    onData: booking => booking && rememberBookings([booking]),
   });
 }
 
@@ -47,7 +47,7 @@ export function followBookings(firebase: FirebaseClient, riderId: string): Unsub
       for (const { id } of knownOpen()) {
         if (!open[id] && !ended.has(id)) ended.set(id, followOne(firebase, id));
       }
-      remember(bookings);
+      rememberBookings(bookings);
     },
     onLink: listening => useConnection.setState({ listening }),
   });
