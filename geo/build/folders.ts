@@ -1,0 +1,15 @@
+import { join } from 'node:path';
+
+export interface Folders {
+  dataDir: string;
+  areasDir: string;
+  outDir: string;
+}
+
+export const GEO_DIR = join(__dirname, '..');
+
+export const DEFAULT_FOLDERS: Folders = {
+  dataDir: join(GEO_DIR, 'data'),
+  areasDir: join(GEO_DIR, 'areas'),
+  outDir: join(GEO_DIR, 'pack'),
+};

@@ -1,0 +1,56 @@
+import { join } from 'node:path';
+import Flatbush from 'flatbush';
+import { writeArrays } from '../../arrayFiles';
+import type { Place } from '../../places/place';
+import { toXy } from '../../routing/plane';
+import type { DrivingArrays } from '../../routing/road';
+import { routingDir } from '../../routing/terrain';
+import type { BuildContext } from '../../types';
+import { readBorder, readPlaces } from '../places';
+import { readLakes, readRoads, readSea } from '../terrain';
+import { latticeOver } from './lattice';
+import { drivableBodies, linkWays } from './links';
+import { trunkWays } from './overland';
+import { projected, shoresOf } from './shores';
+import { triangulate } from './triangulate';
+import { weave } from './weave';
+
+/** About the density of Norway's built-up areas. */
+const PEOPLE_PER_KM2 = 2000;
+
+/** Writes what the road and water routers need for all of Norway. */
+export function buildRoutes({ dataDir, outDir, report }: BuildContext): void {
+  const lattice = latticeOver(projected(readBorder(dataDir).coordinates[0]!));
+  const shores = shoresOf([readSea(dataDir), readLakes(dataDir)], lattice);
+  const mesh = triangulate(shores, lattice.points);
+
+  const roadless = { mesh, network: weave(mesh, []) };
+  const links = linkWays(join(dataDir, 'road-links.csv'), roadless, lattice);
+  const network = weave(mesh, [...links, ...trunkWays(roadless, readRoads(dataDir), lattice)]);
+  const drivable = drivableBodies(mesh, links);
+
+  writeArrays(routingDir(outDir, 'mesh'), mesh.arrays);
+  writeArrays(routingDir(outDir, 'network'), network.arrays);
+  writeArrays<DrivingArrays>(routingDir(outDir, 'driving'), {
+    drivable,
+    ...builtUpAreas(readPlaces(dataDir)),
+  });
+  const islands = drivable.filter(Boolean).length - 1;
+  report(`Routes: ${links.length} road links, which reach ${islands} islands`);
+}
+
+function builtUpAreas(places: Place[]): Pick<DrivingArrays, 'towns' | 'townIndex'> {
+  const circles = places
+    .filter(place => !place.foreign && ['town', 'district', 'village'].includes(place.kind))
+    .map(place => ({
+      ...toXy(place),
+      radius: 1000 * Math.sqrt(place.size / PEOPLE_PER_KM2 / Math.PI),
+    }));
+  const index = new Flatbush(circles.length);
+  for (const { x, y, radius } of circles) index.add(x - radius, y - radius, x + radius, y + radius);
+  index.finish();
+  return {
+    towns: Float32Array.from(circles.flatMap(({ x, y, radius }) => [x, y, radius])),
+    townIndex: new Uint8Array(index.data),
+  };
+}

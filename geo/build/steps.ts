@@ -1,0 +1,9 @@
+import type { BuildContext } from '../types';
+import { buildPlaces } from './places';
+import { buildRoutes } from './routes';
+
+/** The steps that check the operator's lists come first, so that a bad row is reported soon. */
+export const STEPS: ((context: BuildContext) => void | Promise<void>)[] = [
+  buildPlaces,
+  buildRoutes,
+];
