@@ -24,8 +24,6 @@ export const receiptSchema = z.object({
   vatPercent: z.number(),
   vatOre: oreSchema,
   status: z.enum(['queued', 'sent', 'failed']),
-  /** Counts the first mail and each resend, so that a late retry cannot undo a newer outcome. */
-  delivery: z.int().min(1),
   /** Empty until the first mail has gone, and again once the account is deleted. */
   sentTo: z.string(),
   sentAt: instantSchema.nullable(),

@@ -5,13 +5,29 @@ import { account } from './account';
 import { booking } from './booking';
 import { common } from './common';
 import { driver } from './driver';
+import { favourites } from './favourites';
 import { host } from './host';
 import { map } from './map';
+import { payment } from './payment';
+import { profile } from './profile';
 import { rental } from './rental';
 import { ride } from './ride';
 import { trips } from './trips';
 
-const subjects = { account, booking, common, driver, host, map, rental, ride, trips };
+const subjects = {
+  account,
+  booking,
+  common,
+  driver,
+  favourites,
+  host,
+  map,
+  payment,
+  profile,
+  rental,
+  ride,
+  trips,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -68,6 +68,10 @@ export function signedInEmail({ auth }: FirebaseClient): string {
   return auth.currentUser?.email ?? '';
 }
 
+export function nameFromProvider({ auth }: FirebaseClient): string {
+  return auth.currentUser?.displayName ?? '';
+}
+
 /** Once the emailed link has been opened, fetches a token that says so. That moves the session on. */
 export async function checkVerification({ auth }: FirebaseClient): Promise<boolean> {
   const account = auth.currentUser;
@@ -75,4 +79,8 @@ export async function checkVerification({ auth }: FirebaseClient): Promise<boole
   if (!account?.emailVerified) return false;
   await account.getIdToken(true).catch(refuse);
   return true;
+}
+
+export function signOut({ auth }: FirebaseClient): Promise<void> {
+  return auth.signOut();
 }

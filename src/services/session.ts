@@ -1,34 +1,45 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { onIdTokenChanged } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
-import { userSchema } from '../../domain/user';
+import { userSchema, type User } from '../../domain/user';
 import { loadPreferences } from '../stores/preferences';
+import { sendProfileEdits } from '../stores/profile';
 import { useSession, useSignIn } from '../stores/session';
 import { switchUserStores } from '../stores/userStore';
 import type { FirebaseClient } from './firebase';
 import { listenToDoc, type Unsubscribe } from './listen';
 
 /** Keeps the session's stores in step with whoever is signed in. It needs no network to start. */
-export function followSession({ auth, db }: FirebaseClient): Unsubscribe {
+export function followSession(firebase: FirebaseClient): Unsubscribe {
+  const { auth, db } = firebase;
   let stopUser: Unsubscribe | undefined;
 
-  async function switchTo(uid: string | null): Promise<void> {
+  function onUser(user: User | null): void {
+    const known = useSession.getState();
+    const wasDeleted = known.user && !user;
+    if (wasDeleted) return void auth.signOut();
+    useSession.setState({ user, mode: user?.roles.includes('driver') ? known.mode : 'rider' });
+    useSignIn.setState({ status: user ? 'signedIn' : 'newcomer' });
+  }
+
+  async function switchTo(uid: string | null, verified: boolean): Promise<void> {
     stopUser?.();
     useSignIn.setState({ status: 'starting', uid: null });
     await switchUserStores(uid);
-    useSignIn.setState({ status: uid ? 'signedIn' : 'signedOut', uid });
-    if (!uid) return;
-    stopUser = listenToDoc(doc(db, 'users', uid), userSchema, {
-      onData: user => {
-        useSession.setState({ user });
-        useSignIn.setState({ status: user ? 'signedIn' : 'newcomer' });
-      },
-    });
+    if (!uid) return useSignIn.setState({ status: 'signedOut' });
+    if (!verified) return useSignIn.setState({ status: 'unverified', uid });
+    useSignIn.setState({ status: useSession.getState().user ? 'signedIn' : 'opening', uid });
+    sendProfileEdits(firebase);
+    stopUser = listenToDoc(doc(db, 'users', uid), userSchema, { onData: onUser });
   }
 
   const preferences = loadPreferences();
   let switches: Promise<unknown> = preferences;
-  const stopAuth = onAuthStateChanged(auth, account => {
-    switches = switches.finally(() => switchTo(account?.uid ?? null));
+  let last: { uid: string | null; verified: boolean } | undefined;
+  const stopAuth = onIdTokenChanged(auth, account => {
+    const next = { uid: account?.uid ?? null, verified: account?.emailVerified ?? false };
+    if (last?.uid === next.uid && last.verified === next.verified) return;
+    last = next;
+    switches = switches.finally(() => switchTo(next.uid, next.verified));
   });
   return () => {
     stopAuth();

@@ -27,3 +27,10 @@ export const useSession = createUserStore(
   },
   { user: null, unsent: null, mode: 'rider' },
 );
+
+/** Kept on the device, so that a restart sends no second link. */
+export const useVerificationMail = createUserStore(
+  'verification',
+  { version: 1, schema: z.object({ sent: z.boolean() }) },
+  { sent: false },
+);

@@ -1,0 +1,68 @@
+import { defineTexts } from './defineTexts';
+
+export const payment = defineTexts(
+  {
+    title: 'Payment methods',
+    emptyTitle: 'No cards yet',
+    howItWorks: 'The price is reserved on your card when you book, and charged when the trip ends.',
+    add: 'Add card',
+    added: 'Card added',
+    default: 'Default',
+    makeDefault: 'Make default',
+    remove: 'Remove',
+    removeNamed: 'Remove {{card}}',
+    removeTitle: 'Remove this card?',
+    removed: 'Card removed',
+    offline: 'Cards can be changed when you are back online.',
+    choose: 'Choose card',
+    change: 'Change',
+    changeNamed: '{{card}}, Change card',
+    due: {
+      title: '{{amount}} is unpaid',
+      message: 'Settle it with any card before you book again.',
+      action: 'Pay now',
+      confirm: 'Pay {{amount}}',
+      done: 'Paid. Thank you!',
+    },
+    needs_card: {
+      title: 'This booking needs another card',
+      message:
+        'We could not renew the reservation on your card. Without one, the booking is cancelled at no cost.',
+      action: 'Choose card',
+      confirm: 'Use this card',
+      done: 'Your booking is secured',
+    },
+  },
+  {
+    title: 'Betaling',
+    emptyTitle: 'Ingen kort ennå',
+    howItWorks: 'Prisen reserveres på kortet når du bestiller, og trekkes når turen er over.',
+    add: 'Legg til kort',
+    added: 'Kortet er lagt til',
+    default: 'Standard',
+    makeDefault: 'Gjør til standard',
+    remove: 'Fjern',
+    removeNamed: 'Fjern {{card}}',
+    removeTitle: 'Fjerne kortet?',
+    removed: 'Kortet er fjernet',
+    offline: 'Du kan endre kort når du er på nett igjen.',
+    choose: 'Velg kort',
+    change: 'Bytt',
+    changeNamed: '{{card}}, Bytt kort',
+    due: {
+      title: '{{amount}} er ikke betalt',
+      message: 'Gjør opp med et valgfritt kort før du bestiller igjen.',
+      action: 'Betal nå',
+      confirm: 'Betal {{amount}}',
+      done: 'Betalt. Takk!',
+    },
+    needs_card: {
+      title: 'Bestillingen trenger et annet kort',
+      message:
+        'Vi fikk ikke fornyet reservasjonen på kortet. Uten et nytt kort avbestilles den gratis.',
+      action: 'Velg kort',
+      confirm: 'Bruk dette kortet',
+      done: 'Bestillingen er sikret',
+    },
+  },
+);

@@ -1,0 +1,86 @@
+import { defineTexts } from './defineTexts';
+
+export const profile = defineTexts(
+  {
+    title: 'Profile',
+    details: 'Your details',
+    notSaved: 'Your profile change was not saved',
+    toDriver: 'Switch to driver mode',
+    toRider: 'Switch to rider mode',
+    display: 'Display',
+    textSize: { title: 'Text size', normal: 'Normal', large: 'Large', largest: 'Largest' },
+    language: 'Language',
+    appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+    help: 'Help',
+    callUs: 'Call us',
+    emailUs: 'Email us',
+    mailFailed: 'Could not open a mail app. Write to {{email}}.',
+    signOut: {
+      action: 'Sign out',
+      title: 'Sign out?',
+      message:
+        'Your trips and favourites leave this phone and stay in your account. Bookings still stand.',
+      unsent: 'Changes made offline have not been sent, and will be lost.',
+    },
+    deletion: {
+      action: 'Delete account',
+      title: 'Delete your account?',
+      message:
+        'Your profile, trips, favourites and cards are removed for good. We keep only the receipts, without your name, for bookkeeping.',
+      confirm: 'Delete for good',
+      done: 'Your account is deleted',
+    },
+    credits: {
+      title: 'Data credits',
+      intro: 'The map, places and routes are built from open data.',
+      openStreetMap: 'Coast, lakes, borders, streets and addresses',
+      geoNames: 'Towns and municipalities',
+      kartverket: 'Harbour positions',
+      naturalEarth: 'Main roads and glaciers',
+      ourAirports: 'Airports',
+      own: 'Further places, quays and road links, model-labelled',
+      type: 'Typeface',
+    },
+  },
+  {
+    title: 'Profil',
+    details: 'Om deg',
+    notSaved: 'Endringen i profilen ble ikke lagret',
+    toDriver: 'Bytt til sjåførmodus',
+    toRider: 'Bytt til passasjer',
+    display: 'Visning',
+    textSize: { title: 'Tekststørrelse', normal: 'Vanlig', large: 'Stor', largest: 'Størst' },
+    language: 'Språk',
+    appearance: { title: 'Utseende', system: 'System', light: 'Lyst', dark: 'Mørkt' },
+    help: 'Hjelp',
+    callUs: 'Ring oss',
+    emailUs: 'Skriv til oss',
+    mailFailed: 'Kunne ikke åpne e-post. Skriv til {{email}}.',
+    signOut: {
+      action: 'Logg ut',
+      title: 'Logge ut?',
+      message:
+        'Turer og favoritter fjernes fra telefonen, men blir i kontoen. Bestillinger gjelder fortsatt.',
+      unsent: 'Endringer du gjorde uten nett, er ikke sendt og går tapt.',
+    },
+    deletion: {
+      action: 'Slett konto',
+      title: 'Slette kontoen?',
+      message:
+        'Profil, turer, favoritter og kort slettes for godt. Vi beholder bare kvitteringene, uten navnet ditt, til regnskapet.',
+      confirm: 'Slett for godt',
+      done: 'Kontoen er slettet',
+    },
+    credits: {
+      title: 'Datakilder',
+      intro: 'Kart, steder og ruter er laget av åpne data.',
+      openStreetMap: 'Kyst, innsjøer, grenser, gater og adresser',
+      geoNames: 'Byer og kommuner',
+      kartverket: 'Havner',
+      naturalEarth: 'Hovedveier og isbreer',
+      ourAirports: 'Flyplasser',
+      own: 'Flere steder, kaier og veisamband, merket av en språkmodell',
+      type: 'Skrifttype',
+    },
+  },
+);

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { signInSchema, type Credentials } from '../../../domain/account/profile';
+import {
+  Button,
+  Column,
+  Divider,
+  Fill,
+  HeroScreen,
+  Icon,
+  Row,
+  Text,
+  TextScaleCap,
+  Wordmark,
+  type IconName,
+} from '../../components';
+import { useServices } from '../../providers/services';
+import { signIn } from '../../services/auth';
+import type { AuthScreenProps } from '../navigation/authStack';
+import { Failure } from '../shared/Failure';
+import { EmailField, PasswordField } from '../shared/fields';
+import { LanguageSwitch } from './LanguageSwitch';
+import { SocialButtons } from './SocialButtons';
+
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation('account');
+  const { firebase } = useServices();
+  const { control, handleSubmit, getValues, setFocus } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const attempt = useMutation({ mutationFn: (login: Credentials) => signIn(firebase, login) });
+  const submit = handleSubmit(login => attempt.mutate(login));
+  const open = (screen: 'SignUp' | 'ResetPassword'): void =>
+    navigation.navigate(screen, { email: getValues('email') });
+
+  return (
+    <HeroScreen
+      title={t('signIn.title')}
+      subtitle={t('signIn.subtitle')}
+      top={
+        <Row wrap spread>
+          <Wordmark onHero />
+          <LanguageSwitch />
+        </Row>
+      }
+      hero={
+        <Column gap="sm">
+          <Claim icon="shield-checkmark-outline" text={t('signIn.safe')} />
+          <Claim icon="leaf-outline" text={t('signIn.green')} />
+        </Column>
+      }
+    >
+      <Column>
+        <EmailField
+          control={control}
+          name="email"
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          autoComplete="current-password"
+          onSubmitEditing={() => submit()}
+        />
+        <Column gap="sm">
+          <Failure error={attempt.error} />
+          <Button label={t('signIn.submit')} busy={attempt.isPending} onPress={submit} />
+          <Button
+            variant="plain"
+            label={t('signIn.forgot')}
+            onPress={() => open('ResetPassword')}
+          />
+          <Row gap="md">
+            <Fill>
+              <Divider />
+            </Fill>
+            <Text tone="muted">{t('signIn.or')}</Text>
+            <Fill>
+              <Divider />
+            </Fill>
+          </Row>
+        </Column>
+        <Column gap="sm">
+          <Button
+            variant="outlined"
+            icon="mail-outline"
+            label={t('signIn.create')}
+            onPress={() => open('SignUp')}
+          />
+          <SocialButtons />
+        </Column>
+      </Column>
+    </HeroScreen>
+  );
+}
+
+function Claim({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <TextScaleCap>
+      <Row gap="md">
+        <Icon name={icon} tone="onHero" />
+        <Fill>
+          <Text tone="onHero">{text}</Text>
+        </Fill>
+      </Row>
+    </TextScaleCap>
+  );
+}

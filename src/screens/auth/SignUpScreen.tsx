@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { signUpSchema, type Credentials } from '../../../domain/account/profile';
+import { Button, Screen, Text } from '../../components';
+import { useServices } from '../../providers/services';
+import { signUp } from '../../services/auth';
+import type { AuthScreenProps } from '../navigation/authStack';
+import { Failure } from '../shared/Failure';
+import { EmailField, PasswordField } from '../shared/fields';
+
+export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>): ReactElement {
+  const { t } = useTranslation('account');
+  const { firebase } = useServices();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { email: route.params.email, password: '' },
+  });
+  const attempt = useMutation({ mutationFn: (login: Credentials) => signUp(firebase, login) });
+  const submit = handleSubmit(login => attempt.mutate(login));
+
+  return (
+    <Screen title={t('signUp.title')} onBack={navigation.goBack}>
+      <Text tone="muted">{t('signUp.intro')}</Text>
+      <EmailField
+        control={control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        autoComplete="new-password"
+        hint={t('signUp.passwordHint')}
+        onSubmitEditing={() => submit()}
+      />
+      <Failure error={attempt.error} />
+      <Button label={t('signUp.submit')} busy={attempt.isPending} onPress={submit} />
+    </Screen>
+  );
+}
