@@ -1,0 +1,61 @@
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { OPEN_STATES } from '../../domain/booking';
+import { Refusal } from '../../domain/errors';
+import { cardsOf, forgetCardsAtVendor, unsettledBookings } from '../cards/cards';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact } from '../core/transact';
+import { issueReceipt } from '../receipts/receipts';
+import { findLogin } from './logins';
+import { userRef } from './users';
+
+function ofRider(db: Firestore, collection: string, uid: string): Query {
+  return db.collection(collection).where('riderId', '==', uid).select();
+}
+
+/** With no card and no driver profile, nothing new can start while the rest is removed. */
+function closeForBusiness(services: Services, uid: string): Promise<void> {
+  return transact(services, async ({ db, tx }) => {
+    const jobs = db
+      .collection('bookings')
+      .where('driverId', '==', uid)
+      .where('state', 'in', OPEN_STATES);
+    for (const open of [unsettledBookings(db, uid), jobs]) {
+      if (!(await tx.get(open.limit(1))).empty) throw new Refusal('account_in_use');
+    }
+    for (const card of (await tx.get(cardsOf(db, uid))).docs) tx.delete(card.ref);
+    for (const collection of ['driverProfiles', 'driverStatus', 'ratingWindows']) {
+      tx.delete(db.collection(collection).doc(uid));
+    }
+  });
+}
+
+async function eraseHistory(services: Services, uid: string): Promise<void> {
+  const { db } = services;
+  const bookings = await ofRider(db, 'bookings', uid).select('receiptStatus').get();
+  for (const booking of bookings.docs) {
+    if (booking.get('receiptStatus') === 'queued')
+      await issueReceipt(services, { bookingId: booking.id });
+  }
+
+  const [ratings, receipts] = await Promise.all([
+    ofRider(db, 'ratings', uid).get(),
+    ofRider(db, 'receipts', uid).get(),
+  ]);
+  const writer = db.bulkWriter();
+  await Promise.all([
+    ...[...bookings.docs, ...ratings.docs].map(({ ref }) => writer.delete(ref)),
+    ...receipts.docs.map(({ ref }) => writer.update(ref, { sentTo: '' })),
+    writer.close(),
+  ]);
+}
+
+/** The login goes last, so that the user can ask again if a step fails. */
+export async function deleteAccount(services: Services, { uid }: Caller): Promise<null> {
+  await closeForBusiness(services, uid);
+  await forgetCardsAtVendor(services, uid);
+  await eraseHistory(services, uid);
+  await services.db.recursiveDelete(userRef(services.db, uid));
+  if (await findLogin(services, { uid })) await services.auth.deleteUser(uid);
+  return null;
+}

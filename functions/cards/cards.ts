@@ -1,0 +1,148 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { Booking } from '../../domain/booking';
+import type { CommandRequest } from '../../domain/commands';
+import { Refusal } from '../../domain/errors';
+import { HOUR } from '../../domain/time';
+import type { PaymentMethod } from '../../domain/user';
+import { requireUser } from '../accounts/users';
+import { takeTurn, type Limit } from '../core/limits';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact, type Work } from '../core/transact';
+import { cardVendor } from '../payments/paymentService';
+
+const MAX_CARDS = 10;
+const CARDS_ADDED: Limit = { max: 20, windowMs: HOUR };
+const UNSETTLED: Booking['paymentStatus'][] = ['pending', 'held', 'needs_card', 'settling', 'due'];
+
+export function cardsOf(db: Firestore, uid: string): Query {
+  return db.collection('paymentMethods').where('userId', '==', uid);
+}
+
+/** The rider's open bookings, and the ended ones whose money has not come to rest. */
+export function unsettledBookings(db: Firestore, uid: string): Query {
+  return db
+    .collection('bookings')
+    .where('riderId', '==', uid)
+    .where('paymentStatus', 'in', UNSETTLED);
+}
+
+async function readCards({ db, tx }: Work, uid: string): Promise<PaymentMethod[]> {
+  const { docs } = await tx.get(cardsOf(db, uid));
+  return docs.map(document => document.data() as PaymentMethod);
+}
+
+function ownCard(cards: PaymentMethod[], id: string): PaymentMethod {
+  const card = cards.find(each => each.id === id);
+  if (!card) throw new Refusal('not_found');
+  return card;
+}
+
+function markDefault({ db, tx }: Work, cards: PaymentMethod[], chosen: PaymentMethod): void {
+  for (const { id } of cards)
+    tx.update(db.doc(`paymentMethods/${id}`), { isDefault: id === chosen.id });
+}
+
+/** Our own list decides what can be charged, so a vendor that fails here is only logged. */
+async function tellVendor(
+  services: Services,
+  action: 'setDefault' | 'remove',
+  card: Pick<PaymentMethod, 'userId' | 'providerId'>,
+): Promise<void> {
+  const { userId, providerId } = card;
+  try {
+    await services.payments?.[action]({ key: randomUUID(), userId, providerId });
+  } catch (error) {
+    services.log.warn(`The card vendor did not confirm ${action} for user ${userId}.`, error);
+  }
+}
+
+export async function addCard(
+  services: Services,
+  { uid: userId }: Caller,
+  { token }: CommandRequest<'addCard'>,
+): Promise<PaymentMethod> {
+  const vendor = cardVendor(services);
+  await requireUser(services, userId);
+  await takeTurn(services, `addCard:${userId}`, CARDS_ADDED);
+  // The same token makes the same key, so a repeated call adds no second card.
+  const key = createHash('sha256').update(`${userId}:${token}`).digest('hex');
+  const { providerId, brand, last4 } = await vendor
+    .addMethod({ key, userId, token })
+    .catch((error: unknown) => {
+      if (error instanceof Refusal) throw error;
+      services.log.warn('The card vendor did not answer addMethod.', error);
+      throw new Refusal('payment_timeout');
+    });
+
+  const card = await transact(services, async work => {
+    const cards = await readCards(work, userId);
+    const known = cards.find(each => each.providerId === providerId);
+    if (known || cards.length >= MAX_CARDS) return known;
+    const ref = work.db.collection('paymentMethods').doc();
+    const added: PaymentMethod = {
+      id: ref.id,
+      userId,
+      providerId,
+      brand,
+      last4,
+      isDefault: cards.length === 0,
+    };
+    work.tx.create(ref, added);
+    return added;
+  });
+  if (card) return card;
+  await tellVendor(services, 'remove', { userId, providerId });
+  throw new Refusal('too_many_cards');
+}
+
+export async function setDefaultCard(
+  services: Services,
+  { uid }: Caller,
+  { paymentMethodId }: CommandRequest<'setDefaultCard'>,
+): Promise<null> {
+  const card = await transact(services, async work => {
+    const cards = await readCards(work, uid);
+    const chosen = ownCard(cards, paymentMethodId);
+    markDefault(work, cards, chosen);
+    return chosen;
+  });
+  await tellVendor(services, 'setDefault', card);
+  return null;
+}
+
+export async function removeCard(
+  services: Services,
+  { uid }: Caller,
+  { paymentMethodId }: CommandRequest<'removeCard'>,
+): Promise<null> {
+  const { card, heir } = await transact(services, async work => {
+    const cards = await readCards(work, uid);
+    const card = ownCard(cards, paymentMethodId);
+    const { docs } = await work.tx.get(unsettledBookings(work.db, uid));
+    // A payment due is settled with any card, so it holds on to none.
+    const inUse = docs.some(
+      booking =>
+        booking.get('paymentMethodId') === card.id && booking.get('paymentStatus') !== 'due',
+    );
+    if (inUse) throw new Refusal('card_in_use');
+
+    work.tx.delete(work.db.doc(`paymentMethods/${card.id}`));
+    const others = cards.filter(other => other !== card);
+    const heir = card.isDefault ? others[0] : undefined;
+    if (heir) markDefault(work, others, heir);
+    return { card, heir };
+  });
+  await tellVendor(services, 'remove', card);
+  if (heir) await tellVendor(services, 'setDefault', heir);
+  return null;
+}
+
+/** Goes by the vendor's own list, which also holds any card whose removal it missed. */
+export async function forgetCardsAtVendor({ payments }: Services, userId: string): Promise<void> {
+  if (!payments) return;
+  for (const { providerId } of await payments.listMethods(userId)) {
+    await payments.remove({ key: randomUUID(), userId, providerId });
+  }
+}

@@ -1,0 +1,37 @@
+import { refusalOfEdit, type FavouriteEdit } from '../../domain/account/favourites';
+import { Refusal } from '../../domain/errors';
+import type { Place } from '../../domain/user';
+import { requireUser, userRef } from '../accounts/users';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact } from '../core/transact';
+
+export async function editFavourite(
+  services: Services,
+  { uid }: Caller,
+  edit: FavouriteEdit,
+): Promise<null> {
+  if (edit.action === 'add' && !services.geo().inNorway(edit)) {
+    throw new Refusal('outside_service_area');
+  }
+
+  await transact(services, async work => {
+    const { db, tx, now } = work;
+    await requireUser(work, uid);
+    const collection = userRef(db, uid).collection('places');
+    const places = (await tx.get(collection)).docs.map(document => document.data() as Place);
+    const refusal = refusalOfEdit(places, edit);
+    if (refusal) throw new Refusal(refusal);
+
+    const ref = collection.doc(edit.id);
+    if (edit.action === 'delete') {
+      tx.delete(ref);
+    } else if (edit.action === 'rename') {
+      tx.update(ref, { label: edit.label });
+    } else if (!places.some(place => place.id === edit.id)) {
+      const { action, ...favourite } = edit;
+      tx.create(ref, { ...favourite, userId: uid, createdAt: now } satisfies Place);
+    }
+  });
+  return null;
+}

@@ -1,0 +1,20 @@
+import type { Services } from '../core/services';
+
+/** The first try and three retries, which the job runner spaces further and further apart. */
+const MAX_TRIES = 4;
+
+/** Resolves to whether a job's message went out. Before the last try, a failure rejects instead. */
+export async function sendOrGiveUp(
+  { log }: Services,
+  job: { kind: string; bookingId: string; tries: number },
+  send: () => Promise<void>,
+): Promise<boolean> {
+  try {
+    await send();
+    return true;
+  } catch (error) {
+    if (job.tries < MAX_TRIES) throw error;
+    log.warn(`Gave up on ${job.kind} for booking ${job.bookingId}.`, error);
+    return false;
+  }
+}

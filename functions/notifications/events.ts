@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { noticeEventSchema, type NoticeEvent } from '../../domain/account/notice';
+import type { Booking } from '../../domain/booking';
+import type { Work } from '../core/transact';
+import { enqueue, type Job } from '../jobs/job';
+
+const newsSchema = z.tuple([z.enum(['rider', 'driver']), noticeEventSchema]);
+/** Who is told, and of what. */
+type News = z.infer<typeof newsSchema>;
+
+/** Whoever cancelled needs no telling. */
+function newsOfCancellation({ state, cancelReason, driverId }: Booking): News[] {
+  const imposed = cancelReason === 'operator' || cancelReason === 'driver_silent';
+  const news: News[] = [];
+  if (state === 'cancelled_by_driver' || cancelReason !== null) news.push(['rider', 'cancelled']);
+  if (driverId && (state === 'cancelled_by_rider' || imposed)) news.push(['driver', 'cancelled']);
+  return news;
+}
+
+function newsOfMove(booking: Booking): News[] {
+  switch (booking.state) {
+    case 'accepted':
+    case 'arrived':
+    case 'no_driver':
+      return [['rider', booking.state]];
+    case 'confirmed':
+      return [['driver', 'new_rental']];
+    case 'cancelled_by_rider':
+    case 'cancelled_by_driver':
+      return newsOfCancellation(booking);
+    default:
+      return [];
+  }
+}
+
+function newsOf(before: Booking, after: Booking): News[] {
+  const hostChanged = after.kind === 'rental' && after.driverId !== before.driverId;
+  const news = after.state !== before.state || hostChanged ? newsOfMove(after) : [];
+  if (after.paymentStatus === 'needs_card' && before.paymentStatus !== 'needs_card')
+    news.push(['rider', 'needs_card']);
+  if (after.receiptStatus === 'sent' && before.receiptStatus !== 'sent')
+    news.push(['rider', 'receipt_sent']);
+  return news;
+}
+
+/** Nobody watches the app for a booking made ahead, so a change of plan also goes by mail. */
+function alsoByMail(event: NoticeEvent, { scheduledFor }: Booking): boolean {
+  const changesPlans: NoticeEvent[] = ['cancelled', 'no_driver', 'needs_card', 'new_rental'];
+  return scheduledFor !== null && changesPlans.includes(event);
+}
+
+export function enqueueNotices(work: Work, before: Booking, after: Booking): void {
+  for (const [party, event] of newsOf(before, after)) {
+    const job = { bookingId: after.id, detail: `${party}-${event}` };
+    enqueue(work, { ...job, kind: 'sendNotice' });
+    if (alsoByMail(event, after)) enqueue(work, { ...job, kind: 'mailNotice' });
+  }
+}
+
+export function newsIn({ detail }: Job): News {
+  return newsSchema.parse(detail?.split('-'));
+}

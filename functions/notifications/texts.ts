@@ -1,0 +1,87 @@
+import type { NoticeEvent } from '../../domain/account/notice';
+import type { Booking } from '../../domain/booking';
+import { formats } from '../../domain/format';
+import type { Language } from '../../domain/language';
+import { serviceName } from '../../domain/wording';
+import type { Party } from '../bookings/store';
+
+interface Facts {
+  /** Such as "Taxi, Aker Brygge, 8 Jan 2027, 14:30". */
+  booking: string;
+  rider: string;
+  driver: string;
+  vehicle: string;
+  amount: string;
+}
+
+interface Texts {
+  events: Record<NoticeEvent, [title: string, body: string]>;
+  /** By `cancelReason`. */
+  reasons: Record<string, string>;
+  free: string;
+  fee: string;
+}
+
+const TEXTS: Record<Language, (facts: Facts) => Texts> = {
+  en: ({ booking, rider, driver, vehicle, amount }) => ({
+    events: {
+      accepted: ['Ride accepted', `${driver}, ${vehicle}`],
+      arrived: ['Ready at the pickup', `Look for ${vehicle}.`],
+      cancelled: ['Booking cancelled', `${booking}.`],
+      no_driver: ['We found no driver', `${booking}.`],
+      needs_card: [
+        'Your booking needs another card',
+        `${booking}. We could not renew the reservation on your card. Choose another under Trips, or the booking is cancelled at no cost.`,
+      ],
+      receipt_sent: ['Your receipt is in your inbox', `${booking}: ${amount}`],
+      new_rental: ['New rental', `${booking}. ${rider} has booked ${vehicle}.`],
+    },
+    reasons: { card_failed: 'We could not reserve the price on your card.' },
+    free: 'You have not been charged.',
+    fee: `The fee is ${amount}.`,
+  }),
+  nb: ({ booking, rider, driver, vehicle, amount }) => ({
+    events: {
+      accepted: ['Turen er godtatt', `${driver}, ${vehicle}`],
+      arrived: ['Klar på hentestedet', `Se etter ${vehicle}.`],
+      cancelled: ['Bestillingen er avlyst', `${booking}.`],
+      no_driver: ['Vi fant ingen sjåfør', `${booking}.`],
+      needs_card: [
+        'Bestillingen trenger et annet kort',
+        `${booking}. Vi fikk ikke fornyet reservasjonen på kortet. Velg et annet under Turer, ellers avbestilles den gratis.`,
+      ],
+      receipt_sent: ['Kvitteringen ligger i innboksen', `${booking}: ${amount}`],
+      new_rental: ['Ny utleie', `${booking}. ${rider} har bestilt ${vehicle}.`],
+    },
+    reasons: { card_failed: 'Vi fikk ikke reservert beløpet på kortet.' },
+    free: 'Du er ikke belastet.',
+    fee: `Gebyret er ${amount}.`,
+  }),
+};
+
+function factsOf(booking: Booking, language: Language): Facts {
+  const { serviceCode, pickup, scheduledFor, vehicle } = booking;
+  const format = formats[language];
+  const when = scheduledFor === null ? [] : [format.dateTime(scheduledFor)];
+  return {
+    booking: [serviceName(serviceCode, language), pickup.label, ...when].join(', '),
+    rider: booking.rider.name,
+    driver: booking.driver?.name ?? '',
+    vehicle: vehicle ? `${vehicle.model}, ${vehicle.plateOrName}` : '',
+    amount: format.money(booking.finalOre ?? booking.quoteOre),
+  };
+}
+
+export function noticeText(
+  event: NoticeEvent,
+  booking: Booking,
+  reader: Party,
+  language: Language,
+): { title: string; body: string } {
+  const { events, reasons, free, fee } = TEXTS[language](factsOf(booking, language));
+  const [title, body] = events[event];
+  const calledOff = event === 'cancelled' || event === 'no_driver';
+  if (!calledOff || reader === 'driver') return { title, body };
+  const sentences = [body, reasons[booking.cancelReason ?? ''], booking.finalOre ? fee : free];
+  return { title, body: sentences.filter(Boolean).join(' ') };
+}

@@ -1,0 +1,38 @@
+import { refusalOfRating, shownRating, withStars, type Rating } from '../../domain/account/rating';
+import type { CommandRequest } from '../../domain/commands';
+import { Refusal } from '../../domain/errors';
+import { ownBooking, updateBooking } from '../bookings/store';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact } from '../core/transact';
+
+export async function rateTrip(
+  services: Services,
+  caller: Caller,
+  given: CommandRequest<'rateTrip'>,
+): Promise<null> {
+  await transact(services, async work => {
+    const { db, tx, now } = work;
+    const booking = await ownBooking(work, caller, 'rider', given.bookingId);
+    const { riderId, driverId } = booking;
+    const refusal = refusalOfRating(booking, now);
+    if (refusal || !driverId) throw new Refusal(refusal ?? 'wrong_state');
+
+    // The stars that count are kept in one document, so the mean costs one read and not a hundred.
+    const window = await tx.get(db.doc(`ratingWindows/${driverId}`));
+    const profile = await tx.get(db.doc(`driverProfiles/${driverId}`));
+    const stars = withStars(window.get('stars') ?? [], given.stars);
+
+    tx.create(db.doc(`ratings/${booking.id}`), {
+      ...given,
+      riderId,
+      driverId,
+      createdAt: now,
+    } satisfies Rating);
+    updateBooking(work, booking, { stars: given.stars });
+    if (!profile.exists) return;
+    tx.set(window.ref, { stars });
+    tx.update(profile.ref, { rating: shownRating(stars) });
+  });
+  return null;
+}
