@@ -1,0 +1,66 @@
+import type { Feature, FeatureCollection } from 'geojson';
+import { distanceM, EARTH_RADIUS_M, RADIANS } from '../../../domain/geometry';
+import type { PlaceKind } from '../../../domain/places';
+import { TEXT_BLOCKS } from '../../mapPack';
+import type { Place } from '../../places/place';
+import { PLACE_ICONS } from './icons';
+
+const CITY_SIZE = 30_000;
+/** How far a label stays from a more important one, in points. */
+const ELBOW_ROOM = 44;
+const EARLIEST_ZOOM: Partial<Record<PlaceKind, number>> = {
+  village: 6,
+  sight: 7,
+  airport: 7,
+  harbour: 9,
+  district: 9,
+  station: 10,
+};
+const LATEST_ZOOM = 13;
+
+/** A phone draws none of a tile's labels if one of them needs a glyph file that is not there. */
+export function drawable(text: string): string {
+  return [...text.normalize()]
+    .filter(character => TEXT_BLOCKS.includes((character.codePointAt(0) ?? 0) >> 8))
+    .join('')
+    .trim();
+}
+
+/** Takes places largest first. */
+export function placeLabels(places: readonly Place[]): FeatureCollection {
+  const ranked = [...places].sort((a, b) => earliestZoom(a) - earliestZoom(b));
+  const features = ranked.map((place, rank): Feature => {
+    const icon = PLACE_ICONS[place.kind];
+    return {
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+      properties: {
+        kind: place.kind === 'town' && place.size >= CITY_SIZE ? 'city' : place.kind,
+        name: drawable(place.name),
+        ...(place.nameEn && { name_en: drawable(place.nameEn) }),
+        ...(icon && { icon: String.fromCodePoint(icon) }),
+        rank,
+        minZoom: firstZoomWithRoom(place, ranked.slice(0, rank)),
+      },
+    };
+  });
+  return { type: 'FeatureCollection', features };
+}
+
+function earliestZoom(place: Place): number {
+  return place.foreign ? 5 : (EARLIEST_ZOOM[place.kind] ?? 0);
+}
+
+/**
+ * A place appears once it stands clear of everything more important. A lone village in Finnmark
+ * thus shows long before a larger suburb of Oslo, and labels are spread evenly at every zoom.
+ */
+function firstZoomWithRoom(place: Place, greater: readonly Place[]): number {
+  const clearM = greater.reduce(
+    (least, other) => Math.min(least, distanceM(place, other)),
+    Infinity,
+  );
+  const metresPerPoint = (2 * Math.PI * EARTH_RADIUS_M * Math.cos(place.lat * RADIANS)) / 512;
+  const zoom = Math.round(Math.log2((ELBOW_ROOM * metresPerPoint) / clearM));
+  return Math.min(Math.max(zoom, earliestZoom(place)), LATEST_ZOOM);
+}

@@ -1,0 +1,69 @@
+import { GeoJSONVT, type GeoJSONVTTile } from '@maplibre/geojson-vt';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import type { GeoJSON } from 'geojson';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { TileSet } from '../../mapPack';
+
+/** The finest grid that MapLibre keeps, which matters when the last zoom is shown enlarged. */
+const EXTENT = 8192;
+const UNITS_PER_POINT = EXTENT / 512;
+
+export interface TileLayer {
+  data: GeoJSON;
+  /** Left out of tiles below this zoom. */
+  minZoom?: number;
+  /** It fills tiles that exist for other layers' sake, and never causes one to be written. */
+  filler?: boolean;
+}
+
+export interface TileCount {
+  tiles: number;
+  bytes: number;
+}
+
+/** Writes loose, uncompressed tiles, which is the only form Android can read from an app. */
+export function writeTiles(
+  outDir: string,
+  tileSet: TileSet,
+  layers: Record<string, TileLayer>,
+): TileCount {
+  const indexes = Object.entries(layers).map(([name, { data, minZoom = 0, filler }]) => {
+    const index = new GeoJSONVT(data, {
+      maxZoom: tileSet.maxZoom,
+      indexMaxZoom: 0,
+      extent: EXTENT,
+      tolerance: UNITS_PER_POINT / 2,
+      buffer: UNITS_PER_POINT * 8,
+    });
+    return { name, index, minZoom, filler };
+  });
+  const count = { tiles: 0, bytes: 0 };
+
+  function save(z: number, x: number, y: number, content: Record<string, GeoJSONVTTile>): void {
+    const bytes = fromGeojsonVt(content, { version: 2, extent: EXTENT });
+    const folder = path.join(outDir, 'app/tiles', tileSet.name, `${z}/${x}`);
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(path.join(folder, `${y}.pbf`), bytes);
+    count.tiles += 1;
+    count.bytes += bytes.length;
+  }
+
+  function visit(z: number, x: number, y: number): void {
+    if (!indexes.some(({ index, filler }) => !filler && index.getTile(z, x, y))) return;
+
+    const present = indexes.flatMap(layer => {
+      const tile = z >= Math.max(layer.minZoom, tileSet.minZoom) && layer.index.getTile(z, x, y);
+      return tile && tile.features.length > 0 ? [{ ...layer, tile }] : [];
+    });
+    if (present.some(({ filler }) => !filler)) {
+      save(z, x, y, Object.fromEntries(present.map(({ name, tile }) => [name, tile])));
+    }
+
+    if (z === tileSet.maxZoom) return;
+    for (const quarter of [0, 1, 2, 3]) visit(z + 1, 2 * x + (quarter % 2), 2 * y + (quarter >> 1));
+  }
+
+  visit(0, 0, 0);
+  return count;
+}
