@@ -36,7 +36,7 @@ div {
   display: none;
 }
 
-/* main.tsx has the same width. */
+/* Panel.tsx has the same width. */
 @media (min-width: 800px) {
   body {
     --height: min(844px, 100vh - 40px);

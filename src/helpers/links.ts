@@ -3,21 +3,27 @@ import type { Point } from '../../domain/geometry';
 import { showToast } from '../components/Toast/showToast';
 import { i18n } from '../i18n';
 
-function toastOnFailure(attempt: Promise<unknown>, message: string): void {
-  attempt.catch(() => showToast(message, 'danger'));
+function toastOnFailure(attempt: () => Promise<unknown>, message: string): void {
+  Promise.resolve()
+    .then(attempt)
+    .catch(() => showToast(message, 'danger'));
 }
 
 export function callNumber(number: string): void {
   const url = `tel:${number.replace(/[^\d+]/g, '')}`;
-  toastOnFailure(Linking.openURL(url), i18n.t('links.callFailed', { number }));
+  toastOnFailure(() => Linking.openURL(url), i18n.t('links.callFailed', { number }));
 }
 
 /** Hands the destination to the phone's own maps app. */
 export function openDirections({ lat, lng }: Point): void {
   const url = Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:0,0?q=${lat},${lng}`;
-  toastOnFailure(Linking.openURL(url), i18n.t('links.mapsFailed'));
+  toastOnFailure(() => Linking.openURL(url), i18n.t('links.mapsFailed'));
 }
 
 export function shareText(message: string): void {
-  toastOnFailure(Share.share({ message }), i18n.t('links.shareFailed'));
+  toastOnFailure(() => Share.share({ message }), i18n.t('links.shareFailed'));
+}
+
+export function openAppSettings(): void {
+  toastOnFailure(() => Linking.openSettings(), i18n.t('links.settingsFailed'));
 }

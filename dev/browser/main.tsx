@@ -1,0 +1,26 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import type { AppServices } from '../../src/providers/services';
+import { connectToEmulators } from '../client';
+import { connectControls } from '../controls';
+import { DevApp } from '../standIns/DevApp';
+import { startStandIns } from '../standIns/services';
+import { connectDeviceToPage } from './deviceRemote';
+import { BrowserMapView } from './map/BrowserMapView';
+import { Panel } from './panel/Panel';
+
+function mount(id: string, element: ReactElement): void {
+  createRoot(document.getElementById(id) as HTMLElement).render(element);
+}
+
+connectDeviceToPage();
+const controls = connectControls();
+const services: AppServices = {
+  ...startStandIns(controls),
+  firebase: connectToEmulators({ persistence: browserLocalPersistence }),
+  MapView: BrowserMapView,
+};
+
+mount('phone', <DevApp services={services} />);
+mount('panel', <Panel controls={controls} />);
