@@ -7,7 +7,7 @@ import { connectControls } from '../controls';
 import { DevApp } from '../standIns/DevApp';
 import { startStandIns } from '../standIns/services';
 import { connectDeviceToPage } from './deviceRemote';
-import { BrowserMapView } from './map/BrowserMapView';
+import { BrowserMapView } from './mapView/BrowserMapView';
 import { Panel } from './panel/Panel';
 
 function mount(id: string, element: ReactElement): void {
