@@ -12,6 +12,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts'],
+          globalSetup: ['test/setup/pack.ts'],
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },
@@ -28,7 +29,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{server,simulation}/**/*.test.ts'],
-          globalSetup: ['test/setup/server.ts'],
+          globalSetup: ['test/setup/pack.ts', 'test/setup/server.ts'],
           ...againstEmulator,
         },
       },

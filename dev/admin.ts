@@ -1,6 +1,6 @@
 import { getApps, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { ADMIN_ENV } from '../test/emulator/config';
 import { PROJECT_ID } from '../test/emulator/ports';
 
@@ -22,6 +22,11 @@ export function adminDb(): Firestore {
 
 export function adminAuth(): Auth {
   return getAuth(adminApp());
+}
+
+/** Exists once the sample data is in. Its `keepsData` is true when the data outlives the run. */
+export function stackMarker(): DocumentReference {
+  return adminDb().doc('dev/stack');
 }
 
 export async function writeDocuments(documents: Documents): Promise<void> {

@@ -1,3 +1,5 @@
+import { InputError } from '../geo/inputError';
+
 /** A problem for the person at the keyboard to fix. Its message says how, in one line. */
 export class SetupError extends Error {}
 
@@ -13,7 +15,7 @@ export function runCommand(main: () => Promise<void>): void {
 }
 
 function isUsersToFix(error: unknown): error is Error {
-  if (error instanceof SetupError) return true;
+  if (error instanceof SetupError || error instanceof InputError) return true;
   return error instanceof Error && 'code' in error && /^ERR_PARSE_ARGS/.test(String(error.code));
 }
 

@@ -1,10 +1,10 @@
-import type { RideCode, Vehicle } from '../../domain/fleet';
+import type { RideCode } from '../../domain/fleet';
 import type { Point } from '../../domain/geometry';
 import type { Person } from './people';
-import { sampleVehicle } from './vehicles';
+import { sampleVehicle, type RideVehicle } from './vehicles';
 
 export interface FleetDriver extends Person {
-  vehicle: Vehicle;
+  vehicle: RideVehicle;
   /** Where the driver waits for work. */
   rank: Point;
 }

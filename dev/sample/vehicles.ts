@@ -1,6 +1,8 @@
 import type { RideCode, Vehicle } from '../../domain/fleet';
 import { RIDE_TARIFFS } from './tariffs';
 
+export type RideVehicle = Vehicle & { serviceCode: RideCode };
+
 const MODELS: Record<RideCode, Pick<Vehicle, 'model' | 'colour' | 'electric'>> = {
   taxi: { model: 'Volkswagen ID.4', colour: 'Black', electric: true },
   limo: { model: 'Mercedes-Benz EQV', colour: 'Silver', electric: true },
@@ -9,7 +11,11 @@ const MODELS: Record<RideCode, Pick<Vehicle, 'model' | 'colour' | 'electric'>> =
 };
 
 /** A sample vehicle. Its plate or name is made from `number`. */
-export function sampleVehicle(driverId: string, serviceCode: RideCode, number: number): Vehicle {
+export function sampleVehicle(
+  driverId: string,
+  serviceCode: RideCode,
+  number: number,
+): RideVehicle {
   const { capacity, waterOnly } = RIDE_TARIFFS[serviceCode];
   return {
     ...MODELS[serviceCode],

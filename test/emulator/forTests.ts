@@ -1,14 +1,20 @@
-import { ADMIN_ENV, type EmulatorName } from './config';
-import { startEmulators } from './launcher';
+import { stackMarker } from '../../dev/admin';
+import { SetupError } from '../../scripts/command';
+import { requireListening } from './prerequisites';
 
-/** Tests wipe the database, so they use running emulators only when told to. */
-export const reusesRunningStack = process.env.FJORDVEI_REUSE === '1';
-
-/** A test run's global set-up. It returns the teardown. */
-export async function emulatorsForTests(
-  only: readonly EmulatorName[],
+/**
+ * A test run's global set-up, which returns its teardown. With FJORDVEI_REUSE=1 it starts nothing,
+ * and the tests use what is already running.
+ */
+export async function startForTests(
+  start: () => Promise<{ stop(): Promise<void> }>,
 ): Promise<(() => Promise<void>) | undefined> {
-  if (!reusesRunningStack) return (await startEmulators({ only })).stop;
-  Object.assign(process.env, ADMIN_ENV);
+  if (process.env.FJORDVEI_REUSE !== '1') return (await start()).stop;
+
+  const advice = 'Start `npm run dev -- --temporary --no-fleet` first, or unset FJORDVEI_REUSE.';
+  await requireListening('firestore', advice);
+  if ((await stackMarker().get()).get('keepsData')) {
+    throw new SetupError(`Tests would erase the data that \`npm run dev\` keeps. ${advice}`);
+  }
   return undefined;
 }

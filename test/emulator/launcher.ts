@@ -30,17 +30,21 @@ export interface Emulators {
 
 const READY_LINE = 'All emulators ready';
 
+export async function checkEmulatorsCanStart(only: readonly EmulatorName[]): Promise<void> {
+  requireProgram('firebase', 'Install it with `npm install -g firebase-tools@14`.');
+  requireProgram('java', 'Install Java 17 or later, which the Firestore emulator runs on.');
+  await requireFreePorts(portsFor(only));
+}
+
 /** Starts the emulators and points this process's firebase-admin at them. They end when it does. */
 export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
-  const cli = requireProgram('firebase', 'Install it with `npm install -g firebase-tools@14`.');
-  requireProgram('java', 'Install Java 17 or later, which the Firestore emulator runs on.');
-  await requireFreePorts(portsFor(options.only));
+  await checkEmulatorsCanStart(options.only);
 
   const workDir = mkdtempSync(path.join(tmpdir(), 'fjordvei-'));
   const stopWatching = await buildFunctions(workDir, options);
   const supervisor = fork(
     fromRoot('test/emulator/supervisor.cjs'),
-    [workDir, cli, ...cliArguments(options)],
+    [workDir, 'firebase', ...cliArguments(options)],
     {
       env: configureCli(workDir),
       execArgv: [],

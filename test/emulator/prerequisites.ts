@@ -10,10 +10,8 @@ export function findProgram(...names: string[]): string | undefined {
   return names.flatMap(name => folders.map(folder => path.join(folder, name))).find(existsSync);
 }
 
-export function requireProgram(name: string, advice: string): string {
-  const program = findProgram(name);
-  if (!program) throw new SetupError(`\`${name}\` is not on PATH. ${advice}`);
-  return program;
+export function requireProgram(name: string, advice: string): void {
+  if (!findProgram(name)) throw new SetupError(`\`${name}\` is not on PATH. ${advice}`);
 }
 
 function isFree(port: number): Promise<boolean> {
@@ -30,4 +28,9 @@ export async function requireFreePorts(names: readonly PortName[]): Promise<void
       `Port ${PORTS[name]} (${name}) is in use. Stop what is using it, or move every port by setting FJORDVEI_PORT_OFFSET to another multiple of 100.`,
     );
   }
+}
+
+export async function requireListening(name: PortName, advice: string): Promise<void> {
+  if (await isFree(PORTS[name]))
+    throw new SetupError(`Nothing is on port ${PORTS[name]}. ${advice}`);
 }

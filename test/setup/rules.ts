@@ -1,3 +1,4 @@
-import { emulatorsForTests } from '../emulator/forTests';
+import { startForTests } from '../emulator/forTests';
+import { startEmulators } from '../emulator/launcher';
 
-export default () => emulatorsForTests(['firestore']);
+export default () => startForTests(() => startEmulators({ only: ['firestore'] }));

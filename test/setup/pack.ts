@@ -1,0 +1,5 @@
+import { ensurePack } from '../../geo/build/ensurePack';
+
+export default async () => {
+  await ensurePack();
+};
