@@ -1,7 +1,9 @@
 import type { z } from 'zod';
+import type { Rental } from '../booking';
 import { idSchema } from '../fields';
 import { rentalCodeSchema, vehicleSchema } from '../fleet';
 import { addDays, halfHoursOn, HOUR, startOfDay } from '../time';
+import { mayOperate } from './licence';
 import { MAX_HOURS, overlaps, periodProblem, spanOf, type Period, type Span } from './period';
 import type { OpeningHours } from './station';
 
@@ -47,6 +49,11 @@ export function mergeSpans(spans: readonly Span[]): Span[] {
 
 export function freeDuring(vehicles: readonly Listing[], span: Span): Listing[] {
   return vehicles.filter(({ taken }) => !taken.some(other => overlaps(other, span)));
+}
+
+/** A replacement is of the same kind, and asks no more of the renter than they have declared. */
+export function canReplace(vehicle: RentalVehicle, { serviceCode, declaration }: Rental): boolean {
+  return vehicle.serviceCode === serviceCode && mayOperate(vehicle, declaration);
 }
 
 function groupKey(vehicle: Listing): string {

@@ -30,8 +30,8 @@ export const rentalFields = {
   driverId: idSchema,
   /** What the rider declared. Null when the vehicle asks for no licence. */
   declaration: declarationSchema.nullable(),
-  /** Further hours whose time is reserved while the bank is asked. */
-  extension: z.object({ id: idSchema, hours: z.int() }).nullable(),
+  /** The hours in all of an extension whose time is reserved while the bank is asked. */
+  extendingTo: z.int().nullable(),
   /** `waiting`: the previous renter is overdue. `over`: they came back after this rental's start. */
   delay: z.enum(['waiting', 'over']).nullable(),
   handOver: z.object({ at: instantSchema, checked: z.enum(['code', 'id']) }).nullable(),

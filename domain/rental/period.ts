@@ -1,9 +1,9 @@
-import { DAY, HALF_HOUR, HOUR } from '../time';
+import { DAY, HALF_HOUR, HOUR, stepsBetween } from '../time';
 import { handsOutAt, takesBackAt, type OpeningHours } from './station';
 
 export const MIN_HOURS = 1;
 export const MAX_HOURS = 12;
-export const RENTAL_HORIZON_MS = 30 * DAY;
+const RENTAL_HORIZON_MS = 30 * DAY;
 
 export interface Period {
   start: number;
@@ -61,4 +61,15 @@ export function periodProblem(
   if (period.start > now + RENTAL_HORIZON_MS) return 'too_far_ahead';
   if (!handsOutAt(openingHours, period.start)) return 'closed_at_start';
   return takesBackAt(openingHours, endOf(period)) ? null : 'closed_at_return';
+}
+
+/** The first start that fits the opening hours, or the next half-hour when none ever does. */
+export function soonestStart(
+  hours: number,
+  openingHours: OpeningHours | null,
+  now: number,
+): number {
+  const next = nextHalfHour(now);
+  const fits = (start: number): boolean => !periodProblem({ start, hours }, openingHours, now);
+  return stepsBetween(next, next + 2 * DAY, HALF_HOUR).find(fits) ?? next;
 }

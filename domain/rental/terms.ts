@@ -1,13 +1,13 @@
 import type { Rental } from '../booking';
+import { CANCEL_FEE_ORE } from '../cancellation';
 import { sumOfLines, type Fare, type FareLine } from '../fare';
 import type { ServiceType } from '../fleet';
 import { HOUR, MINUTE } from '../time';
 import { endOf, hoursProblem, type PeriodProblem } from './period';
 import { takesBackAt, type OpeningHours } from './station';
 
-export const RENTAL_CANCEL_FEE_ORE = 5000;
-export const HAND_OVER_EARLY_MS = 30 * MINUTE;
-export const NO_SHOW_AFTER_MS = 30 * MINUTE;
+const HAND_OVER_EARLY_MS = 30 * MINUTE;
+const NO_SHOW_AFTER_MS = 30 * MINUTE;
 export const LATE_GRACE_MS = 15 * MINUTE;
 
 interface Extras {
@@ -36,7 +36,7 @@ export function rentalCancelFeeOre(
   { scheduledFor, endsAt, delay }: Pick<Rental, 'scheduledFor' | 'endsAt' | 'delay'>,
   now: number,
 ): number {
-  return now <= scheduledFor || now >= endsAt || delay !== null ? 0 : RENTAL_CANCEL_FEE_ORE;
+  return now <= scheduledFor || now >= endsAt || delay !== null ? 0 : CANCEL_FEE_ORE;
 }
 
 export function handOverFrom({ scheduledFor }: Pick<Rental, 'scheduledFor'>): number {

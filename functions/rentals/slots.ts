@@ -1,13 +1,10 @@
-import {
-  GrpcStatus,
-  type DocumentReference,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Rental } from '../../domain/booking';
 import { Refusal } from '../../domain/errors';
-import { MAX_HOURS, overlaps, type Span } from '../../domain/rental/period';
+import { MAX_HOURS, overlaps, spanOf, type Span } from '../../domain/rental/period';
 import { HALF_HOUR, HOUR, stepsBetween } from '../../domain/time';
+import { alreadyExists } from '../core/documents';
+import type { Work } from '../core/transact';
 
 const SLOTS = 'slots';
 /** Firestore's limit on the values of one `in` filter. */
@@ -17,8 +14,12 @@ export interface TakenSpan extends Span {
   vehicleId: string;
 }
 
+function slotRef(db: Firestore, vehicleId: string, at: number): DocumentReference {
+  return db.doc(`${SLOTS}/${vehicleId}_${at}`);
+}
+
 function slotRefs(db: Firestore, vehicleId: string, { from, until }: Span): DocumentReference[] {
-  return stepsBetween(from, until, HALF_HOUR).map(at => db.doc(`${SLOTS}/${vehicleId}_${at}`));
+  return stepsBetween(from, until, HALF_HOUR).map(at => slotRef(db, vehicleId, at));
 }
 
 export function pickupCodeRef(db: Firestore, { id, riderId }: Rental): DocumentReference {
@@ -26,15 +27,15 @@ export function pickupCodeRef(db: Firestore, { id, riderId }: Rental): DocumentR
 }
 
 /** All the time that an open rental holds, a pending extension included. */
-export function heldSpan({ scheduledFor, endsAt, extension }: Rental): Span {
-  return { from: scheduledFor, until: endsAt + (extension?.hours ?? 0) * HOUR };
+export function heldSpan({ scheduledFor, rentalHours, extendingTo }: Rental): Span {
+  return spanOf({ start: scheduledFor, hours: extendingTo ?? rentalHours });
 }
 
 /**
  * Creates one document for each half-hour. Nothing is read, so contenders never wait on each
  * other's locks: the commit fails at once for all but the first. See `refuseIfTaken`.
  */
-export function takeSlots(tx: Transaction, db: Firestore, rental: Rental, span: Span): void {
+export function takeSlots({ db, tx }: Work, rental: Rental, span: Span): void {
   const { id: bookingId, vehicleId } = rental;
   // Only the first slot carries the span, so that availability costs one read for each rental.
   slotRefs(db, vehicleId, span).forEach((slot, index) =>
@@ -42,21 +43,27 @@ export function takeSlots(tx: Transaction, db: Firestore, rental: Rental, span: 
   );
 }
 
-export function dropSlots(tx: Transaction, db: Firestore, rental: Rental, span: Span): void {
+export function dropSlots({ db, tx }: Work, rental: Rental, span: Span): void {
   for (const slot of slotRefs(db, rental.vehicleId, span)) tx.delete(slot);
 }
 
 /** Gives up a rental's time and pickup code, in the one transaction that ends or abandons it. */
-export function freeSlots(tx: Transaction, db: Firestore, rental: Rental): void {
-  dropSlots(tx, db, rental, heldSpan(rental));
-  tx.delete(pickupCodeRef(db, rental));
+export function freeSlots(work: Work, rental: Rental): void {
+  dropSlots(work, rental, heldSpan(rental));
+  work.tx.delete(pickupCodeRef(work.db, rental));
 }
 
 /** For the `catch` of a transaction that takes slots. */
 export function refuseIfTaken(error: unknown): never {
-  const taken =
-    error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
-  throw taken ? new Refusal('time_taken') : error;
+  throw alreadyExists(error) ? new Refusal('time_taken') : error;
+}
+
+export async function isSlotTaken(
+  { db, tx }: Work,
+  vehicleId: string,
+  at: number,
+): Promise<boolean> {
+  return (await tx.get(slotRef(db, vehicleId, at))).exists;
 }
 
 export async function takenSpans(

@@ -33,6 +33,10 @@ export const rentalErrors: Wording<RentalErrorCode> = {
     en: 'That one is not for rent at the moment.',
     nb: 'Denne leies ikke ut akkurat nå.',
   },
+  own_vehicle: {
+    en: 'You are its host, so you cannot rent it.',
+    nb: 'Du er vert for denne, så du kan ikke leie den.',
+  },
   time_taken: {
     en: 'Someone else has booked that time. You have not been charged.',
     nb: 'Noen andre har bestilt den tiden. Du er ikke belastet.',
@@ -61,7 +65,15 @@ export const rentalErrors: Wording<RentalErrorCode> = {
     en: 'You can mark a no-show from 30 minutes after the start.',
     nb: 'Du kan registrere «ikke møtt» fra 30 minutter etter start.',
   },
+  renter_needs_card: {
+    en: 'The renter must choose another card in their app first.',
+    nb: 'Leietakeren må først velge et annet kort i appen.',
+  },
   vehicle_out: { en: 'Another renter still has it.', nb: 'En annen leietaker har den fortsatt.' },
+  no_replacement: {
+    en: 'That one is of another kind, or needs another licence.',
+    nb: 'Denne er av en annen type, eller krever et annet bevis.',
+  },
   wrong_code: {
     en: 'That is not the code. Ask the renter to read it again.',
     nb: 'Koden stemmer ikke. Be leietakeren lese den på nytt.',

@@ -1,0 +1,58 @@
+import type { Rental } from '../../domain/booking';
+import type { CommandRequest } from '../../domain/commands';
+import type { Moved } from '../../domain/commands/ride';
+import { Refusal } from '../../domain/errors';
+import { noShowFrom, rentalCancelFeeOre } from '../../domain/rental/terms';
+import { cancellationLines, move } from '../bookings/move';
+import { ownBooking } from '../bookings/store';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact, type Work } from '../core/transact';
+import { currentDelay } from './delays';
+
+/** Looks for itself whether the vehicle is overdue, so that a late job never costs a rider a fee. */
+async function feeNow(work: Work, rental: Rental): Promise<number> {
+  if (rental.state !== 'confirmed' || rentalCancelFeeOre(rental, work.now) === 0) return 0;
+  return rentalCancelFeeOre({ ...rental, delay: await currentDelay(work, rental) }, work.now);
+}
+
+export function cancelRental(
+  services: Services,
+  caller: Caller,
+  { bookingId, seenFeeOre }: CommandRequest<'cancelRental'>,
+): Promise<Moved> {
+  return transact(services, async work => {
+    const rental = await ownBooking(work, caller, 'rider', bookingId, 'rental');
+    const feeOre = await feeNow(work, rental);
+    if (feeOre > seenFeeOre) throw new Refusal('fee_changed', feeOre);
+    const fareLines = cancellationLines(feeOre);
+    return { state: move(work, rental, 'cancelled_by_rider', 'rider', { fareLines }).state };
+  });
+}
+
+export function markNoShow(
+  services: Services,
+  caller: Caller,
+  { bookingId }: CommandRequest<'markNoShow'>,
+): Promise<Moved> {
+  return transact(services, async work => {
+    const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
+    if (work.now < noShowFrom(rental)) throw new Refusal('too_early_for_no_show');
+    const changes = {
+      cancelReason: 'no_show',
+      fareLines: cancellationLines(await feeNow(work, rental)),
+    };
+    return { state: move(work, rental, 'cancelled_by_rider', 'driver', changes).state };
+  });
+}
+
+export function cancelHosting(
+  services: Services,
+  caller: Caller,
+  { bookingId, reason: cancelReason }: CommandRequest<'cancelHosting'>,
+): Promise<Moved> {
+  return transact(services, async work => {
+    const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
+    return { state: move(work, rental, 'cancelled_by_driver', 'driver', { cancelReason }).state };
+  });
+}

@@ -1,0 +1,83 @@
+import { randomInt } from 'node:crypto';
+import type { Rental } from '../../domain/booking';
+import type { CommandRequest } from '../../domain/commands';
+import type { Moved } from '../../domain/commands/ride';
+import { Refusal } from '../../domain/errors';
+import { PICKUP_CODE_LENGTH, type PickupCode } from '../../domain/rental/booking';
+import { licenceFor, mayOperate } from '../../domain/rental/licence';
+import { endOf, periodProblem } from '../../domain/rental/period';
+import { handOverFrom, rentalFare } from '../../domain/rental/terms';
+import { HOUR, SECOND } from '../../domain/time';
+import { confirmBooking, type Draft } from '../bookings/confirm';
+import { move } from '../bookings/move';
+import { activeTariff } from '../core/fleet';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import type { Work } from '../core/transact';
+import { enqueue } from '../jobs/job';
+import { assignmentOf, vehicleAtStation } from './fleet';
+import { heldSpan, pickupCodeRef, refuseIfTaken, takeSlots } from './slots';
+
+type Request = CommandRequest<'confirmRental'>;
+
+async function draftRental(
+  services: Services,
+  { uid }: Caller,
+  request: Request,
+): Promise<Draft<Rental>> {
+  const { station, vehicle } = await vehicleAtStation(services, request);
+  const problem = periodProblem(request, station.openingHours, services.clock.now());
+  if (problem) throw new Refusal(problem);
+  if (!mayOperate(vehicle, request.declaration)) throw new Refusal('licence_needed');
+
+  const [tariff, assignment] = await Promise.all([
+    activeTariff(services, vehicle.serviceCode),
+    assignmentOf(services, vehicle, uid),
+  ]);
+  const { totalOre, lines } = rentalFare(tariff, request.hours);
+  if (tariff.depositOre !== request.seenDepositOre) throw new Refusal('price_changed', totalOre);
+  return {
+    ...assignment,
+    kind: 'rental',
+    serviceCode: vehicle.serviceCode,
+    stationId: station.id,
+    pickup: { label: station.name, lat: station.lat, lng: station.lng },
+    dropoff: null,
+    scheduledFor: request.start,
+    rentalHours: request.hours,
+    endsAt: endOf(request),
+    estDistanceM: 0,
+    estDurationS: (request.hours * HOUR) / SECOND,
+    tariff,
+    quoteOre: totalOre,
+    fareLines: lines,
+    declaration: licenceFor(vehicle) === 'none' ? null : request.declaration,
+    extendingTo: null,
+    delay: null,
+    handOver: null,
+    depositKept: null,
+  };
+}
+
+function newPickupCode(): PickupCode {
+  const code = String(randomInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0');
+  return { code, wrongTries: 0 };
+}
+
+function promote(work: Work, rental: Rental): Rental {
+  work.tx.set(pickupCodeRef(work.db, rental), newPickupCode());
+  enqueue(work, { kind: 'watchRental', bookingId: rental.id }, handOverFrom(rental));
+  return move(work, rental, 'confirmed', 'system');
+}
+
+export function confirmRental(
+  services: Services,
+  caller: Caller,
+  request: Request,
+): Promise<Moved> {
+  return confirmBooking<Rental>(services, caller, request, {
+    draft: () => draftRental(services, caller, request),
+    reserve: (work, rental) => takeSlots(work, rental, heldSpan(rental)),
+    promote,
+  }).catch(refuseIfTaken);
+}

@@ -1,0 +1,74 @@
+import type { Rental } from '../../domain/booking';
+import type { CommandRequest } from '../../domain/commands';
+import type { Moved } from '../../domain/commands/ride';
+import { Refusal } from '../../domain/errors';
+import { MAX_WRONG_CODES, pickupCodeSchema } from '../../domain/rental/booking';
+import { chargeableLateHours, handOverFrom, rentalFare } from '../../domain/rental/terms';
+import { HALF_HOUR } from '../../domain/time';
+import { move } from '../bookings/move';
+import { ownBooking } from '../bookings/store';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact, type Work } from '../core/transact';
+import { rentalsOf } from './delays';
+import { isSlotTaken, pickupCodeRef } from './slots';
+
+async function checkReady(work: Work, rental: Rental): Promise<void> {
+  const { vehicleId, scheduledFor, endsAt } = rental;
+  if (rental.state !== 'confirmed' || work.now >= endsAt) throw new Refusal('wrong_state');
+  if (work.now < handOverFrom(rental)) throw new Refusal('too_early_to_hand_over');
+  if (rental.paymentStatus === 'needs_card') throw new Refusal('renter_needs_card');
+  const anothersTime =
+    work.now < scheduledFor && (await isSlotTaken(work, vehicleId, scheduledFor - HALF_HOUR));
+  if (anothersTime || (await rentalsOf(work, vehicleId, 'active')).length > 0) {
+    throw new Refusal('vehicle_out');
+  }
+}
+
+/** Counts a wrong try. */
+async function codeMatches({ db, tx }: Work, rental: Rental, typed: string): Promise<boolean> {
+  const ref = pickupCodeRef(db, rental);
+  const { code, wrongTries } = pickupCodeSchema.parse((await tx.get(ref)).data());
+  if (wrongTries >= MAX_WRONG_CODES) throw new Refusal('code_locked');
+  if (typed !== code) tx.update(ref, { wrongTries: wrongTries + 1 });
+  return typed === code;
+}
+
+export async function handOverRental(
+  services: Services,
+  caller: Caller,
+  { bookingId, proof, licenceChecked }: CommandRequest<'handOverRental'>,
+): Promise<Moved> {
+  const handedOver = await transact(services, async work => {
+    const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
+    if (rental.state === 'active') return rental;
+    await checkReady(work, rental);
+    if (rental.declaration && !licenceChecked) throw new Refusal('licence_unchecked');
+    // Refusing in here would roll back the count of wrong tries.
+    if ('code' in proof && !(await codeMatches(work, rental, proof.code))) return null;
+    const checked = 'code' in proof ? 'code' : 'id';
+    return move(work, rental, 'active', 'driver', {
+      handOver: { at: work.now, checked },
+      delay: null,
+    });
+  });
+  if (!handedOver) throw new Refusal('wrong_code');
+  return { state: handedOver.state };
+}
+
+export function takeBackRental(
+  services: Services,
+  caller: Caller,
+  { bookingId, lateHours, depositKept }: CommandRequest<'takeBackRental'>,
+): Promise<Moved> {
+  return transact(services, async work => {
+    const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
+    const depositKeptOre = depositKept?.amountOre ?? 0;
+    if (lateHours > chargeableLateHours(rental, work.now)) throw new Refusal('late_hours_too_many');
+    if (depositKeptOre > rental.tariff.depositOre) throw new Refusal('deposit_exceeded');
+    const { lines } = rentalFare(rental.tariff, rental.rentalHours, { lateHours, depositKeptOre });
+    return {
+      state: move(work, rental, 'completed', 'driver', { fareLines: lines, depositKept }).state,
+    };
+  });
+}

@@ -1,0 +1,30 @@
+import { hasEnded, type Rental } from '../../domain/booking';
+import { handOverFrom } from '../../domain/rental/terms';
+import { move } from '../bookings/move';
+import { findBooking, updateBooking } from '../bookings/store';
+import { transact, type Work } from '../core/transact';
+import type { JobHandler } from '../jobs/job';
+import { currentDelay } from './delays';
+
+async function watchUncollected(work: Work, rental: Rental): Promise<number | void> {
+  const next = [handOverFrom(rental), rental.scheduledFor, rental.endsAt].find(at => at > work.now);
+  if (next === undefined) {
+    move(work, rental, 'cancelled_by_driver', 'system', { cancelReason: 'not_collected' });
+  } else if (work.now >= handOverFrom(rental)) {
+    const delay = await currentDelay(work, rental);
+    if (delay !== rental.delay) updateBooking(work, rental, { delay });
+  }
+  return next;
+}
+
+/**
+ * Looks at a rental half an hour before its start and at its start, for a vehicle that is not back,
+ * and at its end, when one that nobody has acted on lapses.
+ */
+export const watchRental: JobHandler = (services, { bookingId }) =>
+  transact(services, async work => {
+    const rental = await findBooking(work, bookingId, 'rental');
+    if (!rental || hasEnded(rental)) return;
+    if (rental.state === 'confirmed') return watchUncollected(work, rental);
+    if (work.now < rental.endsAt) return rental.endsAt;
+  });
