@@ -3,6 +3,7 @@ import { geohashForLocation } from 'geofire-common';
 import { bookingSchema, type Ride } from '../../domain/booking';
 import { vehicleSchema, type DriverStatus, type Vehicle } from '../../domain/fleet';
 import { offerSchema, type Offer } from '../../domain/offer';
+import { SECOND } from '../../domain/time';
 import type { FirebaseClient } from './firebase';
 import { listenToQuery, type Listener, type Unsubscribe } from './listen';
 
@@ -15,8 +16,9 @@ export function writeDriverStatus(
   return setDoc(doc(db, 'driverStatus', status.driverId), { ...status, geohash });
 }
 
+/** If this fails, the server passes the driver over once the last position is a minute old. */
 export function writeDriverOffline({ db }: FirebaseClient, driverId: string): Promise<void> {
-  return updateDoc(doc(db, 'driverStatus', driverId), { online: false });
+  return updateDoc(doc(db, 'driverStatus', driverId), { online: false }).catch(() => undefined);
 }
 
 export function listenToOwnVehicles(
@@ -55,5 +57,14 @@ export function listenToJobs(
   return listenToQuery(jobs, bookingSchema, {
     onData: bookings => onData(bookings.filter(booking => booking.kind === 'ride')),
     onLink,
+  });
+}
+
+/** After a sign-out the write would be refused. Without a signal, sign-out goes ahead anyway. */
+export function writeOfflineAtSignOut(firebase: FirebaseClient, driverId: string): Unsubscribe {
+  return firebase.auth.beforeAuthStateChanged(async user => {
+    if (user) return;
+    const patience = new Promise(resolve => setTimeout(resolve, 2 * SECOND));
+    await Promise.race([writeDriverOffline(firebase, driverId), patience]);
   });
 }

@@ -1,0 +1,1 @@
+export type DriverTabParams = Record<'Drive' | 'Hosting' | 'Profile', undefined>;

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { BookingState, Ride } from '../../../../domain/booking';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Divider,
+  Fill,
+  LabelValue,
+  MapSheet,
+  Row,
+  StopsTimeline,
+  Text,
+  TextScaleCap,
+} from '../../../components';
+import { useFormat } from '../../../helpers/format';
+import { callNumber, openDirections } from '../../../helpers/links';
+import { useAnnouncement } from '../../../helpers/useAnnouncement';
+import { useHeight } from '../../../helpers/useHeight';
+import { useTrack } from '../../../stores/driver';
+import { spacing, useStacked } from '../../../theme';
+import { CancelJob } from '../components/CancelJob/CancelJob';
+import { JobMap } from '../components/JobMap/JobMap';
+import { JobStep, type Leg } from '../components/JobStep/JobStep';
+import { TroubleBanner } from '../components/TroubleBanner/TroubleBanner';
+import { styles } from './styles';
+
+const LEGS: Partial<Record<BookingState, Leg>> = { arrived: 'atPickup', in_progress: 'onTrip' };
+
+export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
+  const { t } = useTranslation(['driver', 'common']);
+  const format = useFormat();
+  const { top } = useSafeAreaInsets();
+  const tight = useStacked();
+  const [banners, measureBanners] = useHeight();
+  const [sheet, setSheet] = useState(0);
+  const finished = useTrack(track => track.finished);
+
+  const leg = LEGS[job.state] ?? 'toPickup';
+  const target = leg === 'onTrip' ? job.dropoff : job.pickup;
+  const { name, phone } = job.rider;
+  const dueAt = job.scheduledFor ?? job.approach?.etaAt;
+  useAnnouncement(t(`job.${leg}`));
+
+  return (
+    <View style={styles.screen}>
+      <JobMap job={job} approaching={leg === 'toPickup'} insets={{ top: banners, bottom: sheet }} />
+      <View onLayout={measureBanners} style={[styles.banners, { paddingTop: top + spacing.sm }]}>
+        <TextScaleCap>
+          <TroubleBanner floating />
+        </TextScaleCap>
+      </View>
+      <MapSheet
+        peek={job.note || finished ? 240 : 150}
+        mapClearance={160}
+        onHeightChange={(height, expanded) => expanded || setSheet(height)}
+        title={
+          <>
+            <Text variant="heading" role="heading">
+              {t(`job.${leg}`)}
+            </Text>
+            {!tight && <Text tone="muted">{target.label}</Text>}
+          </>
+        }
+        footer={<JobStep job={job} leg={leg} />}
+      >
+        {finished && (
+          <Banner
+            icon="cloud-upload-outline"
+            title={t('job.queued')}
+            message={t('job.queuedHelp')}
+          />
+        )}
+        <Row gap="md">
+          {!tight && <Avatar name={name} />}
+          <Fill>
+            <Text variant="strong">{name}</Text>
+            {leg === 'toPickup' && dueAt !== undefined && (
+              <Text tone="muted">
+                {t(job.scheduledFor === null ? 'job.expectedAt' : 'job.bookedFor', {
+                  time: format.time(dueAt),
+                })}
+              </Text>
+            )}
+            {leg === 'atPickup' && <Text tone="muted">{t('job.riderTold')}</Text>}
+          </Fill>
+        </Row>
+        {job.note !== '' && (
+          <Banner icon="chatbubble-outline" title={t('job.note')} message={job.note} />
+        )}
+        <Row wrap>
+          {phone !== null && (
+            <Button
+              variant="outlined"
+              icon="call-outline"
+              label={t('common:call')}
+              onPress={() => callNumber(phone)}
+              style={styles.action}
+            />
+          )}
+          <Button
+            variant="outlined"
+            icon="navigate-outline"
+            label={t('job.directions')}
+            onPress={() => openDirections(target)}
+            style={styles.action}
+          />
+        </Row>
+        <Divider />
+        <StopsTimeline
+          pickup={job.pickup.label}
+          destination={job.dropoff.label}
+          destinationDetail={`${format.distance(job.estDistanceM)} · ${format.duration(job.estDurationS)}`}
+        />
+        <LabelValue label={t('job.fare')} value={format.money(job.quoteOre)} />
+        {leg !== 'onTrip' && <CancelJob bookingId={job.id} />}
+      </MapSheet>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { DriverStatus } from '../../../../domain/fleet';
+import { call } from '../../../services/commands';
+import { writeDriverStatus } from '../../../services/driver';
+import type { FirebaseClient } from '../../../services/firebase';
+import { serverNow } from '../../../services/serverClock';
+import { useDriver, useDriverSignals } from '../../../stores/driver';
+import { sendPositions } from './positionSender';
+
+type Identity = Pick<DriverStatus, 'driverId' | 'vehicleId' | 'serviceCode'>;
+
+/** Writes the driver's status until the returned function is called. */
+export function sharePosition(
+  firebase: FirebaseClient,
+  identity: Identity,
+  everyMs: number,
+): () => void {
+  return sendPositions({
+    everyMs,
+    latest: () => useDriverSignals.getState().position,
+    write: ({ at, ...position }) =>
+      writeDriverStatus(firebase, {
+        ...identity,
+        ...position,
+        online: true,
+        updatedAt: Math.round(at + serverNow() - Date.now()),
+      }),
+    onAnswer(accepted) {
+      useDriverSignals.setState({ sharing: accepted ? 'accepted' : 'refused' });
+      const { job } = useDriver.getState();
+      if (!accepted || job?.state !== 'accepted') return;
+      // If this fails, the next position sends it again.
+      call(firebase, 'markOnTheWay', { bookingId: job.id }).catch(() => undefined);
+    },
+  });
+}

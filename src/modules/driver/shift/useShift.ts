@@ -1,0 +1,86 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { MINUTE, SECOND } from '../../../../domain/time';
+import { i18n } from '../../../i18n';
+import { useServices, type AppServices } from '../../../providers/services';
+import { call } from '../../../services/commands';
+import { writeDriverOffline, writeOfflineAtSignOut } from '../../../services/driver';
+import { useDriver, useDriverSignals, useTrack } from '../../../stores/driver';
+import { chosenVehicle, liveJob } from './choices';
+import { sendCompletion } from './completion';
+import { followGps } from './followGps';
+import { followWork } from './followWork';
+import { SEND_EVERY_MS } from './positionSender';
+import { sharePosition } from './sharePosition';
+
+/** Holds the GPS, the screen and the background task until the returned function is called. */
+function stayOnDuty({ firebase, location, keepAwake }: AppServices, driverId: string): () => void {
+  const releases = [
+    followGps(location),
+    keepAwake(),
+    writeOfflineAtSignOut(firebase, driverId),
+    location.keepRunningInBackground(i18n.t('notice', { ns: 'driver', returnObjects: true })),
+  ];
+  return () => {
+    releases.forEach(release => release());
+    void writeDriverOffline(firebase, driverId);
+  };
+}
+
+/** True once the server's time is known, without which a position cannot be dated. */
+function useClockIsSet(enabled: boolean): boolean {
+  const { firebase } = useServices();
+  const { data = false } = useQuery({
+    queryKey: ['driverClock'],
+    queryFn: () => call(firebase, 'ping', {}).then(() => true),
+    enabled,
+    refetchInterval: ({ state }) => (state.data ? 5 * MINUTE : 3 * SECOND),
+    refetchIntervalInBackground: true,
+  });
+  return data;
+}
+
+/** Everything that runs behind the driver's screens. Leaving driver mode ends the shift. */
+export function useShift(driverId: string): void {
+  const services = useServices();
+  const { firebase } = services;
+  const online = useDriver(driver => driver.online);
+  const vehicle = useDriver(chosenVehicle);
+  const job = useDriver(liveJob);
+  const finished = useTrack(track => track.finished);
+  const denied = useDriverSignals(signals => signals.gps === 'denied');
+  const clockIsSet = useClockIsSet(online);
+
+  const jobId = job?.id;
+  const vehicleId = job?.vehicleId ?? vehicle?.id;
+  const serviceCode = job?.serviceCode ?? vehicle?.serviceCode;
+  const mustStop = online && !job && (denied || !vehicle);
+
+  useEffect(() => {
+    const stop = followWork(firebase, driverId);
+    return () => {
+      stop();
+      useDriver.setState({ online: false });
+    };
+  }, [firebase, driverId]);
+
+  useEffect(() => {
+    if (mustStop) useDriver.setState({ online: false });
+  }, [mustStop]);
+
+  useEffect(
+    () => (online ? stayOnDuty(services, driverId) : undefined),
+    [services, driverId, online],
+  );
+
+  useEffect(() => {
+    if (!online || !clockIsSet || !vehicleId || !serviceCode) return;
+    const everyMs = jobId ? SEND_EVERY_MS.onJob : SEND_EVERY_MS.idle;
+    return sharePosition(firebase, { driverId, vehicleId, serviceCode }, everyMs);
+  }, [firebase, driverId, online, clockIsSet, vehicleId, serviceCode, jobId]);
+
+  useEffect(
+    () => (jobId && finished && clockIsSet ? sendCompletion(firebase, jobId) : undefined),
+    [firebase, jobId, finished, clockIsSet],
+  );
+}

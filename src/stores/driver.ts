@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { bookingSchema } from '../../domain/booking';
+import { vehicleSchema } from '../../domain/fleet';
+import { pointSchema } from '../../domain/geometry';
+import type { Offer } from '../../domain/offer';
+import type { VehiclePosition } from '../map/types';
+import { createUserStore } from './userStore';
+
+const [rideSchema] = bookingSchema.options;
+
+export const useDriver = createUserStore(
+  'driver',
+  {
+    version: 1,
+    schema: z.object({
+      online: z.boolean(),
+      vehicleId: z.string().nullable(),
+      /** Null until they have loaded. */
+      vehicles: z.array(vehicleSchema).nullable(),
+      /** The live ride, or the last one until its outcome has been seen. */
+      job: rideSchema.nullable(),
+    }),
+  },
+  { online: false, vehicleId: null, vehicles: null, job: null },
+);
+
+/** The way driven on a trip, timed by the device's clock. */
+export const useTrack = createUserStore(
+  'driverTrack',
+  {
+    version: 1,
+    schema: z.object({
+      points: z.array(pointSchema.extend({ at: z.number() })),
+      /** The driver has tapped Completed, whether or not the server knows yet. */
+      finished: z.boolean(),
+    }),
+  },
+  { points: [], finished: false },
+);
+
+interface DriverSignals {
+  offers: Offer[];
+  /** Timed by the device's clock. */
+  position: VehiclePosition | null;
+  gps: 'finding' | 'found' | 'denied' | 'unavailable';
+  /** What became of the last position that was sent. */
+  sharing: 'waiting' | 'accepted' | 'refused';
+  /** The job listener hears the server. */
+  listening: boolean;
+}
+
+/** What is true only for the moment, and so is not kept on the device. */
+export const useDriverSignals = create<DriverSignals>(() => ({
+  offers: [],
+  position: null,
+  gps: 'finding',
+  sharing: 'waiting',
+  listening: true,
+}));
