@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { fareLineSchema } from './fare';
 import { idSchema, oreSchema } from './fields';
 import { rentalCodeSchema, rideCodeSchema, serviceTypeSchema, vehicleSchema } from './fleet';
+import { offerSchema } from './offer';
 import { stopSchema } from './places';
 import { rentalFields } from './rental/booking';
 import { instantSchema } from './time';
@@ -79,7 +80,14 @@ const rideSchema = z.object({
   /** The quoted route, as an encoded path. */
   path: z.string(),
   estimated: z.boolean(),
-  search: z.object({ startedAt: instantSchema, askedDriverIds: z.array(idSchema) }).nullable(),
+  search: z
+    .object({
+      startedAt: instantSchema,
+      askedDriverIds: z.array(idSchema),
+      /** The offer that awaits an answer. */
+      offer: offerSchema.pick({ id: true, driverId: true, expiresAt: true }).nullish(),
+    })
+    .nullable(),
   /** The driver's way to the pickup, frozen at acceptance. */
   approach: z
     .object({

@@ -3,8 +3,9 @@ import { accounts } from './accounts';
 import { bookings } from './bookings';
 import type { CommandHandler, Subject } from './core/subject';
 import { rentals } from './rentals';
+import { rides } from './rides';
 
-export const subjects: readonly Subject[] = [bookings, rentals, accounts];
+export const subjects: readonly Subject[] = [bookings, rides, rentals, accounts];
 
 export const commandHandlers = subjects.flatMap(
   ({ commands }) => Object.entries(commands) as [CommandName, CommandHandler<CommandName>][],

@@ -7,6 +7,7 @@ import { TestServer } from './server';
 
 export * from './flatGeo';
 export * from './people';
+export * from './rides';
 export * from './server';
 
 /** A server of this test's own, with the sample ride tariffs and nothing else. */

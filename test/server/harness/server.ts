@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { SAMPLE_SELLER } from '../../../dev/functions/standIns';
 import type { Booking } from '../../../domain/booking';
 import type { CommandInput, CommandName, CommandResult } from '../../../domain/commands';
 import { errorCodeOf, Refusal } from '../../../domain/errors';
@@ -19,12 +20,6 @@ import { flatGeo } from './flatGeo';
 
 /** Monday 1 February 2027, 10:00 in Norway. */
 export const START = Date.UTC(2027, 1, 1, 9);
-
-const SELLER = {
-  name: 'Eksempel Skyss AS',
-  address: 'Eksempelveien 1, 0150 Oslo',
-  organisationNumber: '999 999 999',
-};
 
 /** The real handlers in this process, on an empty project of the emulator, with a clock that stands still. */
 export class TestServer {
@@ -126,7 +121,7 @@ export class TestServer {
       subjects,
       db: this.db,
       auth: this.auth,
-      seller: SELLER,
+      seller: SAMPLE_SELLER,
       clock: { now: () => this.now },
       geo: () => this.geo,
       payments: this.bank.service(die),

@@ -1,0 +1,67 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { SECOND } from '../../domain/time';
+import type { Services } from '../../functions/core/services';
+import { defineFunctions } from '../../functions/firebase/define';
+import { platformServices } from '../../functions/firebase/platform';
+import { jobsIn } from '../../functions/jobs/job';
+import { sweep } from '../../functions/jobs/runner';
+import { smtpMailer } from '../../functions/mail/mailer';
+import { HOST, PORTS, REGION } from '../../test/emulator/ports';
+import { paymentStandIn } from './paymentStandIn';
+import { recordingPushSender, SAMPLE_SELLER, storedClock, storedPaymentBook } from './standIns';
+
+/** How long to wait for jobs that another worker is running. */
+const PATIENCE_MS = 20 * SECOND;
+
+// With this set, Google's libraries believe that they are in the cloud and call its metadata server.
+delete process.env.K_SERVICE;
+
+const platform = platformServices();
+const { db } = platform;
+const standIns = {
+  payments: paymentStandIn(storedPaymentBook(db)),
+  push: recordingPushSender(db),
+  mailer: smtpMailer({
+    url: `smtp://${HOST}:${PORTS.smtp}`,
+    from: 'Fjordvei <post@fjordvei.example>',
+  }),
+  seller: SAMPLE_SELLER,
+  // The poller finds due jobs by itself.
+  waker: { wake: async () => {} },
+};
+
+async function services(): Promise<Services> {
+  return { ...platform, ...standIns, clock: await storedClock(db) };
+}
+
+async function anyJobRunning({ clock }: Services): Promise<boolean> {
+  return !(await jobsIn(db).where('leasedUntil', '>', clock.now()).limit(1).get()).empty;
+}
+
+const region = REGION;
+module.exports = {
+  ...defineFunctions({ region, services }),
+
+  runDueJobs: onRequest({ region }, async (_request, response) => {
+    const giveUpAt = Date.now() + PATIENCE_MS;
+    // Twice in a row, since another worker may finish a job and enqueue one between the two looks.
+    for (let quiet = 0; quiet < 2 && Date.now() < giveUpAt;) {
+      const current = await services();
+      const ran = await sweep(current);
+      const waiting = ran === 0 && (await anyJobRunning(current));
+      quiet = ran > 0 || waiting ? 0 : quiet + 1;
+      if (waiting) await pause(50);
+    }
+    response.sendStatus(204);
+  }),
+
+  // The benchmark's baselines.
+  bareCall: onCall({ region }, () => null),
+  bareTransaction: onCall<number>({ region }, ({ auth, data }) =>
+    db.runTransaction(async tx => {
+      const { ref } = await tx.get(db.doc(`users/${auth?.uid}`));
+      tx.update(ref, { createdAt: data });
+    }),
+  ),
+};

@@ -1,0 +1,37 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { Firestore } from 'firebase-admin/firestore';
+import { jobsIn } from '../../functions/jobs/job';
+import { runDueJobs } from './runDueJobs';
+import { storedClock } from './standIns';
+
+const POLL_MS = 300;
+
+async function anyJobDue(db: Firestore): Promise<boolean> {
+  const clock = await storedClock(db);
+  return !(await jobsIn(db).where('dueAt', '<=', clock.now()).limit(1).select().get()).empty;
+}
+
+/**
+ * Wakes jobs in place of Cloud Tasks and Cloud Scheduler, since the emulators ignore a task's delay
+ * and never fire a schedule. Returns the function that stops it.
+ */
+export function startJobPoller(db: Firestore): () => void {
+  let stopped = false;
+  async function poll(): Promise<void> {
+    let failing = false;
+    while (!stopped) {
+      try {
+        if (await anyJobDue(db)) await runDueJobs();
+        failing = false;
+      } catch (error) {
+        if (!stopped && !failing) console.warn(`Jobs are not being run: ${String(error)}`);
+        failing = true;
+      }
+      await pause(POLL_MS, undefined, { ref: false });
+    }
+  }
+  void poll();
+  return () => {
+    stopped = true;
+  };
+}

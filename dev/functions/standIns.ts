@@ -1,0 +1,68 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Seller } from '../../domain/account/receipt';
+import { alreadyExists } from '../../functions/core/documents';
+import type { Clock } from '../../functions/core/services';
+import type { PushSender } from '../../functions/notifications/pushSender';
+import {
+  DEV_CLOCK,
+  DEV_PAYMENT_CALLS,
+  DEV_PAYMENT_PLAN,
+  DEV_PUSHES,
+  type DevClock,
+  type DevPush,
+  type PaymentCall,
+  type PaymentOutcome,
+} from './documents';
+import type { PaymentBook } from './paymentStandIn';
+
+export const SAMPLE_SELLER: Seller = {
+  name: 'Eksempel Skyss AS',
+  address: 'Eksempelveien 1, 0150 Oslo',
+  organisationNumber: '999 999 999',
+};
+
+/** The real time, moved by the offset that is stored at this moment. */
+export async function storedClock(db: Firestore): Promise<Clock> {
+  const { offsetMs = 0 }: Partial<DevClock> = (await db.doc(DEV_CLOCK).get()).data() ?? {};
+  return { now: () => Date.now() + Math.round(offsetMs) };
+}
+
+export function storedPaymentBook(db: Firestore): PaymentBook {
+  const plan = db.doc(DEV_PAYMENT_PLAN);
+  const calls = db.collection(DEV_PAYMENT_CALLS);
+  return {
+    async nextOutcome(action) {
+      if (!(await plan.get()).get(action)?.length) return 'approve';
+      return db.runTransaction(async tx => {
+        const [next = 'approve', ...later]: PaymentOutcome[] =
+          (await tx.get(plan)).get(action) ?? [];
+        tx.set(plan, { [action]: later }, { merge: true });
+        return next;
+      });
+    },
+    async record(call) {
+      const ref = calls.doc(encodeURIComponent(call.key));
+      try {
+        await ref.create(call);
+        return call;
+      } catch (error) {
+        if (!alreadyExists(error)) throw error;
+        return (await ref.get()).data() as PaymentCall;
+      }
+    },
+    async callsOf(userId) {
+      const { docs } = await calls.where('userId', '==', userId).get();
+      return docs.map(document => document.data() as PaymentCall);
+    },
+  };
+}
+
+export function recordingPushSender(db: Firestore): PushSender {
+  return {
+    async send(tokens, push) {
+      const record: DevPush = { ...push, tokens, at: Date.now() };
+      await db.collection(DEV_PUSHES).add(record);
+      return { expiredTokens: [] };
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { rideCancellation } from '../../domain/cancellation';
+import type { CommandRequest } from '../../domain/commands';
+import type { Moved } from '../../domain/commands/ride';
+import { Refusal } from '../../domain/errors';
+import { cancellationLines, move } from '../bookings/move';
+import { ownBooking } from '../bookings/store';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact } from '../core/transact';
+import { lastPosition } from './positions';
+
+export async function cancelRide(
+  services: Services,
+  caller: Caller,
+  { bookingId, seenFeeOre }: CommandRequest<'cancelRide'>,
+): Promise<Moved> {
+  const { state } = await transact(services, async work => {
+    const ride = await ownBooking(work, caller, 'rider', bookingId, 'ride');
+    if (ride.state === 'cancelled_by_rider') return ride;
+
+    const position = await lastPosition(services, ride.driverId);
+    const terms = rideCancellation(ride, position?.updatedAt ?? null, work.now);
+    if (!terms.allowed) throw new Refusal('wrong_state');
+    if (terms.feeOre > seenFeeOre) throw new Refusal('fee_changed', terms.feeOre);
+    return move(work, ride, 'cancelled_by_rider', 'rider', {
+      fareLines: cancellationLines(terms.feeOre),
+    });
+  });
+  return { state };
+}

@@ -1,0 +1,93 @@
+import { isLiveRide, type Ride } from '../../domain/booking';
+import type { CommandRequest } from '../../domain/commands';
+import type { Moved } from '../../domain/commands/ride';
+import { Refusal } from '../../domain/errors';
+import { scheduleProblem, SEARCH_LEAD_MS } from '../../domain/schedule';
+import { confirmBooking, type Draft } from '../bookings/confirm';
+import { move } from '../bookings/move';
+import { alreadyExists } from '../core/documents';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { enqueue } from '../jobs/job';
+import { riderLockRef } from './locks';
+import type { Candidate } from './nearest';
+import { priceTrip } from './pricing';
+import { askOrWait, nextDriver, searchJob } from './search';
+
+type Request = CommandRequest<'confirmRide'>;
+
+async function draftRide(services: Services, request: Request): Promise<Draft<Ride>> {
+  const { serviceCode, scheduledFor, note } = request;
+  const problem = scheduledFor !== null && scheduleProblem(scheduledFor, services.clock.now());
+  if (problem) throw new Refusal(problem);
+  const [row] = await priceTrip(services, request, [serviceCode]);
+  if (!row) throw new Refusal('service_inactive');
+  const { tariff, option } = row;
+  if (!option.available) throw new Refusal(option.reason);
+
+  return {
+    kind: 'ride',
+    serviceCode,
+    scheduledFor,
+    note,
+    tariff,
+    pickup: option.pickup,
+    dropoff: option.dropoff,
+    path: option.path,
+    estimated: option.estimated,
+    estDistanceM: option.distanceM,
+    estDurationS: option.durationS,
+    quoteOre: option.fare.totalOre,
+    fareLines: option.fare.lines,
+    rentalHours: null,
+    stationId: null,
+    driverId: null,
+    visibleToDriver: null,
+    driver: null,
+    vehicleId: null,
+    vehicle: null,
+    search: null,
+    approach: null,
+    reachedPickupAt: null,
+    startedAt: null,
+    fareChange: null,
+  };
+}
+
+export async function confirmRide(
+  services: Services,
+  caller: Caller,
+  request: Request,
+): Promise<Moved> {
+  const { scheduledFor } = request;
+  let firstDriver: Promise<Candidate | undefined> | undefined;
+
+  return confirmBooking<Ride>(services, caller, request, {
+    async draft(openBookings) {
+      const draft = await draftRide(services, request);
+      if (scheduledFor !== null) return draft;
+      if ((await openBookings).some(isLiveRide)) throw new Refusal('ride_in_progress');
+      // Looked for while the bank is asked. If this fails, the search job looks again.
+      firstDriver = nextDriver(services, draft, [caller.uid]).catch((error: unknown) => {
+        services.log.warn(`No first driver was looked up for ${request.bookingId}.`, error);
+        return undefined;
+      });
+      return draft;
+    },
+    reserve({ db, tx }, { id, riderId }) {
+      if (scheduledFor === null) tx.create(riderLockRef(db, riderId), { bookingId: id });
+    },
+    async promote(work, ride) {
+      if (ride.scheduledFor === null) {
+        // A repeat may ask for something else than the call that it has joined.
+        const sameNeed =
+          ride.serviceCode === request.serviceCode && ride.quoteOre === request.seenPriceOre;
+        return askOrWait(work, ride, sameNeed ? await firstDriver : undefined);
+      }
+      enqueue(work, searchJob(ride.id), ride.scheduledFor - SEARCH_LEAD_MS);
+      return move(work, ride, 'scheduled', 'system');
+    },
+  }).catch((error: unknown) => {
+    throw alreadyExists(error) ? new Refusal('ride_in_progress') : error;
+  });
+}

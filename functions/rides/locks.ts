@@ -1,0 +1,23 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { hasEnded, type Booking } from '../../domain/booking';
+import type { Work } from '../core/transact';
+
+/** There while the driver has an offer or a job. The rules follow its `bookingId` to their rider. */
+export function driverLockRef(db: Firestore, driverId: string): DocumentReference {
+  return db.doc(`driverLocks/${driverId}`);
+}
+
+/** There while the rider has a ride that was booked for now. */
+export function riderLockRef(db: Firestore, riderId: string): DocumentReference {
+  return db.doc(`riderLocks/${riderId}`);
+}
+
+export function freeLocks({ db, tx }: Work, booking: Booking): void {
+  if (booking.kind !== 'ride') return;
+  if (booking.scheduledFor === null) tx.delete(riderLockRef(db, booking.riderId));
+  if (booking.driverId) tx.delete(driverLockRef(db, booking.driverId));
+}
+
+export function freeLocksAtEnd(work: Work, before: Booking, after: Booking): void {
+  if (hasEnded(after) && !hasEnded(before)) freeLocks(work, after);
+}

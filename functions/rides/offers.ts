@@ -1,0 +1,96 @@
+import { hasEnded, type Ride } from '../../domain/booking';
+import type { CommandRequest } from '../../domain/commands';
+import type { Moved } from '../../domain/commands/ride';
+import { Refusal } from '../../domain/errors';
+import { encodePath } from '../../domain/geometry';
+import { offerSchema, type Offer } from '../../domain/offer';
+import { SECOND } from '../../domain/time';
+import { move } from '../bookings/move';
+import { findBooking, updateBooking } from '../bookings/store';
+import { driverSummary, vehicleSummary } from '../core/fleet';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/subject';
+import { transact } from '../core/transact';
+import { enqueue, jobId } from '../jobs/job';
+import { runJob } from '../jobs/runner';
+import { fitVehicle } from './nearest';
+import { lastPosition } from './positions';
+import { routeBy } from './pricing';
+import { closeOffer, offerRef, searchJob } from './search';
+import { ABANDONED_AFTER_MS, watchJob } from './watch';
+
+type Request = CommandRequest<'acceptOffer' | 'declineOffer'>;
+
+async function ownOffer({ db }: Services, { uid }: Caller, id: string): Promise<Offer> {
+  const document = await offerRef(db, id).get();
+  if (!document.exists) throw new Refusal('offer_gone');
+  const offer = offerSchema.parse(document.data());
+  if (offer.driverId !== uid) throw new Refusal('not_allowed');
+  return offer;
+}
+
+function awaitsAnswer(ride: Ride | null, { id }: Offer): ride is Ride & { search: object } {
+  return ride?.state === 'searching' && ride.search?.offer?.id === id;
+}
+
+export async function acceptOffer(
+  services: Services,
+  caller: Caller,
+  { offerId }: Request,
+): Promise<Moved> {
+  const offer = await ownOffer(services, caller, offerId);
+  const { driverId, vehicleId, bookingId } = offer;
+  const [offered, driver, position, vehicleDocument] = await Promise.all([
+    findBooking(services, bookingId, 'ride'),
+    driverSummary(services, driverId),
+    lastPosition(services, driverId),
+    services.db.doc(`vehicles/${vehicleId}`).get(),
+  ]);
+  const vehicle = fitVehicle(services, vehicleDocument, offer);
+  const route =
+    offered && position && routeBy(services.geo(), offered.tariff, position, offer.pickup);
+
+  const { state } = await transact(services, async work => {
+    const { db, tx, now } = work;
+    const ride = await findBooking(work, bookingId, 'ride');
+    if (ride?.driverId === driverId && !hasEnded(ride)) return ride;
+    if (!awaitsAnswer(ride, offer) || now >= offer.expiresAt) throw new Refusal('offer_gone');
+    if (!driver || !vehicle) throw new Refusal('not_allowed');
+
+    tx.update(offerRef(db, offerId), { result: 'accepted' });
+    enqueue(work, watchJob(bookingId), now + ABANDONED_AFTER_MS);
+    return move<Ride>(work, ride, 'accepted', 'driver', {
+      driverId,
+      driver,
+      visibleToDriver: driverId,
+      vehicleId,
+      vehicle: vehicleSummary(vehicle),
+      search: { ...ride.search, offer: null },
+      approach: {
+        acceptedAt: now,
+        etaAt: now + Math.round(route?.durationS ?? offer.toPickupS) * SECOND,
+        path: encodePath(route?.path ?? [position ?? ride.pickup, ride.pickup]),
+        estimated: route?.estimated ?? true,
+      },
+    });
+  });
+  return { state };
+}
+
+export async function declineOffer(
+  services: Services,
+  caller: Caller,
+  { offerId }: Request,
+): Promise<null> {
+  const offer = await ownOffer(services, caller, offerId);
+  const job = searchJob(offer.bookingId);
+  await transact(services, async work => {
+    const ride = await findBooking(work, offer.bookingId, 'ride');
+    if (!awaitsAnswer(ride, offer)) return;
+    closeOffer(work, offer, 'declined');
+    updateBooking<Ride>(work, ride, { search: { ...ride.search, offer: null } });
+    enqueue(work, job);
+  });
+  await runJob(services, jobId(job));
+  return null;
+}

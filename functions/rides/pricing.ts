@@ -1,0 +1,93 @@
+import { Refusal } from '../../domain/errors';
+import { rideFare } from '../../domain/fare';
+import type { RideCode, ServiceType } from '../../domain/fleet';
+import { distanceM, encodePath, type Point } from '../../domain/geometry';
+import type { Stop } from '../../domain/places';
+import type { NearbyQuay, RideOption } from '../../domain/quote';
+import type { Geo, Route } from '../../geo/types';
+import { activeTariffs } from '../core/fleet';
+import type { Services } from '../core/services';
+import { nearestQuay } from './quays';
+
+const SAME_PLACE_M = 50;
+const AT_QUAY_M = 200;
+
+interface Trip {
+  pickup: Stop;
+  dropoff: Stop;
+}
+
+export interface Priced {
+  tariff: ServiceType;
+  /** Without an ETA. */
+  option: RideOption;
+}
+
+export function routeBy(
+  geo: Geo,
+  { code, waterOnly }: ServiceType,
+  from: Point,
+  to: Point,
+): Route | null {
+  return waterOnly ? geo.water(from, to, code === 'yacht' ? 'yacht' : 'boat') : geo.road(from, to);
+}
+
+function rowOf({ code, capacity }: ServiceType): Pick<RideOption, 'serviceCode' | 'capacity'> {
+  return { serviceCode: code as RideCode, capacity };
+}
+
+function pricedOption(tariff: ServiceType, { pickup, dropoff }: Trip, route: Route): RideOption {
+  const trip = { distanceM: Math.round(route.distanceM), durationS: Math.round(route.durationS) };
+  const way = { pickup, dropoff, path: encodePath(route.path), estimated: route.estimated };
+  return {
+    ...rowOf(tariff),
+    ...trip,
+    ...way,
+    available: true,
+    fare: rideFare(tariff, trip),
+    etaS: null,
+  };
+}
+
+function byRoad(tariff: ServiceType, trip: Trip, route: Route | null): RideOption {
+  if (route) return pricedOption(tariff, trip, route);
+  return { ...rowOf(tariff), available: false, reason: 'not_by_road', instead: null };
+}
+
+function byWater(
+  geo: Geo,
+  tariff: ServiceType,
+  from?: NearbyQuay | null,
+  to?: NearbyQuay | null,
+): RideOption {
+  const greyed = { ...rowOf(tariff), available: false, reason: 'not_by_water' } as const;
+  const apart = from && to && distanceM(from.quay, to.quay) >= SAME_PLACE_M;
+  const route = apart && routeBy(geo, tariff, from.quay, to.quay);
+  if (!route) return { ...greyed, instead: null };
+
+  const pickup = from.distanceM > AT_QUAY_M ? from : null;
+  const dropoff = to.distanceM > AT_QUAY_M ? to : null;
+  if (pickup || dropoff) return { ...greyed, instead: { pickup, dropoff } };
+  return pricedOption(tariff, { pickup: from.quay, dropoff: to.quay }, route);
+}
+
+/** Prices a trip by each of those services that is on offer. Quote and Confirm both use this. */
+export async function priceTrip(
+  services: Services,
+  trip: Trip,
+  codes: readonly RideCode[],
+): Promise<Priced[]> {
+  const geo = services.geo();
+  const ends = [trip.pickup, trip.dropoff] as const;
+  if (!ends.every(end => geo.inNorway(end))) throw new Refusal('outside_service_area');
+  if (distanceM(...ends) < SAME_PLACE_M) throw new Refusal('same_place');
+
+  const tariffs = await activeTariffs(services, codes);
+  const quayEnds = tariffs.some(({ waterOnly }) => waterOnly) ? ends : [];
+  const [from, to] = await Promise.all(quayEnds.map(end => nearestQuay(services, end)));
+  const road = tariffs.some(({ waterOnly }) => !waterOnly) ? geo.road(...ends) : null;
+  return tariffs.map(tariff => ({
+    tariff,
+    option: tariff.waterOnly ? byWater(geo, tariff, from, to) : byRoad(tariff, trip, road),
+  }));
+}

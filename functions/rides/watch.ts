@@ -1,0 +1,49 @@
+import { hasEnded } from '../../domain/booking';
+import { lastHeardAt, type AutomaticCancelReason } from '../../domain/cancellation';
+import { AT_PICKUP_M } from '../../domain/dispatch';
+import { distanceM, type Point } from '../../domain/geometry';
+import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import { move } from '../bookings/move';
+import { findBooking, updateBooking } from '../bookings/store';
+import type { Services } from '../core/services';
+import { transact } from '../core/transact';
+import type { Job } from '../jobs/job';
+import { isFresh, lastPosition } from './positions';
+
+export const ABANDONED_AFTER_MS = 12 * HOUR;
+const LOOK_EVERY_MS = 10 * SECOND;
+
+export function watchJob(bookingId: string): Job {
+  return { kind: 'watchDriver', bookingId };
+}
+
+export function isAt(pickup: Point, position: Point): boolean {
+  return Math.round(distanceM(pickup, position)) <= AT_PICKUP_M;
+}
+
+/**
+ * Ends a ride whose driver has gone silent. It also looks out for a driver who claimed to have
+ * arrived from far away, since no trigger fires on positions.
+ */
+export function watchDriver(services: Services, { bookingId }: Job): Promise<number | void> {
+  return transact(services, async work => {
+    const { now } = work;
+    const ride = await findBooking(work, bookingId, 'ride');
+    if (!ride?.driverId || hasEnded(ride)) return;
+    const position = await lastPosition(services, ride.driverId);
+
+    const giveUpAt = lastHeardAt(ride, position?.updatedAt ?? null, now) + ABANDONED_AFTER_MS;
+    if (now >= giveUpAt) {
+      const cancelReason: AutomaticCancelReason = 'driver_silent';
+      move(work, ride, 'cancelled_by_driver', 'system', { cancelReason });
+      return;
+    }
+
+    const claimsArrival = ride.state === 'arrived' || ride.state === 'in_progress';
+    if (!claimsArrival || ride.reachedPickupAt !== null) return giveUpAt;
+    if (!position || !isFresh(position, now)) return now + MINUTE;
+    if (!isAt(ride.pickup, position)) return now + LOOK_EVERY_MS;
+    updateBooking(work, ride, { reachedPickupAt: now });
+    return giveUpAt;
+  });
+}
