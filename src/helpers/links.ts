@@ -14,6 +14,13 @@ export function callNumber(number: string): void {
   toastOnFailure(() => Linking.openURL(url), i18n.t('links.callFailed', { number }));
 }
 
+export function writeMail(address: string): void {
+  toastOnFailure(
+    () => Linking.openURL(`mailto:${address}`),
+    i18n.t('links.mailFailed', { address }),
+  );
+}
+
 /** Hands the destination to the phone's own maps app. */
 export function openDirections({ lat, lng }: Point): void {
   const url = Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:0,0?q=${lat},${lng}`;

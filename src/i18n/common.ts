@@ -37,6 +37,7 @@ export const common = defineTexts(
     },
     links: {
       callFailed: 'Could not start the call. Dial {{number}}.',
+      mailFailed: 'Could not open a mail app. Write to {{address}}.',
       mapsFailed: 'Could not open a maps app.',
       settingsFailed: 'Could not open the phone’s settings.',
       shareFailed: 'Could not open sharing.',
@@ -82,6 +83,7 @@ export const common = defineTexts(
     },
     links: {
       callFailed: 'Kunne ikke starte samtalen. Ring {{number}}.',
+      mailFailed: 'Kunne ikke åpne en e-postapp. Skriv til {{address}}.',
       mapsFailed: 'Kunne ikke åpne en kartapp.',
       settingsFailed: 'Kunne ikke åpne innstillingene på telefonen.',
       shareFailed: 'Kunne ikke åpne deling.',

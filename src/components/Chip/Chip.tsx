@@ -12,6 +12,8 @@ interface Props {
   icon?: IconName;
   /** Given, the chip is one of a set of choices. Left out, it is a button. */
   selected?: boolean;
+  /** `checkbox` where several can be chosen. */
+  role?: 'radio' | 'checkbox';
   disabled?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -22,23 +24,25 @@ export function Chip({
   detail,
   icon,
   selected,
+  role = 'radio',
   disabled,
   onPress,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
+  const shownIcon = role === 'checkbox' && selected ? 'checkmark' : icon;
   const stateTone = disabled ? 'muted' : selected ? 'onPrimary' : undefined;
 
   return (
     <Touchable
       label={detail ? `${label}, ${detail}` : label}
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : role}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, disabled && styles.disabled, style]}
     >
-      {icon && <Icon name={icon} size="small" tone={stateTone ?? 'primary'} />}
+      {shownIcon && <Icon name={shownIcon} size="small" tone={stateTone ?? 'primary'} />}
       <View style={styles.words}>
         <Text variant="strong" tone={stateTone} align="center" style={disabled && styles.struck}>
           {label}
