@@ -1,8 +1,6 @@
 import { MAX_TRACK_POINTS } from '../../../../domain/commands/ride';
-import type { Point } from '../../../../domain/geometry';
 import { SECOND } from '../../../../domain/time';
-
-type TrackPoint = Point & { at: number };
+import type { TrackPoint } from '../../../../domain/track';
 
 const STEP_MS = 2 * SECOND;
 
