@@ -8,6 +8,7 @@ import { useStyles } from './styles';
 
 interface Props {
   title: string;
+  besideTitle?: ReactNode;
   detail?: string;
   /** Shown opposite the title, such as a price. */
   value?: string;
@@ -23,6 +24,7 @@ interface Props {
 
 export function OptionCard({
   title,
+  besideTitle,
   detail,
   value,
   label,
@@ -49,9 +51,12 @@ export function OptionCard({
         </View>
         <Fill>
           <Row wrap spread style={styles.titleRow}>
-            <Text variant={value ? 'heading' : 'strong'} tone={disabled ? 'muted' : 'default'}>
-              {title}
-            </Text>
+            <Row wrap style={styles.titleRow}>
+              <Text variant={value ? 'heading' : 'strong'} tone={disabled ? 'muted' : 'default'}>
+                {title}
+              </Text>
+              {besideTitle}
+            </Row>
             {!!value && (
               <Text variant="heading" tone={disabled ? 'muted' : 'primary'}>
                 {value}
