@@ -10,6 +10,8 @@ export const noticeEventSchema = z.enum([
   'needs_card',
   'receipt_sent',
   'new_rental',
+  'delayed',
+  'overdue',
 ]);
 export type NoticeEvent = z.infer<typeof noticeEventSchema>;
 

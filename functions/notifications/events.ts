@@ -33,13 +33,19 @@ function newsOfMove(booking: Booking): News[] {
   }
 }
 
+/** Conditions that the rider is told of when they become true. */
+const CONDITIONS: [NoticeEvent, (booking: Booking) => boolean][] = [
+  ['needs_card', booking => booking.paymentStatus === 'needs_card'],
+  ['receipt_sent', booking => booking.receiptStatus === 'sent'],
+  ['delayed', booking => booking.kind === 'rental' && booking.delay === 'waiting'],
+];
+
 function newsOf(before: Booking, after: Booking): News[] {
   const hostChanged = after.kind === 'rental' && after.driverId !== before.driverId;
   const news = after.state !== before.state || hostChanged ? newsOfMove(after) : [];
-  if (after.paymentStatus === 'needs_card' && before.paymentStatus !== 'needs_card')
-    news.push(['rider', 'needs_card']);
-  if (after.receiptStatus === 'sent' && before.receiptStatus !== 'sent')
-    news.push(['rider', 'receipt_sent']);
+  for (const [event, holds] of CONDITIONS) {
+    if (holds(after) && !holds(before)) news.push(['rider', event]);
+  }
   return news;
 }
 
@@ -49,12 +55,14 @@ function alsoByMail(event: NoticeEvent, { scheduledFor }: Booking): boolean {
   return scheduledFor !== null && changesPlans.includes(event);
 }
 
+export function enqueueNotice(work: Work, booking: Booking, [party, event]: News): void {
+  const job = { bookingId: booking.id, detail: `${party}-${event}` };
+  enqueue(work, { ...job, kind: 'sendNotice' });
+  if (alsoByMail(event, booking)) enqueue(work, { ...job, kind: 'mailNotice' });
+}
+
 export function enqueueNotices(work: Work, before: Booking, after: Booking): void {
-  for (const [party, event] of newsOf(before, after)) {
-    const job = { bookingId: after.id, detail: `${party}-${event}` };
-    enqueue(work, { ...job, kind: 'sendNotice' });
-    if (alsoByMail(event, after)) enqueue(work, { ...job, kind: 'mailNotice' });
-  }
+  for (const news of newsOf(before, after)) enqueueNotice(work, after, news);
 }
 
 export function newsIn({ detail }: Job): News {

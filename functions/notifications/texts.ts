@@ -35,6 +35,11 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
       ],
       receipt_sent: ['Your receipt is in your inbox', `${booking}: ${amount}`],
       new_rental: ['New rental', `${booking}. ${rider} has booked ${vehicle}.`],
+      delayed: [
+        'Your rental is not back yet',
+        `${booking}. The previous renter is late. Under Trips you can choose another, or cancel at no cost.`,
+      ],
+      overdue: ['The rental is overdue', `${vehicle} is now due back.`],
     },
     reasons: { card_failed: 'We could not reserve the price on your card.' },
     free: 'You have not been charged.',
@@ -52,6 +57,11 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
       ],
       receipt_sent: ['Kvitteringen ligger i innboksen', `${booking}: ${amount}`],
       new_rental: ['Ny utleie', `${booking}. ${rider} har bestilt ${vehicle}.`],
+      delayed: [
+        'Det du har leid, er ikke tilbake',
+        `${booking}. Forrige leietaker er sen. Under Turer kan du velge noe annet, eller avbestille gratis.`,
+      ],
+      overdue: ['Leietiden er ute', `${vehicle} skal leveres nå.`],
     },
     reasons: { card_failed: 'Vi fikk ikke reservert beløpet på kortet.' },
     free: 'Du er ikke belastet.',

@@ -2,7 +2,6 @@ import { defineTexts } from './defineTexts';
 
 export const profile = defineTexts(
   {
-    title: 'Profile',
     details: 'Your details',
     notSaved: 'Your profile change was not saved',
     toDriver: 'Switch to driver mode',
@@ -14,7 +13,8 @@ export const profile = defineTexts(
     help: 'Help',
     callUs: 'Call us',
     emailUs: 'Email us',
-    mailFailed: 'Could not open a mail app. Write to {{email}}.',
+    runBy: 'Fjordvei is run by {{name}}',
+    onJob: 'Finish your trip before you switch mode or sign out.',
     signOut: {
       action: 'Sign out',
       title: 'Sign out?',
@@ -40,10 +40,10 @@ export const profile = defineTexts(
       ourAirports: 'Airports',
       own: 'Further places, quays and road links, model-labelled',
       type: 'Typeface',
+      publicDomain: 'Public domain',
     },
   },
   {
-    title: 'Profil',
     details: 'Om deg',
     notSaved: 'Endringen i profilen ble ikke lagret',
     toDriver: 'Bytt til sjåførmodus',
@@ -55,7 +55,8 @@ export const profile = defineTexts(
     help: 'Hjelp',
     callUs: 'Ring oss',
     emailUs: 'Skriv til oss',
-    mailFailed: 'Kunne ikke åpne e-post. Skriv til {{email}}.',
+    runBy: 'Fjordvei drives av {{name}}',
+    onJob: 'Fullfør turen før du bytter modus eller logger ut.',
     signOut: {
       action: 'Logg ut',
       title: 'Logge ut?',
@@ -81,6 +82,7 @@ export const profile = defineTexts(
       ourAirports: 'Flyplasser',
       own: 'Flere steder, kaier og veisamband, merket av en språkmodell',
       type: 'Skrifttype',
+      publicDomain: 'Fri bruk',
     },
   },
 );

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '../../../domain/booking';
+import { serviceName } from '../../../domain/wording';
+import { Badge, Row, Text } from '../../components';
+import { useLanguage } from '../../helpers/useLanguage';
+import { tripStatus } from './status';
+
+export function TripHeading({ booking, now }: { booking: Booking; now: number }): ReactElement {
+  const { t } = useTranslation('trips');
+  const { name, ...look } = tripStatus(booking, now);
+  return (
+    <Row wrap spread>
+      <Text variant="heading">{serviceName(booking.serviceCode, useLanguage())}</Text>
+      <Badge label={t(`status.${name}`)} {...look} />
+    </Row>
+  );
+}
