@@ -4,7 +4,11 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-export type TabParams = Record<'Rides' | 'Rentals' | 'Trips' | 'Profile', undefined>;
+export type RidesParams = Record<'Home' | 'ServicePicker', undefined>;
+
+export type TabParams = Record<'Rentals' | 'Trips' | 'Profile', undefined> & {
+  Rides: NavigatorScreenParams<RidesParams> | undefined;
+};
 
 /** The root stack's routes. Each area adds its own beside the list of its screens. */
 export interface RootRoutes {

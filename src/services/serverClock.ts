@@ -1,6 +1,7 @@
 import { MINUTE } from '../../domain/time';
 
 let best = { offsetMs: 0, uncertaintyMs: Infinity, at: 0 };
+const listeners = new Set<() => void>();
 
 /** The server's time. Use it for every limit and countdown, as the device's clock may be wrong. */
 export function serverNow(): number {
@@ -19,4 +20,11 @@ export function noteServerTime(now: number, sentAt: number): void {
   if (contradicted || uncertaintyMs <= best.uncertaintyMs || at - best.at > 10 * MINUTE) {
     best = { offsetMs, uncertaintyMs, at };
   }
+  if (contradicted) listeners.forEach(listener => listener());
+}
+
+/** Calls the listener when the server's time turns out to be other than was thought. */
+export function onClockCorrected(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }

@@ -46,7 +46,7 @@ function Content({ onWater, lastKnown, details }: ContentProps): ReactElement {
 
   return (
     <>
-      <Card tinted>
+      <Card variant="tinted">
         <Column gap="xs">
           <Text tone="muted">{t(here ? 'safety.position' : 'safety.lastKnown')}</Text>
           <Text variant="heading" selectable>

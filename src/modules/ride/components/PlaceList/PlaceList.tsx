@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { distanceM, type Point } from '../../../../../domain/geometry';
+import type { FoundPlace, PlaceKind } from '../../../../../domain/places';
+import { IconButton, ListGroup, ListRow, Text, type IconName } from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import { refusalText } from '../../../../i18n/errors';
+import { useFavourites } from '../../../../screens/favourites/useFavourites';
+import { placeKey } from '../../stores/recentPlaces';
+
+const ICONS: Record<PlaceKind, IconName> = {
+  town: 'business-outline',
+  district: 'grid-outline',
+  village: 'home-outline',
+  airport: 'airplane-outline',
+  station: 'train-outline',
+  harbour: 'boat-outline',
+  sight: 'camera-outline',
+  hotel: 'bed-outline',
+  restaurant: 'restaurant-outline',
+  street: 'trail-sign-outline',
+  address: 'location-outline',
+};
+
+interface Props {
+  places: readonly (FoundPlace & { line?: string })[];
+  /** Distances are measured from here. */
+  from: Point | null;
+  onChoose: (place: FoundPlace) => void;
+}
+
+export function PlaceList({ places, from, onChoose }: Props): ReactElement {
+  const { t } = useTranslation('ride');
+  const format = useFormat();
+  const { isStarred, toggleStar } = useFavourites();
+
+  function starFor(place: FoundPlace): ReactElement {
+    const starred = isStarred(place);
+    return (
+      <IconButton
+        icon={starred ? 'star' : 'star-outline'}
+        tone={starred ? 'star' : 'muted'}
+        label={t(starred ? 'search.unstar' : 'search.star', { place: place.label })}
+        onPress={() => toggleStar(place)}
+      />
+    );
+  }
+
+  return (
+    <ListGroup>
+      {places.map(place => (
+        <ListRow
+          key={placeKey(place)}
+          icon={place.inNorway ? ICONS[place.kind] : 'earth-outline'}
+          title={place.label}
+          detail={[place.municipality, from && format.distance(distanceM(from, place))]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={place.inNorway && starFor(place)}
+          onPress={() => onChoose(place)}
+        >
+          {!place.inNorway && (
+            <Text variant="strong" tone="danger">
+              {refusalText('outside_service_area')}
+            </Text>
+          )}
+          {!!place.line && <Text>{place.line}</Text>}
+        </ListRow>
+      ))}
+    </ListGroup>
+  );
+}

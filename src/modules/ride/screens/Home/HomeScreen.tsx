@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Point } from '../../../../../domain/geometry';
+import { Banner, MapSheet, showToast, Text } from '../../../../components';
+import { TripMap } from '../../../../map/TripMap';
+import type { MapMarker } from '../../../../map/types';
+import { SavePlaceSheet } from '../../../../screens/favourites/SavePlaceSheet';
+import { useOnline } from '../../../../stores/connection';
+import { useSession } from '../../../../stores/session';
+import { useStacked } from '../../../../theme';
+import { MapTop } from '../../components/MapTop/MapTop';
+import {
+  FavouriteChips,
+  RecentPlaces,
+  WorthTheTrip,
+} from '../../components/Suggestions/Suggestions';
+import { useChoosePlace } from '../../hooks/useChoosePlace';
+import { useMapRoom } from '../../hooks/useMapRoom';
+import { useHere, useNamedPoint } from '../../hooks/useNamedPoint';
+import { startDraft, setEnd, useDraft, type ChosenPlace, type End } from '../../stores/draft';
+import { mapScreen } from '../styles';
+import { OpenRides } from './OpenRides';
+import { PickupLine, WhereTo } from './TripFields';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('ride');
+  const navigation = useNavigation();
+  const stacked = useStacked();
+  const online = useOnline();
+  const room = useMapRoom();
+  const name = useSession(state => state.user?.name.split(' ')[0] ?? '');
+  const here = useHere();
+  const typedPickup = useDraft(state => (state.pickupIsHeld ? null : state.pickup));
+  const pickup = typedPickup ?? here;
+  const choosePlace = useChoosePlace(here);
+  const [pressed, setPressed] = useState<Point | null>(null);
+  const pressedPlace = useNamedPoint(pressed, 0);
+
+  function search(end: End): void {
+    startDraft();
+    navigation.navigate('PlaceSearch', { end });
+  }
+
+  function goTo(place: ChosenPlace): void {
+    startDraft();
+    const missing = choosePlace('dropoff', place);
+    if (missing) navigation.navigate('PlaceSearch', { end: missing });
+  }
+
+  function locate(): void {
+    if (here) setEnd('pickup', null);
+    else showToast(t('home.noPosition'), 'warning', t('home.noPositionHint'));
+  }
+
+  const markers: MapMarker[] = [];
+  if (here) markers.push({ id: 'me', kind: 'me', point: here, label: t('myPosition') });
+  if (typedPickup)
+    markers.push({ id: 'pickup', kind: 'pickup', point: typedPickup, label: typedPickup.label });
+
+  const whereTo = <WhereTo onPress={() => search('dropoff')} />;
+  const greeting = (
+    <Text variant="heading" role="heading">
+      {t('home.greeting', { name })}
+    </Text>
+  );
+
+  return (
+    <View style={mapScreen}>
+      <TripMap
+        {...room.map}
+        focus={pickup ? [pickup] : []}
+        markers={markers}
+        onLongPress={setPressed}
+        onLocate={locate}
+      />
+      <MapTop {...room.top}>
+        {!online && (
+          <Banner
+            floating
+            status="warning"
+            icon="cloud-offline-outline"
+            title={t('offline.title')}
+            message={stacked ? undefined : t('offline.message')}
+          />
+        )}
+      </MapTop>
+      <MapSheet
+        {...room.sheet}
+        title={stacked ? whereTo : greeting}
+        header={
+          <>
+            <PickupLine pickup={pickup} onPress={() => search('pickup')} />
+            {!stacked && whereTo}
+          </>
+        }
+      >
+        <FavouriteChips onChoose={goTo} />
+        <OpenRides onOpen={ride => navigation.navigate('LiveRide', { bookingId: ride.id })} />
+        <RecentPlaces from={pickup} onChoose={goTo} />
+        <WorthTheTrip from={pickup} onChoose={goTo} />
+      </MapSheet>
+      <SavePlaceSheet place={pressedPlace} onClose={() => setPressed(null)} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, Text, Touchable } from '../../../../components';
+import { refusalText } from '../../../../i18n/errors';
+import { usePosition } from '../../../../stores/position';
+import { useStacked } from '../../../../theme';
+import type { ChosenPlace } from '../../stores/draft';
+import { useStyles } from './styles';
+
+export function WhereTo({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('ride');
+  const stacked = useStacked();
+  return (
+    <Touchable label={t('home.whereTo')} onPress={onPress} style={[styles.line, styles.whereTo]}>
+      {!stacked && <Icon name="search" tone="onPrimary" />}
+      <Text variant={stacked ? 'strong' : 'heading'} tone="onPrimary" style={styles.words}>
+        {t('home.whereTo')}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface PickupProps {
+  pickup: ChosenPlace | null;
+  onPress: () => void;
+}
+
+export function PickupLine({ pickup, onPress }: PickupProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('ride');
+  const stacked = useStacked();
+  const finding = usePosition(state => state.status === 'finding');
+  const outside = pickup?.inNorway === false;
+  const known =
+    pickup && (outside ? refusalText('outside_service_area') : t('from', { place: pickup.label }));
+  const label = known ?? t(finding ? 'home.finding' : 'home.enterPickup');
+
+  return (
+    <Touchable
+      label={t('home.changePickup', { label })}
+      onPress={onPress}
+      style={[styles.line, styles.pickup]}
+    >
+      {!stacked && <Icon name="radio-button-on" tone="primary" />}
+      <Text tone={outside ? 'danger' : 'default'} style={styles.words}>
+        {label}
+      </Text>
+      {!stacked && <Icon name="pencil-outline" size="small" tone="muted" />}
+    </Touchable>
+  );
+}

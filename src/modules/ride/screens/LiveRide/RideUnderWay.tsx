@@ -1,0 +1,59 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Ride } from '../../../../../domain/booking';
+import { IconButton, MapSheet, Row } from '../../../../components';
+import { useServices } from '../../../../providers/services';
+import { MapTop } from '../../components/MapTop/MapTop';
+import { useMapRoom } from '../../hooks/useMapRoom';
+import { followDriver } from '../../stores/driverPosition';
+import { mapScreen } from '../styles';
+import { DriverCard, Plate } from './DriverCard';
+import { RideActions } from './RideActions';
+import { RideMap } from './RideMap';
+import { RideSummary } from './RideSummary';
+import { SearchProgress } from './SearchProgress';
+import { StatusBanner } from './StatusBanner';
+import { useStyles } from './styles';
+
+const DRIVER_CARD_HEIGHT = 124;
+
+/** Searching and Trip Live. They share one map, so that it does not reload when a driver accepts. */
+export function RideUnderWay({ ride, onBack }: { ride: Ride; onBack: () => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const room = useMapRoom();
+  const { id, driverId, driver, vehicle } = ride;
+  useEffect(
+    () => (driverId ? followDriver(firebase, id, driverId) : undefined),
+    [firebase, id, driverId],
+  );
+
+  return (
+    <View style={mapScreen}>
+      <RideMap {...room.map} ride={ride} />
+      <MapTop {...room.top}>
+        <Row style={styles.topRow}>
+          <IconButton icon="arrow-back" variant="floating" label={t('back')} onPress={onBack} />
+          <StatusBanner ride={ride} />
+        </Row>
+      </MapTop>
+      <MapSheet
+        {...room.sheet}
+        peek={driver ? DRIVER_CARD_HEIGHT : undefined}
+        title={
+          vehicle ? (
+            <Plate vehicle={vehicle} tight={room.tight} />
+          ) : (
+            <SearchProgress startedAt={ride.search?.startedAt ?? ride.createdAt} />
+          )
+        }
+        footer={<RideActions ride={ride} />}
+      >
+        {driver && vehicle && <DriverCard driver={driver} vehicle={vehicle} />}
+        <RideSummary ride={ride} />
+      </MapSheet>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { makeStyles, radii, spacing } from '../../../../theme';
+
+export const useStyles = makeStyles(({ colours }) => ({
+  topRow: { alignItems: 'flex-start' },
+  status: {
+    flex: 1,
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colours.hero,
+    boxShadow: `0 2px 12px ${colours.shadow}`,
+  },
+  plate: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 12,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: colours.text,
+  },
+  actions: { alignItems: 'stretch' },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colours.primaryTint,
+  },
+  dangerAction: { backgroundColor: colours.dangerTint },
+}));

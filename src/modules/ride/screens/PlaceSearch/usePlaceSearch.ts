@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
+import type { Point } from '../../../../../domain/geometry';
+import type { FoundPlace } from '../../../../../domain/places';
+import { SECOND } from '../../../../../domain/time';
+import { searchOnDevice } from '../../../../../geo/device';
+import { useLanguage } from '../../../../helpers/useLanguage';
+import { useServices } from '../../../../providers/services';
+import { call } from '../../../../services/commands';
+
+const DEBOUNCE_MS = 300;
+const PATIENCE_MS = 6 * SECOND;
+
+export interface PlaceSearch {
+  places: FoundPlace[];
+  server: 'waiting' | 'answered' | 'unreachable';
+  retry: () => void;
+}
+
+/**
+ * The device's matches show at once, and the server's take over when they come. Answers are kept
+ * by their text, so a slow one can never replace a newer one.
+ */
+export function usePlaceSearch(text: string, from: Point | null): PlaceSearch {
+  const { firebase } = useServices();
+  const language = useLanguage();
+  const [settled] = useDebounce(text, DEBOUNCE_MS);
+  const near = from && { lat: from.lat, lng: from.lng };
+  const { data, isError, isFetching, refetch } = useQuery({
+    queryKey: ['search', text, near, language],
+    queryFn: () => call(firebase, 'searchPlaces', { text, near, language }, PATIENCE_MS),
+    enabled: text !== '' && text === settled,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+  });
+  const onDevice = useMemo(
+    () => searchOnDevice(text, { near: from ?? undefined, language }),
+    [text, from, language],
+  );
+
+  return {
+    places: data?.places ?? onDevice,
+    server: data ? 'answered' : isError && !isFetching ? 'unreachable' : 'waiting',
+    retry: () => void refetch(),
+  };
+}

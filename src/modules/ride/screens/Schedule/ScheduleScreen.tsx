@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MIN_AHEAD_MS, scheduleProblem } from '../../../../../domain/schedule';
+import {
+  dayOf,
+  HALF_HOUR,
+  MINUTE,
+  norwegianClock,
+  SECOND,
+  startOfDay,
+  stepsOn,
+} from '../../../../../domain/time';
+import {
+  Button,
+  FieldError,
+  Fill,
+  IconButton,
+  Row,
+  Screen,
+  Text,
+  TextScaleCap,
+} from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import { refusalText } from '../../../../i18n/errors';
+import type { ScreenProps } from '../../../../navigation/stack';
+import { useNow } from '../../../../services/useNow';
+import { HEADER_TEXT_SCALE } from '../../../../theme';
+import { DayTimePicker } from '../../../booking/components/DayTimePicker/DayTimePicker';
+import { useDraft } from '../../stores/draft';
+
+const STEP = 5 * MINUTE;
+
+/** Leaves a step's time to confirm in. */
+function firstSuggestion(now: number): number {
+  return Math.ceil((now + MIN_AHEAD_MS) / STEP) * STEP + STEP;
+}
+
+/** The same time of day on another day, or the next that exists there. */
+function sameTimeOn(day: string, instant: number): number {
+  const shown = (each: number): string => norwegianClock(each).format('HH:mm');
+  return stepsOn(day, STEP).find(each => shown(each) >= shown(instant)) ?? startOfDay(day);
+}
+
+export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactElement {
+  const { t } = useTranslation('ride');
+  const format = useFormat();
+  const now = useNow(10 * SECOND);
+  const [picked, setTime] = useState(useDraft.getState().scheduledFor);
+  const time = picked ?? firstSuggestion(now);
+  const problem = scheduleProblem(time, now);
+
+  function keep(): void {
+    useDraft.setState({ scheduledFor: time });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('schedule.title')}
+      onBack={navigation.goBack}
+      footer={
+        <TextScaleCap max={HEADER_TEXT_SCALE}>
+          <Row>
+            <IconButton
+              icon="remove"
+              variant="outlined"
+              label={t('schedule.earlier')}
+              disabled={time - STEP <= now}
+              onPress={() => setTime(time - STEP)}
+            />
+            <Fill>
+              <Text variant="heading" align="center" tabular aria-live="polite">
+                {format.dayTime(time, now)}
+              </Text>
+            </Fill>
+            <IconButton
+              icon="add"
+              variant="outlined"
+              label={t('schedule.later')}
+              disabled={problem === 'too_far_ahead'}
+              onPress={() => setTime(time + STEP)}
+            />
+          </Row>
+          {problem && <FieldError message={refusalText(problem)} />}
+          <Button label={t('schedule.keep')} onPress={keep} />
+        </TextScaleCap>
+      }
+    >
+      <DayTimePicker
+        day={dayOf(time)}
+        onDayChange={day => setTime(Math.max(sameTimeOn(day, time), firstSuggestion(now)))}
+        value={time}
+        onChange={setTime}
+        isDisabled={slot => slot + HALF_HOUR <= now}
+      />
+      <Text tone="muted">{t('schedule.zone')}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { pointSchema } from '../../../../domain/geometry';
+import type { VehiclePosition } from '../../../map/types';
+import { listenToDriverPosition } from '../../../services/bookings';
+import type { FirebaseClient } from '../../../services/firebase';
+import type { Unsubscribe } from '../../../services/listen';
+import { createUserStore } from '../../../stores/userStore';
+
+const positionSchema = pointSchema.extend({ heading: z.number(), at: z.number() });
+
+/** Kept on the device, so that a restart with no signal still shows where the driver was. */
+const useLastSeen = createUserStore(
+  'driverPosition',
+  { version: 1, schema: z.object({ byBooking: z.record(z.string(), positionSchema) }) },
+  { byBooking: {} },
+);
+
+export function followDriver(
+  firebase: FirebaseClient,
+  bookingId: string,
+  driverId: string,
+): Unsubscribe {
+  return listenToDriverPosition(firebase, driverId, {
+    onData: status => {
+      if (!status) return;
+      const { lat, lng, heading, updatedAt: at } = status;
+      if (at <= (driverPosition(bookingId)?.at ?? 0)) return;
+      useLastSeen.setState({ byBooking: { [bookingId]: { lat, lng, heading, at } } });
+    },
+  });
+}
+
+/** Reads the position without re-rendering when it changes. */
+export function driverPosition(bookingId: string): VehiclePosition | undefined {
+  return useLastSeen.getState().byBooking[bookingId];
+}
+
+export function useDriverPosition(bookingId: string): VehiclePosition | undefined {
+  return useLastSeen(state => state.byBooking[bookingId]);
+}
+
+export function onDriverPosition(
+  bookingId: string,
+  listener: (position: VehiclePosition) => void,
+): Unsubscribe {
+  const report = (): void => {
+    const position = driverPosition(bookingId);
+    if (position) listener(position);
+  };
+  report();
+  return useLastSeen.subscribe(report);
+}
