@@ -1,0 +1,28 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { AuthFlow } from '../screens/navigation/AuthFlow';
+import { useSignIn } from '../stores/session';
+import { useTheme } from '../theme';
+import { SignedIn } from './SignedIn';
+
+export function Navigation(): ReactElement | null {
+  const { status, uid } = useSignIn();
+  const { colours, dark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colours.background },
+    }),
+    [colours, dark],
+  );
+  if (status === 'starting') return null;
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {status === 'signedIn' && uid ? <SignedIn uid={uid} /> : <AuthFlow />}
+    </NavigationContainer>
+  );
+}
