@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { CsvError, parse } from 'csv-parse/sync';
 import { z } from 'zod';
+import { InputError } from '../inputError';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** A fault in a list that the operator can put right. */
-export class DataError extends Error {
+export class DataError extends InputError {
   constructor(file: string, line: number, cause: string) {
     super(`${basename(file)}, line ${line}: ${cause}`);
     this.name = 'DataError';

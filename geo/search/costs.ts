@@ -8,8 +8,8 @@ export const COST = {
   respelled: 1,
   /** A word found in the municipality or the kind of place, and not in the name. */
   context: 1,
-  /** The least an alias costs, so that the place whose own name it is comes first. */
-  alias: 1,
+  /** An alias typed in full, so that the place whose own name it is comes first. */
+  alias: 2,
   /** A space too many or too few. */
   respaced: 2,
   /** Below `halfTyped`: a foreign name typed in full beats the start of a Norwegian one. */
@@ -17,6 +17,8 @@ export const COST = {
   halfTyped: 4,
   /** The name has more words than were typed. */
   wordsLeft: 4,
+  /** Only a municipality or a kind was typed, as in "Hvaler kai". */
+  unnamed: 6,
   typo: 9,
   twoTypos: 15,
   none: 255,

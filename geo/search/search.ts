@@ -29,7 +29,8 @@ export function createSearch<Row extends Place>(rows: readonly Row[]): Search<Ro
     const costAt = (rank: number) => ranking.best[rank]?.cost ?? Infinity;
 
     collect(catalogue, ranking, { words });
-    if (costAt(0) < COST.respaced) return ranking.best;
+    // The text is a name in full, so guesses at slips would only be noise.
+    if (costAt(0) <= COST.alias) return ranking.best;
 
     for (const respaced of respacings(words, catalogue.vocabulary)) {
       collect(catalogue, ranking, { words: respaced, extraCost: COST.respaced });
@@ -98,14 +99,17 @@ function cheapest(ids: number[], costs: Uint8Array): number {
   return least;
 }
 
-/** Infinity unless every typed word fits, and at least one of them is in the name. */
+/** Infinity unless every typed word fits, and one is in the name or spells out a context word. */
 function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord[]): number {
   let total = 0;
   let takenBits = 0;
   let takenCount = 0;
+  let namesContext = false;
 
   for (const { costs, fillerCost } of typed) {
-    let cost = Math.min(cheapest(context, costs), fillerCost) + COST.context;
+    const inContext = cheapest(context, costs);
+    namesContext ||= inContext <= COST.respelled;
+    let cost = Math.min(inContext, fillerCost) + COST.context;
     let taken = -1;
     for (let at = 0; at < words.length; at++) {
       const inName = costs[words[at]!]!;
@@ -121,8 +125,8 @@ function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord
     }
   }
 
-  if (takenCount === 0) return Infinity;
-  if (takenCount < words.length) total += COST.wordsLeft;
-  if (isAlias) total = Math.max(total, COST.alias);
+  if (takenCount === 0) total += namesContext ? COST.unnamed : Infinity;
+  else if (takenCount < words.length) total += COST.wordsLeft;
+  if (isAlias && total < COST.halfTyped) total += COST.alias;
   return row.foreign ? total + COST.foreign : total;
 }

@@ -5,15 +5,17 @@ import { USUAL_SIZE } from '../build/places/lists';
 import type { Place } from '../places/place';
 import { packageFile, writePlaces } from './packages';
 
-/** The gauges in harbours that take passengers, with the municipality that the source lacks. */
+/**
+ * The gauges to keep, with the municipality that the source lacks. The others stand on industrial
+ * quays, or on one that harbours.csv has.
+ */
 // prettier-ignore
 const MUNICIPALITIES: Record<string, string> = {
-  Andenes: 'Andøy', Bergen: 'Bergen', Eydehavn: 'Arendal', Hammerfest: 'Hammerfest',
-  Harstad: 'Harstad', Heimsjøen: 'Heim', Helgeroa: 'Larvik', Honningsvåg: 'Nordkapp',
-  Kabelvåg: 'Vågan', Kristiansund: 'Kristiansund', Leirvik: 'Stord', Mausund: 'Frøya',
-  Måløy: 'Kinn', Oscarsborg: 'Frogn', Oslo: 'Oslo', Rørvik: 'Nærøysund', Sandnes: 'Sandnes',
-  Sirevåg: 'Hå', Stavanger: 'Stavanger', Tregde: 'Lindesnes', Tromsø: 'Tromsø',
-  Trondheim: 'Trondheim', Træna: 'Træna', Vardø: 'Vardø', Viker: 'Hvaler', Ålesund: 'Ålesund',
+  Andenes: 'Andøy', Bergen: 'Bergen', Eydehavn: 'Arendal', Harstad: 'Harstad', Heimsjøen: 'Heim',
+  Helgeroa: 'Larvik', Kabelvåg: 'Vågan', Leirvik: 'Stord', Mausund: 'Frøya', Måløy: 'Kinn',
+  Oscarsborg: 'Frogn', Oslo: 'Oslo', Rørvik: 'Nærøysund', Sandnes: 'Sandnes', Sirevåg: 'Hå',
+  Stavanger: 'Stavanger', Tregde: 'Lindesnes', Tromsø: 'Tromsø', Trondheim: 'Trondheim',
+  Træna: 'Træna', Viker: 'Hvaler', Ålesund: 'Ålesund',
 };
 
 interface Station {

@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { z } from 'zod';
-import type { Point } from '../../../domain/geometry';
 import { isInside, type Border } from '../../places/border';
 import type { Place } from '../../places/place';
 import { wordsOf } from '../../search/words';
 import { choiceCell, DataError, latitudeCell, longitudeCell, readCsv } from '../csv';
+import { neighbourNamed } from './neighbours';
 
 /** The size of a place that gives none. */
 export const USUAL_SIZE = {
@@ -79,21 +79,24 @@ export function readLists(dataDir: string, border: Border): Place[] {
 
 function checked(file: string, rows: { line: number; place: Place }[], border: Border): Place[] {
   const firstLines = new Map<string, number>();
-  return rows.map(({ line, place }) => {
-    if (!isInside(border, place)) {
-      throw new DataError(file, line, `${place.name} ${whyOutside(place, border)}`);
-    }
+  return rows.map(({ line, place: listed }) => {
+    const place = { ...listed, ...neighbourNamed(listed.municipality) };
     const firstLine = firstLines.get(identityOf(place));
-    if (firstLine) {
-      const cause = `${place.name} in ${place.municipality} is already on line ${firstLine}`;
-      throw new DataError(file, line, cause);
-    }
+    const fault = firstLine
+      ? `in ${place.municipality} is already on line ${firstLine}`
+      : positionFault(place, border);
+    if (fault) throw new DataError(file, line, `${place.name} ${fault}`);
     firstLines.set(identityOf(place), line);
     return place;
   });
 }
 
-function whyOutside({ lat, lng }: Point, border: Border): string {
-  const swapped = isInside(border, { lat: lng, lng: lat });
-  return swapped ? 'has lat and lng the wrong way round' : `at ${lat}, ${lng} is outside Norway`;
+/** Only a place that names a neighbouring country may lie outside Norway, and never a harbour. */
+function positionFault(place: Place, border: Border): string | null {
+  const { lat, lng } = place;
+  if (isInside(border, place)) {
+    return place.foreign ? `at ${lat}, ${lng} is in Norway, not ${place.municipality}` : null;
+  }
+  if (isInside(border, { lat: lng, lng: lat })) return 'has lat and lng the wrong way round';
+  return place.foreign && place.kind !== 'harbour' ? null : `at ${lat}, ${lng} is outside Norway`;
 }
