@@ -24,13 +24,13 @@ function unpaidOre({ booking, ledger }: Bill): number {
 }
 
 /** How what an ended booking still owes falls on its holds, oldest first. */
-export function shares(bill: Bill): Share[] {
+export function shares(bill: Bill, holds: Hold[] = holdsIn(bill.ledger, 'held')): Share[] {
   const deposit = depositKeptOre(bill.booking);
   const owed = { price: (bill.booking.finalOre ?? 0) - deposit, deposit, rest: Infinity };
   for (const hold of holdsIn(bill.ledger, 'captured')) owed[hold.purpose] -= hold.capturedOre;
 
   let unpaid = unpaidOre(bill);
-  return holdsIn(bill.ledger, 'held').map(hold => {
+  return holds.map(hold => {
     const amountOre = Math.min(hold.amountOre, owed[hold.purpose], unpaid);
     owed[hold.purpose] -= amountOre;
     unpaid -= amountOre;
@@ -52,7 +52,10 @@ export function chargeableOre(bill: Bill): number {
 /** Where the payment of an ended booking stands. */
 export function standing(bill: Bill): Pick<Booking, 'paymentStatus' | 'dueOre'> {
   const pending = shares(bill);
-  const hopeful = pending.filter(({ hold }) => hold.failedCaptures < MAX_TRIES);
+  const hopeful = shares(
+    bill,
+    holdsIn(bill.ledger, 'held').filter(hold => hold.failedCaptures < MAX_TRIES),
+  );
   const dueOre = hopeful.reduce((rest, share) => rest - share.amountOre, unpaidOre(bill));
   const stuck = hopeful.length < pending.length;
   const working = pending.some(share => share.amountOre > 0) || chargeableOre(bill) > 0;
