@@ -106,11 +106,13 @@ const rideSchema = z.object({
     .nullable(),
 });
 
-const rentalSchema = z.object({
+export const rentalSchema = z.object({
   ...sharedFields,
   ...rentalFields,
   kind: z.literal('rental'),
   serviceCode: rentalCodeSchema,
+  driver: sharedFields.driver.unwrap(),
+  vehicle: sharedFields.vehicle.unwrap(),
 });
 
 /** `bookings/{id}` */
