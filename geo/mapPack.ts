@@ -1,4 +1,4 @@
-import type { Point } from '../domain/geometry';
+import { EARTH_RADIUS_M, RADIANS, type Point } from '../domain/geometry';
 
 /** West, south, east and north, in degrees. */
 export type Bounds = [number, number, number, number];
@@ -9,6 +9,12 @@ export interface TileSet {
   bounds: Bounds;
   minZoom: number;
   maxZoom: number;
+}
+
+/** `app/map.json` in the pack. */
+export interface MapManifest {
+  /** The parts of the country that have street-level tiles. */
+  areas: TileSet[];
 }
 
 export function boundsOf(points: readonly Point[]): Bounds {
@@ -27,6 +33,15 @@ export function contains([west, south, east, north]: Bounds, { lat, lng }: Point
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+/** MapLibre draws a tile, and so the world at zoom 0, this many points wide. */
+export const TILE_SIZE = 512;
+
+/** The zoom at which a distance takes so many points of the screen. */
+export function zoomToSpan(metres: number, points: number, lat: number): number {
+  const parallelM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS);
+  return Math.log2((points / TILE_SIZE) * (parallelM / metres));
+}
+
 /** Northern Europe's land in outline, which shows wherever the base has no tile. */
 export const BACKDROP_TILES: TileSet = {
   name: 'backdrop',
@@ -38,9 +53,9 @@ export const BACKDROP_TILES: TileSet = {
 /** Norway: shore, lakes, glaciers, main roads and places. */
 export const BASE_TILES: TileSet = {
   name: 'base',
-  bounds: [3, 57, 33, 72],
+  bounds: [3, 57.4, 33, 72],
   minZoom: 0,
-  maxZoom: 10,
+  maxZoom: 9,
 };
 
 /** The folders under `glyphs/`. */

@@ -13,7 +13,6 @@ export type Surfaces = FeatureCollection<Polygon>;
 export const readSea = (dataDir: string): Surfaces => readLayer(dataDir, 'sea');
 export const readLakes = (dataDir: string): Surfaces => readLayer(dataDir, 'lakes');
 export const readGlaciers = (dataDir: string): Surfaces => readLayer(dataDir, 'glaciers');
-export const readBuiltUp = (dataDir: string): Surfaces => readLayer(dataDir, 'built-up');
 /** A rough outline of the land far around Norway. */
 export const readLand = (dataDir: string): Surfaces => readLayer(dataDir, 'land');
 export const readRoads = (dataDir: string): Roads => readLayer(dataDir, 'roads');

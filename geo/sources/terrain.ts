@@ -55,5 +55,4 @@ cut(join(naturalEarth, 'cultural/ne_10m_roads.shp'), 'roads', [
 ]);
 
 const shapesOnly = [['-drop', 'fields=*']];
-cut(join(naturalEarth, 'cultural/ne_10m_urban_areas.shp'), 'built-up', shapesOnly);
 cut(join(naturalEarth, 'physical/ne_50m_land.shp'), 'land', shapesOnly, BACKDROP_TILES.bounds);

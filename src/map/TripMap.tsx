@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Point } from '../../domain/geometry';
@@ -8,14 +8,14 @@ import { mapColours } from '../theme/mapColours';
 import { Attribution } from './Attribution';
 import { layOutControls } from './controlsLayout';
 import { MapControls } from './MapControls';
-import { DestinationPin } from './markers/DestinationPin';
 import { PlaceMarker } from './markers/PlaceMarker';
 import { VehicleMarker } from './markers/VehicleMarker';
+import { Picker } from './Picker';
 import { mapStyle } from './style/mapStyle';
-import { routeOverlay } from './style/routeOverlay';
 import { useStyles } from './styles';
 import type { MapHandle, MapInsets, MapMarker, MapRoute, MapVehicle } from './types';
 import { useCamera } from './useCamera';
+import { useOverlay } from './useOverlay';
 
 interface Props {
   /** Framed whenever its values change. One point is centred, and none shows the country. */
@@ -75,7 +75,8 @@ function MeasuredMap({
   const colours = mapColours(useTheme().dark);
 
   const viewport = { ...size, top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 };
-  const layout = layOutControls(viewport);
+  const picking = onCentreChange !== undefined;
+  const layout = layOutControls(viewport, picking);
   const buttons = controls ? layout.obstruction : { right: 0, bottom: 0 };
   const map = useRef<MapHandle>(null);
   const camera = useCamera({ map, focus, viewport, buttons, onCentreChange });
@@ -84,12 +85,7 @@ function MeasuredMap({
     (packUrl: string) => mapStyle({ packUrl, colours, language }),
     [colours, language],
   );
-  const path = route?.path;
-  const estimated = route?.estimated ?? false;
-  const overlay = useMemo(
-    () => routeOverlay({ path: path ?? [], estimated }, colours),
-    [path, estimated, colours],
-  );
+  const overlay = useOverlay(route, markers, colours);
 
   return (
     <>
@@ -98,6 +94,7 @@ function MeasuredMap({
         ref={map}
         styleAt={styleAt}
         overlay={overlay}
+        onPress={picking ? camera.pick : undefined}
         onLongPress={onLongPress}
       >
         {Pin => (
@@ -111,11 +108,7 @@ function MeasuredMap({
           </>
         )}
       </MapView>
-      {onCentreChange && (
-        <View style={[styles.picker, { top: viewport.top, bottom: viewport.bottom }]}>
-          <DestinationPin />
-        </View>
-      )}
+      {picking && <Picker top={viewport.top} bottom={viewport.bottom} onStep={camera.step} />}
       <Attribution bottom={viewport.bottom} narrow={controls && layout.direction === 'row'} />
       {controls && (
         <MapControls

@@ -1,9 +1,14 @@
-import { RADIANS, type Point } from '../../domain/geometry';
-import { BASE_TILES, boundsOf, contains, type TileSet } from '../../geo/mapPack';
+import { distanceM, RADIANS, type Point } from '../../domain/geometry';
+import {
+  BASE_TILES,
+  boundsOf,
+  contains,
+  TILE_SIZE,
+  zoomToSpan,
+  type TileSet,
+} from '../../geo/mapPack';
 import type { Camera, MapInsets } from './types';
 
-/** MapLibre draws the world this many points wide at zoom 0. */
-const WORLD_SIZE = 512;
 /** Room for a marker on a point at the edge of a frame. */
 const FRAME_MARGIN = 52;
 const SMALLEST_FRAME = 24;
@@ -11,7 +16,7 @@ const SMALLEST_FRAME = 24;
 export const MIN_ZOOM = 1;
 
 interface ZoomLimits {
-  /** For a single point. */
+  /** The closest that a single point is shown. */
   point: number;
   /** The closest that a trip is framed. */
   frame: number;
@@ -20,13 +25,22 @@ interface ZoomLimits {
 }
 
 /** Without streets, a closer view would be an empty field. */
-const BASE_ZOOM: ZoomLimits = { point: 11.2, frame: 12.5, closest: 14 };
+const BASE_ZOOM: ZoomLimits = { point: 11, frame: 12.5, closest: 14 };
 const STREET_ZOOM: ZoomLimits = { point: 15, frame: 16, closest: 18 };
+
+/** A single point is shown with this many named places within so many points of it. */
+const COMPANY = { places: 6, within: 180, furthestZoom: 8 };
 
 const MAINLAND: Point[] = [
   { lat: 57.9, lng: 4.6 },
   { lat: 71.2, lng: 31.1 },
 ];
+
+/** What the pack has to show. */
+export interface MapDetail {
+  areas: readonly TileSet[];
+  places: readonly Point[];
+}
 
 export interface Viewport extends MapInsets {
   width: number;
@@ -49,14 +63,16 @@ export function frame(
   focus: readonly Point[],
   viewport: Viewport,
   buttons: Obstruction,
-  areas: readonly TileSet[],
+  detail: MapDetail,
 ): Camera {
   const mapped = focus.filter(point => contains(BASE_TILES.bounds, point));
   const points = mapped.length > 0 ? mapped : MAINLAND;
-  const limits = zoomLimits(points, areas);
+  const limits = zoomLimits(points, detail.areas);
   const [west, south, east, north] = boundsOf(points);
   if (west === east && south === north) {
-    return centreOn({ lat: north, lng: west }, limits.point, viewport);
+    const point = { lat: north, lng: west };
+    const zoom = limits === BASE_ZOOM ? zoomWithCompany(point, detail.places) : limits.point;
+    return centreOn(point, zoom, viewport);
   }
 
   const first = project({ lat: north, lng: west });
@@ -94,12 +110,20 @@ export function openHeight({ height, top, bottom }: Viewport): number {
   return height - top - bottom;
 }
 
+function zoomWithCompany(point: Point, places: readonly Point[]): number {
+  const distances = Float64Array.from(places, place => distanceM(point, place)).sort();
+  const reachM = distances[COMPANY.places - 1] ?? Infinity;
+  // Half steps keep the zoom still while a position drifts.
+  const zoom = Math.round(2 * zoomToSpan(reachM, COMPANY.within, point.lat)) / 2;
+  return clamp(zoom, COMPANY.furthestZoom, BASE_ZOOM.point);
+}
+
 /** Margins give way on a small map, so that the trip keeps at least 40% of it. */
 function withinMargins(length: number): number {
   return Math.max(length - 2 * FRAME_MARGIN, length * 0.4, SMALLEST_FRAME);
 }
 
-function panned(point: Point, zoom: number, right: number, down: number): Point {
+export function panned(point: Point, zoom: number, right: number, down: number): Point {
   const { x, y } = project(point);
   return unproject(x + right / 2 ** zoom, y + down / 2 ** zoom);
 }
@@ -107,12 +131,12 @@ function panned(point: Point, zoom: number, right: number, down: number): Point 
 /** Web Mercator, in points at zoom 0. */
 function project({ lat, lng }: Point): { x: number; y: number } {
   const y = -Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
-  return { x: (lng / 360) * WORLD_SIZE, y: (y / 360) * WORLD_SIZE };
+  return { x: (lng / 360) * TILE_SIZE, y: (y / 360) * TILE_SIZE };
 }
 
 function unproject(x: number, y: number): Point {
-  const lat = Math.atan(Math.sinh((-y / WORLD_SIZE) * 360 * RADIANS)) / RADIANS;
-  return { lat, lng: (x / WORLD_SIZE) * 360 };
+  const lat = Math.atan(Math.sinh((-y / TILE_SIZE) * 360 * RADIANS)) / RADIANS;
+  return { lat, lng: (x / TILE_SIZE) * 360 };
 }
 
 function clamp(value: number, least: number, most: number): number {

@@ -9,9 +9,9 @@ export interface ControlsLayout {
 }
 
 /** A column at the right above the lower inset, or a row where a column would not fit. */
-export function layOutControls(viewport: Viewport): ControlsLayout {
-  const open = openHeight(viewport);
+export function layOutControls(viewport: Viewport, underArrows: boolean): ControlsLayout {
   const thickness = MIN_TARGET + spacing.sm;
+  const open = openHeight(viewport) - (underArrows ? thickness : 0);
 
   if (open >= 3 * thickness + spacing.md) {
     const bottom = viewport.bottom + spacing.md;

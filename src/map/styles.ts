@@ -17,6 +17,14 @@ export const useStyles = makeStyles(({ colours, dark }) => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  arrows: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   controls: { position: 'absolute', right: spacing.sm, gap: spacing.sm, pointerEvents: 'box-none' },
   attribution: {
     position: 'absolute',
@@ -25,7 +33,7 @@ export const useStyles = makeStyles(({ colours, dark }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
     overflow: 'hidden',
-    backgroundColor: mapColours(dark).land,
+    backgroundColor: mapColours(dark).halo,
     color: colours.textMuted,
     fontFamily: typeStyle('body', 1).fontFamily,
     fontSize: 10,

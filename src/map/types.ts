@@ -1,4 +1,4 @@
-import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import type { Point } from '../../domain/geometry';
@@ -57,13 +57,12 @@ export interface MapPinProps {
   children: ReactElement;
 }
 
-/** Lines that change while the style stays. */
+/** What changes while the style stays. */
 export interface MapOverlay {
   id: string;
   data: FeatureCollection;
-  layers: LineLayerSpecification[];
-  /** The style's layer that they are drawn under. */
-  beforeId: string;
+  /** Each is drawn under the style's layer `beforeId`, or else on top. */
+  layers: { layer: LayerSpecification; beforeId?: string }[];
 }
 
 /** What a platform's map adapter draws. North stays up, and the adapter decides nothing. */
@@ -79,6 +78,7 @@ export interface MapViewProps {
   onGesture: () => void;
   /** The camera has come to rest, whoever moved it. */
   onRest: (camera: Camera) => void;
+  onPress?: (point: Point) => void;
   onLongPress?: (point: Point) => void;
   children: (Pin: ComponentType<MapPinProps>) => ReactNode;
 }

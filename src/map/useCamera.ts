@@ -3,19 +3,22 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { distanceM, type Point } from '../../domain/geometry';
 import { boundsOf } from '../../geo/mapPack';
 import {
+  centreOn,
   frame,
   MIN_ZOOM,
+  panned,
   visibleCentre,
   zoomedBy,
   zoomLimits,
-  centreOn,
   type Obstruction,
   type Viewport,
 } from './camera';
-import { streetAreas } from './streetAreas';
+import { mapDetail } from './mapDetail';
 import type { Camera, MapHandle, MapViewProps } from './types';
 
 const MOVE_MS = 400;
+/** How far an arrow button moves the map, in points. */
+const STEP = 60;
 /** A focus that drifts less than this, as GPS does, leaves the map where the user put it. */
 const DRIFT_M = 150;
 
@@ -33,6 +36,8 @@ interface CameraControl {
   zoomIn?: () => void;
   zoomOut?: () => void;
   showFocus: () => void;
+  pick: (point: Point) => void;
+  step: (right: number, down: number) => void;
 }
 
 export function useCamera({
@@ -43,13 +48,13 @@ export function useCamera({
   onCentreChange,
 }: Options): CameraControl {
   const reducedMotion = useReducedMotion();
-  const [initialCamera] = useState(() => frame(focus, viewport, buttons, streetAreas));
+  const [initialCamera] = useState(() => frame(focus, viewport, buttons, mapDetail));
   const [resting, setResting] = useState(initialCamera);
   /** Where the camera is or is going, so that quick taps on a zoom button add up. */
   const target = useRef(initialCamera);
   const movedByUser = useRef(false);
   const shown = useRef({ focus, viewport });
-  const maxZoom = zoomLimits([visibleCentre(resting, viewport)], streetAreas).closest;
+  const maxZoom = zoomLimits([visibleCentre(resting, viewport)], mapDetail.areas).closest;
 
   function moveTo(camera: Camera): void {
     map.current?.moveTo(camera, reducedMotion ? 0 : MOVE_MS);
@@ -58,12 +63,16 @@ export function useCamera({
 
   function showFocus(): void {
     movedByUser.current = false;
-    moveTo(frame(focus, viewport, buttons, streetAreas));
+    moveTo(frame(focus, viewport, buttons, mapDetail));
+  }
+
+  function moveForUser(camera: Camera): void {
+    movedByUser.current = true;
+    moveTo(camera);
   }
 
   function zoomBy(steps: number): void {
-    movedByUser.current = true;
-    moveTo(zoomedBy(target.current, steps, viewport, maxZoom));
+    moveForUser(zoomedBy(target.current, steps, viewport, maxZoom));
   }
 
   const follow = useEffectEvent(() => {
@@ -97,6 +106,11 @@ export function useCamera({
     zoomIn: resting.zoom < maxZoom - 0.01 ? () => zoomBy(1) : undefined,
     zoomOut: resting.zoom > MIN_ZOOM + 0.01 ? () => zoomBy(-1) : undefined,
     showFocus,
+    pick: point => moveForUser(centreOn(point, target.current.zoom, viewport)),
+    step(right, down) {
+      const { centre, zoom } = target.current;
+      moveForUser({ centre: panned(centre, zoom, right * STEP, down * STEP), zoom });
+    },
   };
 }
 

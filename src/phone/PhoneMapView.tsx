@@ -23,6 +23,7 @@ export function PhoneMapView({
   maxZoom,
   onGesture,
   onRest,
+  onPress,
   onLongPress,
   children,
 }: MapViewProps): ReactElement {
@@ -56,6 +57,7 @@ export function PhoneMapView({
       onRegionDidChange={({ nativeEvent }) =>
         onRest({ centre: fromLngLat(nativeEvent.center), zoom: nativeEvent.zoom })
       }
+      onPress={({ nativeEvent }) => onPress?.(fromLngLat(nativeEvent.lngLat))}
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLngLat(nativeEvent.lngLat))}
     >
       <Camera
@@ -65,8 +67,8 @@ export function PhoneMapView({
         maxZoom={maxZoom}
       />
       <GeoJSONSource id={overlay.id} data={overlay.data}>
-        {overlay.layers.map(layer => (
-          <Layer key={layer.id} {...layer} beforeId={overlay.beforeId} />
+        {overlay.layers.map(({ layer, beforeId }) => (
+          <Layer key={layer.id} {...layer} beforeId={beforeId} />
         ))}
       </GeoJSONSource>
       {children(PhonePin)}

@@ -56,6 +56,7 @@ export function BrowserMapView({
         zoom: created.getZoom(),
       }),
     );
+    created.on('click', event => latest().onPress?.(fromLngLat(event.lngLat.toArray())));
     onLongPress(created, point => latest().onLongPress?.(point));
     markWhenDrawn(created);
     setMap(created);
@@ -89,12 +90,14 @@ export function BrowserMapView({
 /** MapLibre compares each new style with the last, and redraws only what differs. */
 function withOverlay(
   style: ReturnType<MapViewProps['styleAt']>,
-  { id, data, layers, beforeId }: MapOverlay,
+  { id, data, layers }: MapOverlay,
 ): StyleSpecification {
+  const under = (layerId?: string) =>
+    layers.filter(({ beforeId }) => beforeId === layerId).map(({ layer }) => layer);
   return {
     ...style,
     sources: { ...style.sources, [id]: { type: 'geojson', data } },
-    layers: style.layers.flatMap(layer => (layer.id === beforeId ? [...layers, layer] : layer)),
+    layers: [...style.layers.flatMap(layer => [...under(layer.id), layer]), ...under()],
   } as StyleSpecification;
 }
 

@@ -1,43 +1,39 @@
-import type { Polygon } from 'geojson';
-import { cpSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { BACKDROP_TILES, BASE_TILES, contains, type Bounds } from '../../mapPack';
+import { BACKDROP_TILES, BASE_TILES, contains, type MapManifest } from '../../mapPack';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
-import { readBuiltUp, readGlaciers, readLakes, readLand, readRoads, readSea } from '../terrain';
+import { readGlaciers, readLakes, readLand, readRoads, readSea, TERRAIN_BOUNDS } from '../terrain';
 import { placeLabels } from './labels';
+import { bySize, rectangle, splitSea } from './land';
 import { soften } from './soften';
 import { writeTiles } from './writeTiles';
 
 /** Writes the tiles that cover all of Norway, and the glyphs for every label. */
 export function buildTiles({ dataDir, outDir, report }: BuildContext): void {
+  const border = readBorder(dataDir);
   const places = readPlaces(dataDir).filter(place => contains(BASE_TILES.bounds, place));
+  const { land, inlandSeas } = splitSea(readSea(dataDir));
 
-  const backdrop = writeTiles(outDir, BACKDROP_TILES, { land: { data: readLand(dataDir) } });
+  const backdrop = writeTiles(outDir, BACKDROP_TILES, {
+    land: { data: readLand(dataDir) },
+    abroad: { data: rectangle(BACKDROP_TILES.bounds, border.coordinates) },
+  });
   const base = writeTiles(outDir, BASE_TILES, {
-    norway: { data: readBorder(dataDir) },
+    norway: { data: border },
     places: { data: placeLabels(places) },
     // Hides the backdrop, whose shore is kilometres off.
-    ground: { data: rectangle(BASE_TILES.bounds), filler: true },
-    sea: { data: soften(readSea(dataDir), 120), filler: true },
-    lakes: { data: soften(readLakes(dataDir), 200), filler: true, minZoom: 3 },
+    ocean: { data: rectangle(TERRAIN_BOUNDS), filler: true },
+    land: { data: soften(land, 120), filler: true },
+    inlandSeas: { data: soften(inlandSeas, 120), filler: true },
+    lakes: { data: soften(bySize(readLakes(dataDir)), 500), filler: true, minZoom: 3 },
     glaciers: { data: soften(readGlaciers(dataDir), 1_000), filler: true },
-    builtUp: { data: soften(readBuiltUp(dataDir), 1_000), filler: true, minZoom: 5 },
     roads: { data: soften(readRoads(dataDir), 600), filler: true, minZoom: 4 },
   });
   cpSync(path.join(dataDir, 'glyphs'), path.join(outDir, 'app/glyphs'), { recursive: true });
+  const manifest: MapManifest = { areas: [] };
+  writeFileSync(path.join(outDir, 'app/map.json'), JSON.stringify(manifest));
 
   const megabytes = ((backdrop.bytes + base.bytes) / 1e6).toFixed(1);
   report(`Map: ${backdrop.tiles + base.tiles} tiles, ${megabytes} MB`);
-}
-
-function rectangle([west, south, east, north]: Bounds): Polygon {
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
 }

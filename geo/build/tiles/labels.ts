@@ -1,13 +1,13 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { distanceM, EARTH_RADIUS_M, RADIANS } from '../../../domain/geometry';
+import { distanceM } from '../../../domain/geometry';
 import type { PlaceKind } from '../../../domain/places';
-import { TEXT_BLOCKS } from '../../mapPack';
+import { TEXT_BLOCKS, zoomToSpan } from '../../mapPack';
 import type { Place } from '../../places/place';
 import { PLACE_ICONS } from './icons';
 
 const CITY_SIZE = 30_000;
 /** How far a label stays from a more important one, in points. */
-const ELBOW_ROOM = 44;
+const ELBOW_ROOM = 28;
 const EARLIEST_ZOOM: Partial<Record<PlaceKind, number>> = {
   village: 6,
   sight: 7,
@@ -60,7 +60,6 @@ function firstZoomWithRoom(place: Place, greater: readonly Place[]): number {
     (least, other) => Math.min(least, distanceM(place, other)),
     Infinity,
   );
-  const metresPerPoint = (2 * Math.PI * EARTH_RADIUS_M * Math.cos(place.lat * RADIANS)) / 512;
-  const zoom = Math.round(Math.log2((ELBOW_ROOM * metresPerPoint) / clearM));
+  const zoom = Math.round(zoomToSpan(clearM, ELBOW_ROOM, place.lat));
   return Math.min(Math.max(zoom, earliestZoom(place)), LATEST_ZOOM);
 }

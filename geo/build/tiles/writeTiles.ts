@@ -3,13 +3,14 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { GeoJSON } from 'geojson';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { TileSet } from '../../mapPack';
+import { TILE_SIZE, type TileSet } from '../../mapPack';
 
 /** The finest grid that MapLibre keeps, which matters when the last zoom is shown enlarged. */
 const EXTENT = 8192;
-const UNITS_PER_POINT = EXTENT / 512;
+const UNITS_PER_POINT = EXTENT / TILE_SIZE;
 
 export interface TileLayer {
+  /** A feature with a `minZoom` property is left out of the tiles that would not show it. */
   data: GeoJSON;
   /** Left out of tiles below this zoom. */
   minZoom?: number;
@@ -34,7 +35,7 @@ export function writeTiles(
       indexMaxZoom: 0,
       extent: EXTENT,
       tolerance: UNITS_PER_POINT / 2,
-      buffer: UNITS_PER_POINT * 8,
+      buffer: UNITS_PER_POINT * 16,
     });
     return { name, index, minZoom, filler };
   });
@@ -54,7 +55,10 @@ export function writeTiles(
 
     const present = indexes.flatMap(layer => {
       const tile = z >= Math.max(layer.minZoom, tileSet.minZoom) && layer.index.getTile(z, x, y);
-      return tile && tile.features.length > 0 ? [{ ...layer, tile }] : [];
+      const features = (tile ? tile.features : []).filter(
+        ({ tags }) => z >= Math.min(tags?.minZoom ?? 0, tileSet.maxZoom),
+      );
+      return features.length > 0 ? [{ ...layer, tile: { features } }] : [];
     });
     if (present.some(({ filler }) => !filler)) {
       save(z, x, y, Object.fromEntries(present.map(({ name, tile }) => [name, tile])));

@@ -7,7 +7,13 @@ import type { MapColours } from '../../theme/mapColours';
 import { byZoom } from './layers';
 
 /** The lowest layer of labels. Routes are drawn under it. */
-export const LABEL_LAYER = 'landmarks';
+export const LABEL_LAYER = 'districts';
+
+/** A name that is in a marker's way moves under or over it. */
+const sidestepping: SymbolLayerSpecification['layout'] = {
+  'text-variable-anchor': ['center', 'top', 'bottom'],
+  'text-radial-offset': 1.5,
+};
 
 /** Least important first: where two labels would collide, the later layer's stays. */
 export function labelLayers(colours: MapColours, language: string): SymbolLayerSpecification[] {
@@ -34,7 +40,7 @@ export function labelLayers(colours: MapColours, language: string): SymbolLayerS
         'text-field': name,
         'text-font': [MAP_FONTS.regular],
         'text-max-width': 8,
-        'text-padding': 4,
+        'text-padding': byZoom({ 6: 7, 10: 3 }),
         'symbol-sort-key': ['get', 'rank'],
         ...layout,
       },
@@ -43,8 +49,14 @@ export function labelLayers(colours: MapColours, language: string): SymbolLayerS
   }
 
   return [
+    labels(LABEL_LAYER, ['district'], colours.district, {
+      ...sidestepping,
+      'text-size': byZoom({ 9: 10, 13: 13 }),
+      'text-transform': 'uppercase',
+      'text-letter-spacing': 0.08,
+    }),
     labels(
-      LABEL_LAYER,
+      'landmarks',
       ['harbour', 'sight', 'airport', 'station'],
       [
         'match',
@@ -70,13 +82,12 @@ export function labelLayers(colours: MapColours, language: string): SymbolLayerS
         'text-offset': [0, -0.8],
       },
     ),
-    labels('districts', ['district'], colours.district, {
-      'text-size': byZoom({ 9: 10, 13: 13 }),
-      'text-transform': 'uppercase',
-      'text-letter-spacing': 0.08,
+    labels('towns', ['town', 'village'], colours.town, {
+      ...sidestepping,
+      'text-size': byZoom({ 4: 11, 12: 15 }),
     }),
-    labels('towns', ['town', 'village'], colours.town, { 'text-size': byZoom({ 4: 11, 11: 16 }) }),
     labels('cities', ['city'], colours.town, {
+      ...sidestepping,
       'text-font': [MAP_FONTS.strong],
       'text-size': byZoom({ 3: 12, 11: 20 }),
     }),
