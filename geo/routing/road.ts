@@ -5,7 +5,7 @@ import type { Step } from './network';
 import { gapM, lineLengthM, subdivided, toPath, towards, toXy, type Xy } from './plane';
 import type { Terrain } from './terrain';
 import { tighten } from './tighten';
-import { DRIVING, FERRY_WAIT_S, type WayKind } from './ways';
+import { DRIVING, FERRY_WAIT_S, isOverland, type WayKind } from './ways';
 
 export interface DrivingArrays {
   /** For each body of the mesh, 1 when a car can get there from the mainland. */
@@ -27,7 +27,6 @@ const LOCAL_TRIP_M = 5000;
 /** A trip starts and ends among blocks and one-way streets, which wind more than country roads. */
 const STREETS = { reachM: 5000, winding: 1.4 };
 const LEAST_COST = Math.min(...Object.values(DRIVING).map(way => way.cost));
-const OVERLAND: readonly WayKind[] = ['road', 'trunk', 'motorway'];
 
 export function roadRouter(terrain: Terrain, arrays: DrivingArrays): Routers['road'] {
   const inTown = townTest(arrays);
@@ -67,7 +66,7 @@ function findStretches({ mesh, network }: Terrain, from: Spot, to: Spot): Stretc
     return stretches;
   return toStretches(
     mesh,
-    steps.map(({ spot, by }) => ({ spot, by: OVERLAND.includes(by) ? 'open' : by })),
+    steps.map(({ spot, by }) => ({ spot, by: isOverland(by) ? 'open' : by })),
   );
 }
 

@@ -1,14 +1,9 @@
+export const OVERLAND = ['road', 'trunk', 'motorway'] as const;
 /** `open` is travel off the known roads: over water, or on local roads that the base lacks. */
-export const WAY_KINDS = [
-  'open',
-  'road',
-  'trunk',
-  'motorway',
-  'bridge',
-  'tunnel',
-  'ferry',
-] as const;
+export const WAY_KINDS = ['open', ...OVERLAND, 'bridge', 'tunnel', 'ferry'] as const;
 export type WayKind = (typeof WAY_KINDS)[number];
+
+export const isOverland = (kind: WayKind): boolean => OVERLAND.some(known => known === kind);
 
 interface Driving {
   /** Metres driven for each metre of the line, which leaves out the bends. */

@@ -7,10 +7,9 @@ import type { DrivingArrays } from '../../routing/road';
 import { routingDir } from '../../routing/terrain';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
-import { readLakes, readRoads, readSea } from '../terrain';
+import { readLakes, readSea } from '../terrain';
 import { latticeOver } from './lattice';
 import { drivableBodies, linkWays } from './links';
-import { trunkWays } from './overland';
 import { projected, shoresOf } from './shores';
 import { triangulate } from './triangulate';
 import { weave } from './weave';
@@ -26,7 +25,7 @@ export function buildRoutes({ dataDir, outDir, report }: BuildContext): void {
 
   const roadless = { mesh, network: weave(mesh, []) };
   const links = linkWays(join(dataDir, 'road-links.csv'), roadless, lattice);
-  const network = weave(mesh, [...links, ...trunkWays(roadless, readRoads(dataDir), lattice)]);
+  const network = weave(mesh, links);
   const drivable = drivableBodies(mesh, links);
 
   writeArrays(routingDir(outDir, 'mesh'), mesh.arrays);

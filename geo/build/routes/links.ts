@@ -3,6 +3,7 @@ import type { Mesh, Spot } from '../../routing/mesh';
 import { gapM, toXy } from '../../routing/plane';
 import type { Terrain } from '../../routing/terrain';
 import { sailingLine } from '../../routing/water';
+import { isOverland, OVERLAND } from '../../routing/ways';
 import { choiceCell, DataError, latitudeCell, longitudeCell, readCsv } from '../csv';
 import type { Lattice } from './lattice';
 import { layRoad } from './overland';
@@ -10,7 +11,7 @@ import type { Way } from './weave';
 
 const linkSchema = z.object({
   name: z.string(),
-  kind: choiceCell(['bridge', 'tunnel', 'ferry', 'road']),
+  kind: choiceCell(['bridge', 'tunnel', 'ferry', ...OVERLAND]),
   fromLat: latitudeCell,
   fromLng: longitudeCell,
   toLat: latitudeCell,
@@ -19,7 +20,7 @@ const linkSchema = z.object({
 type Link = z.infer<typeof linkSchema>;
 
 /** Well above the longest of each kind in Norway, to catch a slip in a coordinate. */
-const LONGEST_KM: Record<Link['kind'], number> = { bridge: 10, tunnel: 30, ferry: 120, road: 100 };
+const LONGEST_KM: Record<Link['kind'], number> = { bridge: 10, tunnel: 30, ferry: 120, road: 100, trunk: 100, motorway: 100 };
 const FARTHEST_OFFSHORE_M = 1000;
 
 /** Reads the operator's road links. Throws a DataError at a row that cannot be right. */
@@ -45,7 +46,7 @@ export function linkWays(file: string, terrain: Terrain, lattice: Lattice): Way[
       refuse(`is ${Math.ceil(km)} km long, and a ${kind} can be at most ${LONGEST_KM[kind]} km`);
     }
 
-    if (kind === 'road') {
+    if (isOverland(kind)) {
       const road = layRoad(terrain, from, to);
       return { kind, line: road ?? refuse('crosses water. Give the crossing a row of its own.') };
     }
