@@ -1,5 +1,4 @@
-import type { Notice, NoticeEvent, PushToken } from '../../domain/account/notice';
-import { hasEnded, type Booking } from '../../domain/booking';
+import type { Notice, PushToken } from '../../domain/account/notice';
 import type { User } from '../../domain/user';
 import { findUser, userRef } from '../accounts/users';
 import { findBooking } from '../bookings/store';
@@ -7,32 +6,27 @@ import type { Services } from '../core/services';
 import type { Job, JobHandler } from '../jobs/job';
 import { compose } from '../mail/letter';
 import { sendOrGiveUp } from '../mail/tries';
-import { newsIn } from './events';
+import { isOvertaken, newsIn } from './events';
 import { noticeText } from './texts';
 
 const MAX_DEVICES = 10;
-
-/** A job can run late, when its news would mislead. */
-function isOvertaken(event: NoticeEvent, booking: Booking): boolean {
-  if (event === 'needs_card') return booking.paymentStatus !== 'needs_card';
-  return ['accepted', 'arrived', 'new_rental'].includes(event) && hasEnded(booking);
-}
 
 async function prepare(
   services: Services,
   job: Job,
 ): Promise<{ user: User; notice: Notice } | null> {
+  const now = services.clock.now();
   const [party, event] = newsIn(job);
   const booking = await findBooking(services, job.bookingId);
   const uid = booking?.[`${party}Id`];
   const user = uid && (await findUser(services, uid));
-  if (!booking || !user || isOvertaken(event, booking)) return null;
+  if (!booking || !user || isOvertaken(event, booking, now)) return null;
 
   const text = noticeText(event, booking, party, user.language);
   const id = `${event}:${booking.id}`;
   return {
     user,
-    notice: { id, event, bookingId: booking.id, ...text, createdAt: services.clock.now() },
+    notice: { id, event, bookingId: booking.id, ...text, createdAt: now },
   };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { noticeEventSchema, type NoticeEvent } from '../../domain/account/notice';
-import type { Booking } from '../../domain/booking';
+import { hasEnded, type Booking } from '../../domain/booking';
+import { isOverdue } from '../../domain/rental/terms';
 import type { Work } from '../core/transact';
 import { enqueue, type Job } from '../jobs/job';
 
@@ -34,11 +35,11 @@ function newsOfMove(booking: Booking): News[] {
 }
 
 /** Conditions that the rider is told of when they become true. */
-const CONDITIONS: [NoticeEvent, (booking: Booking) => boolean][] = [
+const CONDITIONS = new Map<NoticeEvent, (booking: Booking) => boolean>([
   ['needs_card', booking => booking.paymentStatus === 'needs_card'],
   ['receipt_sent', booking => booking.receiptStatus === 'sent'],
   ['delayed', booking => booking.kind === 'rental' && booking.delay === 'waiting'],
-];
+]);
 
 function newsOf(before: Booking, after: Booking): News[] {
   const hostChanged = after.kind === 'rental' && after.driverId !== before.driverId;
@@ -63,6 +64,14 @@ export function enqueueNotice(work: Work, booking: Booking, [party, event]: News
 
 export function enqueueNotices(work: Work, before: Booking, after: Booking): void {
   for (const news of newsOf(before, after)) enqueueNotice(work, after, news);
+}
+
+/** A job can run late, when its news would mislead. */
+export function isOvertaken(event: NoticeEvent, booking: Booking, now: number): boolean {
+  if (event === 'cancelled' || event === 'no_driver') return false;
+  if (event === 'overdue') return booking.kind !== 'rental' || !isOverdue(booking, now);
+  const holds = CONDITIONS.get(event);
+  return holds ? !holds(booking) : hasEnded(booking);
 }
 
 export function newsIn({ detail }: Job): News {

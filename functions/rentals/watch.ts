@@ -4,6 +4,7 @@ import { move } from '../bookings/move';
 import { findBooking, updateBooking } from '../bookings/store';
 import { transact, type Work } from '../core/transact';
 import type { JobHandler } from '../jobs/job';
+import { enqueueNotice } from '../notifications/events';
 import { currentDelay } from './delays';
 
 async function watchUncollected(work: Work, rental: Rental): Promise<number | void> {
@@ -27,4 +28,6 @@ export const watchRental: JobHandler = (services, { bookingId }) =>
     if (!rental || hasEnded(rental)) return;
     if (rental.state === 'confirmed') return watchUncollected(work, rental);
     if (work.now < rental.endsAt) return rental.endsAt;
+    enqueueNotice(work, rental, ['rider', 'overdue']);
+    enqueueNotice(work, rental, ['driver', 'overdue']);
   });

@@ -38,9 +38,7 @@ export const trips = defineTexts(
       title: 'Trip details',
       fare: 'Fare',
       note: 'Your note',
-      noDriverYet: 'No driver is reserved yet. We start looking 15 minutes before pickup.',
       follow: 'Follow the ride',
-      again: 'Book again',
     },
     receipt: {
       queued: 'Sending receipt',
@@ -110,9 +108,7 @@ export const trips = defineTexts(
       title: 'Om turen',
       fare: 'Pris',
       note: 'Din beskjed',
-      noDriverYet: 'Ingen sjåfør er reservert ennå. Vi begynner å lete 15 minutter før henting.',
       follow: 'Følg turen',
-      again: 'Bestill igjen',
     },
     receipt: {
       queued: 'Sender kvittering',

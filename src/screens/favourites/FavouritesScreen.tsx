@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from '../../navigation/stack';
 import { useOnline } from '../../stores/connection';
 import { editFavourites, useFavouriteStore } from '../../stores/favourites';
+import { useSession } from '../../stores/session';
 import { UnloadedList } from '../shared/UnloadedList';
 import { LabelSheet } from './LabelSheet';
 import { deleteFavourite, useFavourites } from './useFavourites';
@@ -23,6 +24,8 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
   const online = useOnline();
   const { favourites } = useFavourites();
   const { saved, outbox } = useFavouriteStore();
+  const driving = useSession(state => state.mode === 'driver');
+  const goHome = (): void => navigation.popTo('Tabs', { screen: 'Rides' });
 
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
@@ -45,10 +48,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
           icon="star-outline"
           title={t('emptyTitle')}
           message={t('emptyMessage')}
-          action={{
-            label: t('find'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Rides' }),
-          }}
+          action={driving ? undefined : { label: t('find'), onPress: goHome }}
         />
       ) : (
         <UnloadedList list="favourites" />

@@ -1,20 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Ride } from '../../../domain/booking';
-import { decodePath } from '../../../domain/geometry';
 import { TripMap } from '../../map/TripMap';
+import { useMapRoute } from '../../modules/ride/hooks/useMapRoute';
 import { useStyles } from './styles';
 
 /** A picture of the route. Touches pass through it, so that the page scrolls. */
 export function RouteMap({ ride }: { ride: Ride }): ReactElement {
   const styles = useStyles();
-  const path = useMemo(() => decodePath(ride.path), [ride.path]);
-  const { pickup, dropoff, estimated } = ride;
+  const route = useMapRoute(ride);
+  const { pickup, dropoff } = ride;
   return (
     <View style={styles.map}>
       <TripMap
-        focus={path}
-        route={{ path, estimated }}
+        focus={route?.path ?? [pickup, dropoff]}
+        route={route}
         markers={[
           { id: 'pickup', kind: 'pickup', point: pickup, label: pickup.label },
           { id: 'dropoff', kind: 'destination', point: dropoff, label: dropoff.label },

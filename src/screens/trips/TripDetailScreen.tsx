@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isLiveRide, type Ride } from '../../../domain/booking';
-import { MINUTE } from '../../../domain/time';
+import { hasEnded, isLiveRide, type Ride } from '../../../domain/booking';
+import { HOUR, MINUTE } from '../../../domain/time';
 import { fareChangeText } from '../../../domain/wording';
 import {
   Avatar,
@@ -18,6 +18,11 @@ import {
 import { useFormat } from '../../helpers/format';
 import { useLanguage } from '../../helpers/useLanguage';
 import { FareBreakdown } from '../../modules/booking/components/FareBreakdown/FareBreakdown';
+import { BookAgainButton } from '../../modules/ride/components/BookAgainButton/BookAgainButton';
+import { CancelRideSheet } from '../../modules/ride/components/CancelRideSheet/CancelRideSheet';
+import { crewOf } from '../../modules/ride/crew';
+import { useEndingWords } from '../../modules/ride/hooks/useEndingWords';
+import { toServicePicker } from '../../modules/ride/navigation/routes';
 import type { ScreenProps } from '../../navigation/stack';
 import { useNow } from '../../services/useNow';
 import { useBooking } from '../../stores/bookings';
@@ -28,11 +33,15 @@ import { RouteMap } from './RouteMap';
 import { tripTime } from './status';
 import { TripHeading } from './TripHeading';
 
+/** Later on, a stray tap would book a ride that nobody is waiting for. */
+const TRY_AGAIN_WITHIN = HOUR;
+
 export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'ride']);
   const { bookingId } = route.params;
   const ride = useBooking(bookingId);
   const now = useNow(MINUTE);
+  const [cancelling, setCancelling] = useState(false);
   const header = { title: t('detail.title'), onBack: navigation.goBack };
   if (ride?.kind !== 'ride') {
     return (
@@ -42,25 +51,47 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
     );
   }
 
-  const footer = isLiveRide(ride) && (
-    <Button
-      label={t('detail.follow')}
-      onPress={() => navigation.navigate('LiveRide', { bookingId })}
-    />
-  );
+  const follow = (id: string): void => navigation.replace('LiveRide', { bookingId: id });
+  const fellThrough = ride.state === 'no_driver' || ride.state === 'cancelled_by_driver';
+  const canTryAgain =
+    fellThrough && now - Math.max(ride.endedAt ?? 0, tripTime(ride)) < TRY_AGAIN_WITHIN;
+  const footer =
+    ride.state === 'scheduled' ? (
+      <Button
+        variant="danger"
+        label={t('ride:cancel.action')}
+        onPress={() => setCancelling(true)}
+      />
+    ) : isLiveRide(ride) ? (
+      <Button label={t('detail.follow')} onPress={() => follow(bookingId)} />
+    ) : (
+      canTryAgain && (
+        <BookAgainButton
+          ride={ride}
+          onBooked={follow}
+          onReview={() => navigation.dispatch(toServicePicker())}
+        />
+      )
+    );
 
   return (
     <Screen {...header} footer={footer}>
       <TripHeading booking={ride} now={now} />
       <PaymentNotice booking={ride} />
-      {ride.state === 'scheduled' && <Banner title={t('detail.noDriverYet')} />}
+      {ride.state === 'scheduled' && <Banner title={t(`ride:${crewOf(ride)}.notReserved`)} />}
+      {hasEnded(ride) && ride.state !== 'completed' && <Ending ride={ride} />}
       <RouteMap ride={ride} />
       <Journey ride={ride} now={now} />
       <RatingRow booking={ride} onRate={() => navigation.navigate('RateTrip', { bookingId })} />
       <Fare ride={ride} />
       <ReceiptRow booking={ride} />
+      {cancelling && <CancelRideSheet ride={ride} onClose={() => setCancelling(false)} />}
     </Screen>
   );
+}
+
+function Ending({ ride }: { ride: Ride }): ReactElement {
+  return <Text>{useEndingWords(ride).message}</Text>;
 }
 
 function Journey({ ride, now }: { ride: Ride; now: number }): ReactElement {
