@@ -2,8 +2,8 @@ import type { Rental } from '../booking';
 import { CANCEL_FEE_ORE } from '../cancellation';
 import { sumOfLines, type Fare, type FareLine } from '../fare';
 import type { ServiceType } from '../fleet';
-import { HOUR, MINUTE } from '../time';
-import { endOf, hoursProblem, type PeriodProblem } from './period';
+import { HOUR, MINUTE, stepsBetween } from '../time';
+import { endOf, hoursProblem, MAX_HOURS, overlaps, type PeriodProblem, type Span } from './period';
 import { takesBackAt, type OpeningHours } from './station';
 
 const HAND_OVER_EARLY_MS = 30 * MINUTE;
@@ -72,4 +72,18 @@ export function extensionProblem(
   const end = endOf({ start: scheduledFor, hours });
   if (end <= now) return 'extension_too_short';
   return takesBackAt(openingHours, end) ? null : 'closed_at_return';
+}
+
+/** The lengths, in hours in all, that a rental can be extended to. */
+export function possibleLengths(
+  rental: Pick<Rental, 'scheduledFor' | 'rentalHours' | 'endsAt'>,
+  taken: readonly Span[],
+  openingHours: OpeningHours | null,
+  now: number,
+): number[] {
+  return stepsBetween(rental.rentalHours + 1, MAX_HOURS + 1, 1).filter(hours => {
+    const added = { from: rental.endsAt, until: endOf({ start: rental.scheduledFor, hours }) };
+    const free = !taken.some(span => overlaps(span, added));
+    return free && extensionProblem(rental, hours, openingHours, now) === null;
+  });
 }

@@ -1,4 +1,4 @@
-import { bookingSchema, type Rental } from '../../domain/booking';
+import { rentalSchema, type Rental } from '../../domain/booking';
 import type { CommandRequest } from '../../domain/commands';
 import { Refusal } from '../../domain/errors';
 import { canReplace } from '../../domain/rental/availability';
@@ -19,9 +19,7 @@ export async function rentalsOf(
   const { docs } = await tx.get(
     db.collection('bookings').where('vehicleId', '==', vehicleId).where('state', '==', state),
   );
-  return docs
-    .map(document => bookingSchema.parse(document.data()))
-    .filter(booking => booking.kind === 'rental');
+  return docs.map(document => rentalSchema.parse(document.data()));
 }
 
 /** What a confirmed rental's `delay` should be at this moment. */

@@ -20,7 +20,7 @@ async function watchUncollected(work: Work, rental: Rental): Promise<number | vo
 
 /**
  * Looks at a rental half an hour before its start and at its start, for a vehicle that is not back,
- * and at its end, when one that nobody has acted on lapses.
+ * and at its end, when it is overdue if still out, and lapses if nobody has acted on it.
  */
 export const watchRental: JobHandler = (services, { bookingId }) =>
   transact(services, async work => {

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  freeDuring,
+  nearestFreeStart,
+  type Calendar,
+  type Group,
+} from '../../../../../domain/rental/availability';
+import { listingName, vehicleDescription } from '../../../../../domain/rental/names';
+import { periodProblem, spanOf, type Period } from '../../../../../domain/rental/period';
+import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import { useStacked } from '../../../../theme';
+import { useVehicleFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
+import { styles } from './styles';
+
+interface Props {
+  group: Group;
+  calendar: Calendar;
+  period: Period;
+  totalOre: number;
+  onPress: () => void;
+}
+
+export function VehicleCard({
+  group: { vehicles },
+  calendar,
+  period,
+  totalOre,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useTranslation('rental');
+  const format = useFormat();
+  const align = useStacked() ? 'left' : 'right';
+  const [vehicle] = vehicles;
+  const facts = useVehicleFacts(vehicle).map(({ label }) => label);
+
+  const closed = periodProblem(period, calendar.openingHours, calendar.now) !== null;
+  const count = closed ? 0 : freeDuring(vehicles, spanOf(period)).length;
+  const freeAt = count === 0 ? nearestFreeStart({ ...calendar, vehicles }, period) : null;
+  const free = vehicles.length > 1 ? t('vehicle.freeCount', { count }) : t('vehicle.free');
+  const status = count > 0 ? free : t(closed ? 'station.closed' : 'vehicle.taken');
+  const price = format.money(totalOre);
+
+  return (
+    <Card
+      flush
+      label={[listingName(vehicle), status, price, ...facts].join(', ')}
+      onPress={onPress}
+    >
+      <VehiclePicture service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
+        <Badge
+          label={status}
+          status={count > 0 ? 'success' : 'warning'}
+          icon={count > 0 ? 'checkmark' : 'time-outline'}
+        />
+      </VehiclePicture>
+      <Column style={styles.body}>
+        <Row stacks>
+          <Fill>
+            <Text variant="heading">{listingName(vehicle)}</Text>
+            <Text tone="muted">{vehicleDescription(vehicle)}</Text>
+          </Fill>
+          <View style={styles.price}>
+            <Text variant="heading" tone="primary" align={align}>
+              {price}
+            </Text>
+            <Text tone="muted" align={align}>
+              {t('hours', { count: period.hours })}
+            </Text>
+          </View>
+        </Row>
+        <VehicleFacts vehicle={vehicle} />
+        {freeAt !== null && (
+          <Text variant="strong">
+            {t('vehicle.freeAt', { time: format.dayTime(freeAt, calendar.now) })}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RentalVehicle } from '../../../../../domain/rental/availability';
+import { licenceFor } from '../../../../../domain/rental/licence';
+import { Badge, Row, Text, type IconName } from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import type { Status } from '../../../../theme';
+
+interface Fact {
+  label: string;
+  icon: IconName;
+  status?: Status;
+}
+
+export function useVehicleFacts(vehicle: RentalVehicle): Fact[] {
+  const { t } = useTranslation('rental');
+  const format = useFormat();
+  const { seats, lengthM, horsepower, electric, serviceCode } = vehicle;
+  const licence = licenceFor(vehicle);
+
+  const facts: Fact[] = [{ icon: 'people-outline', label: t('vehicle.seats', { count: seats }) }];
+  if (lengthM) facts.push({ icon: 'resize-outline', label: `${format.number(lengthM, 1)} m` });
+  if (horsepower) {
+    const value = format.number(horsepower, Number.isInteger(horsepower) ? 0 : 1);
+    facts.push({ icon: 'speedometer-outline', label: t('vehicle.horsepower', { value }) });
+  }
+  if (electric) facts.push({ icon: 'flash-outline', label: t('vehicle.electric') });
+  if (serviceCode !== 'bike_rental') {
+    const status = licence === 'none' ? 'neutral' : 'warning';
+    facts.push({ icon: 'id-card-outline', label: t(`licence.${licence}`), status });
+  }
+  return facts;
+}
+
+export function VehicleFacts({ vehicle }: { vehicle: RentalVehicle }): ReactElement {
+  return (
+    <Row wrap>
+      {useVehicleFacts(vehicle).map(fact => (
+        <Badge key={fact.icon} {...fact} />
+      ))}
+    </Row>
+  );
+}
+
+export function VehicleFactsLine({ vehicle }: { vehicle: RentalVehicle }): ReactElement {
+  const labels = useVehicleFacts(vehicle).map(({ label }) => label);
+  return <Text tone="muted">{labels.join(' · ')}</Text>;
+}

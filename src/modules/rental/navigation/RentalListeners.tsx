@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useServices } from '../../../providers/services';
+import { listenToPickupCodes } from '../../../services/rentals';
+import { useSignIn } from '../../../stores/session';
+import { usePickupCodes, useRentalSearch } from '../stores';
+
+/** Mounted for as long as someone is signed in. */
+export function RentalListeners(): null {
+  const { firebase } = useServices();
+  const uid = useSignIn(state => state.uid);
+  useEffect(() => {
+    if (!uid) return;
+    const stop = listenToPickupCodes(firebase, uid, byBooking =>
+      usePickupCodes.setState({ byBooking }),
+    );
+    return () => {
+      stop();
+      useRentalSearch.setState(useRentalSearch.getInitialState());
+    };
+  }, [firebase, uid]);
+  return null;
+}

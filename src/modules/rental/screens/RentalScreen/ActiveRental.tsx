@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Rental } from '../../../../../domain/booking';
+import { bookedName, vehicleDescription } from '../../../../../domain/rental/names';
+import { isOverdue } from '../../../../../domain/rental/terms';
+import { SECOND } from '../../../../../domain/time';
+import { Banner, Button, Card, Column, Fill, ProgressBar, Row, Text } from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import { useNow } from '../../../../services/useNow';
+import { SafetySheet } from '../../../booking/components/SafetySheet/SafetySheet';
+import { useRentalWords } from '../../hooks/useRentalWords';
+import { ExtendRental } from './ExtendRental';
+import { OpenSections, VehicleRow } from './sections';
+
+interface Props {
+  rental: Rental;
+}
+
+export function ActiveRental({ rental }: Props): ReactElement {
+  return (
+    <>
+      <TimeLeft rental={rental} />
+      <VehicleRow rental={rental} />
+      <OpenSections rental={rental} />
+    </>
+  );
+}
+
+function TimeLeft({ rental }: Props): ReactElement {
+  const { t } = useTranslation('rental');
+  const format = useFormat();
+  const words = useRentalWords();
+  const now = useNow(SECOND);
+  const { endsAt, handOver, scheduledFor } = rental;
+  const overdue = isOverdue(rental, now);
+  const tone = overdue ? 'danger' : 'primary';
+  const label = t(overdue ? 'active.overdue' : 'active.timeLeft');
+  const returnBy = t('active.returnBy', { time: format.dayTime(endsAt, now) });
+  const since = handOver?.at ?? scheduledFor;
+  useAnnouncement(overdue ? label : returnBy);
+
+  return (
+    <>
+      <Card variant={overdue ? 'outlined' : 'tinted'}>
+        <Column gap="sm">
+          <View accessible role="timer">
+            <Text variant="strong" tone={overdue ? 'danger' : 'default'}>
+              {label}
+            </Text>
+            <Text variant="display" tone={tone} tabular>
+              {format.duration(Math.abs(endsAt - now) / SECOND)}
+            </Text>
+          </View>
+          <ProgressBar
+            label={t('active.timeUsed')}
+            value={(now - since) / (endsAt - since)}
+            tone={tone}
+          />
+          <Text>{returnBy}</Text>
+        </Column>
+      </Card>
+      {overdue && (
+        <Banner
+          status="danger"
+          title={t('active.comeBack')}
+          message={words.lateTerms(rental.tariff)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ActiveActions({ rental }: Props): ReactElement {
+  const { t } = useTranslation('rental');
+  const format = useFormat();
+  const [helping, setHelping] = useState(false);
+  const { vehicle, pickup, endsAt } = rental;
+  const details = t('active.shared', {
+    vehicle: `${bookedName(vehicle)} (${vehicleDescription(vehicle)})`,
+    station: pickup.label,
+    time: format.dateTime(endsAt),
+  });
+  return (
+    <>
+      <Row stacks>
+        <Fill>
+          <Button
+            label={t('active.safety')}
+            icon="shield-checkmark-outline"
+            variant="outlined"
+            onPress={() => setHelping(true)}
+          />
+        </Fill>
+        <Fill>
+          <ExtendRental rental={rental} variant="filled" />
+        </Fill>
+      </Row>
+      <SafetySheet
+        visible={helping}
+        onClose={() => setHelping(false)}
+        onWater={rental.serviceCode !== 'bike_rental'}
+        lastKnown={pickup}
+        details={details}
+      />
+    </>
+  );
+}

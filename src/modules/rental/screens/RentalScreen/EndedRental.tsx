@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Rental } from '../../../../../domain/booking';
+import { HOST_CANCEL_REASONS } from '../../../../../domain/rental/booking';
+import { Banner, Button, Column, LabelValue, Section, Text } from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import { RatingRow } from '../../../../screens/trips/RatingRow';
+import { ReceiptRow } from '../../../../screens/trips/ReceiptRow';
+import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
+import { Headline, VehicleRow } from './sections';
+
+const REASONS = [
+  ...HOST_CANCEL_REASONS,
+  'no_show',
+  'not_collected',
+  'card_failed',
+  'operator',
+] as const;
+
+interface Props {
+  rental: Rental;
+  onRate: () => void;
+  onRentAgain: () => void;
+}
+
+export function EndedRental({ rental, onRate, onRentAgain }: Props): ReactElement {
+  const { t } = useTranslation('rental');
+  const format = useFormat();
+  const { depositKept, fareLines, driver } = rental;
+  const returned = rental.state === 'completed';
+  const title = t(returned ? 'ended.returned' : 'ended.cancelled');
+  const reason = REASONS.find(each => each === rental.cancelReason);
+  const releasedOre = rental.tariff.depositOre - (depositKept?.amountOre ?? 0);
+  useAnnouncement(title);
+
+  return (
+    <>
+      <Headline
+        rental={rental}
+        title={title}
+        icon={returned ? 'flag-outline' : 'close'}
+        status={returned ? 'success' : 'danger'}
+      />
+      {reason && <Banner title={t(`ended.reason.${reason}`)} />}
+      <RatingRow booking={rental} onRate={onRate} />
+      <Section divided title={t('booked.payment')}>
+        {fareLines.length > 0 ? (
+          <FareBreakdown lines={fareLines} />
+        ) : (
+          <Text>{t('ended.nothingCharged')}</Text>
+        )}
+        {releasedOre > 0 && (
+          <LabelValue
+            label={t(
+              rental.paymentStatus === 'settling'
+                ? 'ended.depositReleasing'
+                : 'ended.depositReleased',
+            )}
+            value={format.money(releasedOre)}
+          />
+        )}
+        {depositKept && (
+          <Banner
+            status="warning"
+            title={t('ended.depositKept', { amount: format.money(depositKept.amountOre) })}
+            message={depositKept.reason}
+          />
+        )}
+        <ReceiptRow booking={rental} />
+      </Section>
+      <Section divided title={t('ended.details')}>
+        <VehicleRow rental={rental} />
+        <Column gap="sm">
+          <LabelValue label={t('station.label')} value={rental.pickup.label} />
+          <LabelValue label={t('host.title')} value={driver.name} />
+        </Column>
+      </Section>
+      <Button label={t('ended.again')} icon="repeat" onPress={onRentAgain} />
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Rental } from '../../../../../domain/booking';
+import { bookedName, vehicleDescription } from '../../../../../domain/rental/names';
+import { MINUTE } from '../../../../../domain/time';
+import {
+  Button,
+  Column,
+  Fill,
+  IconDisc,
+  LabelValue,
+  Row,
+  Section,
+  Text,
+  VehicleDrawing,
+  type IconName,
+} from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
+import { callNumber, openDirections } from '../../../../helpers/links';
+import { useNow } from '../../../../services/useNow';
+import type { Status } from '../../../../theme';
+import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
+import { HostRow } from '../../components/HostRow/HostRow';
+import { StationCard } from '../../components/StationCard/StationCard';
+import { useRentalWords } from '../../hooks/useRentalWords';
+import { styles } from './styles';
+
+interface Props {
+  rental: Rental;
+}
+
+export function Headline({
+  rental,
+  title,
+  ...disc
+}: Props & { title: string; icon: IconName; status: Status }): ReactElement {
+  const words = useRentalWords();
+  const now = useNow(MINUTE);
+  return (
+    <Column gap="sm">
+      <View style={styles.centred}>
+        <IconDisc large {...disc} />
+      </View>
+      <View>
+        <Text variant="title" align="center" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text tone="muted" align="center">
+          {words.period({ start: rental.scheduledFor, hours: rental.rentalHours }, now)}
+        </Text>
+      </View>
+    </Column>
+  );
+}
+
+export function VehicleRow({ rental: { vehicle, serviceCode } }: Props): ReactElement {
+  return (
+    <Row stacks gap="md">
+      <VehicleDrawing service={serviceCode} width={96} />
+      <Fill>
+        <Text variant="heading">{bookedName(vehicle)}</Text>
+        <Text tone="muted">{vehicleDescription(vehicle)}</Text>
+      </Fill>
+    </Row>
+  );
+}
+
+/** The station, the host and what is held on the card. */
+export function OpenSections({ rental }: Props): ReactElement {
+  const { t } = useTranslation(['rental', 'common']);
+  const format = useFormat();
+  const { pickup, driver, state } = rental;
+  const phone = driver.phone;
+  return (
+    <>
+      <Section divided title={t(state === 'active' ? 'booked.returnTo' : 'booked.pickUp')}>
+        <StationCard stop={pickup}>
+          <Row wrap>
+            <Button
+              label={t('station.directions')}
+              icon="navigate-outline"
+              variant="outlined"
+              style={styles.grows}
+              onPress={() => openDirections(pickup)}
+            />
+            {!!phone && (
+              <Button
+                label={t('common:call')}
+                icon="call-outline"
+                variant="outlined"
+                style={styles.grows}
+                onPress={() => callNumber(phone)}
+              />
+            )}
+          </Row>
+        </StationCard>
+      </Section>
+      <Section divided title={t('host.title')}>
+        <HostRow host={driver} />
+      </Section>
+      <Section divided title={t('booked.payment')}>
+        <FareBreakdown lines={rental.fareLines} />
+        <LabelValue
+          label={t('booked.depositHeld')}
+          value={format.money(rental.tariff.depositOre)}
+        />
+        <Text tone="muted">{t('booked.chargedAtReturn')}</Text>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
+  grows: { flexGrow: 1, flexShrink: 1 },
+});

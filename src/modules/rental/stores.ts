@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { rentalSchema } from '../../../domain/booking';
+import type { RentalCode } from '../../../domain/fleet';
+import { createUserStore } from '../../stores/userStore';
+
+interface Search {
+  serviceCode: RentalCode;
+  /** Null for the nearest. */
+  stationId: string | null;
+  /** Null for the soonest. */
+  start: number | null;
+  hours: number;
+}
+
+/** What the rider is looking for, shared by the screens that lead up to Confirm. */
+export const useRentalSearch = create<Search>(() => ({
+  serviceCode: 'boat_rental',
+  stationId: null,
+  start: null,
+  hours: 2,
+}));
+
+/** Kept on the device, since a quay may have no signal. */
+export const usePickupCodes = createUserStore(
+  'pickupCodes',
+  { version: 1, schema: z.object({ byBooking: z.record(z.string(), z.string()) }) },
+  { byBooking: {} },
+);
+
+/** Null until the host's list has been read once. */
+export const useHosted = createUserStore(
+  'hosted',
+  { version: 1, schema: z.object({ rentals: z.array(rentalSchema).nullable() }) },
+  { rentals: null },
+);
