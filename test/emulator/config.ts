@@ -11,7 +11,7 @@ export const FUNCTIONS_FOLDER = 'functions';
 const PORTS_OF: Record<EmulatorName, PortName[]> = {
   auth: ['auth'],
   firestore: ['firestore', 'firestoreWebsocket'],
-  functions: ['functions', 'eventarc', 'tasks'],
+  functions: ['functions', 'eventarc', 'tasks', 'inspector'],
 };
 
 export function portsFor(emulators: readonly EmulatorName[]): PortName[] {
@@ -64,7 +64,7 @@ export function configureCli(workDir: string): NodeJS.ProcessEnv {
     METADATA_SERVER_DETECTION: 'none',
     // The CLI finds its running emulators through a file here, so each set needs its own.
     TMPDIR: workDir,
-    // Each call in flight takes a whole Node process.
+    // In parallel, each call in flight takes a whole Node process.
     FUNCTIONS_EMULATOR_PARALLEL: '4',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   };

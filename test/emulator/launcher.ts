@@ -9,16 +9,21 @@ import { SetupError } from '../../scripts/command';
 import { buildDevFunctions } from '../../scripts/functions/dev';
 import { fromRoot } from '../../scripts/root';
 import { ADMIN_ENV, configureCli, FUNCTIONS_FOLDER, portsFor, type EmulatorName } from './config';
-import { PROJECT_ID, urlOf } from './ports';
+import { PORTS, PROJECT_ID, urlOf } from './ports';
 import { requireFreePorts, requireProgram } from './prerequisites';
 
 export interface EmulatorOptions {
   only: readonly EmulatorName[];
   /** Accounts and documents are read from this folder at the start, and saved to it at the end. */
   dataDir?: string;
+  /**
+   * Runs calls side by side, at the price of a cold start and a process for every function.
+   * Without it, all functions take turns in one process, which a debugger can attach to.
+   */
+  parallel?: boolean;
   /** Rebuilds and reloads the functions when their source changes. */
   watch?: boolean;
-  /** Gets each line that the emulators and the functions print once they are ready. */
+  /** Gets the functions' logs and the emulators' warnings. */
   onOutput?(line: string): void;
 }
 
@@ -29,6 +34,8 @@ export interface Emulators {
 }
 
 const READY_LINE = 'All emulators ready';
+/** The functions' own logs start with `>`, and the emulators' warnings with `⚠`. */
+const NOTEWORTHY_LINE = /^(>|⚠|Error)(?!.*(request verification passed|Debugger|inspector))/;
 
 export async function checkEmulatorsCanStart(only: readonly EmulatorName[]): Promise<void> {
   requireProgram('firebase', 'Install it with `npm install -g firebase-tools@14`.');
@@ -79,8 +86,9 @@ async function buildFunctions(
   }
 }
 
-function cliArguments({ only, dataDir }: EmulatorOptions): string[] {
+function cliArguments({ only, dataDir, parallel }: EmulatorOptions): string[] {
   const args = ['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')];
+  if (!parallel) args.push('--inspect-functions', String(PORTS.inspector));
   if (!dataDir) return args;
   const hasData = existsSync(path.join(dataDir, 'firebase-export-metadata.json'));
   return [...args, '--export-on-exit', dataDir, ...(hasData ? ['--import', dataDir] : [])];
@@ -96,7 +104,7 @@ function untilReady(
     createInterface({ input: output })
       .on('line', coloured => {
         const line = stripVTControlCharacters(coloured);
-        if (ready) return onOutput?.(line);
+        if (ready) return NOTEWORTHY_LINE.test(line) && onOutput?.(line);
         startUp.push(line);
         ready = line.includes(READY_LINE);
         if (ready) resolve();

@@ -23,6 +23,7 @@ export const PORTS = {
   tasks: 9016 + offset,
   hub: 9017 + offset,
   logging: 9018 + offset,
+  inspector: 9019 + offset,
   smtp: 9025 + offset,
   inbox: 9026 + offset,
 };

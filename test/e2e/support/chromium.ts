@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import type { LaunchOptions } from '@playwright/test';
+import { SetupError } from '../../../scripts/command';
+import { HOST } from '../../emulator/ports';
+import { findProgram } from '../../emulator/prerequisites';
+
+/** The system's Chromium, able to reach nothing but this machine. */
+export function launchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
+  if (!executablePath || !existsSync(executablePath)) {
+    throw new SetupError(
+      'Chromium was not found. Install it, or set CHROMIUM_PATH to its program.',
+    );
+  }
+  return {
+    executablePath,
+    args: [
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${HOST}`,
+      '--no-proxy-server',
+      '--disable-quic',
+      // The map needs WebGL, which is drawn in software where there is no graphics card.
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu',
+    ],
+  };
+}
