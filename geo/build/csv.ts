@@ -125,7 +125,7 @@ function causeOf(issue: z.core.$ZodIssue, row: Record<string, string | undefined
   return `${titleOf(key)} ${issue.code === 'invalid_type' ? 'is empty' : issue.message}`;
 }
 
-const tidy = (cell: string) => cell.replace(/\s+/g, ' ').trim();
+const tidy = (cell: string) => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 const titleOf = (key: string) => key.replace(/[A-Z]/g, '_$&').toLowerCase();
 const squeeze = (title: string) => title.replace(/[\s_-]/g, '').toLowerCase();
 const sameTitle = (a: string, b: string) => squeeze(a) === squeeze(b);

@@ -8,7 +8,7 @@ export interface Place extends Point {
   nameEn?: string;
   /** Other names that find the place and are never shown. */
   aliases?: string[];
-  /** Words that may be typed with the name and find nothing alone, such as a postcode. */
+  /** Words besides the municipality that say where it is: county, region or postcode. */
   keywords?: string;
   kind: PlaceKind;
   /** For a foreign place, its country. */

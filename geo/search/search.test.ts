@@ -27,11 +27,17 @@ describe('in the bundled places', () => {
     ['Oslo', ['Oslo', 'Olso', 'Oslo sentrum', 'Oslo, Norge']],
     ['Stavanger', ['stavnger', 'stavangger', 'stavamger', 'tsavanger', 'tavanger', 'stava']],
     ['Lillehammer', ['lilleh', 'lillwham', 'lille hammer', 'lilehamer']],
-    ['Aker Brygge', ['akerbrygge', 'aker b', 'brygge aker', 'aker bryge']],
+    [
+      'Aker Brygge',
+      ['akerbrygge', 'aker b', 'brygge aker', 'aker bryge', 'akernbrygge', 'akerb rygge'],
+    ],
     ['Karasjok', ['Kárášjohka', 'karasjohka']],
     ['Preikestolen, stistart', ['Preikestolen', 'pulpit rock']],
+    ['Reine', ['Reine, Lofoten', 'reine nordland']],
+    ['Nusfjord', ['Nusfjord i Lofoten']],
     ['Innbygda', ['Trysil']],
-    ['Flåm kai', ['flam harbour', 'Flåm havn']],
+    ['Flåm kai', ['flam harbour', 'Flåm havn', 'flåm ki']],
+    ['Andenes', ['Andenes', 'adnenes']],
     ['Göteborg', ['Gothenburg', 'goteborg', 'Gøteborg', 'Göteborg, Sverige']],
   ])('%s comes first', (name, texts) => {
     for (const text of texts) expect(first(text)?.name, text).toBe(name);

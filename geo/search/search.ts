@@ -3,13 +3,16 @@ import type { SearchOptions } from '../types';
 import { createCatalogue, type Catalogue, type Entry } from './catalogue';
 import { COST } from './costs';
 import { createRanking, type Match, type Ranking } from './ranking';
-import type { Meanings, Vocabulary } from './vocabulary';
+import { respacingsOf } from './respacing';
+import type { Meanings } from './vocabulary';
 import { wordsOf } from './words';
 
 const DEFAULT_LIMIT = 10;
 /** Well above the longest address. Longer text names no place. */
 const MAX_WORDS = 16;
 const MAX_CHARACTERS = 300;
+/** The fewest letters of a word with a typo. Other words beside it make a guess safer. */
+const MIN_TYPO_LETTERS = { alone: 3, amongOthers: 2 };
 
 export type Search<Row> = (text: string, options?: SearchOptions) => Match<Row>[];
 
@@ -32,30 +35,12 @@ export function createSearch<Row extends Place>(rows: readonly Row[]): Search<Ro
     // The text is a name in full, so guesses at slips would only be noise.
     if (costAt(0) <= COST.alias) return ranking.best;
 
-    for (const respaced of respacings(words, catalogue.vocabulary)) {
-      collect(catalogue, ranking, { words: respaced, extraCost: COST.respaced });
+    for (const respaced of respacingsOf(words, catalogue.vocabulary)) {
+      collect(catalogue, ranking, respaced);
     }
     if (costAt(limit - 1) >= COST.typo) collect(catalogue, ranking, { words, allowTypos: true });
     return ranking.best;
   };
-}
-
-/** The words with one space taken out ("lille hammer") or put in ("akerbrygge"). */
-function respacings(words: string[], vocabulary: Vocabulary): string[][] {
-  const found: string[][] = [];
-  const replace = (at: number, count: number, parts: string[]) =>
-    found.push([...words.slice(0, at), ...parts, ...words.slice(at + count)]);
-
-  words.forEach((word, at) => {
-    if (/\d/.test(word)) return;
-    const next = words[at + 1];
-    if (next && vocabulary.hasStart(word + next)) replace(at, 2, [word + next]);
-    for (let cut = 2; cut < word.length - 2; cut++) {
-      const [head, tail] = [word.slice(0, cut), word.slice(cut)];
-      if (vocabulary.has(head) && vocabulary.hasStart(tail)) replace(at, 1, [head, tail]);
-    }
-  });
-  return found;
 }
 
 interface Reading {
@@ -70,10 +55,11 @@ function collect<Row extends Place>(
   ranking: Ranking<Row>,
   { words, extraCost = 0, allowTypos = false }: Reading,
 ): void {
+  const minLetters = words.length > 1 ? MIN_TYPO_LETTERS.amongOthers : MIN_TYPO_LETTERS.alone;
   // Longest first, so that the "s" of "s stavanger" doesn't take the word that "stavanger" needs.
   const typed = [...words]
     .sort((a, b) => b.length - a.length)
-    .map(word => vocabulary.meaningsOf(word, allowTypos))
+    .map(word => vocabulary.meaningsOf(word, allowTypos && word.length >= minLetters))
     .map(({ ids, costs }) => ({ ids, costs, fillerCost: cheapest(fillers, costs) }));
 
   for (const id of rarestMeanings(typed, entriesWith)) {
@@ -127,6 +113,8 @@ function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord
 
   if (takenCount === 0) total += namesContext ? COST.unnamed : Infinity;
   else if (takenCount < words.length) total += COST.wordsLeft;
-  if (isAlias && total < COST.halfTyped) total += COST.alias;
+  // While a name is being typed, size alone decides: "gard" is Gardermoen.
+  const isBeingTyped = total >= COST.halfTyped && total < COST.typo;
+  if (isAlias && !isBeingTyped) total += COST.alias;
   return row.foreign ? total + COST.foreign : total;
 }

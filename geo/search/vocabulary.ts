@@ -4,7 +4,7 @@ import { createTypoFinder, swapsOf } from './typos';
 import { spellingsOf } from './words';
 
 /** The fewest letters in which each kind of slip is looked for. Shorter words are too alike. */
-const MIN_LETTERS = { typo: 3, halfTypedTypo: 5, twoTypos: 8 };
+const MIN_LETTERS = { halfTypedTypo: 5, twoTypos: 8 };
 /** fuse.js cuts a pattern above 32 characters into parts, and lets any part match. */
 const MAX_LETTERS = 30;
 
@@ -62,7 +62,7 @@ export function createVocabulary(words: readonly string[]): Vocabulary {
 
     const { length } = typed;
     // A wrong digit is another house, and no slip to forgive.
-    if (!allowTypos || length < MIN_LETTERS.typo || length > MAX_LETTERS || /\d/.test(typed)) {
+    if (!allowTypos || length > MAX_LETTERS || /\d/.test(typed)) {
       return { ids, costs };
     }
     const mayBeHalfTyped = length >= MIN_LETTERS.halfTypedTypo && ids.length === 0;

@@ -1,5 +1,6 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { distanceM } from '../../../domain/geometry';
 import type { Border } from '../../places/border';
 import type { Place } from '../../places/place';
 import type { BuildContext } from '../../types';
@@ -22,7 +23,16 @@ export function readPlaces(dataDir: string): Place[] {
   const replaced = new Set(listed.map(identityOf));
   const clipped = CLIPPED_SOURCES.flatMap((file): Place[] => readJson(dataDir, file));
   const kept = clipped.filter(place => !replaced.has(identityOf(place)));
-  return [...listed, ...kept].sort((a, b) => b.size - a.size);
+  return [...listed, ...kept]
+    .map(place => ({ ...place, keywords: keywordsNear(place, clipped) }))
+    .sort((a, b) => b.size - a.size);
+}
+
+/** Only towns come with county and region. Two counties have a Herøy, so the nearest one tells. */
+function keywordsNear(place: Place, clipped: Place[]): string | undefined {
+  return clipped
+    .filter(town => town.keywords && town.municipality === place.municipality)
+    .sort((a, b) => distanceM(place, a) - distanceM(place, b))[0]?.keywords;
 }
 
 export function readHarbours(dataDir: string): Place[] {

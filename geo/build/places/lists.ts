@@ -24,7 +24,10 @@ const LISTED_KINDS = (Object.keys(USUAL_SIZE) as (keyof typeof USUAL_SIZE)[]).fi
 );
 
 const textCell = (max: number) => z.string().max(max, `must be at most ${max} characters`);
-const nameCell = textCell(80).refine(name => wordsOf(name).length > 0, 'needs a letter or digit');
+const nameCell = textCell(80).refine(
+  name => wordsOf(name).length > 0,
+  'needs a letter from A to Å, or a digit',
+);
 
 const harbourRow = z.object({
   name: nameCell,

@@ -51,7 +51,7 @@ test.each([
   ],
   [{ places: 'A;Oslo;59,9;10,7;sight;;Fint' }, 'line 2: give both line_nb and line_en'],
   [{ places: 'A;Oslo;59,9;10,7;sight;1,5' }, 'line 2: size "1,5": must be a whole number'],
-  [{ places: '?;Oslo;59,9;10,7;sight' }, 'line 2: name "?": needs a letter or digit'],
+  [{ places: '?;Oslo;59,9;10,7;sight' }, 'line 2: name "?": needs a letter'],
   [
     { harbours: 'A;Sverige;58,94;11,17' },
     'harbours.csv, line 2: A at 58.94, 11.17 is outside Norway',
