@@ -8,6 +8,7 @@ import { mapColours } from '../theme/mapColours';
 import { Attribution } from './Attribution';
 import { layOutControls } from './controlsLayout';
 import { MapControls } from './MapControls';
+import { mapDetail } from './mapDetail';
 import { PlaceMarker } from './markers/PlaceMarker';
 import { VehicleMarker } from './markers/VehicleMarker';
 import { Picker } from './Picker';
@@ -82,7 +83,7 @@ function MeasuredMap({
   const camera = useCamera({ map, focus, viewport, buttons, onCentreChange });
 
   const styleAt = useCallback(
-    (packUrl: string) => mapStyle({ packUrl, colours, language }),
+    (packUrl: string) => mapStyle({ packUrl, colours, language, areas: mapDetail.areas }),
     [colours, language],
   );
   const overlay = useOverlay(route, markers, colours);

@@ -29,12 +29,12 @@ const light = {
 export type MapColours = typeof light;
 
 const dark: MapColours = {
-  ocean: '#071523',
-  sea: '#0A1D2F',
-  shallows: '#0F283D',
+  ocean: '#08182A',
+  sea: '#0B2135',
+  shallows: '#112D45',
   shore: '#3A617A',
-  land: '#1B3035',
-  nearLand: '#222F3D',
+  land: '#223A3E',
+  nearLand: '#283747',
   glacier: '#4A6373',
   glacierEdge: '#628092',
   border: '#7C7A9C',

@@ -11,15 +11,16 @@ interface Options {
   packUrl: string;
   colours: MapColours;
   language: string;
+  areas: readonly TileSet[];
 }
 
 /** The one style that phones and the browser share. */
-export function mapStyle({ packUrl, colours, language }: Options): StyleSpecification {
+export function mapStyle({ packUrl, colours, language, areas }: Options): StyleSpecification {
   return {
     version: 8,
     glyphs: `${packUrl}glyphs/{fontstack}/{range}.pbf`,
     sources: Object.fromEntries(
-      [BACKDROP_TILES, BASE_TILES].map(tiles => [tiles.name, source(tiles, packUrl)]),
+      [BACKDROP_TILES, BASE_TILES, ...areas].map(tiles => [tiles.name, source(tiles, packUrl)]),
     ),
     layers: [...baseLayers(colours), ...labelLayers(colours, language)],
   };

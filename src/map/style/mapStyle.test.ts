@@ -1,0 +1,26 @@
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { expect, it } from 'vitest';
+import { mapColours } from '../../theme/mapColours';
+import { mapStyle } from './mapStyle';
+import { tripOverlay } from './tripOverlay';
+
+const path = [
+  { lat: 59.91, lng: 10.73 },
+  { lat: 59.92, lng: 10.75 },
+];
+const areas = [{ name: 'oslo', bounds: [10.7, 59.9, 10.8, 59.95], minZoom: 11, maxZoom: 14 }];
+
+it.each([false, true])("passes MapLibre's validator with a trip on it (dark: %s)", dark => {
+  const colours = mapColours(dark);
+  const style = mapStyle({ packUrl: 'asset://map/', colours, language: 'nb', areas });
+  const { id, data, layers } = tripOverlay({ path, estimated: true }, path, colours);
+
+  const whole = {
+    ...style,
+    sources: { ...style.sources, [id]: { type: 'geojson', data } },
+    layers: [...style.layers, ...layers.map(({ layer }) => layer)],
+  };
+  expect(validateStyleMin(whole)).toEqual([]);
+  expect(JSON.stringify(whole)).not.toContain('http');
+  expect(style.layers.map(layer => layer.id)).toContain(layers[0].beforeId);
+});
