@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Banner, Screen, Text } from '../components';
+import type { SettingFault } from './settings';
+
+/** Only whoever built the app sees this, so it is in English like the manual. */
+export function SettingsFaults({ faults }: { faults: SettingFault[] }): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <Screen title="Fjordvei is not set up">
+        {faults.map(({ name, cause }) => (
+          <Banner key={name} status="danger" title={`${name} is ${cause}`} />
+        ))}
+        <Text>Correct .env, which .env.example explains, and build the app again.</Text>
+      </Screen>
+    </SafeAreaProvider>
+  );
+}

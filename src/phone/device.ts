@@ -1,0 +1,24 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Dimensions } from 'react-native';
+import type { AppServices } from '../providers/services';
+import { createLocation } from './location';
+import { PhoneMapView } from './PhoneMapView';
+import { sharedHold } from './sharedHold';
+
+type DeviceServices = Pick<AppServices, 'MapView' | 'location' | 'fontScale' | 'keepAwake'>;
+
+/** The services that need nothing but the phone itself. */
+export function createDeviceServices(): DeviceServices {
+  return {
+    MapView: PhoneMapView,
+    location: createLocation(),
+    keepAwake: sharedHold(activateKeepAwake, deactivateKeepAwake),
+    fontScale: {
+      get: () => Dimensions.get('window').fontScale,
+      subscribe(listener) {
+        const subscription = Dimensions.addEventListener('change', listener);
+        return () => subscription.remove();
+      },
+    },
+  };
+}
