@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
 /** A Firestore document id. The operator may name documents in the console, æøå included. */
-export const idSchema = z.string().regex(/^(?!__|\.)[^/\p{Cc}]{1,128}$/u);
+export const idSchema = z.string().regex(/^(?!__|\.)[^/\p{Cc}\p{Cs}]{1,128}$/u);
 
 export const oreSchema = z.int().min(0).max(1_000_000_000);

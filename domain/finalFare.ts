@@ -3,10 +3,9 @@ import { AT_PICKUP_M } from './dispatch';
 import { rideFare } from './fare';
 import { bearing, distanceM, pathLengthM, type Point } from './geometry';
 import { MINUTE, SECOND } from './time';
-import { corners, isPossible, smoothed, withoutJumps, type TrackPoint } from './track';
+import { corners, isPossible, withoutJitter, withoutJumps, type TrackPoint } from './track';
 
 const CHANGE_PERCENT = 20;
-const JITTER_M = 25;
 /** A step of the track that is both this long and this slow had no signal, as in a tunnel. */
 const GAP = { metres: 300, ms: 30 * SECOND };
 /** A bend this sharp, with legs this large a share of the trip, is turning back. */
@@ -43,7 +42,7 @@ function measuredM(ride: QuotedRide, track: TrackPoint[], measure: Measure): num
   let total = 0;
   let stretch: TrackPoint[] = [];
   const endStretch = () => {
-    total += pathLengthM(corners(smoothed(stretch), JITTER_M));
+    total += pathLengthM(withoutJitter(stretch));
     stretch = [];
   };
 

@@ -12,6 +12,7 @@ const LOOK_BACK = 60;
 const MIN_SHARE_POSSIBLE = 0.8;
 const SMOOTHING_MS = 5 * SECOND;
 const SMOOTHING_POINTS = 5;
+const JITTER_M = 25;
 
 export function isPossible(metres: number, ms: number): boolean {
   return metres <= (TOP_SPEED_M_PER_S * ms) / SECOND;
@@ -50,7 +51,7 @@ export function withoutJumps(track: readonly TrackPoint[]): TrackPoint[] {
 }
 
 /** Averages each point with as many close neighbours before it as after, so the ends stay put. */
-export function smoothed(track: readonly TrackPoint[]): TrackPoint[] {
+function smoothed(track: readonly TrackPoint[]): TrackPoint[] {
   return track.map((point, index) => {
     let { lat, lng } = point;
     let count = 1;
@@ -93,4 +94,10 @@ export function corners<P extends Point>(path: readonly P[], toleranceM: number)
     else parts.push(part.slice(split), part.slice(0, split + 1));
   }
   return kept;
+}
+
+/** The fixes at which the vehicle really turned. Smoothing only finds them, since it cuts corners. */
+export function withoutJitter(track: readonly TrackPoint[]): TrackPoint[] {
+  const turns = new Set(corners(smoothed(track), JITTER_M).map(({ at }) => at));
+  return track.filter(({ at }) => turns.has(at));
 }

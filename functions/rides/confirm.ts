@@ -3,7 +3,7 @@ import type { CommandRequest } from '../../domain/commands';
 import type { Moved } from '../../domain/commands/ride';
 import { Refusal } from '../../domain/errors';
 import { scheduleProblem, SEARCH_LEAD_MS } from '../../domain/schedule';
-import { confirmBooking, type Draft } from '../bookings/confirm';
+import { confirmBooking, type ConfirmSteps, type Draft } from '../bookings/confirm';
 import { move } from '../bookings/move';
 import { alreadyExists } from '../core/documents';
 import type { Services } from '../core/services';
@@ -62,7 +62,7 @@ export async function confirmRide(
   const { scheduledFor } = request;
   let firstDriver: Promise<Candidate | undefined> | undefined;
 
-  return confirmBooking<Ride>(services, caller, request, {
+  const steps: ConfirmSteps<Ride> = {
     async draft(openBookings) {
       const draft = await draftRide(services, request);
       if (scheduledFor !== null) return draft;
@@ -87,7 +87,14 @@ export async function confirmRide(
       enqueue(work, searchJob(ride.id), ride.scheduledFor - SEARCH_LEAD_MS);
       return move(work, ride, 'scheduled', 'system');
     },
-  }).catch((error: unknown) => {
+  };
+
+  try {
+    return await confirmBooking(services, caller, request, steps);
+  } catch (error) {
     throw alreadyExists(error) ? new Refusal('ride_in_progress') : error;
-  });
+  } finally {
+    // A function is frozen once it has answered, so nothing may be left running.
+    await firstDriver;
+  }
 }

@@ -5,6 +5,7 @@ import type { Providers } from '../../../functions/core/services';
 import { put } from './people';
 import { TestServer } from './server';
 
+export * from './drive';
 export * from './flatGeo';
 export * from './people';
 export * from './rides';

@@ -1,8 +1,7 @@
 import type { BookingState, Ride } from '../../../domain/booking';
 import type { CommandInput } from '../../../domain/commands';
-import { between, distanceM, shifted, type Point } from '../../../domain/geometry';
+import { shifted, type Point } from '../../../domain/geometry';
 import type { Offer } from '../../../domain/offer';
-import type { TrackPoint } from '../../../domain/track';
 import { AKER_BRYGGE, GREFSEN } from './flatGeo';
 import { addDriver, addRider } from './people';
 import type { TestServer } from './server';
@@ -70,16 +69,4 @@ export async function rideAt(
   ];
   for (const step of steps) if (reached !== state) reached = (await step()).state;
   return server.booking(bookingId, 'ride');
-}
-
-/** Drives through the points at 10 m/s, moving the clock, and gives the recorded track. */
-export function drive(server: Pick<TestServer, 'now'>, ...points: Point[]): TrackPoint[] {
-  return points.flatMap((to, index) => {
-    const from = points[index - 1] ?? to;
-    const fixes = Math.max(1, Math.round(distanceM(from, to) / 20));
-    return Array.from({ length: fixes }, (_, fix) => ({
-      ...between(from, to, (fix + 1) / fixes),
-      at: (server.now += index === 0 ? 0 : 2000),
-    }));
-  });
 }

@@ -1,0 +1,195 @@
+import { describe, expect, test } from 'vitest';
+import { commands } from '../../domain/commands';
+import { MAX_TRACK_POINTS } from '../../domain/commands/ride';
+import { HOUR, MINUTE } from '../../domain/time';
+import { takeTurn } from '../../functions/core/limits';
+import { MAX_REQUEST_BYTES } from '../../functions/core/serve';
+import { CARD_TRIES } from '../../functions/payments/cards';
+import {
+  addDriver,
+  addRider,
+  AKER_BRYGGE,
+  bookRide,
+  GREFSEN,
+  outcomeOf,
+  rideAt,
+  testServer,
+} from './harness';
+import { addQuay, at, rent } from './harness/rentals';
+
+const language = 'en';
+const trip = { pickup: AKER_BRYGGE, dropoff: GREFSEN };
+const [ride, done, rental] = [{ bookingId: 'ride' }, { bookingId: 'done' }, { bookingId: 'rider' }];
+const card = { paymentMethodId: 'rider-card' };
+const atPickup = { ...ride, position: AKER_BRYGGE };
+
+/** For each command: a well-formed request, and who alone may send it if it is about their things. */
+const REQUESTS = {
+  ping: [{}],
+  searchPlaces: [{ text: 'Bergen', near: null, language }],
+  locatePoint: [{ point: AKER_BRYGGE, language }],
+  quoteRide: [trip],
+  confirmRide: [
+    {
+      ...ride,
+      ...trip,
+      ...card,
+      serviceCode: 'taxi',
+      scheduledFor: null,
+      note: '',
+      seenPriceOre: 0,
+    },
+    'rider',
+  ],
+  cancelRide: [{ ...ride, seenFeeOre: 50_00 }, 'rider'],
+  payWithCard: [{ ...done, ...card }, 'rider'],
+  acceptOffer: [{ offerId: 'offer' }, 'driver'],
+  declineOffer: [{ offerId: 'offer' }, 'driver'],
+  markOnTheWay: [ride, 'driver'],
+  markArrived: [atPickup, 'driver'],
+  startTrip: [atPickup, 'driver'],
+  completeTrip: [{ ...ride, track: [] }, 'driver'],
+  cancelJob: [{ ...ride, reason: 'other' }, 'driver'],
+
+  rentalAvailability: [{ stationId: 'quay', day: '2027-02-01' }],
+  confirmRental: [
+    {
+      ...rental,
+      ...card,
+      stationId: 'quay',
+      vehicleId: 'spare',
+      start: at('13:00'),
+      hours: 1,
+      declaration: null,
+      seenPriceOre: 0,
+      seenDepositOre: 0,
+    },
+    'rider',
+  ],
+  cancelRental: [{ ...rental, seenFeeOre: 50_00 }, 'rider'],
+  extendRental: [{ ...rental, hours: 3 }, 'rider'],
+  swapRentalVehicle: [{ ...rental, vehicleId: 'spare' }, 'rider'],
+  handOverRental: [{ ...rental, proof: { idChecked: true }, licenceChecked: true }, 'host'],
+  takeBackRental: [{ ...rental, lateHours: 0, depositKept: null }, 'host'],
+  markNoShow: [rental, 'host'],
+  cancelHosting: [{ ...rental, reason: 'other' }, 'host'],
+
+  sendVerification: [{ language }],
+  sendPasswordReset: [{ language, email: 'kari@example.com' }],
+  createAccount: [{ language, name: 'Kari', phone: '+4740612345' }],
+  deleteAccount: [{}],
+  editFavourite: [{ action: 'delete', id: 'home' }],
+  addCard: [{ token: 'dev:Visa:4242' }],
+  setDefaultCard: [card, 'rider'],
+  removeCard: [card, 'rider'],
+  rateTrip: [{ ...done, stars: 1, tags: [], comment: '' }, 'rider'],
+  resendReceipt: [done, 'rider'],
+};
+const rows = Object.entries(REQUESTS).map(([name, [input, owner]]) => ({ name, input, owner }));
+
+describe('every command', () => {
+  test('is in this table, with a well-formed request', () => {
+    expect(Object.keys(REQUESTS).sort()).toEqual(Object.keys(commands).sort());
+    for (const { name, input } of rows)
+      expect(commands[name].input.safeParse(input).error, name).toBeUndefined();
+  });
+
+  test('but the password reset needs a sign-in', async () => {
+    const server = await testServer();
+    for (const { name, input } of rows) {
+      const expected = name === 'sendPasswordReset' ? 'ok' : 'signed_out';
+      expect(await outcomeOf(server.call(null, name, input)), name).toBe(expected);
+    }
+  });
+
+  test('refuses malformed and oversized input, field by field', async () => {
+    const server = await testServer();
+    for (const { name, input } of rows) {
+      const badFields = Object.keys(input).flatMap(field => {
+        const badIds = /^id$|Id$/.test(field) ? ['', 'a/b', '..', '__name__', '\ud800'] : [];
+        return [[[{}]], { odd: true }, 'x'.repeat(5000), ...badIds].map(value => ({
+          ...input,
+          [field]: value,
+        }));
+      });
+      const padded = { ...input, padding: 'x'.repeat(MAX_REQUEST_BYTES) };
+      for (const bad of [null, 'text', 7, [], padded, ...badFields]) {
+        server.now += MINUTE;
+        const about = `${name} ${JSON.stringify(bad).slice(0, 200)}`;
+        expect(await outcomeOf(server.call('rider', name, bad)), about).toBe('invalid_input');
+      }
+    }
+  });
+
+  test("refuses the wrong role and another's booking, and changes nothing", async () => {
+    const server = await addQuay(await testServer());
+    await addDriver(server, 'otherDriver');
+    await rideAt(server, 'completed', done);
+    await server.runJobs();
+    await rideAt(server, 'accepted');
+    await rent(server, 'rider');
+    const [offer] = await server.all('offers');
+    const records = () =>
+      Promise.all(
+        ['bookings', 'offers', 'ledgers', 'paymentMethods', 'ratings', 'jobs'].map(path =>
+          server.all(path),
+        ),
+      );
+    const before = await records();
+
+    for (const { name, input, owner } of rows.filter(row => row.owner)) {
+      for (const uid of ['rider', 'driver', 'host', 'kari', 'otherDriver'].filter(
+        id => id !== owner,
+      )) {
+        const outcome = await outcomeOf(server.call(uid, name, { ...input, offerId: offer.id }));
+        expect(['not_allowed', 'not_found'], `${name} by ${uid}`).toContain(outcome);
+      }
+    }
+    expect(await records()).toEqual(before);
+  });
+});
+
+describe('limits', () => {
+  test('leave room for the longest track', async () => {
+    const server = await testServer();
+    await rideAt(server, 'in_progress');
+    const track = Array.from({ length: MAX_TRACK_POINTS + 1 }, (_, index) => ({
+      lat: 60 + Math.sin(index) / 3000,
+      lng: 10 + Math.cos(index) / 3000,
+      at: server.now + index * 2000,
+    }));
+    expect(await outcomeOf(server.call('driver', 'completeTrip', { ...ride, track }))).toBe(
+      'invalid_input',
+    );
+    expect(
+      await outcomeOf(server.call('driver', 'completeTrip', { ...ride, track: track.slice(1) })),
+    ).toBe('ok');
+  });
+
+  test.each([
+    ['searchPlaces', 300],
+    ['quoteRide', 120],
+    ['confirmRide', 60],
+  ])('allow one user to call %s %i times a minute', async (name, perMinute) => {
+    const server = await testServer();
+    const call = uid => outcomeOf(server.call(uid, name, {}));
+    for (let count = 0; count < perMinute; count++)
+      expect(await call('kari')).toBe('invalid_input');
+    expect([await call('kari'), await call('ola')]).toEqual(['rate_limited', 'invalid_input']);
+    server.now += MINUTE;
+    expect(await call('kari')).toBe('invalid_input');
+  });
+
+  test("allow a rider's cards to be tried 60 times an hour", async () => {
+    const server = await testServer();
+    await addRider(server, 'rider');
+    for (let count = 1; count < 60; count++) {
+      await server.run(services => takeTurn(services, 'cardTries:rider', CARD_TRIES));
+    }
+    server.bank.plan('authorise', 'decline');
+    expect(await outcomeOf(bookRide(server))).toBe('card_declined');
+    expect(await outcomeOf(bookRide(server))).toBe('rate_limited');
+    server.now += HOUR;
+    expect(await outcomeOf(bookRide(server))).toBe('ok');
+  });
+});

@@ -1,0 +1,148 @@
+import { expect, test } from 'vitest';
+import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import { transact } from '../../functions/core/transact';
+import { defineJobFunctions } from '../../functions/firebase/jobFunctions';
+import { enqueue } from '../../functions/jobs/job';
+import { LEASE_MS, runJob, sweep } from '../../functions/jobs/runner';
+import { subjects } from '../../functions/subjects';
+import {
+  addDriver,
+  addRider,
+  AKER_BRYGGE,
+  bookRide,
+  drive,
+  GREFSEN,
+  north,
+  pendingOffers,
+  rideAt,
+  START,
+  testServer,
+} from './harness';
+
+const ID = 'chore::one';
+
+/** A server with one due job, whose handler is `chore`. */
+async function withChore(chore) {
+  const server = await testServer({ subjects: [{ jobs: { chore: (_, job) => chore(job) } }] });
+  const add = () =>
+    server.run(services =>
+      transact(services, async work => enqueue(work, { kind: 'chore', bookingId: 'one' })),
+    );
+  await add();
+  return { server, add, wake: () => server.run(services => runJob(services, ID)) };
+}
+
+test('a failing job is retried with growing pauses, and then forgotten', async () => {
+  const runs = [];
+  const { server } = await withChore(async ({ tries }) => {
+    runs.push((server.now - START) / SECOND);
+    if (tries < 4) throw new Error('Not yet.');
+  });
+  await server.advance(HOUR);
+  expect(runs).toEqual([0, 10, 50, 210]);
+  expect(await server.all('jobs')).toEqual([]);
+});
+
+test('a job that is enqueued and woken while it runs goes again afterwards, never at once', async () => {
+  const events = [];
+  const { server, add, wake } = await withChore(async () => {
+    events.push('run');
+    if (events.length > 1) return;
+    await add();
+    events.push(await wake());
+  });
+  await server.runJobs();
+  expect(events).toEqual(['run', false, 'run']);
+});
+
+test('a job whose runner died is taken over when its lease runs out', async () => {
+  let onStart;
+  const started = new Promise(resolve => (onStart = resolve));
+  const { server, wake } = await withChore(({ tries }) =>
+    tries === 1 ? new Promise(() => onStart()) : undefined,
+  );
+  void wake();
+  await started;
+  server.now += LEASE_MS - 1;
+  expect(await server.run(sweep)).toBe(0);
+  server.now += 1;
+  expect(await server.run(sweep)).toBe(1);
+  expect(await server.all('jobs')).toEqual([]);
+});
+
+test('with every wake-up lost, the sweep still ends the search and releases the hold', async () => {
+  const server = await testServer({
+    waker: { wake: () => Promise.reject(new Error('No queue.')) },
+  });
+  await addRider(server, 'rider');
+  await bookRide(server);
+  for (let minute = 1; minute <= 4; minute++) {
+    server.now += MINUTE;
+    await server.run(async services =>
+      defineJobFunctions({ region: 'europe-west1', services: () => services }).sweepJobs.run({}),
+    );
+  }
+  expect(await server.booking('ride')).toMatchObject({
+    state: 'no_driver',
+    paymentStatus: 'released',
+  });
+  expect(server.bank.states()).toEqual(['released']);
+});
+
+test('with no sweep, wake-ups alone take a search from offer to offer', async () => {
+  const server = await testServer();
+  await addDriver(server, 'next', north(5000));
+  await rideAt(server, 'searching');
+  server.now += 30 * SECOND;
+  for (const { jobId } of server.wakeUps.splice(0)) {
+    await server.run(async services =>
+      defineJobFunctions({ region: 'europe-west1', services: () => services }).wakeJob.run({
+        data: { jobId },
+      }),
+    );
+  }
+  expect(await pendingOffers(server)).toMatchObject([{ driverId: 'next' }]);
+  expect(server.wakeUps).toContainEqual({ jobId: 'search::ride', dueAt: server.now + 30 * SECOND });
+});
+
+test('every job delivered twice changes nothing', async () => {
+  async function story(deliveries) {
+    const repeated = handler => async (services, job) => {
+      for (let extra = 1; extra < deliveries; extra++) await handler(services, job);
+      return handler(services, job);
+    };
+    const server = await testServer({
+      subjects: subjects.map(subject => ({
+        ...subject,
+        jobs: Object.fromEntries(
+          Object.entries(subject.jobs).map(([kind, run]) => [kind, repeated(run)]),
+        ),
+      })),
+    });
+    await rideAt(server, 'in_progress');
+    const track = drive(server, AKER_BRYGGE, north(-1500), GREFSEN);
+    await server.call('driver', 'completeTrip', { bookingId: 'ride', track });
+    await server.runJobs();
+    await rideAt(server, 'searching', { bookingId: 'unanswered' });
+    await server.advance(35 * SECOND);
+    server.now += HOUR;
+    await server.runJobs();
+
+    const bookings = await server.all('bookings');
+    return {
+      bookings: bookings.map(({ state, paymentStatus, finalOre }) => [
+        state,
+        paymentStatus,
+        finalOre,
+      ]),
+      holds: server.bank.holds().map(({ state, capturedOre }) => [state, capturedOre]),
+      offers: (await server.all('offers')).length,
+      receipts: (await server.all('receipts')).map(({ number }) => number),
+      mails: server.mails.map(({ subject }) => subject),
+    };
+  }
+
+  const [once, twice] = await Promise.all([story(1), story(2)]);
+  expect(once.holds.map(([state]) => state)).toEqual(['captured', 'captured', 'released']);
+  expect(twice).toEqual(once);
+});
