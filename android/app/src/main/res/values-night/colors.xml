@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0A121E</color>
+</resources>
