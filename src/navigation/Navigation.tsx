@@ -5,6 +5,7 @@ import { AuthFlow } from '../screens/navigation/AuthFlow';
 import { useSignIn } from '../stores/session';
 import { useTheme } from '../theme';
 import { SignedIn } from './SignedIn';
+import { navigationRef } from './stack';
 
 export function Navigation(): ReactElement | null {
   const { status, uid } = useSignIn();
@@ -20,7 +21,7 @@ export function Navigation(): ReactElement | null {
   if (status === 'starting') return null;
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       {status === 'signedIn' && uid ? <SignedIn uid={uid} /> : <AuthFlow />}
     </NavigationContainer>

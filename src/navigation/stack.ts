@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
@@ -20,6 +20,9 @@ export type RootParams = { [Name in keyof RootRoutes]: RootRoutes[Name] };
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 
 export const Stack = createNativeStackNavigator<RootParams>();
+
+/** For asking which screen is in front. Only screens navigate. */
+export const navigationRef = createNavigationContainerRef<RootParams>();
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation's way to type useNavigation */
 declare global {

@@ -6,7 +6,7 @@ import type { MapInsets } from '../../../map/types';
 import { MIN_TARGET, spacing, useStacked } from '../../../theme';
 
 const SHORT_SCREEN = 700;
-const GOOD_VIEW = 180;
+const GOOD_VIEW = 170;
 const BUTTONS_ONLY = MIN_TARGET + spacing.md;
 
 interface MapRoom {

@@ -16,7 +16,7 @@ import { SearchProgress } from './SearchProgress';
 import { StatusBanner } from './StatusBanner';
 import { useStyles } from './styles';
 
-const DRIVER_CARD_HEIGHT = 124;
+const DRIVER_CARD_HEIGHT = 112;
 
 /** Searching and Trip Live. They share one map, so that it does not reload when a driver accepts. */
 export function RideUnderWay({ ride, onBack }: { ride: Ride; onBack: () => void }): ReactElement {
