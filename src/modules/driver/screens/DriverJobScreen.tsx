@@ -42,6 +42,7 @@ export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
   const leg = LEGS[job.state] ?? 'toPickup';
   const target = leg === 'onTrip' ? job.dropoff : job.pickup;
   const { name, phone } = job.rider;
+  const showsNote = job.note !== '' && leg !== 'onTrip';
   const dueAt = job.scheduledFor ?? job.approach?.etaAt;
   useAnnouncement(t(`job.${leg}`));
 
@@ -50,11 +51,21 @@ export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
       <JobMap job={job} approaching={leg === 'toPickup'} insets={{ top: banners, bottom: sheet }} />
       <View onLayout={measureBanners} style={[styles.banners, { paddingTop: top + spacing.sm }]}>
         <TextScaleCap>
-          <TroubleBanner floating />
+          {finished ? (
+            <Banner
+              floating
+              status="success"
+              icon="cloud-upload-outline"
+              title={t('job.queued')}
+              message={tight ? undefined : t('job.queuedHelp')}
+            />
+          ) : (
+            <TroubleBanner floating />
+          )}
         </TextScaleCap>
       </View>
       <MapSheet
-        peek={job.note || finished ? 240 : 150}
+        peek={showsNote ? 228 : 142}
         mapClearance={160}
         onHeightChange={(height, expanded) => expanded || setSheet(height)}
         title={
@@ -67,13 +78,6 @@ export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
         }
         footer={<JobStep job={job} leg={leg} />}
       >
-        {finished && (
-          <Banner
-            icon="cloud-upload-outline"
-            title={t('job.queued')}
-            message={t('job.queuedHelp')}
-          />
-        )}
         <Row gap="md">
           {!tight && <Avatar name={name} />}
           <Fill>
@@ -88,9 +92,7 @@ export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
             {leg === 'atPickup' && <Text tone="muted">{t('job.riderTold')}</Text>}
           </Fill>
         </Row>
-        {job.note !== '' && (
-          <Banner icon="chatbubble-outline" title={t('job.note')} message={job.note} />
-        )}
+        {showsNote && <Banner icon="chatbubble-outline" title={t('job.note')} message={job.note} />}
         <Row wrap>
           {phone !== null && (
             <Button
