@@ -17,15 +17,13 @@ export function answer(geo: Geo, request: string): object {
   if (!form) return { error: `Unknown request "${word}". Use one of: ${REQUESTS.join('; ')}` };
 
   if (verb === 'search') {
-    const places = geo
-      .search(text)
-      .map(({ label, municipality, lat, lng, inNorway }) => ({
-        label,
-        municipality,
-        lat,
-        lng,
-        inNorway,
-      }));
+    const places = geo.search(text).map(({ label, municipality, lat, lng, inNorway }) => ({
+      label,
+      municipality,
+      lat,
+      lng,
+      inNorway,
+    }));
     return { places };
   }
 

@@ -20,7 +20,14 @@ const linkSchema = z.object({
 type Link = z.infer<typeof linkSchema>;
 
 /** Well above the longest of each kind in Norway, to catch a slip in a coordinate. */
-const LONGEST_KM: Record<Link['kind'], number> = { bridge: 10, tunnel: 30, ferry: 120, road: 100, trunk: 100, motorway: 100 };
+const LONGEST_KM: Record<Link['kind'], number> = {
+  bridge: 10,
+  tunnel: 30,
+  ferry: 120,
+  road: 100,
+  trunk: 100,
+  motorway: 100,
+};
 const FARTHEST_OFFSHORE_M = 1000;
 
 /** Reads the operator's road links. Throws a DataError at a row that cannot be right. */

@@ -2,7 +2,7 @@ import Constrainautor from '@kninnug/constrainautor';
 import Delaunator from 'delaunator';
 import Flatbush from 'flatbush';
 import { Mesh, nextEdge, triangleOf } from '../../routing/mesh';
-import type { Xy } from '../../routing/plane';
+import { towards, type Xy } from '../../routing/plane';
 
 /** The corners of a frame that holds every shore, so that the mesh's rim is dry. */
 const FRAME = [-3e6, 3e6].flatMap(x => [-3e6, 3e6].map(y => ({ x, y })));
@@ -13,18 +13,14 @@ type Segment = [number, number];
 
 /** Makes a mesh whose edges include every shore. Shores may touch, but must not cross. */
 export function triangulate(shores: Xy[][], filler: Xy[]): Mesh {
-  const { points, segments } = joinShores(shores);
+  const { points, segments } = joinShores(halveHiddenLegs(halveHiddenLegs(shores)));
   const nearShore = indexSegments(points, segments);
   const clear = filler.filter(({ x, y }) => {
     const reach = SHORE_MARGIN_M;
     return nearShore.search(x - reach, y - reach, x + reach, y + reach).length === 0;
   });
 
-  const delaunay = Delaunator.from(
-    [...points, ...clear, ...FRAME],
-    point => point.x,
-    point => point.y,
-  );
+  const delaunay = delaunayOf([...points, ...clear, ...FRAME]);
   const constrained = new Constrainautor(delaunay, segments);
   const { triangles: starts, halfedges: twins } = delaunay;
   const { bodies, wet } = floodBodies(twins, edge => constrained.isConstrained(edge));
@@ -41,6 +37,38 @@ export function triangulate(shores: Xy[][], filler: Xy[]): Mesh {
   const vertices = Float64Array.from(delaunay.coords);
   const shoreIndex = new Uint8Array(nearShore.data);
   return new Mesh({ vertices, starts, twins, bodies, wet, shoreEdges, shoreIndex });
+}
+
+function delaunayOf(points: Xy[]) {
+  return Delaunator.from(
+    points,
+    point => point.x,
+    point => point.y,
+  );
+}
+
+/**
+ * Halves the legs of shore that a plain triangulation cuts across. Most halves then appear in it
+ * by themselves, which is many times quicker than forcing them in.
+ */
+function halveHiddenLegs(shores: Xy[][]): Xy[][] {
+  const points = shores.flatMap(shore => shore.slice(1));
+  const { triangles } = delaunayOf(points);
+  const joinsPrevious = new Uint8Array(points.length);
+  triangles.forEach((from, edge) => {
+    if (triangles[nextEdge(edge)] === from - 1) joinsPrevious[from] = 1;
+  });
+
+  let number = 0;
+  return shores.map(([first, ...rest]) => {
+    const shore = [first!];
+    for (const to of rest) {
+      const isHidden = !joinsPrevious[number++] && shore.length > 1;
+      if (isHidden) shore.push(towards(shore.at(-1)!, to, 0.5));
+      shore.push(to);
+    }
+    return shore;
+  });
 }
 
 /** Numbers the shores' points, giving one number to a point where two shores touch. */
