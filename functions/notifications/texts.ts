@@ -8,6 +8,7 @@ import type { Party } from '../bookings/store';
 interface Facts {
   /** Such as "Taxi, Aker Brygge, 8 Jan 2027, 14:30". */
   booking: string;
+  service: string;
   rider: string;
   driver: string;
   vehicle: string;
@@ -23,7 +24,7 @@ interface Texts {
 }
 
 const TEXTS: Record<Language, (facts: Facts) => Texts> = {
-  en: ({ booking, rider, driver, vehicle, amount }) => ({
+  en: ({ booking, service, rider, driver, vehicle, amount }) => ({
     events: {
       accepted: ['Ride accepted', `${driver}, ${vehicle}`],
       arrived: ['Ready at the pickup', `Look for ${vehicle}.`],
@@ -33,7 +34,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
         'Your booking needs another card',
         `${booking}. We could not renew the reservation on your card. Choose another under Trips, or the booking is cancelled at no cost.`,
       ],
-      receipt_sent: ['Your receipt is in your inbox', `${booking}: ${amount}`],
+      receipt_sent: ['Your receipt is in your inbox', `${service}, ${amount}`],
       new_rental: ['New rental', `${booking}. ${rider} has booked ${vehicle}.`],
       delayed: [
         'Your rental is not back yet',
@@ -45,7 +46,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
     free: 'You have not been charged.',
     fee: `The fee is ${amount}.`,
   }),
-  nb: ({ booking, rider, driver, vehicle, amount }) => ({
+  nb: ({ booking, service, rider, driver, vehicle, amount }) => ({
     events: {
       accepted: ['Turen er godtatt', `${driver}, ${vehicle}`],
       arrived: ['Klar på hentestedet', `Se etter ${vehicle}.`],
@@ -55,7 +56,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
         'Bestillingen trenger et annet kort',
         `${booking}. Vi fikk ikke fornyet reservasjonen på kortet. Velg et annet under Turer, ellers avbestilles den gratis.`,
       ],
-      receipt_sent: ['Kvitteringen ligger i innboksen', `${booking}: ${amount}`],
+      receipt_sent: ['Kvitteringen ligger i innboksen', `${service}, ${amount}`],
       new_rental: ['Ny utleie', `${booking}. ${rider} har bestilt ${vehicle}.`],
       delayed: [
         'Det du har leid, er ikke tilbake',
@@ -72,9 +73,11 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
 function factsOf(booking: Booking, language: Language): Facts {
   const { serviceCode, pickup, scheduledFor, vehicle } = booking;
   const format = formats[language];
+  const service = serviceName(serviceCode, language);
   const when = scheduledFor === null ? [] : [format.dateTime(scheduledFor)];
   return {
-    booking: [serviceName(serviceCode, language), pickup.label, ...when].join(', '),
+    service,
+    booking: [service, pickup.label, ...when].join(', '),
     rider: booking.rider.name,
     driver: booking.driver?.name ?? '',
     vehicle: vehicle ? `${vehicle.model}, ${vehicle.plateOrName}` : '',

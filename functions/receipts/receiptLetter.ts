@@ -84,7 +84,7 @@ function tripRows(booking: Booking, language: Language): Row[] {
       [booking.state === 'completed' ? 'end' : 'cancelledAt']: when(booking.endedAt),
       [isRide ? crew : 'host']: driver?.name,
       [tariff.waterOnly ? 'vessel' : 'vehicle']:
-        vehicle && [vehicle.model, vehicle.colour, vehicle.plateOrName].filter(Boolean).join(', '),
+        vehicle && [vehicle.plateOrName, vehicle.model, vehicle.colour].filter(Boolean).join(', '),
     },
     language,
   );

@@ -9,7 +9,7 @@ export const account = defineTexts(
       hidePassword: 'Hide password',
       name: 'Full name',
       phone: 'Phone number',
-      phoneHint: 'Outside Norway? Start with the country code.',
+      phoneHint: 'Foreign number? Add its country code.',
       receiptEmail: 'Receipt email',
     },
     problems: {
@@ -23,8 +23,8 @@ export const account = defineTexts(
     signIn: {
       title: 'Norway by road and water',
       subtitle: 'Rides and rentals to the fjords, the peaks and the old wharves.',
-      safe: 'Travel safely: know your driver and price before you set off',
-      green: 'Travel greener: bikes, and electric vehicles clearly marked',
+      safe: 'Safe: know your driver and price',
+      green: 'Greener: rent a bike or go electric',
       submit: 'Sign in',
       forgot: 'Forgot password?',
       create: 'Create account',
@@ -67,7 +67,7 @@ export const account = defineTexts(
       hidePassword: 'Skjul passord',
       name: 'Fullt navn',
       phone: 'Telefon',
-      phoneHint: 'Utenlandsk nummer? Start med landkoden.',
+      phoneHint: 'Fra utlandet? Ta med landkoden.',
       receiptEmail: 'E-post for kvittering',
     },
     problems: {
@@ -81,8 +81,8 @@ export const account = defineTexts(
     signIn: {
       title: 'Norge til lands og til vanns',
       subtitle: 'Skyss og utleie til fjordene, fjellene og de gamle bryggene.',
-      safe: 'Reis trygt: se sjåfør og pris før du drar',
-      green: 'Reis grønnere: sykler, og alt elektrisk er tydelig merket',
+      safe: 'Trygt: kjent sjåfør og kjent pris',
+      green: 'Grønnere: lei sykkel eller elektrisk',
       submit: 'Logg inn',
       forgot: 'Glemt passord?',
       create: 'Opprett konto',

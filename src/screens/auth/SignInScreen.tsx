@@ -7,7 +7,6 @@ import { signInSchema, type Credentials } from '../../../domain/account/profile'
 import {
   Button,
   Column,
-  Divider,
   Fill,
   HeroScreen,
   Icon,
@@ -71,26 +70,15 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           <Failure error={attempt.error} />
           <Button label={t('signIn.submit')} busy={attempt.isPending} onPress={submit} />
           <Button
+            variant="outlined"
+
+            label={t('signIn.create')}
+            onPress={() => open('SignUp')}
+          />
+          <Button
             variant="plain"
             label={t('signIn.forgot')}
             onPress={() => open('ResetPassword')}
-          />
-          <Row gap="md">
-            <Fill>
-              <Divider />
-            </Fill>
-            <Text tone="muted">{t('signIn.or')}</Text>
-            <Fill>
-              <Divider />
-            </Fill>
-          </Row>
-        </Column>
-        <Column gap="sm">
-          <Button
-            variant="outlined"
-            icon="mail-outline"
-            label={t('signIn.create')}
-            onPress={() => open('SignUp')}
           />
           <SocialButtons />
         </Column>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
+import { Button, Divider, Fill, Row, Text } from '../../components';
 import type { SocialProvider } from '../../providers/ports';
 import { useServices } from '../../providers/services';
 import { signInWithProvider } from '../../services/auth';
@@ -10,16 +10,28 @@ import { Failure } from '../shared/Failure';
 const PROVIDERS: SocialProvider[] = ['apple', 'google'];
 
 /** One button for each provider that the operator has configured. */
-export function SocialButtons(): ReactElement {
+export function SocialButtons(): ReactElement | null {
   const { t } = useTranslation('account');
   const { firebase, socialSignIn } = useServices();
   const attempt = useMutation({
     mutationFn: (provider: SocialProvider) => signInWithProvider(firebase, socialSignIn, provider),
   });
+  const configured = PROVIDERS.filter(provider => socialSignIn[provider]);
+  if (configured.length === 0) return null;
+
   return (
     <>
+      <Row gap="md">
+        <Fill>
+          <Divider />
+        </Fill>
+        <Text tone="muted">{t('signIn.or')}</Text>
+        <Fill>
+          <Divider />
+        </Fill>
+      </Row>
       <Failure error={attempt.error} />
-      {PROVIDERS.filter(provider => socialSignIn[provider]).map(provider => (
+      {configured.map(provider => (
         <Button
           key={provider}
           variant="outlined"

@@ -71,8 +71,8 @@ function FavouriteRow({ favourite }: { favourite: Favourite }): ReactElement {
         trailing={
           <>
             <IconButton
-              icon="pencil-outline"
-              variant="tinted"
+              icon="create-outline"
+              tone="primary"
               label={t('renameNamed', { label })}
               onPress={() => setSheet('rename')}
             />

@@ -21,6 +21,7 @@ import {
 import type { ScreenProps } from '../../navigation/stack';
 import { useCommand } from '../../services/useCommand';
 import { useBooking } from '../../stores/bookings';
+import { useStacked } from '../../theme';
 import { PaymentNotice } from '../payment/PaymentNotice';
 import { Failure } from '../shared/Failure';
 import { problemText } from '../shared/fields';
@@ -33,6 +34,7 @@ const formSchema = ratingSchema.pick({ stars: true, tags: true, comment: true })
 export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): ReactElement {
   const { t } = useTranslation(['trips', 'common']);
   const styles = useStyles();
+  const stacked = useStacked();
   const { bookingId } = route.params;
   const booking = useBooking(bookingId);
   const [discarding, setDiscarding] = useState(false);
@@ -95,7 +97,7 @@ export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): 
                     label={t(`rating.tags.${tag}`)}
                     selected={selected}
                     onPress={() => tags.onChange(selected ? others : [...others, tag])}
-                    style={styles.tag}
+                    style={stacked ? styles.stackedTag : styles.tag}
                   />
                 );
               })}

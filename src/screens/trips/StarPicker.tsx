@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Icon, Row, Text, TextScaleCap, Touchable } from '../../components';
+import { View } from 'react-native';
+import { Column, Icon, Text, TextScaleCap, Touchable } from '../../components';
 import { useStyles } from './styles';
 
-const STARS = [1, 2, 3, 4, 5] as const;
+const STARS = [1, 2, 3, 4, 5];
+const VERDICTS = ['poor', 'weak', 'fair', 'good', 'excellent'] as const;
 
 interface Props {
   /** 0 until a star is tapped. */
@@ -14,11 +16,11 @@ interface Props {
 export function StarPicker({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation('trips');
   const styles = useStyles();
-  const chosen = STARS.find(count => count === value) ?? 0;
+  const verdict = VERDICTS[value - 1];
   return (
     <Column gap="xs">
       <TextScaleCap max={1}>
-        <Row role="radiogroup" aria-label={t('rating.given')} style={styles.stars}>
+        <View role="radiogroup" aria-label={t('rating.given')} style={styles.stars}>
           {STARS.map(count => (
             <Touchable
               key={count}
@@ -31,10 +33,14 @@ export function StarPicker({ value, onChange }: Props): ReactElement {
               <Icon size="huge" tone="star" name={count <= value ? 'star' : 'star-outline'} />
             </Touchable>
           ))}
-        </Row>
+        </View>
       </TextScaleCap>
-      <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'default' : 'muted'} align="center">
-        {t(`rating.verdict.${chosen}`)}
+      <Text
+        variant={verdict ? 'strong' : 'body'}
+        tone={verdict ? 'default' : 'muted'}
+        align="center"
+      >
+        {t(`rating.verdict.${verdict ?? 'none'}`)}
       </Text>
     </Column>
   );

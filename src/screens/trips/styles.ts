@@ -11,9 +11,15 @@ export const useStyles = makeStyles(({ colours }) => ({
     borderRadius: radii.card,
     backgroundColor: colours.well,
   },
-  // Five targets and the gaps between them need more room than the page's margins leave on a small phone.
-  stars: { justifyContent: 'center', marginHorizontal: -spacing.md },
+  // On a small phone, five targets and their gaps need the page's margins too.
+  stars: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.md,
+  },
   star: { alignItems: 'center', justifyContent: 'center' },
   centred: { alignItems: 'center' },
-  tag: { flexGrow: 1, minWidth: '45%' },
+  tag: { flexGrow: 1, flexBasis: '45%' },
+  stackedTag: { flexGrow: 1 },
 }));

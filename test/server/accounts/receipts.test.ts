@@ -32,7 +32,7 @@ it('mails the route, time, driver, vehicle, fare, VAT, number and seller as text
     ['Start', '1 Feb 2027, 10:00'],
     ['End', '1 Feb 2027, 10:12'],
     ['Driver', 'Test driver'],
-    ['Vehicle', 'Volvo EX90, Black, EK 12345'],
+    ['Vehicle', 'EK 12345, Volvo EX90, Black'],
     ['Base fare', `NOK ${ride.tariff.baseOre / 100}`],
     ['Total', `NOK ${total}`],
     ['Of which VAT 12%', `NOK ${vat.replace('.00', '')}`],
