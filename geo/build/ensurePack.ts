@@ -3,6 +3,7 @@ import { dirname, join, resolve } from 'node:path';
 import { InputError } from '../inputError';
 import { fingerprintOf, readStamp, writeStamp } from './fingerprint';
 import { DEFAULT_FOLDERS, type Folders } from './folders';
+import { STEPS } from './steps';
 
 export interface PackOptions extends Partial<Folders> {
   /** Builds even when the pack is up to date. */
@@ -30,8 +31,6 @@ export async function ensurePack(options: PackOptions = {}): Promise<string> {
   const isNeeded = () => force || readStamp(outDir) !== fingerprint;
   if (!isNeeded()) return outDir;
 
-  // Loaded late, as most calls find the pack up to date.
-  const { STEPS } = await import('./steps');
   mkdirSync(dirname(outDir), { recursive: true });
   const workDir = mkdtempSync(`${outDir}-`);
   try {

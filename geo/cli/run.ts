@@ -1,4 +1,3 @@
-import { DataError } from '../build/csv';
 import { InputError } from '../inputError';
 
 /** Runs a command, and prints a fault that the operator can put right without a stack trace. */
@@ -10,7 +9,7 @@ export function run(command: () => Promise<void>): void {
 }
 
 function isOperatorsToFix(error: unknown): error is Error {
-  if (error instanceof InputError || error instanceof DataError) return true;
+  if (error instanceof InputError) return true;
   const code = error instanceof Error && 'code' in error ? String(error.code) : '';
   return /^(ERR_PARSE_ARGS|ENOENT|ENOTDIR|EISDIR|EACCES|ENOSPC)/.test(code);
 }
