@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_TEXT_SCALE, spacing } from '../../theme';
 import { Button } from '../Button/Button';
@@ -12,6 +13,15 @@ import { Text } from '../Text/Text';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { ToastHost } from '../Toast/ToastHost';
 import { useStyles } from './styles';
+
+const RISE: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ translateY: 120 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 220,
+  animationTimingFunction: 'ease-out',
+};
 
 interface Props {
   visible: boolean;
@@ -28,6 +38,7 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
   const [asking, setAsking] = useState(false);
   if (asking && !visible) setAsking(false);
 
@@ -63,7 +74,7 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
           onStartShouldSetResponder={() => true}
           onResponderRelease={dismiss}
         />
-        <View style={styles.sheet} onAccessibilityEscape={dismiss}>
+        <Animated.View style={[styles.sheet, !still && RISE]} onAccessibilityEscape={dismiss}>
           <TextScaleCap max={HEADER_TEXT_SCALE}>
             <View style={styles.header}>
               <Text variant="heading" role="heading" style={styles.title}>
@@ -85,7 +96,7 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
           <BottomTabBarHeightContext value={0}>
             {!!actions && <Footer>{actions}</Footer>}
           </BottomTabBarHeightContext>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       {visible && <ToastHost />}
     </Modal>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 import {
+  PINNED_TEXT_SCALE,
   TONE_COLOURS,
   typeStyle,
   useTextScale,
@@ -38,6 +39,7 @@ export function Text({
     <NativeText
       {...rest}
       allowFontScaling={false}
+      android_hyphenationFrequency={scale > PINNED_TEXT_SCALE ? 'normal' : 'none'}
       style={[
         styles.text,
         align && { textAlign: align },
