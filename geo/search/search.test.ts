@@ -51,6 +51,10 @@ describe('in the bundled places', () => {
     expect(missed.map(place => place.name)).toEqual([]);
   });
 
+  test('the start of a name beats the county that is spelt the same', () => {
+    expect(first('troms', { near: first('Harstad') }).name).toBe('Tromsø');
+  });
+
   test('a kind alone gives the nearest of that kind', () => {
     expect(first('flyplass', { near: first('Bodø') }).name).toBe('Bodø lufthavn');
     expect(first('togstasjon', { near: first('Voss') }).name).toBe('Voss stasjon');

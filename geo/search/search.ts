@@ -95,19 +95,24 @@ function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord
   for (const { costs, fillerCost } of typed) {
     const inContext = cheapest(context, costs);
     namesContext ||= inContext <= COST.respelled;
-    let cost = Math.min(inContext, fillerCost) + COST.context;
-    let taken = -1;
+    const outsideName = Math.min(inContext, fillerCost) + COST.context;
+
+    let inName: number = COST.none;
+    let position = 0;
     for (let at = 0; at < words.length; at++) {
-      const inName = costs[words[at]!]!;
-      if (inName > cost || takenBits & (1 << at)) continue;
-      cost = inName;
-      taken = at;
+      if (costs[words[at]!]! >= inName || takenBits & (1 << at)) continue;
+      inName = costs[words[at]!]!;
+      position = at;
     }
-    if (cost >= COST.none) return Infinity;
-    total += cost;
-    if (taken >= 0) {
-      takenBits |= 1 << taken;
+    if (Math.min(inName, outsideName) >= COST.none) return Infinity;
+
+    // "troms" is the start of Tromsø before it is the county.
+    if (inName <= outsideName || (takenCount === 0 && inName === COST.halfTyped)) {
+      total += inName;
+      takenBits |= 1 << position;
       takenCount++;
+    } else {
+      total += outsideName;
     }
   }
 
