@@ -60,8 +60,12 @@ export async function workShift(driver: FleetDriver, signal: AbortSignal): Promi
   /** Undefined until the server has been heard. */
   let job: Ride | null | undefined;
 
-  listenToOffers(session.firebase, uid, { onData: offers => ([offer] = offers) });
-  listenToJobs(session.firebase, uid, { onData: jobs => (job = jobs.find(isLiveRide) ?? null) });
+  const stopOffers = listenToOffers(session.firebase, uid, {
+    onData: offers => ([offer] = offers),
+  });
+  const stopJobs = listenToJobs(session.firebase, uid, {
+    onData: jobs => (job = jobs.find(isLiveRide) ?? null),
+  });
 
   function report(next: Pose, online = true): Promise<void> {
     pose = next;
@@ -96,6 +100,8 @@ export async function workShift(driver: FleetDriver, signal: AbortSignal): Promi
     });
     await pause(BEAT);
   }
+  stopOffers();
+  stopJobs();
   await report(pose, false);
   await session.close();
 }

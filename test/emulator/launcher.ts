@@ -35,7 +35,9 @@ export interface Emulators {
 
 const READY_LINE = 'All emulators ready';
 /** The functions' own logs start with `>`, and the emulators' warnings with `⚠`. */
-const NOTEWORTHY_LINE = /^(>|⚠|Error)(?!.*(request verification passed|Debugger|inspector))/;
+const NOTEWORTHY_LINE = /^(>|⚠|Error)/;
+const ROUTINE_LINE =
+  /verification passed|Debugger|inspector|drop support for Java|"node" version|signal: SIGINT/;
 
 export async function checkEmulatorsCanStart(only: readonly EmulatorName[]): Promise<void> {
   requireProgram('firebase', 'Install it with `npm install -g firebase-tools@14`.');
@@ -104,7 +106,10 @@ function untilReady(
     createInterface({ input: output })
       .on('line', coloured => {
         const line = stripVTControlCharacters(coloured);
-        if (ready) return NOTEWORTHY_LINE.test(line) && onOutput?.(line);
+        if (ready) {
+          if (NOTEWORTHY_LINE.test(line) && !ROUTINE_LINE.test(line)) onOutput?.(line);
+          return;
+        }
         startUp.push(line);
         ready = line.includes(READY_LINE);
         if (ready) resolve();
