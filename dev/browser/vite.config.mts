@@ -82,7 +82,8 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes },
+      // 'use client' means nothing outside a React server.
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
     },
   };
 });

@@ -34,6 +34,8 @@ function useClockIsSet(enabled: boolean): boolean {
     queryKey: ['driverClock'],
     queryFn: () => call(firebase, 'ping', {}).then(() => true),
     enabled,
+    // A finished trip waits on this, so it must not depend on the phone noticing its signal.
+    networkMode: 'always',
     refetchInterval: ({ state }) => (state.data ? 5 * MINUTE : 3 * SECOND),
     refetchIntervalInBackground: true,
   });
