@@ -8,6 +8,7 @@ import type { PaymentMethod } from '../user';
 import { command } from './define';
 
 const MAX_CARD_TOKEN_LENGTH = 4096;
+const MAX_PUSH_TOKEN_LENGTH = 1024;
 
 const inLanguage = z.object({ language: languageSchema });
 const card = z.object({ paymentMethodId: idSchema });
@@ -19,6 +20,11 @@ export const accountCommands = {
   /** Makes the User of a sign-in whose email is verified. */
   createAccount: command()(inLanguage.extend(contactSchema.shape)),
   deleteAccount: command()(z.object({})),
+
+  /** Needs no sign-in, so that a phone that signed out offline can still end its pushes. */
+  forgetPushToken: command()(
+    z.object({ userId: idSchema, token: z.string().min(1).max(MAX_PUSH_TOKEN_LENGTH) }),
+  ),
 
   editFavourite: command()(favouriteEditSchema),
 

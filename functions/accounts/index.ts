@@ -4,6 +4,7 @@ import type { Subject } from '../core/subject';
 import { editFavourite } from '../favourites/editFavourite';
 import { mailNotice, sendNotice } from '../notifications/deliver';
 import { enqueueNotices } from '../notifications/events';
+import { forgetPushToken } from '../notifications/forgetPushToken';
 import { rateTrip } from '../ratings/rateTrip';
 import { enqueueReceipt, issueReceipt, mailReceipt, resendReceipt } from '../receipts/receipts';
 import { createAccount } from './createAccount';
@@ -18,6 +19,7 @@ export const accounts: Subject<keyof typeof accountCommands> = {
     sendPasswordReset: { run: sendPasswordReset, public: true },
     createAccount: { run: createAccount },
     deleteAccount: { run: deleteAccount },
+    forgetPushToken: { run: forgetPushToken, public: true },
     editFavourite: { run: editFavourite, geo: true },
     addCard: { run: addCard },
     setDefaultCard: { run: setDefaultCard },

@@ -34,7 +34,7 @@ function asText(block: Block): string {
 
 function rowAsHtml({ label, value, strong }: Row): string {
   const cell = `padding:4px 0;vertical-align:top;font-weight:${strong ? 700 : 400}`;
-  return `<tr><th scope="row" align="left" style="${cell};padding-right:16px">${escape(label)}</th><td align="right" style="${cell}">${escape(value)}</td></tr>`;
+  return `<tr><th scope="row" align="left" style="${cell};padding-right:16px">${escape(label)}</th><td align="right" style="${cell};overflow-wrap:anywhere">${escape(value)}</td></tr>`;
 }
 
 function asHtml(block: Block): string {

@@ -44,11 +44,11 @@ async function pushToDevices(
   if (docs.length === 0) return;
 
   const refs = new Map(docs.map(document => [(document.data() as PushToken).token, document.ref]));
-  const { id: noticeId, bookingId, title, body } = notice;
+  const { id: noticeId, event, bookingId, title, body } = notice;
   const { expiredTokens } = await push.send([...refs.keys()], {
     title,
     body,
-    data: { noticeId, userId, bookingId },
+    data: { noticeId, event, userId, bookingId },
   });
   await Promise.all(expiredTokens.map(token => refs.get(token)?.delete()));
 }

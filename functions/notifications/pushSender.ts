@@ -2,7 +2,7 @@ export interface Push {
   title: string;
   body: string;
   /** `noticeId` is the same for every repeat of one event. Use it as the vendor's collapse key. */
-  data: { noticeId: string; userId: string; bookingId: string };
+  data: { noticeId: string; event: string; userId: string; bookingId: string };
 }
 
 /** The server's half of a push vendor. */

@@ -34,7 +34,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
         'Your booking needs another card',
         `${booking}. We could not renew the reservation on your card. Choose another under Trips, or the booking is cancelled at no cost.`,
       ],
-      receipt_sent: ['Your receipt is in your inbox', `${service}, ${amount}`],
+      receipt_sent: ['Receipt emailed', `${service}, ${amount}`],
       new_rental: ['New rental', `${booking}. ${rider} has booked ${vehicle}.`],
       delayed: [
         'Your rental is not back yet',
@@ -56,7 +56,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
         'Bestillingen trenger et annet kort',
         `${booking}. Vi fikk ikke fornyet reservasjonen på kortet. Velg et annet under Turer, ellers avbestilles den gratis.`,
       ],
-      receipt_sent: ['Kvitteringen ligger i innboksen', `${service}, ${amount}`],
+      receipt_sent: ['Kvittering på e-post', `${service}, ${amount}`],
       new_rental: ['Ny utleie', `${booking}. ${rider} har bestilt ${vehicle}.`],
       delayed: [
         'Det du har leid, er ikke tilbake',

@@ -56,7 +56,7 @@ const WORDS: Record<Language, typeof en> = {
     customer: 'Kunde',
     seller: 'Selger',
     address: 'Adresse',
-    organisationNumber: 'Organisasjonsnummer',
+    organisationNumber: 'Org.nr.',
   },
 };
 

@@ -79,10 +79,10 @@ export const account = defineTexts(
       password_short: 'Bruk minst 8 tegn.',
     },
     signIn: {
-      title: 'Norge til lands og til vanns',
+      title: 'Norge på vei og vann',
       subtitle: 'Skyss og utleie til fjordene, fjellene og de gamle bryggene.',
-      safe: 'Trygt: kjent sjåfør og kjent pris',
-      green: 'Grønnere: lei sykkel eller elektrisk',
+      safe: 'Trygt: du ser sjåfør og pris',
+      green: 'Grønnere: velg sykkel eller el',
       submit: 'Logg inn',
       forgot: 'Glemt passord?',
       create: 'Opprett konto',

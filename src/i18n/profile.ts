@@ -33,9 +33,10 @@ export const profile = defineTexts(
     credits: {
       title: 'Data credits',
       intro: 'The map, places and routes are built from open data.',
-      openStreetMap: 'Coast, lakes, borders, streets and addresses',
+      openStreetMap: 'Coast, lakes, borders, streets, addresses, stations and sights',
       geoNames: 'Towns and municipalities',
       kartverket: 'Harbour positions',
+      entur: 'Quays and stops',
       naturalEarth: 'Main roads and glaciers',
       ourAirports: 'Airports',
       own: 'Further places, quays and road links, model-labelled',
@@ -75,9 +76,10 @@ export const profile = defineTexts(
     credits: {
       title: 'Datakilder',
       intro: 'Kart, steder og ruter er laget av åpne data.',
-      openStreetMap: 'Kyst, innsjøer, grenser, gater og adresser',
+      openStreetMap: 'Kyst, innsjøer, grenser, gater, adresser, stasjoner og severdigheter',
       geoNames: 'Byer og kommuner',
       kartverket: 'Havner',
+      entur: 'Kaier og holdeplasser',
       naturalEarth: 'Hovedveier og isbreer',
       ourAirports: 'Flyplasser',
       own: 'Flere steder, kaier og veisamband, merket av en språkmodell',

@@ -1,12 +1,4 @@
-import {
-  collection,
-  deleteDoc,
-  doc,
-  orderBy,
-  query,
-  setDoc,
-  type DocumentReference,
-} from 'firebase/firestore';
+import { collection, deleteDoc, doc, orderBy, query, setDoc } from 'firebase/firestore';
 import { noticeSchema, type Notice, type PushToken } from '../../domain/account/notice';
 import type { FirebaseClient } from './firebase';
 import { listenToQuery, type Listener, type Unsubscribe } from './listen';
@@ -25,19 +17,7 @@ export function deleteNotice({ db }: FirebaseClient, uid: string, id: string): P
   return deleteDoc(doc(db, 'users', uid, 'notices', id));
 }
 
-function tokenRef({ db }: FirebaseClient, uid: string, token: string): DocumentReference {
-  return doc(db, 'users', uid, 'pushTokens', encodeURIComponent(token));
-}
-
-export function savePushToken(firebase: FirebaseClient, uid: string, token: string): Promise<void> {
+export function savePushToken({ db }: FirebaseClient, uid: string, token: string): Promise<void> {
   const saved: PushToken = { token, updatedAt: serverNow() };
-  return setDoc(tokenRef(firebase, uid, token), saved);
-}
-
-export function deletePushToken(
-  firebase: FirebaseClient,
-  uid: string,
-  token: string,
-): Promise<void> {
-  return deleteDoc(tokenRef(firebase, uid, token));
+  return setDoc(doc(db, 'users', uid, 'pushTokens', encodeURIComponent(token)), saved);
 }

@@ -3,6 +3,7 @@ import { doc } from 'firebase/firestore';
 import { userSchema, type User } from '../../domain/user';
 import { loadPreferences } from '../stores/preferences';
 import { sendProfileEdits } from '../stores/profile';
+import { keepWithdrawingTokens } from '../stores/push';
 import { useSession, useSignIn } from '../stores/session';
 import { switchUserStores } from '../stores/userStore';
 import type { FirebaseClient } from './firebase';
@@ -32,8 +33,8 @@ export function followSession(firebase: FirebaseClient): Unsubscribe {
     stopUser = listenToDoc(doc(db, 'users', uid), userSchema, { onData: onUser });
   }
 
-  const preferences = loadPreferences();
-  let switches: Promise<unknown> = preferences;
+  const device = Promise.all([loadPreferences(), keepWithdrawingTokens(firebase)]);
+  let switches: Promise<unknown> = device;
   let last: { uid: string | null; verified: boolean } | undefined;
   const stopAuth = onIdTokenChanged(auth, account => {
     const next = { uid: account?.uid ?? null, verified: account?.emailVerified ?? false };
@@ -44,6 +45,6 @@ export function followSession(firebase: FirebaseClient): Unsubscribe {
   return () => {
     stopAuth();
     void switches.finally(() => stopUser?.());
-    void preferences.then(stop => stop());
+    void device.then(stops => stops.forEach(stop => stop()));
   };
 }

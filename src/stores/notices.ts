@@ -1,17 +1,17 @@
 import { z } from 'zod';
-import type { Notice } from '../../domain/account/notice';
-import { MINUTE } from '../../domain/time';
-import type { PushService } from '../providers/ports';
+import { noticeSchema } from '../../domain/account/notice';
+import { SECOND } from '../../domain/time';
 import type { FirebaseClient } from '../services/firebase';
 import type { Unsubscribe } from '../services/listen';
-import { deleteNotice, listenToNotices, savePushToken } from '../services/notices';
+import { deleteNotice, listenToNotices } from '../services/notices';
 import { serverNow } from '../services/serverClock';
 import { createUserStore } from './userStore';
 
 const IDS_REMEMBERED = 100;
-const DRIVER_NEWS_LASTS = 15 * MINUTE;
+const TIME_TO_READ = 4 * SECOND;
 
-const messageSchema = z.object({ id: z.string(), title: z.string(), body: z.string() });
+export const messageSchema = noticeSchema.omit({ createdAt: true });
+export type Message = z.infer<typeof messageSchema>;
 
 export const useNotices = createUserStore(
   'notices',
@@ -22,89 +22,53 @@ export const useNotices = createUserStore(
       waiting: z.array(messageSchema),
       /** An event can come by push, by the listener, and again after a retry on the server. */
       receivedIds: z.array(z.string()),
-      /** Set while this device gets pushes. */
-      pushToken: z.string().nullable(),
+      getsPushes: z.boolean(),
     }),
   },
-  { waiting: [], receivedIds: [], pushToken: null },
+  { waiting: [], receivedIds: [], getsPushes: false },
 );
 
-function receive({ id, title, body }: z.infer<typeof messageSchema>): void {
+export function receiveNotice(message: Message): void {
   const { waiting, receivedIds } = useNotices.getState();
-  if (receivedIds.includes(id)) return;
+  if (receivedIds.includes(message.id)) return;
   useNotices.setState({
-    waiting: [...waiting, { id, title, body }],
-    receivedIds: [...receivedIds, id].slice(-IDS_REMEMBERED),
+    waiting: [...waiting, message],
+    receivedIds: [...receivedIds, message.id].slice(-IDS_REMEMBERED),
   });
-}
-
-/** "Your driver is here" would mislead an hour later. */
-function isStale({ event, createdAt }: Notice): boolean {
-  const isDriverNews = event === 'accepted' || event === 'arrived';
-  return isDriverNews && serverNow() - createdAt > DRIVER_NEWS_LASTS;
-}
-
-function warn(error: unknown): void {
-  console.warn('Notifications are not fully working.', error);
 }
 
 export function followNotices(firebase: FirebaseClient, uid: string): Unsubscribe {
   const startedAt = serverNow();
-  const getsPushes = useNotices.getState().pushToken !== null;
+  const { getsPushes } = useNotices.getState();
   const cleared = new Set<string>();
   return listenToNotices(firebase, uid, {
     onData: notices => {
-      for (const notice of notices.filter(({ id }) => !cleared.has(id))) {
-        const shownByPhone = getsPushes && notice.createdAt < startedAt;
-        if (!shownByPhone && !isStale(notice)) receive(notice);
-        cleared.add(notice.id);
-        deleteNotice(firebase, uid, notice.id).catch(warn);
+      for (const { createdAt, ...message } of notices.filter(({ id }) => !cleared.has(id))) {
+        const shownByPhone = getsPushes && createdAt < startedAt;
+        if (!shownByPhone) receiveNotice(message);
+        cleared.add(message.id);
+        deleteNotice(firebase, uid, message.id).catch((error: unknown) =>
+          console.warn('A notice was not cleared.', error),
+        );
       }
     },
   });
 }
 
-export function followPushes(
-  firebase: FirebaseClient,
-  uid: string,
-  push: PushService,
-): Unsubscribe {
-  let stopped = false;
-
-  async function register(): Promise<void> {
-    const granted = (await push.requestPermission()) === 'granted';
-    const pushToken = granted ? await push.getToken() : null;
-    if (stopped) return;
-    useNotices.setState({ pushToken });
-    if (pushToken) await savePushToken(firebase, uid, pushToken);
-  }
-
-  register().catch(warn);
-  const stopMessages = push.onMessage(({ title, body, data }) => {
-    if (data.userId === uid && data.noticeId) receive({ id: data.noticeId, title, body });
-  });
-  return () => {
-    stopped = true;
-    stopMessages();
-  };
-}
-
-/** Hands over the waiting notices one by one, with time between them to read each. */
-export function keepShowingNotices(
-  show: (title: string, body: string) => void,
-  pauseMs: number,
-): Unsubscribe {
+/** Hands over the waiting notices one by one. `show` answers whether there is something to read. */
+export function keepShowingNotices(show: (message: Message) => boolean): Unsubscribe {
   let pause: ReturnType<typeof setTimeout> | undefined;
+
+  function resume(): void {
+    pause = undefined;
+    showNext();
+  }
 
   function showNext(): void {
     const [next, ...waiting] = useNotices.getState().waiting;
     if (!next || pause) return;
-    pause = setTimeout(() => {
-      pause = undefined;
-      showNext();
-    }, pauseMs);
+    if (show(next)) pause = setTimeout(resume, TIME_TO_READ);
     useNotices.setState({ waiting });
-    show(next.title, next.body);
   }
 
   const stop = useNotices.subscribe(showNext);

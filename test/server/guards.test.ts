@@ -78,6 +78,7 @@ const REQUESTS = {
   sendPasswordReset: [{ language, email: 'kari@example.com' }],
   createAccount: [{ language, name: 'Kari', phone: '+4740612345' }],
   deleteAccount: [{}],
+  forgetPushToken: [{ userId: 'rider', token: 'phone' }],
   editFavourite: [{ action: 'delete', id: 'home' }],
   addCard: [{ token: 'dev:Visa:4242' }],
   setDefaultCard: [card, 'rider'],
@@ -94,10 +95,12 @@ describe('every command', () => {
       expect(commands[name].input.safeParse(input).error, name).toBeUndefined();
   });
 
-  test('but the password reset needs a sign-in', async () => {
+  test('needs a sign-in, but for resetting a password and ending pushes', async () => {
     const server = await testServer();
     for (const { name, input } of rows) {
-      const expected = name === 'sendPasswordReset' ? 'ok' : 'signed_out';
+      const expected = ['sendPasswordReset', 'forgetPushToken'].includes(name)
+        ? 'ok'
+        : 'signed_out';
       expect(await outcomeOf(server.call(null, name, input)), name).toBe(expected);
     }
   });

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import type { FavouriteEdit } from '../../../domain/account/favourites';
 import type { ErrorCode } from '../../../domain/errors';
-import { SECOND } from '../../../domain/time';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { refusalText } from '../../i18n/errors';
@@ -9,10 +8,10 @@ import { useServices } from '../../providers/services';
 import { followCards } from '../../stores/cards';
 import { followFavourites, keepSendingFavourites } from '../../stores/favourites';
 import { useLists } from '../../stores/lists';
-import { followNotices, followPushes, keepShowingNotices } from '../../stores/notices';
+import { followNotices, keepShowingNotices } from '../../stores/notices';
+import { followPushes } from '../../stores/push';
 import { followRecentTrips } from '../../stores/trips';
-
-const TIME_PER_NOTICE = 4 * SECOND;
+import { showNotice } from './showNotice';
 
 function tellOfRefusal(edit: FavouriteEdit, code: ErrorCode): void {
   const title =
@@ -20,10 +19,6 @@ function tellOfRefusal(edit: FavouriteEdit, code: ErrorCode): void {
       ? i18n.t('favourites:notDeleted')
       : i18n.t('favourites:refused', { label: edit.label });
   showToast(title, 'danger', refusalText(code));
-}
-
-function showNotice(title: string, body: string): void {
-  showToast(title, 'neutral', body);
 }
 
 /** Keeps the user's lists and notices coming for as long as they are signed in. */
@@ -41,6 +36,6 @@ export function AccountListeners({ uid }: { uid: string }): null {
   useEffect(() => keepSendingFavourites(firebase, tellOfRefusal), [firebase, uid]);
   useEffect(() => followNotices(firebase, uid), [firebase, uid]);
   useEffect(() => (push ? followPushes(firebase, uid, push) : undefined), [firebase, uid, push]);
-  useEffect(() => keepShowingNotices(showNotice, TIME_PER_NOTICE), []);
+  useEffect(() => keepShowingNotices(showNotice), []);
   return null;
 }

@@ -7,6 +7,7 @@ const SOURCES = [
   { gives: 'openStreetMap', name: '© OpenStreetMap contributors', licence: 'ODbL 1.0' },
   { gives: 'geoNames', name: 'GeoNames', licence: 'CC BY 4.0' },
   { gives: 'kartverket', name: '© Kartverket', licence: 'CC BY 4.0' },
+  { gives: 'entur', name: 'Entur', licence: 'NLOD' },
   { gives: 'naturalEarth', name: 'Natural Earth', licence: null },
   { gives: 'ourAirports', name: 'OurAirports', licence: null },
   { gives: 'type', name: 'Inter', licence: 'OFL 1.1' },

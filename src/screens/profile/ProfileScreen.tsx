@@ -122,7 +122,7 @@ export function ProfileScreen(): ReactElement | null {
       </Text>
 
       {sheet === 'details' && <DetailsSheet user={user} onClose={close} />}
-      {sheet === 'signOut' && <SignOutSheet uid={user.id} onJob={onJob} onClose={close} />}
+      {sheet === 'signOut' && <SignOutSheet onJob={onJob} onClose={close} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
     </Screen>
   );

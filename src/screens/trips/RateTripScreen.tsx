@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { StackActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMMENT_LENGTH, RATING_TAGS, ratingSchema } from '../../../domain/account/rating';
 import {
@@ -30,6 +31,7 @@ import { StarPicker } from './StarPicker';
 import { useStyles } from './styles';
 
 const formSchema = ratingSchema.pick({ stars: true, tags: true, comment: true });
+const GO_HOME = StackActions.popTo('Tabs', { screen: 'Rides' });
 
 export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): ReactElement {
   const { t } = useTranslation(['trips', 'common']);
@@ -37,27 +39,32 @@ export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): 
   const stacked = useStacked();
   const { bookingId } = route.params;
   const booking = useBooking(bookingId);
-  const [discarding, setDiscarding] = useState(false);
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { stars: 0, tags: [], comment: '' },
   });
   const stars = useController({ control, name: 'stars' }).field;
   const tags = useController({ control, name: 'tags' }).field;
+  const commented = useWatch({ control, name: 'comment' }).trim() !== '';
 
-  const goHome = (): void => navigation.popTo('Tabs', { screen: 'Rides' });
   const rate = useCommand('rateTrip', { onSuccess: () => showToast(t('rating.thanks')) });
-  const submit = handleSubmit(rating =>
-    rate.mutate({ bookingId, ...rating }, { onSuccess: goHome }),
-  );
-  const skip = (): void => (getValues('comment').trim() ? setDiscarding(true) : goHome());
+  const submit = handleSubmit(rating => rate.mutate({ bookingId, ...rating }));
+  const [heldBack, holdBack] = useState<NavigationAction | null>(null);
+  usePreventRemove(commented && !rate.isSuccess, ({ data }) => holdBack(data.action));
+  useEffect(() => {
+    if (rate.isSuccess) navigation.dispatch(GO_HOME);
+  }, [navigation, rate.isSuccess]);
 
   const footer = (
     <>
       <Failure error={rate.error} />
-      <Row>
+      <Row stacks>
         <Fill>
-          <Button variant="outlined" label={t('rating.skip')} onPress={skip} />
+          <Button
+            variant="outlined"
+            label={t('rating.skip')}
+            onPress={() => navigation.dispatch(GO_HOME)}
+          />
         </Fill>
         <Fill>
           <Button
@@ -117,13 +124,13 @@ export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): 
         <LoadingState />
       )}
       <ConfirmSheet
-        visible={discarding}
+        visible={heldBack !== null}
         danger
         title={t('common:unsaved.question')}
         confirmLabel={t('common:unsaved.discard')}
         cancelLabel={t('common:unsaved.keep')}
-        onConfirm={goHome}
-        onClose={() => setDiscarding(false)}
+        onConfirm={() => heldBack && navigation.dispatch(heldBack)}
+        onClose={() => holdBack(null)}
       />
     </Screen>
   );

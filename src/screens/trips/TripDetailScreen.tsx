@@ -114,7 +114,8 @@ function Journey({ ride, now }: { ride: Ride; now: number }): ReactElement {
           <Avatar name={driver.name} photoUrl={driver.photoUrl} />
           <Fill>
             <Text variant="strong">{driver.name}</Text>
-            <Text tone="muted">{`${vehicle.model}, ${vehicle.plateOrName}`}</Text>
+            <Text tone="muted">{vehicle.model}</Text>
+            <Text tone="muted">{vehicle.plateOrName}</Text>
           </Fill>
         </Row>
       )}

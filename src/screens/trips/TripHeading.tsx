@@ -4,15 +4,16 @@ import type { Booking } from '../../../domain/booking';
 import { serviceName } from '../../../domain/wording';
 import { Badge, Row, Text } from '../../components';
 import { useLanguage } from '../../helpers/useLanguage';
+import { useStacked } from '../../theme';
 import { tripStatus } from './status';
 
 export function TripHeading({ booking, now }: { booking: Booking; now: number }): ReactElement {
   const { t } = useTranslation('trips');
-  const { name, ...look } = tripStatus(booking, now);
+  const { name, status, icon } = tripStatus(booking, now);
   return (
     <Row wrap spread>
       <Text variant="heading">{serviceName(booking.serviceCode, useLanguage())}</Text>
-      <Badge label={t(`status.${name}`)} {...look} />
+      <Badge label={t(`status.${name}`)} status={status} icon={useStacked() ? undefined : icon} />
     </Row>
   );
 }

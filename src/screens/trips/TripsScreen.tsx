@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { isLiveRide, type Booking } from '../../../domain/booking';
 import { MINUTE } from '../../../domain/time';
-import { Banner, Button, Column, EmptyState, Screen, Segmented } from '../../components';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  Screen,
+  Segmented,
+  TextScaleCap,
+} from '../../components';
 import { useNow } from '../../services/useNow';
 import { rememberBookings } from '../../stores/bookings';
 import { useOnline } from '../../stores/connection';
@@ -39,12 +47,14 @@ export function TripsScreen(): ReactElement {
 
   const header = (
     <Column>
-      <Segmented
-        label={t('title')}
-        options={TABS.map(value => ({ value, label: t(`${value}.tab`) }))}
-        value={tab}
-        onChange={chooseTab}
-      />
+      <TextScaleCap>
+        <Segmented
+          label={t('title')}
+          options={TABS.map(value => ({ value, label: t(`${value}.tab`) }))}
+          value={tab}
+          onChange={chooseTab}
+        />
+      </TextScaleCap>
       {!online && loaded && (
         <Banner status="warning" icon="cloud-offline-outline" title={t('offline')} />
       )}

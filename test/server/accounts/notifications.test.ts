@@ -65,6 +65,14 @@ it('forgets a token that the vendor no longer knows', async () => {
   expect(await server.all('users/rider/pushTokens')).toMatchObject([{ token: 'new' }]);
 });
 
+it('lets a signed-out device take back its own token and no other', async () => {
+  const server = await testServer();
+  await addDevice(server, 'phone');
+  await addDevice(server, 'tablet');
+  await server.call(null, 'forgetPushToken', { userId: 'rider', token: 'phone' });
+  expect(await server.all('users/rider/pushTokens')).toMatchObject([{ token: 'tablet' }]);
+});
+
 it('tells the other side of a cancellation, and drops news that it overtook', async () => {
   const server = await testServer();
   await rideAt(server, 'accepted', { bookingId: 'first' });

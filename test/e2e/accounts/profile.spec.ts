@@ -1,0 +1,86 @@
+import { HOUR, MINUTE } from '../../../domain/time';
+import { expect, setOffline, test } from '../fixtures';
+import {
+  button,
+  confirmSheet,
+  field,
+  openFromProfile,
+  openTab,
+  startRide,
+  text,
+  TRIP,
+} from './steps';
+
+test('a profile edit made offline survives a restart and is sent later', async ({ world }) => {
+  const rider = await world.rider();
+  const page = await world.open(rider);
+  await openFromProfile(page, /^Full name/);
+  await setOffline(page, true);
+  await field(page, 'Full name').fill('Åse Ødegård');
+  await field(page, 'Phone number').fill('912 34 567');
+  await field(page, 'Receipt email').fill('Regnskap@Example.no ');
+  await confirmSheet(page, 'Save');
+  await page.getByRole('radio', { name: 'Large', exact: true }).click();
+  await page.getByRole('radio', { name: 'Norsk' }).click();
+
+  await page.reload();
+  await expect(text(page, 'Hei, Åse')).toBeVisible();
+  await setOffline(page, false);
+  await expect
+    .poll(async () => (await world.db.doc(`users/${rider.uid}`).get()).data())
+    .toMatchObject({
+      name: 'Åse Ødegård',
+      phone: '+4791234567',
+      receiptEmail: 'regnskap@example.no',
+      textScale: 1.25,
+      language: 'nb',
+    });
+});
+
+test('adds a card and makes it the default, and removes a card only once no booking needs it', async ({
+  world,
+}) => {
+  const rider = await world.rider();
+  const bookingId = await rider.book({ ...TRIP, scheduledFor: (await world.now()) + 2 * HOUR });
+  const page = await world.open(rider);
+  await openFromProfile(page, 'Payment methods');
+  await button(page, 'Add card').click();
+  await button(page, /Mastercard 4444/).click();
+  await button(page, 'Make default').click();
+  const cards = world.db.collection('paymentMethods').where('userId', '==', rider.uid);
+  await expect
+    .poll(async () =>
+      (await cards.where('isDefault', '==', true).get()).docs.map(card => card.get('last4')),
+    )
+    .toEqual(['4444']);
+
+  await button(page, /^Remove Visa/).click();
+  await confirmSheet(page, 'Remove');
+  await expect(text(page, 'An open booking relies on this card')).toBeVisible();
+  await rider.call('cancelRide', { bookingId, seenFeeOre: 0 });
+  await expect.poll(async () => (await world.booking(bookingId)).paymentStatus).toBe('released');
+  await confirmSheet(page, 'Remove');
+  await expect(text(page, 'Visa')).toHaveCount(0);
+  expect((await cards.get()).size).toBe(1);
+});
+
+test('settles a payment due with a card that is added on the spot', async ({ world }) => {
+  const rider = await world.rider();
+  const { driver, bookingId } = await startRide(world, rider);
+  await world.controls.planPayments({ capture: Array(4).fill('decline'), authorise: ['decline'] });
+  await driver.complete(bookingId);
+  const paymentStatus = async () => (await world.booking(bookingId)).paymentStatus;
+  await expect.poll(() => world.advanceClock(5 * MINUTE).then(paymentStatus)).toBe('due');
+  await world.controls.planPayments({ capture: [], authorise: [] });
+
+  const page = await world.open(rider);
+  await openTab(page, 'Trips');
+  await button(page, /Payment due/).click();
+  await button(page, 'Pay now').click();
+  await button(page, 'Add card').click();
+  await button(page, /Mastercard 4444/).click();
+  await expect(page.getByRole('radio', { name: /Mastercard/ })).toBeChecked();
+  await button(page, /^Pay NOK/).click();
+  await expect.poll(paymentStatus).toBe('paid');
+  await expect(button(page, 'Pay now')).toBeHidden();
+});
