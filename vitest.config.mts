@@ -11,7 +11,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts'],
+          include: ['{domain,geo,functions,src,dev,scripts,bench,test/emulator}/**/*.test.ts'],
           globalSetup: ['test/setup/pack.ts'],
           testTimeout: 60_000,
           hookTimeout: 120_000,

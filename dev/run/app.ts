@@ -11,7 +11,7 @@ export async function serveApp(mode: AppMode): Promise<{ stop(): Promise<void> }
   const address = { host: HOST, port: PORTS.app, strictPort: true };
   const config = {
     configFile: fromRoot('dev/browser/vite.config.mts'),
-    logLevel: 'warn' as const,
+    logLevel: 'error' as const,
     clearScreen: false,
     server: address,
     preview: address,

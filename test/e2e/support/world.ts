@@ -6,6 +6,8 @@ import { runDueJobs } from '../../../dev/functions/runDueJobs';
 import { inbox } from '../../../dev/mail/inbox';
 import { SAMPLE_PEOPLE } from '../../../dev/sample';
 import { bookingSchema, type Booking } from '../../../domain/booking';
+import { checkQueriesAreIndexed } from '../../emulator/indexes';
+import { PROJECT_ID } from '../../emulator/ports';
 import { actAs, newDriver, newRider, serverTime, type Actor } from './actors';
 import { openPhone, type PhoneOptions } from './phone';
 import { resetStack } from './reset';
@@ -64,6 +66,7 @@ export async function openWorld(browser: Browser): Promise<World> {
     db,
     async close() {
       await Promise.all(opened.map(part => part.close()));
+      await checkQueriesAreIndexed(PROJECT_ID);
     },
   };
 }
