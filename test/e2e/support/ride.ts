@@ -1,0 +1,48 @@
+import { expect, type Page } from '@playwright/test';
+import { AKER_BRYGGE } from '../../../dev/standIns/deviceState';
+import { shifted } from '../../../domain/geometry';
+import type { Rider } from './actors';
+import type { PhoneOptions } from './phone';
+import type { World } from './world';
+
+export const PICKUP = { label: 'Aker Brygge', ...AKER_BRYGGE };
+export const ACROSS_THE_FJORD = { label: 'Nesoddtangen brygge', lat: 59.87089, lng: 10.65728 };
+export const TRIP = { pickup: PICKUP, dropoff: ACROSS_THE_FJORD };
+export const TWO_KM_AWAY = shifted(AKER_BRYGGE, 2000, 0);
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const confirmButton = (page: Page) => button(page, /^Confirm/);
+export const serviceRow = (page: Page, service: string) =>
+  page.getByRole('radio', { name: new RegExp(`^${service},`, 'i') });
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export async function searchFor(page: Page, field: string, text: string, result: string) {
+  await page.getByRole('textbox', { name: field }).fill(text);
+  await button(page, new RegExp(`^${result},`))
+    .first()
+    .click();
+}
+
+/** Taps a favourite's chip on Home, which opens the Service Picker for a trip across the fjord. */
+export async function openPicker(world: World, rider: Rider, options?: PhoneOptions) {
+  const { label: address, lat, lng } = ACROSS_THE_FJORD;
+  await rider.call('editFavourite', {
+    action: 'add',
+    id: 'cabin',
+    label: 'Cabin',
+    address,
+    lat,
+    lng,
+  });
+  const page = await world.open(rider, options);
+  await button(page, 'Cabin').click();
+  await expect(serviceRow(page, 'Taxi')).toBeChecked();
+  return page;
+}
+
+export async function bookingsOf(world: World, rider: Rider) {
+  const { docs } = await world.db.collection('bookings').where('riderId', '==', rider.uid).get();
+  return docs.map(document => document.data());
+}
