@@ -4,22 +4,17 @@ import { Text } from 'react-native';
 import { useStyles } from './styles';
 
 interface Props {
-  bottom: number;
-  /** Leaves room for a row of buttons beside it. */
-  narrow: boolean;
+  /** The corner it sits in. */
+  at: { bottom: number; left: number } | { bottom: number; right: number };
 }
 
 /** Like the map's labels, the credit is small print that does not follow the text size. */
-export function Attribution({ bottom, narrow }: Props): ReactElement {
+export function Attribution({ at }: Props): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
 
   return (
-    <Text
-      testID="map-attribution"
-      allowFontScaling={false}
-      style={[styles.attribution, narrow && styles.narrowAttribution, { bottom }]}
-    >
+    <Text testID="map-attribution" allowFontScaling={false} style={[styles.attribution, at]}>
       {t('attribution')}
     </Text>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Point } from '../../domain/geometry';
 import { useServices } from '../providers/services';
-import { useTheme } from '../theme';
+import { MIN_TARGET, useTheme } from '../theme';
 import { mapColours } from '../theme/mapColours';
 import { Attribution } from './Attribution';
 import { layOutControls } from './controlsLayout';
@@ -78,7 +78,7 @@ function MeasuredMap({
   const viewport = { ...size, top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 };
   const picking = onCentreChange !== undefined;
   const layout = layOutControls(viewport, picking);
-  const buttons = controls ? layout.obstruction : { right: 0, bottom: 0 };
+  const buttons = controls ? layout.obstructions : [{ right: 0, bottom: 0 }];
   const map = useRef<MapHandle>(null);
   const camera = useCamera({ map, focus, viewport, buttons, onCentreChange });
 
@@ -110,7 +110,13 @@ function MeasuredMap({
         )}
       </MapView>
       {picking && <Picker top={viewport.top} bottom={viewport.bottom} onStep={camera.step} />}
-      <Attribution bottom={viewport.bottom} narrow={controls && layout.direction === 'row'} />
+      <Attribution
+        at={
+          controls && layout.direction === 'row'
+            ? { right: 0, bottom: layout.bottom + MIN_TARGET }
+            : { left: 0, bottom: viewport.bottom }
+        }
+      />
       {controls && (
         <MapControls
           layout={layout}

@@ -6,7 +6,7 @@ import { layOutControls } from './controlsLayout';
 
 const oslo = { lat: 59.91, lng: 10.73 };
 const phone = { width: 390, height: 844, top: 60, bottom: 420 };
-const noButtons = { right: 0, bottom: 0 };
+const noButtons = [{ right: 0, bottom: 0 }];
 const streets = { name: 'oslo', bounds: [10.7, 59.9, 10.8, 59.95], minZoom: 11, maxZoom: 14 };
 const placesEvery = metres => [1, 2, 3, 4, 5, 6].map(step => shifted(oslo, step * metres, 0));
 const town = { areas: [], places: placesEvery(300) };
@@ -35,13 +35,22 @@ describe('framing', () => {
     fc.assert(
       fc.property(trip, fc.integer({ min: 0, max: 340 }), (points, bottom) => {
         const view = { width: 320, height: 568, top: 60, bottom };
-        const camera = frame(points, view, layOutControls(view, false).obstruction, town);
+        const camera = frame(points, view, layOutControls(view, false).obstructions, town);
         for (const { x, y } of points.map(one => onScreen(one, camera, view))) {
           expect(Math.min(x, 320 - x, y - 60, 568 - bottom - y)).toBeGreaterThan(0);
         }
       }),
       { seed: 1 },
     );
+  });
+
+  it('gives a northward trip most of a short map, beside the row of buttons', () => {
+    const view = { ...phone, bottom: 844 - 60 - 170 };
+    const trip = [oslo, shifted(oslo, 20_000, 5_000)];
+    const camera = frame(trip, view, layOutControls(view, false).obstructions, town);
+    const [start, end] = trip.map(point => onScreen(point, camera, view));
+    expect(start.y - end.y).toBeGreaterThan(110);
+    expect(end.x).toBeLessThan(390 - 3 * 64);
   });
 
   it('stands further back where there is less to see', () => {

@@ -9,8 +9,6 @@ import {
 } from '../../geo/mapPack';
 import type { Camera, MapInsets } from './types';
 
-/** Room for a marker on a point at the edge of a frame. */
-const FRAME_MARGIN = 52;
 const SMALLEST_FRAME = 24;
 
 export const MIN_ZOOM = 1;
@@ -47,7 +45,7 @@ export interface Viewport extends MapInsets {
   height: number;
 }
 
-/** The strips of the open map that buttons take. */
+/** One way to keep clear of the buttons: the strips of open map to give up. */
 export interface Obstruction {
   right: number;
   bottom: number;
@@ -58,11 +56,14 @@ export function zoomLimits(points: readonly Point[], areas: readonly TileSet[]):
   return hasStreets ? STREET_ZOOM : BASE_ZOOM;
 }
 
-/** Shows the points between the insets. With none on our map, it shows the country. */
+/**
+ * Shows the points between the insets, as large as any way round the buttons allows. With no point
+ * on our map, it shows the country.
+ */
 export function frame(
   focus: readonly Point[],
   viewport: Viewport,
-  buttons: Obstruction,
+  buttons: readonly Obstruction[],
   detail: MapDetail,
 ): Camera {
   const mapped = focus.filter(point => contains(BASE_TILES.bounds, point));
@@ -77,13 +78,18 @@ export function frame(
 
   const first = project({ lat: north, lng: west });
   const last = project({ lat: south, lng: east });
-  const scale = Math.min(
-    withinMargins(viewport.width - buttons.right) / (last.x - first.x),
-    withinMargins(openHeight(viewport) - buttons.bottom) / (last.y - first.y),
-  );
-  const zoom = clamp(Math.log2(scale), MIN_ZOOM, limits.frame);
   const middle = unproject((first.x + last.x) / 2, (first.y + last.y) / 2);
-  return centreOn(panned(middle, zoom, buttons.right / 2, buttons.bottom / 2), zoom, viewport);
+
+  const cameras = buttons.map(obstruction => {
+    const { top, right, bottom, left } = margins(viewport, obstruction);
+    const scale = Math.min(
+      Math.max(viewport.width - left - right, SMALLEST_FRAME) / (last.x - first.x),
+      Math.max(openHeight(viewport) - top - bottom, SMALLEST_FRAME) / (last.y - first.y),
+    );
+    const zoom = clamp(Math.log2(scale), MIN_ZOOM, limits.frame);
+    return centreOn(panned(middle, zoom, (right - left) / 2, (bottom - top) / 2), zoom, viewport);
+  });
+  return cameras.reduce((best, camera) => (camera.zoom > best.zoom ? camera : best));
 }
 
 /** Puts the point half way between the insets. */
@@ -118,9 +124,19 @@ function zoomWithCompany(point: Point, places: readonly Point[]): number {
   return clamp(zoom, COMPANY.furthestZoom, BASE_ZOOM.point);
 }
 
-/** Margins give way on a small map, so that the trip keeps at least 40% of it. */
-function withinMargins(length: number): number {
-  return Math.max(length - 2 * FRAME_MARGIN, length * 0.4, SMALLEST_FRAME);
+/** Room for markers at the trip's ends, most of it above for a pin. It shrinks on a small map. */
+function margins(
+  viewport: Viewport,
+  buttons: Obstruction,
+): MapInsets & Record<'left' | 'right', number> {
+  const side = Math.min(48, (viewport.width - buttons.right) * 0.14);
+  const height = Math.max(0, openHeight(viewport) - buttons.bottom);
+  return {
+    left: side,
+    right: side + buttons.right,
+    top: Math.min(60, height * 0.2),
+    bottom: Math.min(40, height * 0.12) + buttons.bottom,
+  };
 }
 
 export function panned(point: Point, zoom: number, right: number, down: number): Point {

@@ -5,7 +5,7 @@ export interface ControlsLayout {
   direction: 'column' | 'row';
   /** From the map's lower edge. */
   bottom: number;
-  obstruction: Obstruction;
+  obstructions: Obstruction[];
 }
 
 /** A column at the right above the lower inset, or a row where a column would not fit. */
@@ -15,13 +15,19 @@ export function layOutControls(viewport: Viewport, underArrows: boolean): Contro
 
   if (open >= 3 * thickness + spacing.md) {
     const bottom = viewport.bottom + spacing.md;
-    return { direction: 'column', bottom, obstruction: { right: thickness / 2, bottom: 0 } };
+    return {
+      direction: 'column',
+      bottom,
+      obstructions: [{ right: thickness - spacing.lg, bottom: 0 }],
+    };
   }
   const gap = Math.min(spacing.sm, Math.max(0, (open - MIN_TARGET) / 2));
   return {
     direction: 'row',
     bottom: viewport.bottom + gap,
-    obstruction:
-      open >= 2 * thickness ? { right: 0, bottom: thickness } : { right: 3 * thickness, bottom: 0 },
+    obstructions: [
+      { right: 0, bottom: thickness },
+      { right: 3 * thickness, bottom: 0 },
+    ],
   };
 }

@@ -7,7 +7,7 @@ export const useStyles = makeStyles(({ colours, dark }) => ({
     inset: 0,
     zIndex: 0,
     overflow: 'hidden',
-    backgroundColor: mapColours(dark).land,
+    backgroundColor: mapColours(dark).nearLand,
   },
   picker: {
     position: 'absolute',
@@ -28,7 +28,7 @@ export const useStyles = makeStyles(({ colours, dark }) => ({
   controls: { position: 'absolute', right: spacing.sm, gap: spacing.sm, pointerEvents: 'box-none' },
   attribution: {
     position: 'absolute',
-    left: spacing.sm,
+    marginHorizontal: spacing.sm,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
@@ -40,5 +40,4 @@ export const useStyles = makeStyles(({ colours, dark }) => ({
     lineHeight: 14,
     pointerEvents: 'none',
   },
-  narrowAttribution: { maxWidth: 108 },
 }));

@@ -26,7 +26,7 @@ interface Options {
   map: RefObject<MapHandle | null>;
   focus: readonly Point[];
   viewport: Viewport;
-  buttons: Obstruction;
+  buttons: readonly Obstruction[];
   onCentreChange?: (point: Point) => void;
 }
 

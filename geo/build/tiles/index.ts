@@ -3,7 +3,8 @@ import path from 'node:path';
 import { BACKDROP_TILES, BASE_TILES, contains, type MapManifest } from '../../mapPack';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
-import { readGlaciers, readLakes, readLand, readRoads, readSea, TERRAIN_BOUNDS } from '../terrain';
+import { drawnWays } from '../routes/drawnWays';
+import { readGlaciers, readLakes, readLand, readSea, TERRAIN_BOUNDS } from '../terrain';
 import { placeLabels } from './labels';
 import { bySize, rectangle, splitSea } from './land';
 import { soften } from './soften';
@@ -16,6 +17,7 @@ export function buildTiles({ dataDir, outDir, report }: BuildContext): void {
   const { land, inlandSeas } = splitSea(readSea(dataDir));
 
   const backdrop = writeTiles(outDir, BACKDROP_TILES, {
+    ocean: { data: rectangle(BACKDROP_TILES.bounds) },
     land: { data: readLand(dataDir) },
     abroad: { data: rectangle(BACKDROP_TILES.bounds, border.coordinates) },
   });
@@ -28,7 +30,7 @@ export function buildTiles({ dataDir, outDir, report }: BuildContext): void {
     inlandSeas: { data: soften(inlandSeas, 120), filler: true },
     lakes: { data: soften(bySize(readLakes(dataDir)), 500), filler: true, minZoom: 3 },
     glaciers: { data: soften(readGlaciers(dataDir), 1_000), filler: true },
-    roads: { data: soften(readRoads(dataDir), 600), filler: true, minZoom: 4 },
+    ways: { data: soften(drawnWays(outDir), 150), filler: true, minZoom: 4 },
   });
   cpSync(path.join(dataDir, 'glyphs'), path.join(outDir, 'app/glyphs'), { recursive: true });
   const manifest: MapManifest = { areas: [] };

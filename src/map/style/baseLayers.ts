@@ -10,7 +10,8 @@ export function baseLayers(colours: MapColours): LayerSpecification[] {
   const shore = { 'line-color': colours.shore, 'line-width': byZoom({ 7: 0.3, 12: 1.1 }) };
 
   return [
-    { id: 'ocean', type: 'background', paint: { 'background-color': colours.ocean } },
+    { id: 'paper', type: 'background', paint: { 'background-color': colours.nearLand } },
+    backdrop.fill('ocean', colours.ocean),
     backdrop.fill('land', colours.land),
     fill('ocean', colours.ocean),
     line('land', 'coastal-water', 7, {
@@ -38,16 +39,41 @@ export function baseLayers(colours: MapColours): LayerSpecification[] {
       'line-width': byZoom({ 5: 0.7, 10: 1.6 }),
       'line-dasharray': [4, 2],
     }),
-    // These roads can be a kilometre off, so they fade before they could mislead.
-    line('roads', 'edge', 4, {
-      'line-color': colours.roadEdge,
-      'line-width': byZoom({ 4: 0.5, 7: 1.4, 8: 3, 12: 6 }),
-      'line-opacity': byZoom({ 10: 1, 12: 0 }),
-    }),
-    line('roads', 'surface', 7, {
-      'line-color': colours.road,
-      'line-width': byZoom({ 7: 0, 8: 1.6, 12: 4.2 }),
-      'line-opacity': byZoom({ 10: 1, 12: 0 }),
-    }),
+    ...roadLayers(colours),
+  ];
+}
+
+/** The ways that the router follows. They are schematic, so they fade before street level. */
+function roadLayers(colours: MapColours): LayerSpecification[] {
+  const { line } = layersOf(BASE_TILES);
+  const main = ['motorway', 'trunk', 'bridge'];
+
+  function ways(
+    part: string,
+    kinds: string[],
+    colour: string,
+    widths: Record<number, number>,
+    dashes?: number[],
+  ): LayerSpecification {
+    const [minZoom = 0] = Object.keys(widths).map(Number);
+    return {
+      ...line('ways', part, minZoom, {
+        'line-color': colour,
+        'line-width': byZoom(widths),
+        'line-opacity': byZoom({ 12: 1, 14: 0 }),
+        ...(dashes && { 'line-dasharray': dashes }),
+      }),
+      layout: { 'line-join': 'round', 'line-cap': dashes ? 'butt' : 'round' },
+      filter: ['match', ['get', 'kind'], kinds, true, false],
+    };
+  }
+
+  return [
+    ways('ferries', ['ferry'], colours.ferry, { 7: 0.7, 12: 1.6 }, [3, 3]),
+    ways('tunnels', ['tunnel'], colours.roadEdge, { 6: 0.7, 12: 2.6 }, [1.5, 1.5]),
+    ways('road-edges', ['road'], colours.roadEdge, { 6: 0.3, 8: 1, 9: 2.6, 12: 5 }),
+    ways('main-edges', main, colours.roadEdge, { 4: 0.5, 7: 1.4, 8: 3, 12: 7 }),
+    ways('roads', ['road'], colours.road, { 8: 0, 9: 1.6, 12: 3.8 }),
+    ways('main', main, colours.mainRoad, { 7: 0, 8: 1.6, 12: 5.2 }),
   ];
 }
