@@ -1,5 +1,6 @@
 import type { RentalCode, ServiceType, Vehicle } from '../../domain/fleet';
 import type { Station } from '../../domain/rental/station';
+import { PICTURES } from './rentalPictures';
 
 // Sample data. The harbours and towns are real; prices, hours and vessels are made up.
 
@@ -32,7 +33,7 @@ export const RENTAL_TARIFFS: Record<RentalCode, ServiceType> = {
   bike_rental: tariff('bike_rental', 79, 500, 1),
 };
 
-type Craft = Omit<Vehicle, 'id' | 'driverId' | 'stationId' | 'photoUrl' | 'active'>;
+type Craft = Omit<Vehicle, 'id' | 'driverId' | 'stationId' | 'active'>;
 type Model = Omit<Craft, 'plateOrName'>;
 
 const boat = { serviceCode: 'boat_rental', colour: 'White', electric: false } as const;
@@ -42,6 +43,7 @@ const bike = { serviceCode: 'bike_rental', seats: 1, lengthM: null, horsepower: 
 const SKIFF: Model = {
   ...boat,
   model: 'Pioner 14',
+  photoUrl: PICTURES.skiff,
   colour: 'Red',
   seats: 4,
   lengthM: 4.1,
@@ -50,6 +52,7 @@ const SKIFF: Model = {
 const PICNIC: Model = {
   ...boat,
   model: 'Rand Picnic 18',
+  photoUrl: PICTURES.picnic,
   seats: 7,
   lengthM: 5.4,
   horsepower: 10,
@@ -58,20 +61,41 @@ const PICNIC: Model = {
 const DAY_CRUISER: Model = {
   ...boat,
   model: 'Askeladden C65',
+  photoUrl: PICTURES.dayCruiser,
   seats: 7,
   lengthM: 6.4,
   horsepower: 150,
 };
-const CRUISER: Model = { ...yacht, model: 'Marex 375', seats: 10, lengthM: 12, horsepower: 440 };
+const CRUISER: Model = {
+  ...yacht,
+  model: 'Marex 375',
+  photoUrl: PICTURES.cruiser,
+  seats: 10,
+  lengthM: 12,
+  horsepower: 440,
+};
 const FLYBRIDGE: Model = {
   ...yacht,
   model: 'Princess F55',
+  photoUrl: PICTURES.flybridge,
   seats: 12,
   lengthM: 17.7,
   horsepower: 1600,
 };
-const CITY_BIKE: Model = { ...bike, model: 'DBS Classic', colour: 'Green', electric: false };
-const E_BIKE: Model = { ...bike, model: 'Buddy M1', colour: 'Black', electric: true };
+const CITY_BIKE: Model = {
+  ...bike,
+  model: 'DBS Classic',
+  photoUrl: PICTURES.cityBike,
+  colour: 'Green',
+  electric: false,
+};
+const E_BIKE: Model = {
+  ...bike,
+  model: 'Buddy M1',
+  photoUrl: PICTURES.eBike,
+  colour: 'Black',
+  electric: true,
+};
 
 function named(model: Model, plateOrName: string): Craft {
   return { ...model, plateOrName };
@@ -212,7 +236,7 @@ export function sampleRentals(hostId: string): Record<string, ServiceType | Stat
     fleet.forEach((craft, index) => {
       const id = `${site.id}-${index + 1}`;
       const placement = { id, driverId: hostId, stationId: site.id };
-      documents[`vehicles/${id}`] = { ...craft, ...placement, photoUrl: '', active: true };
+      documents[`vehicles/${id}`] = { ...craft, ...placement, active: true };
     });
   }
   return documents;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY, HALF_HOUR, MINUTE, norwegianClock } from '../time';
-import { endOf, periodProblem } from './period';
+import { endOf, periodProblem, soonestStart } from './period';
 import { stationSchema } from './station';
 
 const at = (time: string, day = '2027-06-10') => Date.parse(`${day}T${time}+02:00`);
@@ -34,6 +34,11 @@ describe('a rental period', () => {
     const late = { opens: '08:00', closes: '02:00' };
     expect(periodProblem({ start: at('22:00'), hours: 4 }, late, now)).toBeNull();
     expect(periodProblem({ start: at('22:30'), hours: 4 }, late, now)).toBe('closed_at_return');
+  });
+
+  it('is first offered when it fits the opening hours, the next morning if need be', () => {
+    expect(soonestStart(2, daytime, at('17:40'))).toBe(at('18:00'));
+    expect(soonestStart(3, daytime, at('17:40'))).toBe(at('08:00', '2027-06-11'));
   });
 
   it('takes 00:00 to 24:00 as always open', () => {

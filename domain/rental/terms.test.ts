@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 import { HOUR, MINUTE } from '../time';
-import { chargeableLateHours, extensionProblem, rentalCancelFeeOre, rentalFare } from './terms';
+import {
+  chargeableLateHours,
+  extensionProblem,
+  possibleLengths,
+  rentalCancelFeeOre,
+  rentalFare,
+} from './terms';
 
 const scheduledFor = Date.parse('2027-06-10T12:00+02:00');
 const rental = { scheduledFor, endsAt: scheduledFor + 2 * HOUR, delay: null };
@@ -40,4 +46,13 @@ it('extends up to 12 hours in all, to a time ahead when the station is open', ()
   expect(extensionProblem(rental, 13, null, scheduledFor)).toBe('hours_too_many');
   expect(extensionProblem(rental, 7, daytime, scheduledFor)).toBe('closed_at_return');
   expect(extensionProblem(rental, 3, null, scheduledFor + 4 * HOUR)).toBe('extension_too_short');
+});
+
+it('offers extensions up to the next renter, whatever the rental’s own time', () => {
+  const own = { from: scheduledFor, until: rental.endsAt };
+  const next = { from: scheduledFor + 4.5 * HOUR, until: scheduledFor + 6 * HOUR };
+  expect(possibleLengths({ ...rental, rentalHours: 2 }, [own, next], null, scheduledFor)).toEqual([
+    3, 4,
+  ]);
+  expect(possibleLengths({ ...rental, rentalHours: 12 }, [], null, scheduledFor)).toEqual([]);
 });

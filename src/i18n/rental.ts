@@ -3,6 +3,7 @@ import { defineTexts } from './defineTexts';
 export const rental = defineTexts(
   {
     title: 'Rent by the hour',
+    yours: 'Your rental: {{name}}',
     kinds: 'What to rent',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
@@ -53,6 +54,7 @@ export const rental = defineTexts(
       free: 'Available',
       freeCount_one: '{{count}} available',
       freeCount_other: '{{count}} available',
+      switch: 'Switch',
       taken: 'Taken',
       freeAt: 'Nearest free time: {{time}}',
       another: {
@@ -123,7 +125,7 @@ export const rental = defineTexts(
     booked: {
       confirmed: 'Rental confirmed',
       code: 'Pickup code',
-      codeHint: 'Tell the host this code when you arrive.',
+      codeHint: 'Give this code to the host.',
       codeMissing: 'The code has not loaded yet. The host can check your ID instead.',
       pickUp: 'Pick up and return',
       returnTo: 'Return to',
@@ -183,6 +185,8 @@ export const rental = defineTexts(
       },
       depositReleasing: 'Deposit being released',
       details: 'Details',
+      pickedUpAt: 'Picked up',
+      returnedAt: 'Brought back',
       again: 'Rent again',
     },
     unanswered: {
@@ -193,6 +197,7 @@ export const rental = defineTexts(
   },
   {
     title: 'Lei per time',
+    yours: 'Din leie: {{name}}',
     kinds: 'Hva vil du leie',
     hours_one: '{{count}} time',
     hours_other: '{{count}} timer',
@@ -243,6 +248,7 @@ export const rental = defineTexts(
       free: 'Ledig',
       freeCount_one: '{{count}} ledig',
       freeCount_other: '{{count}} ledige',
+      switch: 'Bytt',
       taken: 'Opptatt',
       freeAt: 'Nærmeste ledige tid: {{time}}',
       another: {
@@ -310,7 +316,7 @@ export const rental = defineTexts(
     booked: {
       confirmed: 'Leien er bekreftet',
       code: 'Hentekode',
-      codeHint: 'Oppgi koden til verten når du kommer.',
+      codeHint: 'Oppgi koden til verten.',
       codeMissing: 'Koden er ikke lastet ennå. Verten kan sjekke legitimasjonen din i stedet.',
       pickUp: 'Henting og levering',
       returnTo: 'Leveres til',
@@ -370,6 +376,8 @@ export const rental = defineTexts(
       },
       depositReleasing: 'Depositum frigis',
       details: 'Detaljer',
+      pickedUpAt: 'Hentet',
+      returnedAt: 'Levert tilbake',
       again: 'Lei igjen',
     },
     unanswered: {

@@ -12,7 +12,7 @@ import { periodProblem, spanOf, type Period } from '../../../../../domain/rental
 import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import { useStacked } from '../../../../theme';
-import { useVehicleFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
+import { ElectricBadge, useVehicleFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
 import { styles } from './styles';
 
 interface Props {
@@ -55,6 +55,7 @@ export function VehicleCard({
           status={count > 0 ? 'success' : 'warning'}
           icon={count > 0 ? 'checkmark' : 'time-outline'}
         />
+        <ElectricBadge vehicle={vehicle} />
       </VehiclePicture>
       <Column style={styles.body}>
         <Row stacks>

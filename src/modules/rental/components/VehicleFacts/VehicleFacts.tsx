@@ -6,6 +6,8 @@ import { Badge, Row, Text, type IconName } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import type { Status } from '../../../../theme';
 
+const ELECTRIC = 'flash-outline';
+
 interface Fact {
   label: string;
   icon: IconName;
@@ -24,7 +26,7 @@ export function useVehicleFacts(vehicle: RentalVehicle): Fact[] {
     const value = format.number(horsepower, Number.isInteger(horsepower) ? 0 : 1);
     facts.push({ icon: 'speedometer-outline', label: t('vehicle.horsepower', { value }) });
   }
-  if (electric) facts.push({ icon: 'flash-outline', label: t('vehicle.electric') });
+  if (electric) facts.push({ icon: ELECTRIC, label: t('vehicle.electric') });
   if (serviceCode !== 'bike_rental') {
     const status = licence === 'none' ? 'neutral' : 'warning';
     facts.push({ icon: 'id-card-outline', label: t(`licence.${licence}`), status });
@@ -32,12 +34,21 @@ export function useVehicleFacts(vehicle: RentalVehicle): Fact[] {
   return facts;
 }
 
+/** For a picture's corner. */
+export function ElectricBadge({ vehicle }: { vehicle: RentalVehicle }): ReactElement | null {
+  const fact = useVehicleFacts(vehicle).find(({ icon }) => icon === ELECTRIC);
+  return fact ? <Badge {...fact} /> : null;
+}
+
+/** Goes under a picture that has the ElectricBadge. */
 export function VehicleFacts({ vehicle }: { vehicle: RentalVehicle }): ReactElement {
   return (
     <Row wrap>
-      {useVehicleFacts(vehicle).map(fact => (
-        <Badge key={fact.icon} {...fact} />
-      ))}
+      {useVehicleFacts(vehicle)
+        .filter(({ icon }) => icon !== ELECTRIC)
+        .map(fact => (
+          <Badge key={fact.icon} {...fact} />
+        ))}
     </Row>
   );
 }

@@ -12,7 +12,7 @@ import { useTask, type TaskProps } from './task';
 export function HandOverSheet({ rental, onClose }: TaskProps): ReactElement {
   const { t } = useTranslation('host');
   const handOver = useTask('handOverRental', t('handOver.done'), onClose);
-  const { control, handleSubmit } = useForm<HandOverForm>({
+  const { control, handleSubmit, setError } = useForm<HandOverForm>({
     resolver: zodResolver(handOverSchema(rental)),
     defaultValues: { by: 'code', code: '', idChecked: false, licenceChecked: false },
   });
@@ -26,7 +26,13 @@ export function HandOverSheet({ rental, onClose }: TaskProps): ReactElement {
         proof: by === 'code' ? { code } : { idChecked: true },
         licenceChecked,
       },
-      { onError: error => error.code === 'code_locked' && setBy('id') },
+      {
+        onError(error) {
+          if (error.code === 'wrong_code')
+            setError('code', { message: error.code }, { shouldFocus: true });
+          if (error.code === 'code_locked') setBy('id');
+        },
+      },
     ),
   );
 
@@ -56,6 +62,9 @@ export function HandOverSheet({ rental, onClose }: TaskProps): ReactElement {
       footer={<Button label={t('handOver.action')} busy={handOver.isPending} onPress={submit} />}
       onClose={onClose}
     >
+      {handOver.error && handOver.error.code !== 'wrong_code' && (
+        <Banner status="danger" title={errorText(handOver.error)} />
+      )}
       <Segmented
         label={t('handOver.proof')}
         value={by}
@@ -71,7 +80,11 @@ export function HandOverSheet({ rental, onClose }: TaskProps): ReactElement {
           name="code"
           label={t('handOver.code')}
           hint={t('handOver.codeHint', { name })}
-          errorText={t('handOver.codeError', { digits: PICKUP_CODE_LENGTH })}
+          errorText={fault =>
+            fault === 'wrong_code'
+              ? refusalText(fault)
+              : t('handOver.codeError', { digits: PICKUP_CODE_LENGTH })
+          }
           inputMode="numeric"
           autoComplete="off"
           onSubmitEditing={() => void submit()}
@@ -79,7 +92,7 @@ export function HandOverSheet({ rental, onClose }: TaskProps): ReactElement {
       ) : (
         tickBox('idChecked', t('handOver.idChecked', { name }), t('handOver.idError'))
       )}
-      {handOver.error && <Banner status="danger" title={errorText(handOver.error)} />}
+
       {rental.declaration &&
         tickBox(
           'licenceChecked',

@@ -14,11 +14,11 @@ import {
   IconButton,
   Row,
   Text,
-  VehicleDrawing,
 } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import { callNumber } from '../../../../helpers/links';
 import { useStacked } from '../../../../theme';
+import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import type { AgendaPart } from './agenda';
 import { useStyles } from './styles';
@@ -51,13 +51,14 @@ export function HostedCard({
         <Row>
           <Fill>
             <Text variant="heading">{title}</Text>
-            <Text>
-              {words.period({ start: rental.scheduledFor, hours: rental.rentalHours }, now)}
-            </Text>
+
             <Text tone="muted">{rental.pickup.label}</Text>
           </Fill>
-          {!stacked && <VehicleDrawing service={rental.serviceCode} />}
+          {!stacked && <Thumbnail vehicle={rental.vehicle} />}
         </Row>
+        <Text variant="strong">
+          {words.period({ start: rental.scheduledFor, hours: rental.rentalHours }, now)}
+        </Text>
         <Divider />
         <Row wrap spread>
           <Text variant="strong">{name}</Text>
@@ -90,17 +91,13 @@ export function HostedCard({
               <Fill>
                 <Button
                   label={t('noShow.action')}
-                  variant="outlined"
+                  variant="plain"
                   onPress={() => onTask('noShow')}
                 />
               </Fill>
             )}
             <Fill>
-              <Button
-                label={t('cancel.action')}
-                variant="outlined"
-                onPress={() => onTask('cancel')}
-              />
+              <Button label={t('cancel.action')} variant="plain" onPress={() => onTask('cancel')} />
             </Fill>
           </Row>
         )}

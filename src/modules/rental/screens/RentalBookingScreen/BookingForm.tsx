@@ -8,7 +8,7 @@ import { rentalFare } from '../../../../../domain/rental/terms';
 import { BottomBar, Button, Screen, Section, Text } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import { CardRow } from '../../../../screens/payment/CardRow';
-import { useCardChoice } from '../../../../screens/payment/cards';
+import type { CardChoice } from '../../../../screens/payment/cards';
 import type { RentalTariff } from '../../../../services/rentals';
 import { useOnline } from '../../../../stores/connection';
 import { useStacked } from '../../../../theme';
@@ -27,6 +27,9 @@ interface Props {
   tariff: RentalTariff;
   station: Station;
   choice: Choice;
+  payment: CardChoice;
+  declaration: Declaration | null;
+  onDeclare: (declaration: Declaration) => void;
   onBack: () => void;
   onChooseGroup: (key: string) => void;
   onChangeStation: () => void;
@@ -38,6 +41,9 @@ export function BookingForm({
   tariff,
   station,
   choice,
+  payment,
+  declaration,
+  onDeclare,
   onBack,
   onChooseGroup,
   onChangeStation,
@@ -49,9 +55,7 @@ export function BookingForm({
   const words = useRentalWords();
   const online = useOnline();
   const stacked = useStacked();
-  const payment = useCardChoice();
   const confirming = useConfirmRental(choice, onBooked);
-  const [declaration, setDeclaration] = useState<Declaration | null>(null);
   const [missing, setMissing] = useState<'licence_needed' | 'card_missing' | null>(null);
   const page = useRef<ScrollView>(null);
   const licenceTop = useRef(0);
@@ -118,7 +122,7 @@ export function BookingForm({
           <LicenceSection
             vehicle={vehicle}
             value={declaration}
-            onChange={setDeclaration}
+            onChange={onDeclare}
             insist={missing === 'licence_needed'}
           />
         </View>

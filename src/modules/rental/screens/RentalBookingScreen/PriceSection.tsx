@@ -1,24 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CANCEL_FEE_ORE } from '../../../../../domain/cancellation';
 import type { Fare } from '../../../../../domain/fare';
-import {
-  Card,
-  Column,
-  Fill,
-  Icon,
-  LabelValue,
-  Row,
-  Section,
-  Text,
-  type IconName,
-} from '../../../../components';
+import { Card, Column, LabelValue, Section } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import type { RentalTariff } from '../../../../services/rentals';
-import { useStacked } from '../../../../theme';
 import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
 import { useRentalWords } from '../../hooks/useRentalWords';
-import { styles } from './styles';
+import { Term } from './Term';
 
 interface Props {
   tariff: RentalTariff;
@@ -38,25 +26,10 @@ export function PriceSection({ tariff, fare, children }: Props): ReactElement {
       {children}
       <Card variant="tinted">
         <Column>
-          <Term
-            icon="checkmark-circle-outline"
-            text={t('terms.cancel', { fee: format.money(CANCEL_FEE_ORE) })}
-          />
           <Term icon="lock-closed-outline" text={t('terms.deposit')} />
           <Term icon="time-outline" text={words.lateTerms(tariff)} />
         </Column>
       </Card>
     </Section>
-  );
-}
-
-function Term({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <Row style={styles.term}>
-      {!useStacked() && <Icon name={icon} tone="primary" />}
-      <Fill>
-        <Text>{text}</Text>
-      </Fill>
-    </Row>
   );
 }

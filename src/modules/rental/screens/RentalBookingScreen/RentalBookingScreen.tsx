@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Declaration } from '../../../../../domain/rental/licence';
 import { dayOf, SECOND } from '../../../../../domain/time';
 import { EmptyState, Screen } from '../../../../components';
 import type { ScreenProps } from '../../../../navigation/stack';
+import { useCardChoice } from '../../../../screens/payment/cards';
 import { useNow } from '../../../../services/useNow';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { useCatalogue } from '../../hooks/useCatalogue';
@@ -21,6 +23,9 @@ export function RentalBookingScreen({
   const now = useNow(15 * SECOND);
   const search = useRentalSearch();
   const [groupKey, setGroupKey] = useState(params.groupKey);
+  // Kept here, since the form goes while another day or station loads.
+  const payment = useCardChoice();
+  const [declaration, setDeclaration] = useState<Declaration | null>(null);
 
   // Unlike browsing, nothing here falls back to another kind, station or time unasked.
   const tariff = catalogue.data?.tariffs.find(({ code }) => code === serviceCode);
@@ -59,6 +64,9 @@ export function RentalBookingScreen({
       tariff={tariff}
       station={station}
       choice={choice}
+      payment={payment}
+      declaration={declaration}
+      onDeclare={setDeclaration}
       onBack={navigation.goBack}
       onChooseGroup={setGroupKey}
       onChangeStation={() => navigation.navigate('RentalStations')}

@@ -1,20 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { CANCEL_FEE_ORE } from '../../../../../domain/cancellation';
 import { listingName, vehicleDescription } from '../../../../../domain/rental/names';
 import {
   Banner,
   Button,
   Column,
+  Fill,
   OptionCard,
+  Row,
   Sheet,
   Text,
   VehiclePicture,
 } from '../../../../components';
+import { useFormat } from '../../../../helpers/format';
 import { refusalText } from '../../../../i18n/errors';
-import { VehicleFacts, VehicleFactsLine } from '../../components/VehicleFacts/VehicleFacts';
+import {
+  ElectricBadge,
+  VehicleFacts,
+  VehicleFactsLine,
+} from '../../components/VehicleFacts/VehicleFacts';
 import { Alternatives } from './Alternatives';
 import type { Choice } from './choice';
+import { Term } from './Term';
 
 interface Props {
   choice: Choice;
@@ -24,6 +32,7 @@ interface Props {
 
 export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): ReactElement {
   const { t } = useTranslation('rental');
+  const format = useFormat();
   const [choosing, setChoosing] = useState(false);
   const { vehicle, group, groups, freeGroups, problem } = choice;
   const name = listingName(vehicle);
@@ -40,22 +49,29 @@ export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): R
           <Alternatives choice={choice} onChooseGroup={onChooseGroup} />
         </Column>
       )}
-      <VehiclePicture rounded service={vehicle.serviceCode} photoUrl={vehicle.photoUrl} />
-      <View>
-        <Text variant="title" role="heading" aria-level={2}>
-          {name}
-        </Text>
-        <Text tone="muted">{vehicleDescription(vehicle)}</Text>
-      </View>
+      <VehiclePicture rounded service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
+        <ElectricBadge vehicle={vehicle} />
+      </VehiclePicture>
+      <Row stacks>
+        <Fill>
+          <Text variant="title" role="heading" aria-level={2}>
+            {name}
+          </Text>
+          <Text tone="muted">{vehicleDescription(vehicle)}</Text>
+        </Fill>
+        {groups.length > 1 && (
+          <Button
+            label={t('vehicle.switch')}
+            variant="outlined"
+            onPress={() => setChoosing(true)}
+          />
+        )}
+      </Row>
       <VehicleFacts vehicle={vehicle} />
-      {groups.length > 1 && (
-        <Button
-          label={another}
-          icon="swap-horizontal"
-          variant="plain"
-          onPress={() => setChoosing(true)}
-        />
-      )}
+      <Term
+        icon="checkmark-circle-outline"
+        text={t('terms.cancel', { fee: format.money(CANCEL_FEE_ORE) })}
+      />
 
       <Sheet visible={choosing} title={another} onClose={() => setChoosing(false)}>
         <Column gap="sm" role="radiogroup" aria-label={another}>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Rental } from '../../../../../domain/booking';
@@ -11,7 +11,6 @@ import { useAnnouncement } from '../../../../helpers/useAnnouncement';
 import { useNow } from '../../../../services/useNow';
 import { SafetySheet } from '../../../booking/components/SafetySheet/SafetySheet';
 import { useRentalWords } from '../../hooks/useRentalWords';
-import { ExtendRental } from './ExtendRental';
 import { OpenSections, VehicleRow } from './sections';
 
 interface Props {
@@ -72,10 +71,34 @@ function TimeLeft({ rental }: Props): ReactElement {
   );
 }
 
-export function ActiveActions({ rental }: Props): ReactElement {
+export function ActiveActions({
+  onSafety,
+  onExtend,
+}: Record<'onSafety' | 'onExtend', () => void>): ReactElement {
+  const { t } = useTranslation('rental');
+  return (
+    <Row stacks>
+      <Fill>
+        <Button
+          label={t('active.safety')}
+          icon="shield-checkmark-outline"
+          variant="outlined"
+          onPress={onSafety}
+        />
+      </Fill>
+      <Fill>
+        <Button label={t('extend.action')} icon="add-circle-outline" onPress={onExtend} />
+      </Fill>
+    </Row>
+  );
+}
+
+export function RentalSafetySheet({
+  rental,
+  onClose,
+}: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('rental');
   const format = useFormat();
-  const [helping, setHelping] = useState(false);
   const { vehicle, pickup, endsAt } = rental;
   const details = t('active.shared', {
     vehicle: `${bookedName(vehicle)} (${vehicleDescription(vehicle)})`,
@@ -83,27 +106,12 @@ export function ActiveActions({ rental }: Props): ReactElement {
     time: format.dateTime(endsAt),
   });
   return (
-    <>
-      <Row stacks>
-        <Fill>
-          <Button
-            label={t('active.safety')}
-            icon="shield-checkmark-outline"
-            variant="outlined"
-            onPress={() => setHelping(true)}
-          />
-        </Fill>
-        <Fill>
-          <ExtendRental rental={rental} variant="filled" />
-        </Fill>
-      </Row>
-      <SafetySheet
-        visible={helping}
-        onClose={() => setHelping(false)}
-        onWater={rental.serviceCode !== 'bike_rental'}
-        lastKnown={pickup}
-        details={details}
-      />
-    </>
+    <SafetySheet
+      visible
+      onClose={onClose}
+      onWater={rental.serviceCode !== 'bike_rental'}
+      lastKnown={pickup}
+      details={details}
+    />
   );
 }

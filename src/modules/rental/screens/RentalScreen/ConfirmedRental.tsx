@@ -1,30 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rental } from '../../../../../domain/booking';
-import { Banner, Card, Column, Text, TextScaleCap } from '../../../../components';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import { Banner, Button, Card, Column, Text, TextScaleCap } from '../../../../components';
 import { usePickupCodes } from '../../stores';
 import { CancelRental } from './CancelRental';
 import { DelayNotice } from './DelayNotice';
-import { ExtendRental } from './ExtendRental';
 import { Headline, OpenSections, VehicleRow } from './sections';
 
-export function ConfirmedRental({ rental }: { rental: Rental }): ReactElement {
+/** Any larger, and the digits would not fit one line of a small phone. */
+const CODE_TEXT_SCALE = 2.8;
+
+interface Props {
+  rental: Rental;
+  onExtend: () => void;
+}
+
+export function ConfirmedRental({ rental, onExtend }: Props): ReactElement {
   const { t } = useTranslation('rental');
   const code = usePickupCodes(({ byBooking }) => byBooking[rental.id]);
   const waiting = rental.delay === 'waiting';
-  useAnnouncement(t('booked.confirmed'));
+
   return (
     <>
-      {waiting && <DelayNotice rental={rental} />}
-      <Headline rental={rental} title={t('booked.confirmed')} icon="checkmark" status="success" />
+      {waiting ? (
+        <DelayNotice rental={rental} />
+      ) : (
+        <Headline rental={rental} title={t('booked.confirmed')} icon="checkmark" status="success" />
+      )}
       <Card variant="tinted">
         <Column gap="xs">
           <Text variant="strong" align="center">
             {t('booked.code')}
           </Text>
           {!!code && (
-            <TextScaleCap>
+            <TextScaleCap max={CODE_TEXT_SCALE}>
               <Text
                 testID="pickup-code"
                 variant="display"
@@ -47,7 +56,12 @@ export function ConfirmedRental({ rental }: { rental: Rental }): ReactElement {
       )}
       <VehicleRow rental={rental} />
       <OpenSections rental={rental} />
-      <ExtendRental rental={rental} variant="outlined" />
+      <Button
+        label={t('extend.action')}
+        icon="add-circle-outline"
+        variant="outlined"
+        onPress={onExtend}
+      />
       {!waiting && <CancelRental rental={rental} />}
     </>
   );

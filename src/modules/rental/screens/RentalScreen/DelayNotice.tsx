@@ -9,11 +9,12 @@ import {
 } from '../../../../../domain/rental/availability';
 import { bookedName } from '../../../../../domain/rental/names';
 import { dayOf } from '../../../../../domain/time';
-import { Banner, Button, Column, showToast } from '../../../../components';
+import { Button, Column, showToast, Text } from '../../../../components';
 import { errorText } from '../../../../i18n/errors';
 import { useFleet } from '../../hooks/useFleet';
 import { useRentalCommand } from '../../hooks/useRentalCommand';
 import { CancelRental } from './CancelRental';
+import { Headline } from './sections';
 
 const MOST_OFFERS = 3;
 
@@ -43,11 +44,13 @@ export function DelayNotice({ rental }: { rental: Rental }): ReactElement {
 
   return (
     <Column gap="sm">
-      <Banner
-        status="warning"
+      <Headline
+        rental={rental}
         title={t('delay.title', { name: bookedName(rental.vehicle) })}
-        message={t('delay.message')}
+        icon="hourglass-outline"
+        status="warning"
       />
+      <Text align="center">{t('delay.message')}</Text>
       {groupIdentical(replacements)
         .slice(0, MOST_OFFERS)
         .map(({ vehicles }) => offer(vehicles[0]))}

@@ -4,7 +4,6 @@ import type { Rental } from '../../../../../domain/booking';
 import { HOST_CANCEL_REASONS } from '../../../../../domain/rental/booking';
 import { Banner, Button, Column, LabelValue, Section, Text } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
 import { RatingRow } from '../../../../screens/trips/RatingRow';
 import { ReceiptRow } from '../../../../screens/trips/ReceiptRow';
 import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
@@ -27,12 +26,11 @@ interface Props {
 export function EndedRental({ rental, onRate, onRentAgain }: Props): ReactElement {
   const { t } = useTranslation('rental');
   const format = useFormat();
-  const { depositKept, fareLines, driver } = rental;
+  const { depositKept, fareLines, driver, handOver, endedAt } = rental;
   const returned = rental.state === 'completed';
   const title = t(returned ? 'ended.returned' : 'ended.cancelled');
   const reason = REASONS.find(each => each === rental.cancelReason);
   const releasedOre = rental.tariff.depositOre - (depositKept?.amountOre ?? 0);
-  useAnnouncement(title);
 
   return (
     <>
@@ -74,6 +72,12 @@ export function EndedRental({ rental, onRate, onRentAgain }: Props): ReactElemen
         <Column gap="sm">
           <LabelValue label={t('station.label')} value={rental.pickup.label} />
           <LabelValue label={t('host.title')} value={driver.name} />
+          {handOver && (
+            <LabelValue label={t('ended.pickedUpAt')} value={format.dateTime(handOver.at)} />
+          )}
+          {returned && endedAt !== null && (
+            <LabelValue label={t('ended.returnedAt')} value={format.dateTime(endedAt)} />
+          )}
         </Column>
       </Section>
       <Button label={t('ended.again')} icon="repeat" onPress={onRentAgain} />

@@ -1,28 +1,36 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { hasEnded, type Rental } from '../../../../../domain/booking';
 import { serviceName } from '../../../../../domain/wording';
-import { LoadingState, OfflineState, Screen } from '../../../../components';
+import { Banner, LoadingState, OfflineState, Screen } from '../../../../components';
 import { useLanguage } from '../../../../helpers/useLanguage';
 import type { ScreenProps } from '../../../../navigation/stack';
 import { PaymentNotice } from '../../../../screens/payment/PaymentNotice';
 import { useBooking } from '../../../../stores/bookings';
 import { useOnline } from '../../../../stores/connection';
 import { useRentalSearch } from '../../stores';
-import { ActiveActions, ActiveRental } from './ActiveRental';
+import { ActiveActions, ActiveRental, RentalSafetySheet } from './ActiveRental';
 import { ConfirmedRental } from './ConfirmedRental';
 import { EndedRental } from './EndedRental';
+import { ExtendSheet } from './ExtendSheet';
 
 /** A booked rental through its whole life. */
 export function RentalScreen({ navigation, route }: ScreenProps<'Rental'>): ReactElement {
+  const { t } = useTranslation();
   const { bookingId } = route.params;
   const rental = useBooking(bookingId);
   const language = useLanguage();
   const online = useOnline();
+  const [helping, setHelping] = useState(false);
+  // The sheet belongs to the length it was opened at, so it closes even if the reply is lost.
+  const [extendingFrom, setExtendingFrom] = useState<number | null>(null);
   if (rental?.kind !== 'rental') {
     return (
       <Screen onBack={navigation.goBack}>{online ? <LoadingState /> : <OfflineState />}</Screen>
     );
   }
+
+  const extend = (): void => setExtendingFrom(rental.rentalHours);
 
   function rentAgain({ serviceCode, stationId, rentalHours: hours }: Rental): void {
     useRentalSearch.setState({ serviceCode, stationId, hours, start: null });
@@ -35,10 +43,17 @@ export function RentalScreen({ navigation, route }: ScreenProps<'Rental'>): Reac
       key={rental.state}
       title={serviceName(rental.serviceCode, language)}
       onBack={navigation.goBack}
-      footer={rental.state === 'active' && <ActiveActions rental={rental} />}
+      footer={
+        rental.state === 'active' && (
+          <ActiveActions onSafety={() => setHelping(true)} onExtend={extend} />
+        )
+      }
     >
+      {!online && !hasEnded(rental) && (
+        <Banner status="warning" icon="cloud-offline-outline" title={t('reconnecting')} />
+      )}
       <PaymentNotice booking={rental} />
-      {rental.state === 'confirmed' && <ConfirmedRental rental={rental} />}
+      {rental.state === 'confirmed' && <ConfirmedRental rental={rental} onExtend={extend} />}
       {rental.state === 'active' && <ActiveRental rental={rental} />}
       {hasEnded(rental) && (
         <EndedRental
@@ -46,6 +61,10 @@ export function RentalScreen({ navigation, route }: ScreenProps<'Rental'>): Reac
           onRate={() => navigation.navigate('RateTrip', { bookingId })}
           onRentAgain={() => rentAgain(rental)}
         />
+      )}
+      {helping && <RentalSafetySheet rental={rental} onClose={() => setHelping(false)} />}
+      {extendingFrom === rental.rentalHours && !hasEnded(rental) && (
+        <ExtendSheet rental={rental} onClose={() => setExtendingFrom(null)} />
       )}
     </Screen>
   );

@@ -13,16 +13,18 @@ import {
   Row,
   Section,
   Text,
-  VehicleDrawing,
   type IconName,
 } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import { callNumber, openDirections } from '../../../../helpers/links';
+import { useAnnouncement } from '../../../../helpers/useAnnouncement';
 import { useNow } from '../../../../services/useNow';
 import type { Status } from '../../../../theme';
 import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
 import { HostRow } from '../../components/HostRow/HostRow';
 import { StationCard } from '../../components/StationCard/StationCard';
+import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
+import { useCatalogue } from '../../hooks/useCatalogue';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { styles } from './styles';
 
@@ -37,6 +39,7 @@ export function Headline({
 }: Props & { title: string; icon: IconName; status: Status }): ReactElement {
   const words = useRentalWords();
   const now = useNow(MINUTE);
+  useAnnouncement(title);
   return (
     <Column gap="sm">
       <View style={styles.centred}>
@@ -54,10 +57,10 @@ export function Headline({
   );
 }
 
-export function VehicleRow({ rental: { vehicle, serviceCode } }: Props): ReactElement {
+export function VehicleRow({ rental: { vehicle } }: Props): ReactElement {
   return (
     <Row stacks gap="md">
-      <VehicleDrawing service={serviceCode} width={96} />
+      <Thumbnail vehicle={vehicle} />
       <Fill>
         <Text variant="heading">{bookedName(vehicle)}</Text>
         <Text tone="muted">{vehicleDescription(vehicle)}</Text>
@@ -71,11 +74,16 @@ export function OpenSections({ rental }: Props): ReactElement {
   const { t } = useTranslation(['rental', 'common']);
   const format = useFormat();
   const { pickup, driver, state } = rental;
-  const phone = driver.phone;
+  const { phone } = driver;
+  const words = useRentalWords();
+  const station = useCatalogue().data?.stations.find(({ id }) => id === rental.stationId);
   return (
     <>
       <Section divided title={t(state === 'active' ? 'booked.returnTo' : 'booked.pickUp')}>
-        <StationCard stop={pickup}>
+        <StationCard
+          stop={pickup}
+          details={station && [words.whereabouts(station), words.openingHours(station)]}
+        >
           <Row wrap>
             <Button
               label={t('station.directions')}

@@ -17,6 +17,7 @@ import { usePlan } from '../../hooks/usePlan';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { useRentalSearch } from '../../stores';
 import { KindPicker } from './KindPicker';
+import { NextRental } from './NextRental';
 import { StationFleet } from './StationFleet';
 
 const STATIONS_SHOWN = 3;
@@ -62,6 +63,7 @@ export function RentalsScreen(): ReactElement {
 
   return (
     <HeroScreen title={t('title')} hero={searchCard} scrollRef={page}>
+      <NextRental now={now} onOpen={bookingId => navigation.navigate('Rental', { bookingId })} />
       {!catalogue.data && <QueryState query={catalogue} />}
       {catalogue.data && !tariff && (
         <EmptyState icon="boat-outline" title={t('none.title')} message={t('none.message')} />

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupIdentical, nearestFreeStart } from '../../../../../domain/rental/availability';
-import { periodProblem, type Period } from '../../../../../domain/rental/period';
+import {
+  freeDuring,
+  groupIdentical,
+  nearestFreeStart,
+  type Group,
+} from '../../../../../domain/rental/availability';
+import { periodProblem, spanOf, type Period } from '../../../../../domain/rental/period';
 import type { Station } from '../../../../../domain/rental/station';
 import { rentalFare } from '../../../../../domain/rental/terms';
 import { dayOf } from '../../../../../domain/time';
@@ -34,6 +39,8 @@ export function StationFleet({ station, tariff, period, now, onChoose }: Props):
     return <Banner title={t(`noneAt.${tariff.code}`)} message={t('tryAnother')} />;
 
   const calendar = { day, vehicles: fleet.data, openingHours: station.openingHours, now };
+  const isFree = ({ vehicles }: Group): boolean => freeDuring(vehicles, spanOf(period)).length > 0;
+  const groups = groupIdentical(fleet.data).sort((a, b) => Number(isFree(b)) - Number(isFree(a)));
   const problem = periodProblem(period, station.openingHours, now);
   const start = problem && nearestFreeStart(calendar, period);
   const move =
@@ -54,7 +61,7 @@ export function StationFleet({ station, tariff, period, now, onChoose }: Props):
           action={move}
         />
       )}
-      {groupIdentical(fleet.data).map(group => (
+      {groups.map(group => (
         <VehicleCard
           key={group.key}
           group={group}

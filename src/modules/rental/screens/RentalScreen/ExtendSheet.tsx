@@ -16,29 +16,10 @@ import { useRentalWords } from '../../hooks/useRentalWords';
 
 interface Props {
   rental: Rental;
-  variant: 'filled' | 'outlined';
+  onClose: () => void;
 }
 
-export function ExtendRental({ rental, variant }: Props): ReactElement {
-  const { t } = useTranslation('rental');
-  // The sheet belongs to the length it was opened at, so it closes even if the reply is lost.
-  const [openAt, setOpenAt] = useState<number | null>(null);
-  return (
-    <>
-      <Button
-        label={t('extend.action')}
-        icon="add-circle-outline"
-        variant={variant}
-        onPress={() => setOpenAt(rental.rentalHours)}
-      />
-      {openAt === rental.rentalHours && (
-        <ExtendSheet rental={rental} onClose={() => setOpenAt(null)} />
-      )}
-    </>
-  );
-}
-
-function ExtendSheet({ rental, onClose }: { rental: Rental; onClose: () => void }): ReactElement {
+export function ExtendSheet({ rental, onClose }: Props): ReactElement {
   const { t } = useTranslation('rental');
   const format = useFormat();
   const words = useRentalWords();
