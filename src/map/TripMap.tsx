@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Point } from '../../domain/geometry';
 import { useServices } from '../providers/services';
-import { MIN_TARGET, useTheme } from '../theme';
+import { useTheme } from '../theme';
 import { mapColours } from '../theme/mapColours';
 import { Attribution } from './Attribution';
 import { layOutControls } from './controlsLayout';
@@ -110,13 +110,7 @@ function MeasuredMap({
         )}
       </MapView>
       {picking && <Picker top={viewport.top} bottom={viewport.bottom} onStep={camera.step} />}
-      <Attribution
-        at={
-          controls && layout.direction === 'row'
-            ? { right: 0, bottom: layout.bottom + MIN_TARGET }
-            : { left: 0, bottom: viewport.bottom }
-        }
-      />
+      <Attribution bottom={viewport.bottom} />
       {controls && (
         <MapControls
           layout={layout}

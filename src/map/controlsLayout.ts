@@ -1,6 +1,8 @@
 import { MIN_TARGET, spacing } from '../theme/sizes';
 import { openHeight, type Obstruction, type Viewport } from './camera';
 
+const ATTRIBUTION_HEIGHT = 20;
+
 export interface ControlsLayout {
   direction: 'column' | 'row';
   /** From the map's lower edge. */
@@ -21,12 +23,12 @@ export function layOutControls(viewport: Viewport, underArrows: boolean): Contro
       obstructions: [{ right: thickness - spacing.lg, bottom: 0 }],
     };
   }
-  const gap = Math.min(spacing.sm, Math.max(0, (open - MIN_TARGET) / 2));
+  const gap = Math.min(ATTRIBUTION_HEIGHT, Math.max(0, open - MIN_TARGET));
   return {
     direction: 'row',
     bottom: viewport.bottom + gap,
     obstructions: [
-      { right: 0, bottom: thickness },
+      { right: 0, bottom: MIN_TARGET + gap },
       { right: 3 * thickness, bottom: 0 },
     ],
   };

@@ -28,7 +28,7 @@ export const useStyles = makeStyles(({ colours, dark }) => ({
   controls: { position: 'absolute', right: spacing.sm, gap: spacing.sm, pointerEvents: 'box-none' },
   attribution: {
     position: 'absolute',
-    marginHorizontal: spacing.sm,
+    left: spacing.sm,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
