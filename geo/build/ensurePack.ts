@@ -1,9 +1,19 @@
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
-import { dirname, join, resolve } from 'node:path';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { basename, dirname, join, resolve } from 'node:path';
 import { InputError } from '../inputError';
 import { fingerprintOf, readStamp, writeStamp } from './fingerprint';
 import { DEFAULT_FOLDERS, type Folders } from './folders';
 import { STEPS } from './steps';
+
+const ABANDONED_AFTER_MS = 6 * 60 * 60 * 1000;
 
 export interface PackOptions extends Partial<Folders> {
   /** Builds even when the pack is up to date. */
@@ -31,8 +41,7 @@ export async function ensurePack(options: PackOptions = {}): Promise<string> {
   const isNeeded = () => force || readStamp(outDir) !== fingerprint;
   if (!isNeeded()) return outDir;
 
-  mkdirSync(dirname(outDir), { recursive: true });
-  const workDir = mkdtempSync(`${outDir}-`);
+  const workDir = newWorkDir(outDir);
   try {
     const newDir = join(workDir, 'new');
     mkdirSync(newDir);
@@ -47,4 +56,17 @@ export async function ensurePack(options: PackOptions = {}): Promise<string> {
     rmSync(workDir, { recursive: true, force: true });
   }
   return outDir;
+}
+
+/** Also clears away what interrupted builds left behind. */
+function newWorkDir(outDir: string): string {
+  const parent = dirname(outDir);
+  const prefix = `${basename(outDir)}-building-`;
+  mkdirSync(parent, { recursive: true });
+  for (const name of readdirSync(parent).filter(entry => entry.startsWith(prefix))) {
+    const started = statSync(join(parent, name), { throwIfNoEntry: false })?.mtimeMs ?? Infinity;
+    if (Date.now() - started > ABANDONED_AFTER_MS)
+      rmSync(join(parent, name), { recursive: true, force: true });
+  }
+  return mkdtempSync(join(parent, prefix));
 }

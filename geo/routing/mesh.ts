@@ -61,7 +61,8 @@ export class Mesh {
 
   /** A spot that is `share` of the way along an edge, and a hair inside its triangle. */
   spotOn(edge: number, share: number): Spot {
-    const onEdge = towards(this.startOf(edge), this.endOf(edge), share);
+    const offCorners = Math.min(0.999, Math.max(0.001, share));
+    const onEdge = towards(this.startOf(edge), this.endOf(edge), offCorners);
     const { x, y } = towards(onEdge, this.endOf(nextEdge(edge)), 1e-4);
     return { x, y, triangle: triangleOf(edge) };
   }
@@ -115,7 +116,7 @@ export class Mesh {
     const a = this.startOf(edge);
     const b = this.endOf(edge);
     const share = ((x - a.x) * (b.x - a.x) + (y - a.y) * (b.y - a.y)) / gapM(a, b) ** 2;
-    return this.spotOn(edge, Math.min(0.999, Math.max(0.001, share)));
+    return this.spotOn(edge, share);
   }
 
   /** The edge by which the line leaves the triangle, or -1 when it ends inside. */
@@ -124,7 +125,7 @@ export class Mesh {
       const left = this.startOf(edge);
       const right = this.endOf(edge);
       if (side(from, to, left) >= 0 && side(from, to, right) < 0) {
-        return side(left, right, to) > 0 ? edge : -1;
+        return side(left, right, to) >= 0 ? edge : -1;
       }
     }
     return -1;

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { Spot } from './mesh';
 import type { Xy } from './plane';
-import { WAY_KINDS, type WayKind } from './ways';
+import { DRIVING, WAY_KINDS, type WayKind } from './ways';
 
 /**
  * The graph that both routers search. Its nodes are the middle of each mesh edge that is not
@@ -34,6 +34,7 @@ type ArcVisitor = (from: number, to: number, cost: number, kind: number) => void
 
 const OPEN = WAY_KINDS.indexOf('open');
 const NONE = -1;
+const LEAST_COST = Math.min(...Object.values(DRIVING).map(way => way.cost));
 
 export class Network {
   readonly size: number;
@@ -80,14 +81,16 @@ export class Network {
     }
   }
 
-  /** A* search. No way that it can take may cost less a metre than `leastCost`. */
-  cheapest(from: Spot, to: Spot, leastCost = 1, costLimit = Infinity): Step[] | null {
+  /** A* search, over open ground or water alone, or by the known ways too. */
+  cheapest(from: Spot, to: Spot, by: 'open' | 'any', costLimit = Infinity): Step[] | null {
     if (from.triangle === to.triangle) return this.steps(from, NONE, to);
     const { queue, costs, previous, reachedBy, marks } = this;
     const reached = ++this.lastMark;
     const settled = ++this.lastMark;
+    const leastCost = by === 'open' ? 1 : LEAST_COST;
     const gapTo = (node: number, { x, y }: Xy) => this.distance(node, x, y);
     const relax: ArcVisitor = (source, node, arcCost, kind) => {
+      if (kind !== OPEN && by === 'open') return;
       const cost = source === NONE ? arcCost : costs[source]! + arcCost;
       if (marks[node] === settled || (marks[node] === reached && costs[node]! <= cost)) return;
       marks[node] = reached;

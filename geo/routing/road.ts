@@ -3,7 +3,8 @@ import type { Routers } from '../types';
 import type { Mesh, Spot } from './mesh';
 import type { Step } from './network';
 import { gapM, lineLengthM, subdivided, toPath, towards, toXy, type Xy } from './plane';
-import type { Terrain } from './terrain';
+import { sameBothWays } from './sameBothWays';
+import { lineRoundShore, type Terrain } from './terrain';
 import { tighten } from './tighten';
 import { DRIVING, FERRY_WAIT_S, isOverland, type WayKind } from './ways';
 
@@ -15,6 +16,8 @@ export interface DrivingArrays {
   townIndex: Uint8Array;
 }
 
+type TownTest = (place: Xy) => boolean;
+
 interface Stretch {
   kind: WayKind;
   line: Spot[];
@@ -24,25 +27,26 @@ interface Stretch {
 const FARTHEST_OFFSHORE_M = 700;
 /** Up to this far, the known roads are drawn too roughly to say more than a straight line does. */
 const LOCAL_TRIP_M = 5000;
+const TOWN_TRIP_M = 20_000;
 /** A trip starts and ends among blocks and one-way streets, which wind more than country roads. */
 const STREETS = { reachM: 5000, winding: 1.4 };
-const LEAST_COST = Math.min(...Object.values(DRIVING).map(way => way.cost));
 
 export function roadRouter(terrain: Terrain, arrays: DrivingArrays): Routers['road'] {
   const inTown = townTest(arrays);
 
-  return (from, to) => {
+  return sameBothWays((from, to) => {
     const ends = [toXy(from), toXy(to)] as const;
     const [start, end] = ends.map(place => roadside(terrain.mesh, arrays.drivable, place));
-    const stretches = start && end && findStretches(terrain, start, end);
-    if (!stretches) return null;
-
-    // The shore is what is wrong when an end lies at sea, so the trip runs from the end itself.
-    stretches[0]!.line[0] = { ...start, ...ends[0] };
-    stretches.at(-1)!.line.splice(-1, 1, { ...end, ...ends[1] });
-    const line = [ends[0], ...stretches.flatMap(stretch => stretch.line.slice(1))];
-    return { ...measure(stretches, inTown), estimated: true, path: toPath(from, line, to) };
-  };
+    if (!start || !end) return null;
+    const routes = alternatives(terrain, start, end, inTown).map(stretches => {
+      // The shore is what is wrong when an end lies at sea, so the trip runs from the end itself.
+      stretches[0]!.line.splice(0, 1, { ...start, ...ends[0] });
+      stretches.at(-1)!.line.splice(-1, 1, { ...end, ...ends[1] });
+      const line = [ends[0], ...stretches.flatMap(stretch => stretch.line.slice(1))];
+      return { ...measure(stretches, inTown), estimated: true, path: toPath(from, line, to) };
+    });
+    return routes.sort((a, b) => a.distanceM - b.distanceM)[0] ?? null;
+  });
 }
 
 /** Where a car can stop for a place. Null at sea and on car-free islands. */
@@ -55,11 +59,24 @@ function roadside(mesh: Mesh, drivable: Uint8Array, place: Xy): Spot | null {
   return mesh.shoreSpots(place, reachM, 'land').find(hasRoads) ?? null;
 }
 
-function findStretches({ mesh, network }: Terrain, from: Spot, to: Spot): Stretch[] | null {
-  if (gapM(from, to) <= LOCAL_TRIP_M && mesh.sightLine(from, to)) {
-    return [{ kind: 'open', line: [from, to] }];
+/** Within a town, streets can be trusted to lead straight there, as well as the main roads round. */
+function alternatives(terrain: Terrain, from: Spot, to: Spot, inTown: TownTest): Stretch[][] {
+  if (gapM(from, to) <= LOCAL_TRIP_M && terrain.mesh.sightLine(from, to)) {
+    return [[{ kind: 'open', line: [from, to] }]];
   }
-  const steps = network.cheapest(from, to, LEAST_COST);
+  const byRoads = byKnownRoads(terrain, from, to);
+  if (!byRoads) return [];
+  const line =
+    inTown(from) &&
+    inTown(to) &&
+    gapM(from, to) <= TOWN_TRIP_M &&
+    lineRoundShore(terrain, from, to, 1.5 * TOWN_TRIP_M);
+  const staysInTown = line && subdivided(line, 1000).every(inTown);
+  return staysInTown ? [byRoads, [{ kind: 'open', line }]] : [byRoads];
+}
+
+function byKnownRoads({ mesh, network }: Terrain, from: Spot, to: Spot): Stretch[] | null {
+  const steps = network.cheapest(from, to, 'any');
   if (!steps) return null;
   const stretches = toStretches(mesh, steps);
   if (lineLengthM(stretches.flatMap(stretch => stretch.line)) > 1.5 * LOCAL_TRIP_M)
@@ -82,7 +99,7 @@ function toStretches(mesh: Mesh, steps: Step[]): Stretch[] {
   }));
 }
 
-function measure(stretches: Stretch[], inTown: (place: Xy) => boolean) {
+function measure(stretches: Stretch[], inTown: TownTest) {
   const openM = stretches.reduce(
     (sum, { kind, line }) => sum + (kind === 'open' ? lineLengthM(line) : 0),
     0,
@@ -105,7 +122,7 @@ function measure(stretches: Stretch[], inTown: (place: Xy) => boolean) {
   return { distanceM: Math.round(distanceM), durationS: Math.round(durationS) };
 }
 
-function townTest({ towns, townIndex }: DrivingArrays): (place: Xy) => boolean {
+function townTest({ towns, townIndex }: DrivingArrays): TownTest {
   const index = Flatbush.from(townIndex.buffer, townIndex.byteOffset);
   return ({ x, y }) =>
     index

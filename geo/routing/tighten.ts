@@ -1,8 +1,10 @@
 import type { Mesh, Spot } from './mesh';
-import { gapM, side } from './plane';
+import { gapM, lineLengthM, side } from './plane';
 
 /** How far a line keeps from the headland or bay that it rounds, where there is room. */
 const CLEARANCE_M = 30;
+/** Pulling stops when a round shortens the line by less than this share. */
+const LEAST_GAIN = 0.003;
 
 interface Gate {
   left: Spot;
@@ -17,13 +19,26 @@ export function tighten(mesh: Mesh, zigzag: Spot[]): Spot[] {
   const from = zigzag[0]!;
   const to = zigzag.at(-1)!;
   if (mesh.sightLine(from, to)) return [from, to];
-  const pull = (line: Spot[]) => {
-    const edges = shortcutEdges(mesh, line);
-    return edges
-      ? funnel(from, [...edges.map(edge => gateAt(mesh, edge)), { left: to, right: to }])
-      : line;
-  };
-  return pull(pull(zigzag));
+  let line = zigzag;
+  for (let candidates = zigzag; ; candidates = withCrossings(mesh, line)) {
+    const gates = shortcutEdges(mesh, candidates)?.map(edge => gateAt(mesh, edge));
+    const tighter = gates && funnel(from, [...gates, { left: to, right: to }]);
+    if (!tighter) return line;
+    if (lineLengthM(tighter) >= (1 - LEAST_GAIN) * lineLengthM(line)) return tighter;
+    line = tighter;
+  }
+}
+
+/** The same line with a spot at each edge that it crosses, for a shortcut to aim at. */
+function withCrossings(mesh: Mesh, line: Spot[]): Spot[] {
+  return line.flatMap((to, index) => {
+    const from = line[index - 1] ?? to;
+    const crossings = (mesh.sightLine(from, to) ?? []).map(edge => {
+      const left = side(from, to, mesh.startOf(edge));
+      return mesh.spotOn(edge, left / (left - side(from, to, mesh.endOf(edge))));
+    });
+    return index === 0 || index === line.length - 1 ? [...crossings, to] : crossings;
+  });
 }
 
 /**

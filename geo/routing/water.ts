@@ -1,7 +1,8 @@
-import { pathLengthM, type Point } from '../../domain/geometry';
+import { distanceM, pathLengthM } from '../../domain/geometry';
 import type { Routers, Vessel } from '../types';
-import type { Spot } from './mesh';
+import type { Mesh, Spot } from './mesh';
 import { toPath, toXy, type Xy } from './plane';
+import { sameBothWays } from './sameBothWays';
 import { lineRoundShore, type Terrain } from './terrain';
 
 /** The coarse shore leaves out docks and river mouths, so a quay can seem this far inland. */
@@ -15,32 +16,34 @@ const VESSELS: Record<Vessel, { knots: number; castOffAndMoorS: number }> = {
   yacht: { knots: 13, castOffAndMoorS: 8 * 60 },
 };
 
+/** Where a boat can lie for a place. */
+export function afloat(mesh: Mesh, place: Xy): Spot | null {
+  return mesh.snap(place, FARTHEST_INLAND_M, 'water');
+}
+
 export function sailingLine(terrain: Terrain, from: Xy, to: Xy): Spot[] | null {
-  const start = terrain.mesh.snap(from, FARTHEST_INLAND_M, 'water');
-  const end = terrain.mesh.snap(to, FARTHEST_INLAND_M, 'water');
+  const start = afloat(terrain.mesh, from);
+  const end = afloat(terrain.mesh, to);
   return start && end && lineRoundShore(terrain, start, end);
 }
 
-function sailingTimeS(distanceM: number, vessel: Vessel): number {
+function sailingTimeS(lengthM: number, vessel: Vessel): number {
   const { knots, castOffAndMoorS } = VESSELS[vessel];
-  const slowM = Math.min(distanceM, 2 * HARBOUR.reachM);
-  const underWayS = (slowM / HARBOUR.knots + (distanceM - slowM) / knots) / KNOT_MS;
+  const slowM = Math.min(lengthM, 2 * HARBOUR.reachM);
+  const underWayS = (slowM / HARBOUR.knots + (lengthM - slowM) / knots) / KNOT_MS;
   return Math.round(castOffAndMoorS + underWayS);
 }
 
 export function waterRouter(terrain: Terrain): Routers['water'] {
-  // A quote asks for the same trip by each kind of vessel.
-  let last: { trip: string; path: Point[] | null } | undefined;
+  const passage = sameBothWays((from, to) => {
+    const line = sailingLine(terrain, toXy(from), toXy(to));
+    return line && { path: toPath(from, distanceM(from, to) > 0 ? line : [], to) };
+  });
 
   return (from, to, vessel) => {
-    const trip = [from.lat, from.lng, to.lat, to.lng].join();
-    if (last?.trip !== trip) {
-      const line = sailingLine(terrain, toXy(from), toXy(to));
-      last = { trip, path: line && toPath(from, line, to) };
-    }
-    if (!last.path) return null;
-    const distanceM = Math.ceil(pathLengthM(last.path));
-    const durationS = sailingTimeS(distanceM, vessel);
-    return { distanceM, durationS, estimated: false, path: [...last.path] };
+    const path = passage(from, to)?.path;
+    if (!path) return null;
+    const lengthM = Math.ceil(pathLengthM(path));
+    return { distanceM: lengthM, durationS: sailingTimeS(lengthM, vessel), estimated: false, path };
   };
 }

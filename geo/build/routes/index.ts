@@ -19,12 +19,13 @@ const PEOPLE_PER_KM2 = 2000;
 
 /** Writes what the road and water routers need for all of Norway. */
 export function buildRoutes({ dataDir, outDir, report }: BuildContext): void {
-  const lattice = latticeOver(projected(readBorder(dataDir).coordinates[0]!));
+  const border = readBorder(dataDir);
+  const lattice = latticeOver(projected(border.coordinates[0]!));
   const shores = shoresOf([readSea(dataDir), readLakes(dataDir)], lattice);
   const mesh = triangulate(shores, lattice.points);
 
   const roadless = { mesh, network: weave(mesh, []) };
-  const links = linkWays(join(dataDir, 'road-links.csv'), roadless, lattice);
+  const links = linkWays(join(dataDir, 'road-links.csv'), roadless, border);
   const network = weave(mesh, links);
   const drivable = drivableBodies(mesh, links);
 

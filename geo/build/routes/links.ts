@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { isInside, type Border } from '../../places/border';
 import type { Mesh, Spot } from '../../routing/mesh';
 import { gapM, toXy } from '../../routing/plane';
 import type { Terrain } from '../../routing/terrain';
 import { sailingLine } from '../../routing/water';
 import { isOverland, OVERLAND } from '../../routing/ways';
 import { choiceCell, DataError, latitudeCell, longitudeCell, readCsv } from '../csv';
-import type { Lattice } from './lattice';
 import { layRoad } from './overland';
 import type { Way } from './weave';
 
@@ -31,15 +31,14 @@ const LONGEST_KM: Record<Link['kind'], number> = {
 const FARTHEST_OFFSHORE_M = 1000;
 
 /** Reads the operator's road links. Throws a DataError at a row that cannot be right. */
-export function linkWays(file: string, terrain: Terrain, lattice: Lattice): Way[] {
+export function linkWays(file: string, terrain: Terrain, border: Border): Way[] {
   return readCsv(file, linkSchema).map(({ line, name, kind, ...link }) => {
     const refuse = (cause: string): never => {
       throw new DataError(file, line, `${name} ${cause}`);
     };
     const ashore = (lat: number, lng: number): Spot => {
-      const place = toXy({ lat, lng });
-      if (!lattice.covers(place)) refuse(`has an end outside Norway, at ${lat}, ${lng}`);
-      const spot = terrain.mesh.snap(place, FARTHEST_OFFSHORE_M, 'land');
+      if (!isInside(border, { lat, lng })) refuse(`has an end outside Norway, at ${lat}, ${lng}`);
+      const spot = terrain.mesh.snap(toXy({ lat, lng }), FARTHEST_OFFSHORE_M, 'land');
       return (
         spot ?? refuse(`has an end over ${FARTHEST_OFFSHORE_M} m from land, at ${lat}, ${lng}`)
       );

@@ -1,0 +1,83 @@
+import {
+  appendFileSync,
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { openGeo } from '../open';
+import { ensurePack } from './ensurePack';
+import { fingerprintOf, readStamp, writeStamp } from './fingerprint';
+import { DEFAULT_FOLDERS } from './folders';
+
+let root;
+let folders;
+
+beforeEach(async () => {
+  root = mkdtempSync(join(tmpdir(), 'pack-'));
+  folders = {
+    dataDir: join(root, 'data'),
+    areasDir: join(root, 'areas'),
+    outDir: join(root, 'pack'),
+  };
+  cpSync(DEFAULT_FOLDERS.dataDir, folders.dataDir, { recursive: true });
+  mkdirSync(folders.areasDir);
+  mkdirSync(folders.outDir);
+  writeStamp(folders.outDir, await fingerprintOf(folders));
+});
+afterEach(() => rmSync(root, { recursive: true }));
+
+const addLink = row => appendFileSync(join(folders.dataDir, 'road-links.csv'), `${row}\n`);
+
+it('builds nothing when a file is touched but the same', async () => {
+  utimesSync(join(folders.dataDir, 'road-links.csv'), 1, 1);
+  const report = vi.fn();
+  expect(await ensurePack({ ...folders, report })).toBe(folders.outDir);
+  expect(report).not.toHaveBeenCalled();
+});
+
+it('counts a new area as a change', async () => {
+  writeFileSync(join(folders.areasDir, 'town.osm.pbf'), 'bytes');
+  expect(await fingerprintOf(folders)).not.toBe(readStamp(folders.outDir));
+});
+
+it('builds again when a list changes', { timeout: 180_000 }, async () => {
+  const abandoned = join(root, 'pack-building-abcdef');
+  mkdirSync(abandoned);
+  utimesSync(abandoned, 1, 1);
+  addLink('Øybåten,ferry,59.9035,10.7410,59.8955,10.7310');
+
+  const geo = openGeo(await ensurePack(folders));
+  const toHovedoya = geo.road({ lat: 59.912, lng: 10.746 }, { lat: 59.8955, lng: 10.732 });
+  expect(toHovedoya.durationS).toBeGreaterThan(15 * 60);
+  expect(readStamp(folders.outDir)).toBe(await fingerprintOf(folders));
+  expect(readdirSync(root).sort()).toEqual(['areas', 'data', 'pack']);
+});
+
+it('keeps the last good pack when a row is bad', async () => {
+  const before = readStamp(folders.outDir);
+  addLink('Brua,bridge,59.9,ti,59.91,10.71');
+  await expect(ensurePack(folders)).rejects.toThrow(/^road-links.csv, line \d+: from_lng "ti"/);
+  expect(readStamp(folders.outDir)).toBe(before);
+  expect(readdirSync(root).sort()).toEqual(['areas', 'data', 'pack']);
+});
+
+it('never replaces a folder that is not a pack', async () => {
+  await expect(ensurePack({ ...folders, outDir: folders.dataDir })).rejects.toThrow(
+    'holds other files than a pack',
+  );
+  expect(existsSync(join(folders.dataDir, 'road-links.csv'))).toBe(true);
+});
+
+it('refuses a mistyped areas folder rather than building without streets', async () => {
+  await expect(ensurePack({ ...folders, areasDir: join(root, 'araes') })).rejects.toThrow(
+    'There is no folder',
+  );
+});
