@@ -23,8 +23,8 @@ function unpaidOre({ booking, ledger }: Bill): number {
   return ledger.waived ? 0 : (booking.finalOre ?? 0) - captured(holdsIn(ledger, 'captured'));
 }
 
-/** How what an ended booking still owes falls on its holds, oldest first. */
-export function shares(bill: Bill, holds: Hold[] = holdsIn(bill.ledger, 'held')): Share[] {
+/** How what an ended booking still owes would fall on those holds, oldest first. */
+function spread(bill: Bill, holds: Hold[]): Share[] {
   const deposit = depositKeptOre(bill.booking);
   const owed = { price: (bill.booking.finalOre ?? 0) - deposit, deposit, rest: Infinity };
   for (const hold of holdsIn(bill.ledger, 'captured')) owed[hold.purpose] -= hold.capturedOre;
@@ -36,6 +36,11 @@ export function shares(bill: Bill, holds: Hold[] = holdsIn(bill.ledger, 'held'))
     unpaid -= amountOre;
     return { hold, amountOre };
   });
+}
+
+/** What each hold may be needed for. None counts on another, whose capture could yet fail. */
+export function shares(bill: Bill): Share[] {
+  return holdsIn(bill.ledger, 'held').flatMap(hold => spread(bill, [hold]));
 }
 
 /** What may still be charged without asking the rider: up to twice the quote in all. */
@@ -52,11 +57,9 @@ export function chargeableOre(bill: Bill): number {
 /** Where the payment of an ended booking stands. */
 export function standing(bill: Bill): Pick<Booking, 'paymentStatus' | 'dueOre'> {
   const pending = shares(bill);
-  const hopeful = shares(
-    bill,
-    holdsIn(bill.ledger, 'held').filter(hold => hold.failedCaptures < MAX_TRIES),
-  );
-  const dueOre = hopeful.reduce((rest, share) => rest - share.amountOre, unpaidOre(bill));
+  const hopeful = holdsIn(bill.ledger, 'held').filter(hold => hold.failedCaptures < MAX_TRIES);
+  const coveredOre = spread(bill, hopeful).reduce((sum, share) => sum + share.amountOre, 0);
+  const dueOre = unpaidOre(bill) - coveredOre;
   const stuck = hopeful.length < pending.length;
   const working = pending.some(share => share.amountOre > 0) || chargeableOre(bill) > 0;
 
