@@ -1,9 +1,13 @@
+import { Filter, type Query } from 'firebase-admin/firestore';
 import { geohashQueryBounds } from 'geofire-common';
 import { POSITION_FRESH_MS } from '../../domain/dispatch';
 import { driverStatusSchema, type DriverStatus, type ServiceCode } from '../../domain/fleet';
 import type { Point } from '../../domain/geometry';
 import { allChecked, checked } from '../core/documents';
 import type { Services } from '../core/services';
+
+/** Firestore allows a query 30 alternatives and 100 conditions in all. Each of ours has four. */
+const MAX_ALTERNATIVES = 20;
 
 export function isFresh({ updatedAt }: DriverStatus, now: number): boolean {
   return Math.abs(now - updatedAt) < POSITION_FRESH_MS;
@@ -22,6 +26,13 @@ export async function lastPosition(
   );
 }
 
+function cellsAround(centres: Point[], radiusM: number): Filter[] {
+  const ranges = centres.flatMap(({ lat, lng }) => geohashQueryBounds([lat, lng], radiusM));
+  return [...new Map(ranges.map(range => [range.join(), range])).values()].map(([first, last]) =>
+    Filter.and(Filter.where('geohash', '>=', first), Filter.where('geohash', '<=', last)),
+  );
+}
+
 /** Online drivers with a fresh position: all within that distance of the centres, and some beyond. */
 export async function driversAround(
   services: Services,
@@ -29,18 +40,16 @@ export async function driversAround(
   radiusM: number,
   codes: ServiceCode[],
 ): Promise<DriverStatus[]> {
-  const ranges = centres.flatMap(({ lat, lng }) => geohashQueryBounds([lat, lng], radiusM));
-  const answers = await Promise.all(
-    [...new Map(ranges.map(range => [range.join(), range])).values()].map(([first, last]) =>
-      services.db
-        .collection('driverStatus')
-        .where('online', '==', true)
-        .where('serviceCode', 'in', codes)
-        .where('geohash', '>=', first)
-        .where('geohash', '<=', last)
-        .get(),
-    ),
-  );
+  const cells = cellsAround(centres, radiusM);
+  const cellsPerQuery = Math.floor(MAX_ALTERNATIVES / codes.length);
+  const online = services.db
+    .collection('driverStatus')
+    .where('online', '==', true)
+    .where('serviceCode', 'in', codes);
+  const queries: Query[] = [];
+  while (cells.length > 0) queries.push(online.where(Filter.or(...cells.splice(0, cellsPerQuery))));
+
+  const answers = await Promise.all(queries.map(query => query.get()));
   const now = services.clock.now();
   const fresh = answers
     .flatMap(answer => allChecked(services, driverStatusSchema, answer))
