@@ -93,7 +93,12 @@ test('the fee is shown before it is charged', async ({ world }) => {
   await button(page, 'Cancel').click();
   await expect(button(page, 'Cancel for free')).toBeVisible();
 
-  await world.advanceClock(2 * MINUTE);
+  // The free minutes run out while the command is on its way.
+  await page.route(
+    /cancelRide/,
+    route => world.advanceClock(2 * MINUTE).then(() => route.continue()),
+    { times: 1 },
+  );
   await button(page, 'Cancel for free').click();
   await expect(shown(page, 'nothing was cancelled')).toBeVisible();
   await button(page, 'Cancel and pay NOK 50').click();
