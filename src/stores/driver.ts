@@ -4,7 +4,7 @@ import { bookingSchema } from '../../domain/booking';
 import { vehicleSchema } from '../../domain/fleet';
 import { pointSchema } from '../../domain/geometry';
 import type { Offer } from '../../domain/offer';
-import type { VehiclePosition } from '../map/types';
+import type { Fix } from '../providers/ports';
 import { createUserStore } from './userStore';
 
 const [rideSchema] = bookingSchema.options;
@@ -41,8 +41,8 @@ export const useTrack = createUserStore(
 
 interface DriverSignals {
   offers: Offer[];
-  /** Timed by the device's clock. */
-  position: VehiclePosition | null;
+  /** A vehicle at rest keeps its last heading. */
+  position: (Fix & { heading: number }) | null;
   gps: 'finding' | 'found' | 'denied' | 'unavailable';
   /** What became of the last position that was sent. */
   sharing: 'waiting' | 'accepted' | 'refused';

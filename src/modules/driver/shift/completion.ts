@@ -5,14 +5,14 @@ import type { FirebaseClient } from '../../../services/firebase';
 import { serverNow } from '../../../services/serverClock';
 import { useDriverSignals, useTrack } from '../../../stores/driver';
 import { keepTrying } from './keepTrying';
-import { inServerTime, withPoint } from './track';
+import { endedAt, inServerTime } from './track';
 
 /** Ends the track here and now, so that the drive to find a signal is not part of the fare. */
 export function finishTrip(): void {
   const { position } = useDriverSignals.getState();
   useTrack.setState(({ points }) => ({
     finished: true,
-    points: position ? withPoint(points, position) : points,
+    points: endedAt(points, position, Date.now()),
   }));
 }
 

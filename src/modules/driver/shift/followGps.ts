@@ -1,17 +1,15 @@
 import { SECOND } from '../../../../domain/time';
 import type { Fix, LocationService } from '../../../providers/ports';
 import { useDriver, useDriverSignals, useTrack } from '../../../stores/driver';
-import { isDue, withPoint } from './track';
+import { isWanted, withPoint } from './track';
 
 /** A parked phone can fall silent. A new watch makes it measure again. */
 const LONGEST_SILENCE_MS = 10 * SECOND;
-/** Vaguer positions come from masts, not satellites, and would add distance that nobody drove. */
-const TRACK_ACCURACY_M = 50;
 
 function record(fix: Fix): void {
   const { points, finished } = useTrack.getState();
   const onTrip = useDriver.getState().job?.state === 'in_progress' && !finished;
-  if (onTrip && fix.accuracyM <= TRACK_ACCURACY_M && isDue(points, fix.at)) {
+  if (onTrip && isWanted(points, fix)) {
     useTrack.setState({ points: withPoint(points, fix) });
   }
 }
@@ -25,9 +23,7 @@ export function followGps(location: LocationService): () => void {
     useDriverSignals.setState(({ position }) => ({
       gps: 'found',
       position: {
-        lat: fix.lat,
-        lng: fix.lng,
-        at: fix.at,
+        ...fix,
         heading: fix.heading ?? position?.heading ?? 0,
       },
     }));

@@ -17,10 +17,12 @@ export function sharePosition(
   return sendPositions({
     everyMs,
     latest: () => useDriverSignals.getState().position,
-    write: ({ at, ...position }) =>
+    write: ({ lat, lng, heading, at }) =>
       writeDriverStatus(firebase, {
         ...identity,
-        ...position,
+        lat,
+        lng,
+        heading,
         online: true,
         updatedAt: Math.round(at + serverNow() - Date.now()),
       }),
