@@ -1,4 +1,5 @@
 import { parseArgs, styleText } from 'node:util';
+import { setLogLevel } from 'firebase/firestore';
 import { runCommand, SetupError } from '../../scripts/command';
 import { fromRoot } from '../../scripts/root';
 import { PORTS } from '../../test/emulator/ports';
@@ -50,5 +51,7 @@ runCommand(async () => {
   const crashed = await Promise.race([askedToStop(), stack.ended.then(() => true)]);
   if (crashed) throw new SetupError('The Firebase emulators stopped. Run `npm run dev` again.');
   console.log('\nStopping…');
+  // Firestore's client would report the emulator's going as an error.
+  setLogLevel('silent');
   await stack.stop();
 });

@@ -14,8 +14,11 @@ export interface Person {
   language?: Language;
 }
 
+/** Leaves a login that is already there as it is. */
 export async function createLogin({ uid, email, password }: Person): Promise<void> {
-  await adminAuth().createUser({ uid, email, password, emailVerified: true });
+  const { users } = await adminAuth().getUsers([{ uid }]);
+  if (users.length === 0)
+    await adminAuth().createUser({ uid, email, password, emailVerified: true });
 }
 
 export function userDocument(person: Person, roles: User['roles']): Documents {

@@ -53,7 +53,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const stopWatching = await buildFunctions(workDir, options);
   const supervisor = fork(
     fromRoot('test/emulator/supervisor.cjs'),
-    [workDir, 'firebase', ...cliArguments(options)],
+    [workDir, ...startArguments(options)],
     {
       env: configureCli(workDir),
       execArgv: [],
@@ -64,7 +64,10 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const ended = once(supervisor, 'exit').finally(stopWatching);
 
   await untilReady(supervisor.stdout!, options.onOutput);
-  supervisor.send(await emulatorProcessIds());
+  supervisor.send({
+    processIds: await emulatorProcessIds(),
+    saveArguments: saveArguments(options),
+  });
   Object.assign(process.env, ADMIN_ENV);
   return {
     ended,
@@ -88,12 +91,17 @@ async function buildFunctions(
   }
 }
 
-function cliArguments({ only, dataDir, parallel }: EmulatorOptions): string[] {
+function startArguments({ only, dataDir, parallel }: EmulatorOptions): string[] {
   const args = ['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')];
   if (!parallel) args.push('--inspect-functions', String(PORTS.inspector));
-  if (!dataDir) return args;
-  const hasData = existsSync(path.join(dataDir, 'firebase-export-metadata.json'));
-  return [...args, '--export-on-exit', dataDir, ...(hasData ? ['--import', dataDir] : [])];
+  if (dataDir && existsSync(path.join(dataDir, 'firebase-export-metadata.json'))) {
+    args.push('--import', dataDir);
+  }
+  return args;
+}
+
+function saveArguments({ dataDir }: EmulatorOptions): string[] | undefined {
+  return dataDir ? ['emulators:export', dataDir, '--project', PROJECT_ID, '--force'] : undefined;
 }
 
 function untilReady(

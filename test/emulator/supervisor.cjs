@@ -1,12 +1,16 @@
 // Runs the Firebase CLI for as long as the launcher stays connected. However the launcher ends,
-// by Ctrl-C, a crash or a kill, the CLI gets the single signal that makes it save and stop cleanly.
-const { spawn } = require('node:child_process');
+// by Ctrl-C, a crash or a kill, the emulators' data is saved and none of them is left running.
+const { execFile, spawn } = require('node:child_process');
 const { rmSync } = require('node:fs');
 
 const PATIENCE_MS = 30_000;
 
-const [workDir, command, ...args] = process.argv.slice(2);
-const cli = spawn(command, args, { cwd: workDir, detached: true });
+const [workDir, ...startArguments] = process.argv.slice(2);
+const cli = spawn('firebase', startArguments, { cwd: workDir, detached: true });
+
+// Sent once the emulators are ready. Saving before then would replace the data with a part of it.
+let ready = { processIds: [], saveArguments: undefined };
+process.once('message', message => (ready = message));
 
 for (const stream of [cli.stdout, cli.stderr]) {
   stream.on('data', chunk => process.stdout.write(chunk));
@@ -14,18 +18,21 @@ for (const stream of [cli.stdout, cli.stderr]) {
 // Once the launcher is gone there is nobody to read the output.
 process.stdout.on('error', () => {});
 
-process.once('disconnect', () => {
+function stop(saveError) {
+  if (saveError) console.log(`Error: The data was not saved. ${saveError.message}`);
   cli.kill('SIGTERM');
-  // On a second signal the CLI kills its emulators without waiting for them.
-  setInterval(() => cli.kill('SIGTERM'), PATIENCE_MS);
+  // Until Java's process is known, only the CLI can end it.
+  if (ready.processIds.length > 0) setTimeout(() => cli.kill('SIGKILL'), PATIENCE_MS);
+}
+
+process.once('disconnect', () => {
+  if (ready.saveArguments) execFile('firebase', ready.saveArguments, { cwd: workDir }, stop);
+  else stop();
 });
 
-// The CLI's process group holds the functions' workers. Java leads a group of its own.
-const groups = [cli.pid];
-process.on('message', pids => groups.push(...pids));
-
-cli.once('exit', code => {
-  for (const group of groups) {
+cli.once('exit', () => {
+  // The CLI's process group holds the functions' workers. Java leads a group of its own.
+  for (const group of [cli.pid, ...ready.processIds]) {
     try {
       process.kill(-group, 'SIGKILL');
     } catch {
@@ -33,6 +40,5 @@ cli.once('exit', code => {
     }
   }
   rmSync(workDir, { recursive: true, force: true, maxRetries: 3 });
-  process.exitCode = code ?? 1;
 });
 cli.once('close', () => process.stdout.write('', () => process.exit()));

@@ -42,6 +42,8 @@ export async function openPhone(
     timezoneId: 'Europe/Oslo',
     colorScheme: theme,
     reducedMotion: 'reduce',
+    // Chromium takes a page that was reloaded offline for a public one, barred from loopback.
+    permissions: ['local-network-access'],
     storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage }] },
     ...context,
   });
