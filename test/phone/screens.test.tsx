@@ -1,0 +1,147 @@
+import { screen } from '@testing-library/react-native';
+import { getAuth } from 'firebase/auth';
+import { NativeModules } from 'react-native';
+import { sampleRentals } from '../../dev/sample/rentals';
+import { sampleVehicle } from '../../dev/sample/vehicles';
+import { install, press, settle, type } from './support/app';
+import { backend, EMAIL, fetchFromBackend, UID } from './support/backend';
+import { emitPosition, setLocationPermission } from './support/phone';
+import { pickup, ride, settings, taxiOption, user } from './support/samples';
+
+jest.mock('firebase/firestore', () => ({
+  ...jest.requireActual('firebase/firestore'),
+  ...jest.requireActual('./support/backend').firestore,
+}));
+jest.useFakeTimers({ now: Date.UTC(2027, 5, 15, 9) });
+globalThis.fetch = fetchFromBackend;
+
+const rentals = sampleRentals('host');
+const boat = Object.values(rentals).find(({ serviceCode }) => serviceCode === 'boat_rental');
+const host = { name: 'Host Sample', photoUrl: '', rating: null };
+
+const open = install({ ...settings, APPLE_SIGN_IN: 'true' });
+const errors = jest.spyOn(console, 'error');
+const sees = text => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+
+beforeEach(async () => {
+  errors.mockClear();
+  setLocationPermission('granted');
+  backend.clear();
+  backend.put({ [`users/${UID}`]: user, ...rentals });
+  backend.reply({
+    searchPlaces: {
+      places: [{ ...taxiOption.dropoff, municipality: 'Oslo', kind: 'district', inNorway: true }],
+    },
+    locatePoint: { label: pickup.label, inNorway: true },
+    rentalAvailability: { vehicles: [{ ...boat, host, taken: [] }] },
+    quoteRide: { options: [taxiOption] },
+  });
+  await getAuth().signOut();
+  await open();
+});
+
+afterEach(() => expect(errors.mock.calls.map(String)).toEqual([]));
+
+describe('signed out', () => {
+  it('offers only the sign-in providers that are set up', () => {
+    sees('Continue with Apple');
+    expect(screen.queryByText('Continue with Google')).toBeNull();
+  });
+
+  it.each([
+    ['Create account', 'Sign up'],
+    ['Forgot password?', 'Send link'],
+  ])('opens "%s"', async (link, action) => {
+    await press(link);
+    sees(action);
+  });
+});
+
+describe('signed in', () => {
+  beforeEach(async () => {
+    await type('Email', EMAIL);
+    await type('Password', 'a sample password');
+    await press('Sign in');
+    await settle(() => emitPosition(pickup));
+  });
+
+  it('shows Home on a map made of the app’s own assets', async () => {
+    sees('Hello, Kari');
+    expect(screen.getByTestId('me-marker')).toBeOnTheScreen();
+    const style = JSON.parse(screen.UNSAFE_getByType('MLRNMapView').props.mapStyle);
+    expect(style.sources.base.tiles).toEqual(['asset://map/tiles/base/{z}/{x}/{y}.pbf']);
+  });
+
+  it('prices a ride, and says that it cannot be paid without a card vendor', async () => {
+    await press('Where to?');
+    await type('Destination', 'grunerlokka');
+    await press(/^Grünerløkka/);
+    expect(screen.getByLabelText(/^Taxi.*265.*4 seats/)).toBeOnTheScreen();
+    await press(/^Confirm/);
+    sees(/Card payments are not set up/);
+  });
+
+  it('picks a place on the map', async () => {
+    await press('Where to?');
+    await press(/^Choose on map/);
+    sees('Take me here');
+  });
+
+  it('follows a ride from the search to the rating', async () => {
+    const moveTo = state => settle(() => backend.put({ 'bookings/ride': ride({ state }) }));
+    await moveTo('searching');
+    expect(screen.getByTestId('searching-marker')).toBeOnTheScreen();
+    await moveTo('driver_arriving');
+    sees('EX 10001');
+    await moveTo('completed');
+    sees('Tap a star');
+  });
+
+  it('lists a past trip and opens it', async () => {
+    await settle(() => backend.put({ 'bookings/ride': ride({ state: 'completed' }) }));
+    await press(/^Trips/);
+    await press('Past');
+    await press(/Grünerløkka/);
+    sees('Trip details');
+  });
+
+  it('prices a boat rental', async () => {
+    await press(/^Rentals/);
+    await press(new RegExp(boat.plateOrName));
+    sees(/^Back by/);
+  });
+
+  it('shows the rental stations on a map', async () => {
+    await press(/^Rentals/);
+    await press('All stations');
+    await press('Map');
+    expect(screen.getAllByTestId('station-marker').length).toBeGreaterThan(1);
+  });
+
+  it.each([
+    [/^Favourites/, 'No favourites yet'],
+    [/^Payment methods/, 'No cards yet'],
+    [/^Data credits/, /OpenStreetMap/],
+  ])('opens %s from Profile', async (row, content) => {
+    await press(/^Profile/);
+    sees('Fjordvei is run by Sample AS');
+    await press(row);
+    sees(content);
+  });
+
+  it('keeps an online driver’s screen on, sends their position and shows their job', async () => {
+    const vehicle = sampleVehicle(UID, 'taxi', 1);
+    await settle(() => backend.put({ [`vehicles/${vehicle.id}`]: vehicle }));
+    await press(/^Profile/);
+    await press(/^Switch to driver mode/);
+    await press(/^Offline/);
+    await settle(() => emitPosition({ lat: 59.92, lng: 10.74, heading: 90, speed: 8 }));
+    expect(NativeModules.ReactNativeKCKeepAwake.activate).toHaveBeenCalled();
+    expect(backend.get(`driverStatus/${UID}`)).toMatchObject({ online: true, lat: 59.92 });
+
+    const job = ride({ state: 'driver_arriving', riderId: 'other', driverId: UID });
+    await settle(() => backend.put({ 'bookings/ride': job }));
+    sees('Arrived');
+    expect(screen.getByTestId('vehicle-marker')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,47 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry, NativeModules } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+
+// The bottom sheet passes dependency lists, which Reanimated warns of on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+/** Runs index.js with these settings, and gives the function that opens the app it registers. */
+export function install(settings) {
+  NativeModules.RNCConfigModule.getConfig.mockReturnValue({ config: settings });
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../../../index');
+  const [, provide] = register.mock.calls.find(([name]) => name === 'Fjordvei');
+  const Root = provide();
+
+  return async function open() {
+    render(<Root />);
+    await settle();
+  };
+}
+
+/** Lets a second pass after `change`. */
+export async function settle(change = () => {}) {
+  await act(async () => change());
+  for (let step = 0; step < 4; step++) {
+    await act(() => jest.advanceTimersByTimeAsync(250));
+    layOutMaps();
+  }
+}
+
+/** Nothing has a size here, and both our map and MapLibre's wait for theirs. */
+function layOutMaps() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 760 } };
+  for (const map of screen.queryAllByTestId('map')) {
+    if (map.findAllByType('MLRNMapView').length > 0) continue;
+    const waiting = map.findAll(node => node.type === 'View' && node.props.onLayout);
+    waiting.forEach(view => fireEvent(view, 'layout', { nativeEvent }));
+  }
+}
+
+export function press(label) {
+  return settle(() => fireEvent.press(screen.getAllByLabelText(label)[0]));
+}
+
+export function type(label, text) {
+  return settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
