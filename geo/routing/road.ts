@@ -59,28 +59,28 @@ function roadside(mesh: Mesh, drivable: Uint8Array, place: Xy): Spot | null {
   return mesh.shoreSpots(place, reachM, 'land').find(hasRoads) ?? null;
 }
 
-/** Within a town, streets can be trusted to lead straight there, as well as the main roads round. */
 function alternatives(terrain: Terrain, from: Spot, to: Spot, inTown: TownTest): Stretch[][] {
   if (gapM(from, to) <= LOCAL_TRIP_M && terrain.mesh.sightLine(from, to)) {
     return [[{ kind: 'open', line: [from, to] }]];
   }
-  const byRoads = byKnownRoads(terrain, from, to);
-  if (!byRoads) return [];
-  const line =
-    inTown(from) &&
-    inTown(to) &&
-    gapM(from, to) <= TOWN_TRIP_M &&
-    lineRoundShore(terrain, from, to, 1.5 * TOWN_TRIP_M);
-  const staysInTown = line && subdivided(line, 1000).every(inTown);
-  return staysInTown ? [byRoads, [{ kind: 'open', line }]] : [byRoads];
+  const found = [byKnownRoads(terrain, from, to), byStreets(terrain, from, to, inTown)];
+  return found.filter(stretches => stretches !== null);
+}
+
+/** Within a town there are sure to be streets, however far round the main roads go. */
+function byStreets(terrain: Terrain, from: Spot, to: Spot, inTown: TownTest): Stretch[] | null {
+  if (gapM(from, to) > TOWN_TRIP_M || !inTown(from) || !inTown(to)) return null;
+  const line = lineRoundShore(terrain, from, to, 1.5 * TOWN_TRIP_M);
+  return line && subdivided(line, 1000).every(inTown) ? [{ kind: 'open', line }] : null;
 }
 
 function byKnownRoads({ mesh, network }: Terrain, from: Spot, to: Spot): Stretch[] | null {
   const steps = network.cheapest(from, to, 'any');
   if (!steps) return null;
   const stretches = toStretches(mesh, steps);
-  if (lineLengthM(stretches.flatMap(stretch => stretch.line)) > 1.5 * LOCAL_TRIP_M)
-    return stretches;
+  const lengthM = lineLengthM(stretches.flatMap(stretch => stretch.line));
+  if (lengthM > 1.5 * LOCAL_TRIP_M) return stretches;
+  // A local trip keeps only its crossings, and goes straight between them.
   return toStretches(
     mesh,
     steps.map(({ spot, by }) => ({ spot, by: isOverland(by) ? 'open' : by })),

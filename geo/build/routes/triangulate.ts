@@ -1,4 +1,4 @@
-import Constrainautor from '@kninnug/constrainautor';
+import { createRequire } from 'node:module';
 import Delaunator from 'delaunator';
 import Flatbush from 'flatbush';
 import { Mesh, nextEdge, triangleOf } from '../../routing/mesh';
@@ -10,6 +10,13 @@ const FRAME = [-3e6, 3e6].flatMap(x => [-3e6, 3e6].map(y => ({ x, y })));
 const SHORE_MARGIN_M = 400;
 
 type Segment = [number, number];
+
+// The package gives its source as its types, and that source fails our stricter checks.
+const Constrainautor: new (
+  delaunay: ReturnType<typeof delaunayOf>,
+  segments: Segment[],
+) => { isConstrained(edge: number): boolean } =
+  createRequire(__filename)('@kninnug/constrainautor');
 
 /** Makes a mesh whose edges include every shore. Shores may touch, but must not cross. */
 export function triangulate(shores: Xy[][], filler: Xy[]): Mesh {
