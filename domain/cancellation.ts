@@ -2,7 +2,7 @@ import { hasEnded, type Ride } from './booking';
 import { MINUTE } from './time';
 
 export const CANCEL_FEE_ORE = 5000;
-export const FREE_AFTER_ACCEPT_MS = 2 * MINUTE;
+const FREE_AFTER_ACCEPT_MS = 2 * MINUTE;
 const LATE_MS = 5 * MINUTE;
 const SILENT_BEFORE_PICKUP_MS = 10 * MINUTE;
 const SILENT_IN_PROGRESS_MS = 30 * MINUTE;

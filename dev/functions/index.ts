@@ -43,6 +43,10 @@ const region = REGION;
 module.exports = {
   ...defineFunctions({ region, services }),
 
+  sweepJobs: onRequest({ region }, async (_request, response) => {
+    await sweep(await services());
+    response.sendStatus(204);
+  }),
   runDueJobs: onRequest({ region }, async (_request, response) => {
     const giveUpAt = Date.now() + PATIENCE_MS;
     // Twice in a row, since another worker may finish a job and enqueue one between the two looks.

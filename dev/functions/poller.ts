@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Firestore } from 'firebase-admin/firestore';
 import { jobsIn } from '../../functions/jobs/job';
-import { runDueJobs } from './runDueJobs';
+import { sweepJobs } from './runDueJobs';
 import { storedClock } from './standIns';
 
 const POLL_MS = 300;
@@ -21,7 +21,7 @@ export function startJobPoller(db: Firestore): () => void {
     let failing = false;
     while (!stopped) {
       try {
-        if (await anyJobDue(db)) await runDueJobs();
+        if (await anyJobDue(db)) await sweepJobs();
         failing = false;
       } catch (error) {
         if (!stopped && !failing) console.warn(`Jobs are not being run: ${String(error)}`);

@@ -1,8 +1,17 @@
 import { PROJECT_ID, REGION, urlOf } from '../../test/emulator/ports';
 
-/** Resolves once no job is due or running. */
-export async function runDueJobs(): Promise<void> {
-  const url = `${urlOf('functions')}/${PROJECT_ID}/${REGION}/runDueJobs`;
+async function post(name: string): Promise<void> {
+  const url = `${urlOf('functions')}/${PROJECT_ID}/${REGION}/${name}`;
   const response = await fetch(url, { method: 'POST' });
-  if (!response.ok) throw new Error(`runDueJobs answered ${response.status}.`);
+  if (!response.ok) throw new Error(`${name} answered ${response.status}.`);
+}
+
+/** Runs the jobs that are due now. */
+export function sweepJobs(): Promise<void> {
+  return post('sweepJobs');
+}
+
+/** Resolves once no job is due or running. */
+export function runDueJobs(): Promise<void> {
+  return post('runDueJobs');
 }

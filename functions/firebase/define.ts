@@ -11,7 +11,7 @@ import { serve, type Incoming } from '../core/serve';
 import type { Services } from '../core/services';
 import { commandHandlers, triggers } from '../subjects';
 
-export const TIMEOUT_SECONDS = 60;
+const TIMEOUT_SECONDS = 60;
 
 const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   signed_out: 'unauthenticated',

@@ -2,6 +2,7 @@ import { onTestFinished } from 'vitest';
 import { RIDE_TARIFFS } from '../../../dev/sample/tariffs';
 import { Refusal, type ErrorCode } from '../../../domain/errors';
 import type { Providers } from '../../../functions/core/services';
+import { checkQueriesAreIndexed } from '../../emulator/indexes';
 import { put } from './people';
 import { TestServer } from './server';
 
@@ -15,6 +16,7 @@ export * from './server';
 export async function testServer(overrides?: Partial<Providers>): Promise<TestServer> {
   const server = new TestServer(overrides);
   onTestFinished(() => server.close());
+  onTestFinished(() => checkQueriesAreIndexed(server.projectId));
   const tariffs = Object.values(RIDE_TARIFFS).map(tariff => [
     `serviceTypes/${tariff.code}`,
     tariff,
