@@ -72,7 +72,6 @@ function MeasuredMap({
 }: Props & { size: Size }): ReactElement {
   const { MapView } = useServices();
   const { language } = useTranslation().i18n;
-  const styles = useStyles();
   const colours = mapColours(useTheme().dark);
 
   const viewport = { ...size, top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 };
