@@ -94,6 +94,7 @@ function toFix({ coords, timestamp }: GeolocationResponse): Fix {
     lng: coords.longitude,
     heading: moving ? coords.heading : null,
     accuracyM: coords.accuracy,
-    at: Math.round(timestamp),
+    // Android may stamp a fix with satellite time, and callers correct for the device's clock.
+    at: Platform.OS === 'android' ? Date.now() : Math.round(timestamp),
   };
 }

@@ -46,6 +46,14 @@ it('gives a heading only while moving', async () => {
   expect(onFix.mock.calls.map(([fix]) => fix.heading)).toEqual([null, null, 90]);
 });
 
+it('times an Android fix by the device’s clock, not the satellites’', async () => {
+  Platform.OS = 'android';
+  const { onFix } = await watch();
+  const now = Date.now();
+  emitPosition({ ...quay, timestamp: now - 600_000 });
+  expect(onFix.mock.lastCall[0].at).toBeGreaterThanOrEqual(now);
+});
+
 it('shares one GPS watch, and gives a late watcher the current position', async () => {
   const first = await watch();
   emitPosition(quay);

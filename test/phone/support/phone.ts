@@ -7,9 +7,9 @@ export function setLocationPermission(status) {
   requestMultiple.mockImplementation(answer);
 }
 
-export function emitPosition({ lat, lng, heading = -1, speed = 0 }) {
+export function emitPosition({ lat, lng, heading = -1, speed = 0, timestamp = Date.now() }) {
   DeviceEventEmitter.emit('geolocationDidChange', {
     coords: { latitude: lat, longitude: lng, accuracy: 5, heading, speed },
-    timestamp: Date.now(),
+    timestamp,
   });
 }
