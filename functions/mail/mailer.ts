@@ -25,7 +25,14 @@ const PATIENCE = 10 * SECOND;
 
 export function smtpMailer({ url, from }: SmtpSettings): Mailer {
   const transport = createTransport(
-    { url, connectionTimeout: PATIENCE, greetingTimeout: PATIENCE, socketTimeout: 2 * PATIENCE },
+    {
+      url,
+      // A password never travels in the clear.
+      requireTLS: new URL(url).password !== '',
+      connectionTimeout: PATIENCE,
+      greetingTimeout: PATIENCE,
+      socketTimeout: 2 * PATIENCE,
+    },
     { from },
   );
   return {

@@ -8,7 +8,7 @@ export const trips = defineTexts(
     upcoming: {
       tab: 'Upcoming',
       emptyTitle: 'Nothing planned',
-      emptyMessage: 'Rides and rentals that you book will wait here.',
+      emptyMessage: 'Your next rides and rentals show here.',
     },
     past: {
       tab: 'Past',

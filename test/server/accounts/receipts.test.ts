@@ -88,6 +88,12 @@ it('keeps a name or label with markup, quotes or a line break as text', async ()
   expect(html).toContain('&lt;b&gt;Åse&lt;/b&gt; &quot;Q&quot; &amp; co');
 });
 
+it('sends no password to a mail server that cannot encrypt', async () => {
+  const { mailer } = await testSmtp('user:secret@');
+  const mail = { to: { name: '', address: 'rider@example.com' }, subject: '', text: '', html: '' };
+  await expect(mailer.send(mail)).rejects.toThrow(/TLS/);
+});
+
 it('delivers once through a server that fails three times, with growing pauses', async () => {
   const { smtp, server } = await rideWithSmtp();
   smtp.failuresLeft = 3;

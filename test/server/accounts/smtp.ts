@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 import { smtpMailer } from '../../../functions/mail/mailer';
 
 /** A real SMTP server for one test, and the production mailer pointed at it. */
-export async function testSmtp() {
+export async function testSmtp(login = '') {
   const state = {
     failuresLeft: 0,
     tries: 0,
@@ -13,6 +13,8 @@ export async function testSmtp() {
   };
   const server = new SMTPServer({
     authOptional: true,
+    allowInsecureAuth: true,
+    onAuth: ({ username }, _session, done) => done(null, { user: username }),
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     async onData(stream, { envelope }, done) {
@@ -29,7 +31,7 @@ export async function testSmtp() {
 
   const { port } = server.server.address() as AddressInfo;
   const mailer = smtpMailer({
-    url: `smtp://127.0.0.1:${port}`,
+    url: `smtp://${login}127.0.0.1:${port}`,
     from: 'Fjordvei <post@example.com>',
   });
   return Object.assign(state, { mailer });
