@@ -1,17 +1,15 @@
 import { decodePath, shifted } from '../../domain/geometry';
 import { MINUTE, SECOND } from '../../domain/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
+import { button, PICKUP as pickup, TWO_KM_AWAY } from './support/ride';
 
-const pickup = { label: 'Aker Brygge', lat: 59.9106, lng: 10.7277 };
 const dropoff = { label: 'Oslo S', lat: 59.9109, lng: 10.7528 };
-const twoKmAway = shifted(pickup, 2000, 0);
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name });
 
 async function openDriverMode(world, options = {}) {
   const driver = await world.driver();
-  const page = await world.open(driver, { position: twoKmAway, ...options });
+  const page = await world.open(driver, { position: TWO_KM_AWAY, ...options });
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByLabel(/driver mode/i).click();
   await expect(heading(page, 'Driver mode')).toBeVisible();
@@ -46,7 +44,7 @@ test('a driver is online only with location permission, and the screen stays awa
 
   await setDevice(page, { locationPermission: 'granted' });
   await goOnline(page);
-  expect(await status()).toMatchObject({ online: true, serviceCode: 'taxi', ...twoKmAway });
+  expect(await status()).toMatchObject({ online: true, serviceCode: 'taxi', ...TWO_KM_AWAY });
   expect(await holds()).toEqual({ screenAwake: true, background: true });
 
   await setDevice(page, { locationPermission: 'denied' });
@@ -127,7 +125,7 @@ test('a job survives restarts, and Completed waits for a signal with the track a
   await setDevice(page, { position: end });
   await button(page, 'Completed').click();
   await expect(page.getByText('The trip is saved')).toBeVisible();
-  await setDevice(page, { position: twoKmAway });
+  await setDevice(page, { position: TWO_KM_AWAY });
   await page.reload();
   await expect(page.getByText('The trip is saved')).toBeVisible();
   expect(await state()).toBe('in_progress');
@@ -135,7 +133,6 @@ test('a job survives restarts, and Completed waits for a signal with the track a
   await page.route('**/completeTrip', route => route.abort(), { times: 1 });
   const firstTry = page.waitForRequest('**/completeTrip');
   await setOffline(page, false);
-  await page.reload();
   expect((await firstTry).postDataJSON().data.track.at(-1)).toMatchObject(end);
   await expect(page.getByText('Trip completed')).toBeVisible();
   expect(await state()).toBe('completed');
