@@ -6,6 +6,7 @@ import { useServices } from '../providers/services';
 import { useTheme } from '../theme';
 import { mapColours } from '../theme/mapColours';
 import { Attribution } from './Attribution';
+import { UNOBSTRUCTED } from './camera';
 import { layOutControls } from './controlsLayout';
 import { MapControls } from './MapControls';
 import { mapDetail } from './mapDetail';
@@ -77,7 +78,7 @@ function MeasuredMap({
   const viewport = { ...size, top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 };
   const picking = onCentreChange !== undefined;
   const layout = layOutControls(viewport, picking);
-  const buttons = controls ? layout.obstructions : [{ right: 0, bottom: 0 }];
+  const buttons = controls && !picking ? layout.obstructions : [UNOBSTRUCTED];
   const map = useRef<MapHandle>(null);
   const camera = useCamera({ map, focus, viewport, buttons, onCentreChange });
 

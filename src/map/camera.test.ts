@@ -26,6 +26,15 @@ describe('framing', () => {
     expect([x, y].map(Math.round)).toEqual([195, 242]);
   });
 
+  it('never puts one point under a row of buttons', () => {
+    for (let open = 56; open < 208; open++) {
+      const view = { width: 320, height: 568, top: 0, bottom: 568 - open };
+      const row = layOutControls(view, false);
+      const { x, y } = onScreen(oslo, frame([oslo], view, row.obstructions, town), view);
+      expect(Math.max(320 - 3 * 64 - x, 568 - row.bottom - 56 - y)).toBeGreaterThan(23);
+    }
+  });
+
   it('keeps any trip in Norway between the insets, on a small phone too', () => {
     const point = fc.record({
       lat: fc.double({ min: 58, max: 71, noNaN: true }),

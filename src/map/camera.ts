@@ -9,6 +9,7 @@ import {
 } from '../../geo/mapPack';
 import type { Camera, MapInsets } from './types';
 
+const MARKER_SIZE = 48;
 const SMALLEST_FRAME = 24;
 
 export const MIN_ZOOM = 1;
@@ -51,6 +52,8 @@ export interface Obstruction {
   bottom: number;
 }
 
+export const UNOBSTRUCTED: Obstruction = { right: 0, bottom: 0 };
+
 export function zoomLimits(points: readonly Point[], areas: readonly TileSet[]): ZoomLimits {
   const hasStreets = points.every(point => areas.some(area => contains(area.bounds, point)));
   return hasStreets ? STREET_ZOOM : BASE_ZOOM;
@@ -73,7 +76,8 @@ export function frame(
   if (west === east && south === north) {
     const point = { lat: north, lng: west };
     const zoom = limits === BASE_ZOOM ? zoomWithCompany(point, detail.places) : limits.point;
-    return centreOn(point, zoom, viewport);
+    const { right, bottom } = wayRoundForPoint(viewport, buttons);
+    return centreOn(panned(point, zoom, right / 2, bottom / 2), zoom, viewport);
   }
 
   const first = project({ lat: north, lng: west });
@@ -122,6 +126,18 @@ function zoomWithCompany(point: Point, places: readonly Point[]): number {
   // Half steps keep the zoom still while a position drifts.
   const zoom = Math.round(2 * zoomToSpan(reachM, COMPANY.within, point.lat)) / 2;
   return clamp(zoom, COMPANY.furthestZoom, BASE_ZOOM.point);
+}
+
+/** A single point stays in the middle unless its marker would lie under a button there. */
+function wayRoundForPoint(viewport: Viewport, buttons: readonly Obstruction[]): Obstruction {
+  const roomLeft = (right: number, bottom: number): number =>
+    Math.min(viewport.width - right, openHeight(viewport) - bottom);
+  if (buttons.some(({ right, bottom }) => roomLeft(2 * right, 2 * bottom) >= MARKER_SIZE)) {
+    return UNOBSTRUCTED;
+  }
+  return buttons.reduce((a, b) =>
+    roomLeft(b.right, b.bottom) > roomLeft(a.right, a.bottom) ? b : a,
+  );
 }
 
 /** Room for markers at the trip's ends, most of it above for a pin. It shrinks on a small map. */

@@ -6,19 +6,20 @@ const drawn = page => expect(page.locator('[data-map-drawn=true]').last()).toBeV
 test('the map draws from the pack, and can be dragged, recentred, held and tapped', async ({
   world,
 }) => {
-  const page = await world.open(await world.rider(), { viewport: { width: 320, height: 568 } });
+  const page = await world.open(await world.rider());
+  const middle = (page.viewportSize().width - 56) / 2;
   const markerX = async () => Math.round((await page.getByTestId('me-marker').boundingBox()).x);
   await expect(page.getByTestId('me-marker')).toBeInViewport();
   await drawn(page);
-  await expect.poll(markerX).toBe(132);
+  await expect.poll(markerX).toBe(middle);
 
   await page.mouse.move(100, 60);
   await page.mouse.down();
   await page.mouse.move(40, 60, { steps: 3 });
   await page.mouse.up();
-  await expect.poll(markerX).toBeLessThan(100);
+  await expect.poll(markerX).toBeLessThan(middle - 30);
   await button(page, 'Show my position').click();
-  await expect.poll(markerX).toBe(132);
+  await expect.poll(markerX).toBe(middle);
 
   await page.mouse.move(100, 60);
   await page.mouse.down();
