@@ -38,7 +38,6 @@ export interface Controls {
   onPaymentPlan(listener: (plan: PaymentPlan) => void): Unsubscribe;
   /** Oldest first. */
   paymentCalls(): Promise<PaymentCall[]>;
-  pushes(): Promise<DevPush[]>;
   /** Reports each push sent from now on. */
   onPush(listener: (push: DevPush) => void): Unsubscribe;
 }
@@ -59,11 +58,6 @@ export function connectControls(host: string = HOST): Controls {
   const clock = doc(db, DEV_CLOCK);
   const paymentPlan = doc(db, DEV_PAYMENT_PLAN);
 
-  async function recorded<Entry>(name: string): Promise<Entry[]> {
-    const { docs } = await getDocsFromServer(query(collection(db, name), orderBy('at')));
-    return docs.map(entry => entry.data() as Entry);
-  }
-
   return {
     clockOffset: async () => (await getDocFromServer(clock)).get('offsetMs') ?? 0,
     advanceClock: ms => setDoc(clock, { offsetMs: increment(ms) }, { merge: true }),
@@ -71,8 +65,10 @@ export function connectControls(host: string = HOST): Controls {
     onClock: listener => onSnapshot(clock, snapshot => listener(snapshot.get('offsetMs') ?? 0)),
     planPayments: plan => setDoc(paymentPlan, plan),
     onPaymentPlan: listener => onSnapshot(paymentPlan, snapshot => listener(snapshot.data() ?? {})),
-    paymentCalls: () => recorded(DEV_PAYMENT_CALLS),
-    pushes: () => recorded(DEV_PUSHES),
+    async paymentCalls() {
+      const calls = query(collection(db, DEV_PAYMENT_CALLS), orderBy('at'));
+      return (await getDocsFromServer(calls)).docs.map(call => call.data() as PaymentCall);
+    },
     onPush: listener =>
       onSnapshot(query(collection(db, DEV_PUSHES), where('at', '>=', Date.now())), snapshot => {
         for (const change of snapshot.docChanges()) {

@@ -65,5 +65,5 @@ export async function setOffline(page: Page, offline: boolean): Promise<void> {
     await phone.route(appFiles, async route => route.fulfill({ response: await route.fetch() }));
   }
   await phone.setOffline(offline);
-  if (!offline) await phone.unroute(appFiles);
+  if (!offline) await phone.unrouteAll({ behavior: 'wait' });
 }
