@@ -27,5 +27,7 @@ export const noticeSchema = z.object({
 export type Notice = z.infer<typeof noticeSchema>;
 
 /** `users/{uid}/pushTokens/{the token, URI-encoded}` */
-export const pushTokenSchema = z.object({ token: z.string(), updatedAt: instantSchema });
-export type PushToken = z.infer<typeof pushTokenSchema>;
+export interface PushToken {
+  token: string;
+  updatedAt: number;
+}

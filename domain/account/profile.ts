@@ -1,9 +1,9 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
-import { languageSchema } from '../language';
+import type { User } from '../user';
 
 export const MAX_NAME_LENGTH = 80;
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TYPED_PHONE_LENGTH = 40;
@@ -85,7 +85,6 @@ export const contactSchema = z.object({ name: nameOfAtMost(MAX_NAME_LENGTH), pho
 export const detailsSchema = contactSchema.extend({ receiptEmail: emailSchema });
 
 /** The fields of a User that its owner may write. */
-export const profileEditSchema = detailsSchema
-  .extend({ textScale: z.number().min(1).max(2), language: languageSchema })
-  .partial();
-export type ProfileEdit = z.infer<typeof profileEditSchema>;
+export type ProfileEdit = Partial<
+  Pick<User, 'name' | 'phone' | 'receiptEmail' | 'textScale' | 'language'>
+>;

@@ -4,7 +4,7 @@ import { idSchema, oreSchema } from '../fields';
 import { serviceCodeSchema } from '../fleet';
 import { instantSchema } from '../time';
 
-export const sellerSchema = z.object({
+const sellerSchema = z.object({
   name: z.string().trim().min(1),
   address: z.string().trim().min(1),
   organisationNumber: z.string().trim().min(1),

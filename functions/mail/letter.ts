@@ -10,7 +10,7 @@ export interface Row {
 }
 
 /** A paragraph, a table or a button. */
-export type Block = string | Row[] | { label: string; url: string };
+type Block = string | Row[] | { label: string; url: string };
 
 /** A mail's content, all of it plain text. */
 export interface Letter {

@@ -20,21 +20,21 @@ import { useServices } from '../../providers/services';
 import { signIn } from '../../services/auth';
 import type { AuthScreenProps } from '../navigation/authStack';
 import { Failure } from '../shared/Failure';
-import { EmailField, PasswordField } from '../shared/fields';
+import { CredentialFields } from './CredentialFields';
 import { LanguageSwitch } from './LanguageSwitch';
 import { SocialButtons } from './SocialButtons';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('account');
   const { firebase } = useServices();
-  const { control, handleSubmit, getValues, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const attempt = useMutation({ mutationFn: (login: Credentials) => signIn(firebase, login) });
-  const submit = handleSubmit(login => attempt.mutate(login));
+  const submit = form.handleSubmit(login => attempt.mutate(login));
   const open = (screen: 'SignUp' | 'ResetPassword'): void =>
-    navigation.navigate(screen, { email: getValues('email') });
+    navigation.navigate(screen, { email: form.getValues('email') });
 
   return (
     <HeroScreen
@@ -54,18 +54,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
       }
     >
       <Column>
-        <EmailField
-          control={control}
-          name="email"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <PasswordField
-          control={control}
-          name="password"
-          autoComplete="current-password"
-          onSubmitEditing={() => submit()}
-        />
+        <CredentialFields form={form} onSubmit={submit} />
         <Column gap="sm">
           <Failure error={attempt.error} />
           <Button label={t('signIn.submit')} busy={attempt.isPending} onPress={submit} />

@@ -9,34 +9,22 @@ import { useServices } from '../../providers/services';
 import { signUp } from '../../services/auth';
 import type { AuthScreenProps } from '../navigation/authStack';
 import { Failure } from '../shared/Failure';
-import { EmailField, PasswordField } from '../shared/fields';
+import { CredentialFields } from './CredentialFields';
 
 export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation('account');
   const { firebase } = useServices();
-  const { control, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { email: route.params.email, password: '' },
   });
   const attempt = useMutation({ mutationFn: (login: Credentials) => signUp(firebase, login) });
-  const submit = handleSubmit(login => attempt.mutate(login));
+  const submit = form.handleSubmit(login => attempt.mutate(login));
 
   return (
     <Screen title={t('signUp.title')} onBack={navigation.goBack}>
       <Text tone="muted">{t('signUp.intro')}</Text>
-      <EmailField
-        control={control}
-        name="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <PasswordField
-        control={control}
-        name="password"
-        autoComplete="new-password"
-        hint={t('signUp.passwordHint')}
-        onSubmitEditing={() => submit()}
-      />
+      <CredentialFields form={form} newPassword onSubmit={submit} />
       <Failure error={attempt.error} />
       <Button label={t('signUp.submit')} busy={attempt.isPending} onPress={submit} />
     </Screen>
