@@ -11,10 +11,14 @@ export interface TileSet {
   maxZoom: number;
 }
 
+/** The part of the country that one OpenStreetMap extract covers. */
+export interface Area {
+  bounds: Bounds;
+}
+
 /** `app/map.json` in the pack. */
 export interface MapManifest {
-  /** The parts of the country that have street-level tiles. */
-  areas: TileSet[];
+  areas: Area[];
 }
 
 export function boundsOf(points: readonly Point[]): Bounds {
@@ -57,6 +61,46 @@ export const BASE_TILES: TileSet = {
   minZoom: 0,
   maxZoom: 9,
 };
+
+/** All areas share one tile set, so that nothing is drawn twice where they overlap. */
+export function streetTiles(areas: readonly Area[]): TileSet {
+  const corners = areas.flatMap(({ bounds: [west, south, east, north] }) => [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ]);
+  return { name: 'streets', bounds: boundsOf(corners), minZoom: 9, maxZoom: 14 };
+}
+
+export type StreetLayer =
+  | 'sea'
+  | 'land'
+  | 'coast'
+  | 'cover'
+  | 'lakes'
+  | 'streams'
+  | 'piers'
+  | 'jetties'
+  | 'buildings'
+  | 'runways'
+  | 'roads'
+  | 'rails'
+  | 'trams'
+  | 'ferries'
+  | 'streetNames'
+  | 'places';
+
+/** The `kind` of a feature in the `roads` layer, least first. */
+export const ROAD_CLASSES = [
+  'path',
+  'lane',
+  'pedestrian',
+  'street',
+  'through',
+  'ramp',
+  'main',
+  'highway',
+] as const;
+export type RoadClass = (typeof ROAD_CLASSES)[number];
 
 /** The folders under `glyphs/`. */
 export const MAP_FONTS = { regular: 'Inter-Regular', strong: 'Inter-SemiBold', icons: 'Ionicons' };

@@ -1,13 +1,34 @@
+import { existsSync } from 'node:fs';
+import { areaFiles } from './areaFiles';
 import { readArrays } from './arrayFiles';
+import { readJson } from './jsonFiles';
 import { lazy } from './lazy';
-import { openGazetteer } from './places/gazetteer';
+import { openGazetteer, openLocalPlaces } from './places/gazetteer';
 import { roadRouter, type DrivingArrays } from './routing/road';
 import { openTerrain, routingDir } from './routing/terrain';
 import { waterRouter } from './routing/water';
+import type { StreetGraph } from './streets/graph';
+import { streetRouter } from './streets/router';
 import type { Geo } from './types';
 
 /** Reads nothing yet: each part of the pack is loaded when it is first used. */
 export function openGeo(packDir: string): Geo {
+  const base = openBase(packDir);
+  const files = areaFiles(packDir);
+  if (!existsSync(files.dir)) return base;
+
+  const road = lazy(() =>
+    streetRouter(readArrays<StreetGraph>(files.graph), readJson(files.list), base.road),
+  );
+  return {
+    ...openGazetteer(packDir, openLocalPlaces(packDir)),
+    road: (from, to, options) => road()(from, to, options),
+    water: base.water,
+  };
+}
+
+/** The pack without what the operator's extracts add to it. */
+export function openBase(packDir: string): Geo {
   const terrain = lazy(() => openTerrain(packDir));
   const road = lazy(() =>
     roadRouter(terrain(), readArrays<DrivingArrays>(routingDir(packDir, 'driving'))),

@@ -27,9 +27,14 @@ export interface Gazetteer {
   harboursNear(point: Point, withinM: number): Stop[];
 }
 
+export interface RoadOptions {
+  /** The points are a moving car's positions, which may be on a motorway or in a tunnel. */
+  underWay?: boolean;
+}
+
 /** A router answers null when there is no way between the points. */
 export interface Routers {
-  road(from: Point, to: Point): Route | null;
+  road(from: Point, to: Point, options?: RoadOptions): Route | null;
   water(from: Point, to: Point, vessel: Vessel): Route | null;
 }
 

@@ -2,9 +2,11 @@ import { distanceM, type Point } from '../../domain/geometry';
 import type { Language } from '../../domain/language';
 import type { FoundPlace, LocatedPoint, PlaceKind, Stop } from '../../domain/places';
 import { lazy } from '../lazy';
+import { mergeMatches } from '../search/merge';
 import { createSearch } from '../search/search';
-import type { Gazetteer } from '../types';
+import type { Gazetteer, SearchOptions } from '../types';
 import { isInside, type Border } from './border';
+import type { LocalPlaces } from './local';
 import { toFoundPlace, type Place } from './place';
 
 /** How close a point must be to be called by the place's own name. A town is never one spot. */
@@ -13,7 +15,10 @@ const AT_PLACE_M: Partial<Record<PlaceKind, number>> = {
   station: 120,
   harbour: 100,
   sight: 100,
+  address: 100,
 };
+/** Further off than this, an address says less about a point than a village does. */
+const NEAR_ADDRESS_M = 500;
 /** Further than this from every place, a point is called by its coordinates. */
 const NEAR_PLACE_M = 40_000;
 const NEAR: Record<Language, string> = { nb: 'Nær', en: 'Near' };
@@ -32,27 +37,33 @@ export interface Directory extends Gazetteer {
 interface Sources {
   border(): Border;
   places(): Place[];
+  /** Only the server has these. */
+  local?: LocalPlaces;
 }
 
 /** The gazetteer of both the server and the app. Each source is read when it is first needed. */
 export function createDirectory(sources: Sources): Directory {
+  const { local } = sources;
   const border = lazy(sources.border);
   const places = lazy(sources.places);
-  const search = lazy(() => createSearch(places()));
+  const searchBundled = lazy(() => createSearch(places()));
+  const withHarbours = lazy(() => places().concat(local?.harbours() ?? []));
 
   const inNorway = (point: Point) => isInside(border(), point);
 
-  function nearestFirst(point: Point, withinM: number, wanted: (place: Place) => boolean) {
-    return places()
-      .filter(wanted)
-      .map(place => ({ place, awayM: distanceM(point, place) }))
-      .filter(({ awayM }) => awayM <= withinM)
-      .sort((a, b) => a.awayM - b.awayM);
+  function search(text: string, options: SearchOptions = {}): FoundPlace[] {
+    const bundled = searchBundled()(text, options);
+    const matches = mergeMatches(bundled, local?.search(text, options) ?? [], options.limit);
+    return matches.map(({ row }) => toFoundPlace(row, options.language));
   }
 
   function locate(point: Point, language: Language = 'en'): LocatedPoint {
     const inside = inNorway(point);
-    const around = nearestFirst(point, NEAR_PLACE_M, place => !place.foreign === inside);
+    const address = local?.nearestAddress(point, NEAR_ADDRESS_M) ?? [];
+    const sameSide = withHarbours()
+      .concat(address)
+      .filter(place => !place.foreign === inside);
+    const around = nearestFirst(sameSide, point, NEAR_PLACE_M);
     const at = around.find(({ place, awayM }) => awayM < (AT_PLACE_M[place.kind] ?? 0));
     const named = at ?? around[0];
     if (!named)
@@ -62,7 +73,8 @@ export function createDirectory(sources: Sources): Directory {
   }
 
   function harboursNear(point: Point, withinM: number): Stop[] {
-    return nearestFirst(point, withinM, place => place.kind === 'harbour').map(({ place }) => ({
+    const harbours = withHarbours().filter(place => place.kind === 'harbour');
+    return nearestFirst(harbours, point, withinM).map(({ place }) => ({
       label: place.name,
       lat: place.lat,
       lng: place.lng,
@@ -70,18 +82,19 @@ export function createDirectory(sources: Sources): Directory {
   }
 
   function sightsNear(point: Point, language: Language, limit: number): Sight[] {
-    return nearestFirst(point, Infinity, place => place.line !== undefined)
+    const sights = places().filter(place => place.line !== undefined);
+    return nearestFirst(sights, point, Infinity)
       .filter(({ awayM }) => awayM > WALK_M)
       .slice(0, limit)
       .map(({ place }) => ({ ...toFoundPlace(place, language), line: place.line![language] }));
   }
 
-  return {
-    search: (text, options) =>
-      search()(text, options).map(({ row }) => toFoundPlace(row, options?.language)),
-    locate,
-    inNorway,
-    harboursNear,
-    sightsNear,
-  };
+  return { search, locate, inNorway, harboursNear, sightsNear };
+}
+
+function nearestFirst(places: Place[], point: Point, withinM: number) {
+  return places
+    .map(place => ({ place, awayM: distanceM(point, place) }))
+    .filter(({ awayM }) => awayM <= withinM)
+    .sort((a, b) => a.awayM - b.awayM);
 }

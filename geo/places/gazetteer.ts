@@ -1,10 +1,25 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { areaFiles } from '../areaFiles';
+import { readArrays } from '../arrayFiles';
+import { readJson } from '../jsonFiles';
 import type { Gazetteer } from '../types';
 import { createDirectory } from './directory';
+import { createLocalPlaces, type HouseArrays, type LocalPlaces } from './local';
 
 /** Reads nothing until it is asked, and for `inNorway` only the border. */
-export function openGazetteer(packDir: string): Gazetteer {
-  const read = (file: string) => JSON.parse(readFileSync(join(packDir, 'server', file), 'utf8'));
-  return createDirectory({ border: () => read('border.json'), places: () => read('places.json') });
+export function openGazetteer(packDir: string, local?: LocalPlaces): Gazetteer {
+  return createDirectory({
+    border: () => readJson(join(packDir, 'server/border.json')),
+    places: () => readJson(join(packDir, 'server/places.json')),
+    local,
+  });
+}
+
+export function openLocalPlaces(packDir: string): LocalPlaces {
+  const files = areaFiles(packDir);
+  return createLocalPlaces({
+    streets: () => readJson(files.streets),
+    houses: () => readArrays<HouseArrays>(files.houses),
+    named: () => readJson(files.named),
+  });
 }

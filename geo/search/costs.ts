@@ -17,6 +17,12 @@ export const COST = {
   halfTyped: 4,
   /** The name has more words than were typed. */
   wordsLeft: 4,
+  /** "10" or "10C" for house 10A. */
+  otherEntrance: 3,
+  /** "2" for house 22. */
+  halfTypedNumber: 5,
+  /** The street is known, and the house is not. */
+  noSuchHouse: 6,
   /** Only a municipality or a kind was typed, as in "Hvaler kai". */
   unnamed: 6,
   typo: 9,

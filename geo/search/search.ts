@@ -7,7 +7,7 @@ import { respacingsOf } from './respacing';
 import type { Meanings } from './vocabulary';
 import { wordsOf } from './words';
 
-const DEFAULT_LIMIT = 10;
+export const DEFAULT_LIMIT = 10;
 /** Well above the longest address. Longer text names no place. */
 const MAX_WORDS = 16;
 const MAX_CHARACTERS = 300;
@@ -26,8 +26,8 @@ export function createSearch<Row extends Place>(rows: readonly Row[]): Search<Ro
   const catalogue = createCatalogue(rows);
 
   return (text, { near, limit = DEFAULT_LIMIT } = {}) => {
-    const words = text.length > MAX_CHARACTERS ? [] : wordsOf(text);
-    if (words.length === 0 || words.length > MAX_WORDS) return [];
+    const words = searchedWords(text);
+    if (words.length === 0) return [];
     const ranking = createRanking<Row>(limit, near);
     const costAt = (rank: number) => ranking.best[rank]?.cost ?? Infinity;
 
@@ -41,6 +41,12 @@ export function createSearch<Row extends Place>(rows: readonly Row[]): Search<Ro
     if (costAt(limit - 1) >= COST.typo) collect(catalogue, ranking, { words, allowTypos: true });
     return ranking.best;
   };
+}
+
+/** None, for a text too long to be a name. */
+export function searchedWords(text: string): string[] {
+  const words = text.length > MAX_CHARACTERS ? [] : wordsOf(text);
+  return words.length > MAX_WORDS ? [] : words;
 }
 
 interface Reading {

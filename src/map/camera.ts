@@ -5,7 +5,7 @@ import {
   contains,
   TILE_SIZE,
   zoomToSpan,
-  type TileSet,
+  type Area,
 } from '../../geo/mapPack';
 import type { Camera, MapInsets } from './types';
 
@@ -37,7 +37,7 @@ const MAINLAND: Point[] = [
 
 /** What the pack has to show. */
 export interface MapDetail {
-  areas: readonly TileSet[];
+  areas: readonly Area[];
   places: readonly Point[];
 }
 
@@ -54,7 +54,7 @@ export interface Obstruction {
 
 export const UNOBSTRUCTED: Obstruction = { right: 0, bottom: 0 };
 
-export function zoomLimits(points: readonly Point[], areas: readonly TileSet[]): ZoomLimits {
+export function zoomLimits(points: readonly Point[], areas: readonly Area[]): ZoomLimits {
   const hasStreets = points.every(point => areas.some(area => contains(area.bounds, point)));
   return hasStreets ? STREET_ZOOM : BASE_ZOOM;
 }

@@ -1,6 +1,6 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { distanceM } from '../../../domain/geometry';
+import { readJson, writeJson } from '../../jsonFiles';
 import type { Border } from '../../places/border';
 import type { Place } from '../../places/place';
 import type { BuildContext } from '../../types';
@@ -8,10 +8,8 @@ import { identityOf, readLists } from './lists';
 
 const CLIPPED_SOURCES = ['towns.json', 'airports.json', 'tide-stations.json'];
 
-const readJson = (dir: string, file: string) => JSON.parse(readFileSync(join(dir, file), 'utf8'));
-
 export function readBorder(dataDir: string): Border {
-  return readJson(dataDir, 'border.json');
+  return readJson(join(dataDir, 'border.json'));
 }
 
 /**
@@ -21,7 +19,7 @@ export function readBorder(dataDir: string): Border {
 export function readPlaces(dataDir: string): Place[] {
   const listed = readLists(dataDir, readBorder(dataDir));
   const replaced = new Set(listed.map(identityOf));
-  const clipped = CLIPPED_SOURCES.flatMap((file): Place[] => readJson(dataDir, file));
+  const clipped = CLIPPED_SOURCES.flatMap((file): Place[] => readJson(join(dataDir, file)));
   const kept = clipped.filter(place => !replaced.has(identityOf(place)));
   return [...listed, ...kept]
     .map(place => ({ ...place, keywords: keywordsNear(place, clipped) }))
@@ -47,10 +45,7 @@ export function buildPlaces({ dataDir, outDir, report }: BuildContext): void {
     'server/border.json': border,
     'server/places.json': places,
   };
-  for (const [file, content] of Object.entries(files)) {
-    mkdirSync(dirname(join(outDir, file)), { recursive: true });
-    writeFileSync(join(outDir, file), JSON.stringify(content));
-  }
+  for (const [file, content] of Object.entries(files)) writeJson(join(outDir, file), content);
 
   const harbours = places.filter(place => place.kind === 'harbour').length;
   const abroad = places.filter(place => place.foreign).length;

@@ -1,9 +1,10 @@
-import { cpSync, writeFileSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import path from 'node:path';
-import { BACKDROP_TILES, BASE_TILES, contains, type MapManifest } from '../../mapPack';
+import { BACKDROP_TILES, BASE_TILES, contains } from '../../mapPack';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
 import { drawnWays } from '../routes/drawnWays';
+import { megabytes } from '../size';
 import { readGlaciers, readLakes, readLand, readSea, TERRAIN_BOUNDS } from '../terrain';
 import { placeLabels } from './labels';
 import { bySize, rectangle, splitSea } from './land';
@@ -33,9 +34,6 @@ export function buildTiles({ dataDir, outDir, report }: BuildContext): void {
     ways: { data: soften(drawnWays(outDir), 150), filler: true, minZoom: 4 },
   });
   cpSync(path.join(dataDir, 'glyphs'), path.join(outDir, 'app/glyphs'), { recursive: true });
-  const manifest: MapManifest = { areas: [] };
-  writeFileSync(path.join(outDir, 'app/map.json'), JSON.stringify(manifest));
 
-  const megabytes = ((backdrop.bytes + base.bytes) / 1e6).toFixed(1);
-  report(`Map: ${backdrop.tiles + base.tiles} tiles, ${megabytes} MB`);
+  report(`Map: ${backdrop.tiles + base.tiles} tiles, ${megabytes(backdrop.bytes + base.bytes)}`);
 }

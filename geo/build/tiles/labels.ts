@@ -29,22 +29,29 @@ export function drawable(text: string): string {
 /** Takes places largest first. */
 export function placeLabels(places: readonly Place[]): FeatureCollection {
   const ranked = [...places].sort((a, b) => earliestZoom(a) - earliestZoom(b));
-  const features = ranked.map((place, rank): Feature => {
-    const icon = PLACE_ICONS[place.kind];
-    return {
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
-      properties: {
-        kind: place.kind === 'town' && place.size >= CITY_SIZE ? 'city' : place.kind,
-        name: drawable(place.name),
-        ...(place.nameEn && { name_en: drawable(place.nameEn) }),
-        ...(icon && { icon: String.fromCodePoint(icon) }),
-        rank,
-        minZoom: firstZoomWithRoom(place, ranked.slice(0, rank)),
-      },
-    };
-  });
+  const features = ranked.map((place, rank): Feature => ({
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+    properties: labelProperties(place, rank, firstZoomWithRoom(place, ranked.slice(0, rank))),
+  }));
   return { type: 'FeatureCollection', features };
+}
+
+/** Where two labels collide, the one of lower rank stays. */
+export function labelProperties(
+  place: Place,
+  rank: number,
+  minZoom: number,
+): Record<string, string | number> {
+  const icon = PLACE_ICONS[place.kind];
+  return {
+    kind: place.kind === 'town' && place.size >= CITY_SIZE ? 'city' : place.kind,
+    name: drawable(place.name),
+    ...(place.nameEn && { name_en: drawable(place.nameEn) }),
+    ...(icon && { icon: String.fromCodePoint(icon) }),
+    rank,
+    minZoom,
+  };
 }
 
 function earliestZoom(place: Place): number {

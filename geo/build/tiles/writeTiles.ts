@@ -23,11 +23,20 @@ export interface TileCount {
   bytes: number;
 }
 
+/** One tile, and those under it down to a zoom. */
+export interface Branch {
+  z: number;
+  x: number;
+  y: number;
+  lastZoom: number;
+}
+
 /** Writes loose, uncompressed tiles, which is the only form Android can read from an app. */
 export function writeTiles(
   outDir: string,
   tileSet: TileSet,
   layers: Record<string, TileLayer>,
+  branch: Branch = { z: 0, x: 0, y: 0, lastZoom: tileSet.maxZoom },
 ): TileCount {
   const indexes = Object.entries(layers).map(([name, { data, minZoom = 0, filler }]) => {
     const index = new GeoJSONVT(data, {
@@ -64,10 +73,10 @@ export function writeTiles(
       save(z, x, y, Object.fromEntries(present.map(({ name, tile }) => [name, tile])));
     }
 
-    if (z === tileSet.maxZoom) return;
+    if (z === branch.lastZoom) return;
     for (const quarter of [0, 1, 2, 3]) visit(z + 1, 2 * x + (quarter % 2), 2 * y + (quarter >> 1));
   }
 
-  visit(0, 0, 0);
+  visit(branch.z, branch.x, branch.y);
   return count;
 }

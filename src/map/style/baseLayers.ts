@@ -1,13 +1,25 @@
-import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import { BACKDROP_TILES, BASE_TILES } from '../../../geo/mapPack';
 import type { MapColours } from '../../theme/mapColours';
 import { byZoom, layersOf } from './layers';
+
+export function landColour(colours: MapColours): ExpressionSpecification {
+  return byZoom({ 9: colours.land, 12: colours.nearLand });
+}
+
+export function shoreLine(colours: MapColours): LineLayerSpecification['paint'] {
+  return { 'line-color': colours.shore, 'line-width': byZoom({ 7: 0.3, 12: 1.1 }) };
+}
 
 /** Land and water, bottom first. */
 export function baseLayers(colours: MapColours): LayerSpecification[] {
   const backdrop = layersOf(BACKDROP_TILES);
   const { fill, line } = layersOf(BASE_TILES);
-  const shore = { 'line-color': colours.shore, 'line-width': byZoom({ 7: 0.3, 12: 1.1 }) };
+  const shore = shoreLine(colours);
 
   return [
     { id: 'paper', type: 'background', paint: { 'background-color': colours.nearLand } },
@@ -22,7 +34,7 @@ export function baseLayers(colours: MapColours): LayerSpecification[] {
       'line-color': colours.shallows,
       'line-width': byZoom({ 8: 0, 9: 5, 11: 16, 14: 56 }),
     }),
-    fill('land', byZoom({ 9: colours.land, 12: colours.nearLand })),
+    fill('land', landColour(colours)),
     line('land', 'shore', 7, shore),
     fill('glaciers', colours.glacier),
     line('glaciers', 'edge', 6, { 'line-color': colours.glacierEdge, 'line-width': 1 }),
@@ -39,12 +51,12 @@ export function baseLayers(colours: MapColours): LayerSpecification[] {
       'line-width': byZoom({ 5: 0.7, 10: 1.6 }),
       'line-dasharray': [4, 2],
     }),
-    ...roadLayers(colours),
+    ...wayLayers(colours),
   ];
 }
 
 /** The ways that the router follows. They are schematic, so they fade before street level. */
-function roadLayers(colours: MapColours): LayerSpecification[] {
+function wayLayers(colours: MapColours): LayerSpecification[] {
   const { line } = layersOf(BASE_TILES);
   const main = ['motorway', 'trunk', 'bridge'];
 

@@ -2,12 +2,16 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { BASE_TILES, MAP_FONTS } from '../../../geo/mapPack';
+import { BASE_TILES, MAP_FONTS, type TileSet } from '../../../geo/mapPack';
 import type { MapColours } from '../../theme/mapColours';
 import { byZoom } from './layers';
+import { streetLabels } from './streetLabels';
 
 /** The lowest layer of labels. Routes are drawn under it. */
-export const LABEL_LAYER = 'districts';
+export const LABEL_LAYER = `${BASE_TILES.name}-districts`;
+
+/** Closer than this, a town's name would mark one street corner. */
+const TOWNS_NAMED_UNTIL = 14.2;
 
 /** A name that is in a marker's way moves under or over it. */
 const sidestepping: SymbolLayerSpecification['layout'] = {
@@ -16,7 +20,11 @@ const sidestepping: SymbolLayerSpecification['layout'] = {
 };
 
 /** Least important first: where two labels would collide, the later layer's stays. */
-export function labelLayers(colours: MapColours, language: string): SymbolLayerSpecification[] {
+export function labelLayers(
+  colours: MapColours,
+  language: string,
+  streets: TileSet[],
+): SymbolLayerSpecification[] {
   const name: ExpressionSpecification = ['coalesce', ['get', `name_${language}`], ['get', 'name']];
   const font = (face: string): ExpressionSpecification => ['literal', [face]];
 
@@ -25,11 +33,11 @@ export function labelLayers(colours: MapColours, language: string): SymbolLayerS
     kinds: string[],
     colour: string | ExpressionSpecification,
     layout: SymbolLayerSpecification['layout'],
-  ): SymbolLayerSpecification {
-    return {
-      id,
+  ): (tiles: TileSet) => SymbolLayerSpecification {
+    return ({ name: source }) => ({
+      id: `${source}-${id}`,
       type: 'symbol',
-      source: BASE_TILES.name,
+      source,
       'source-layer': 'places',
       filter: [
         'all',
@@ -45,51 +53,63 @@ export function labelLayers(colours: MapColours, language: string): SymbolLayerS
         ...layout,
       },
       paint: { 'text-color': colour, 'text-halo-color': colours.halo, 'text-halo-width': 1.4 },
-    };
+    });
   }
 
-  return [
-    labels(LABEL_LAYER, ['district'], colours.district, {
-      ...sidestepping,
-      'text-size': byZoom({ 9: 10, 13: 13 }),
-      'text-transform': 'uppercase',
-      'text-letter-spacing': 0.08,
-    }),
-    labels(
-      'landmarks',
-      ['harbour', 'sight', 'airport', 'station'],
-      [
-        'match',
-        ['get', 'kind'],
-        'harbour',
-        colours.harbour,
-        'sight',
-        colours.sight,
-        colours.transport,
+  const districts = labels('districts', ['district'], colours.district, {
+    ...sidestepping,
+    'text-size': byZoom({ 9: 10, 13: 13 }),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.08,
+  });
+  const landmarks = labels(
+    'landmarks',
+    ['harbour', 'sight', 'airport', 'station', 'hotel', 'restaurant'],
+    [
+      'match',
+      ['get', 'kind'],
+      'harbour',
+      colours.harbour,
+      'sight',
+      colours.sight,
+      ['hotel', 'restaurant'],
+      colours.venue,
+      colours.transport,
+    ],
+    {
+      'text-field': [
+        'format',
+        ['get', 'icon'],
+        { 'text-font': font(MAP_FONTS.icons), 'font-scale': 1.3 },
+        '\n',
+        {},
+        name,
+        {},
       ],
-      {
-        'text-field': [
-          'format',
-          ['get', 'icon'],
-          { 'text-font': font(MAP_FONTS.icons), 'font-scale': 1.3 },
-          '\n',
-          {},
-          name,
-          {},
-        ],
-        'text-size': 12,
-        'text-anchor': 'top',
-        'text-offset': [0, -0.8],
-      },
-    ),
-    labels('towns', ['town', 'village'], colours.town, {
-      ...sidestepping,
-      'text-size': byZoom({ 4: 11, 12: 15 }),
-    }),
-    labels('cities', ['city'], colours.town, {
-      ...sidestepping,
-      'text-font': [MAP_FONTS.strong],
-      'text-size': byZoom({ 3: 12, 11: 20 }),
-    }),
+      'text-size': 12,
+      'text-anchor': 'top',
+      'text-offset': [0, -0.8],
+    },
+  );
+  const towns = labels('towns', ['town', 'village'], colours.town, {
+    ...sidestepping,
+    'text-size': byZoom({ 4: 11, 12: 15 }),
+  });
+  const cities = labels('cities', ['city'], colours.town, {
+    ...sidestepping,
+    'text-font': [MAP_FONTS.strong],
+    'text-size': byZoom({ 3: 12, 11: 20 }),
+  });
+
+  return [
+    districts(BASE_TILES),
+    ...streets.flatMap(tiles => [
+      districts(tiles),
+      ...streetLabels(tiles, colours),
+      landmarks(tiles),
+      towns(tiles),
+    ]),
+    landmarks(BASE_TILES),
+    ...[towns, cities].map(layer => ({ ...layer(BASE_TILES), maxzoom: TOWNS_NAMED_UNTIL })),
   ];
 }

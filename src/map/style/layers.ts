@@ -5,18 +5,18 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import type { TileSet } from '../../../geo/mapPack';
 
-interface LayerMakers {
-  fill: (layer: string, colour: string | ExpressionSpecification) => FillLayerSpecification;
+interface LayerMakers<Layer> {
+  fill: (layer: Layer, colour: string | ExpressionSpecification) => FillLayerSpecification;
   /** `part` tells apart the lines that are drawn from one layer of the tiles. */
   line: (
-    layer: string,
+    layer: Layer,
     part: string,
     minzoom: number,
     paint: LineLayerSpecification['paint'],
   ) => LineLayerSpecification;
 }
 
-export function layersOf({ name: source }: TileSet): LayerMakers {
+export function layersOf<Layer extends string>({ name: source }: TileSet): LayerMakers<Layer> {
   return {
     fill: (layer, colour) => ({
       id: `${source}-${layer}`,

@@ -8,7 +8,7 @@ const path = [
   { lat: 59.91, lng: 10.73 },
   { lat: 59.92, lng: 10.75 },
 ];
-const areas = [{ name: 'oslo', bounds: [10.7, 59.9, 10.8, 59.95], minZoom: 11, maxZoom: 14 }];
+const areas = [{ bounds: [10.7, 59.9, 10.8, 59.95] }];
 
 it.each([false, true])("passes MapLibre's validator with a trip on it (dark: %s)", dark => {
   const colours = mapColours(dark);

@@ -2,27 +2,39 @@ import type {
   StyleSpecification,
   VectorSourceSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { BACKDROP_TILES, BASE_TILES, type TileSet } from '../../../geo/mapPack';
+import {
+  BACKDROP_TILES,
+  BASE_TILES,
+  streetTiles,
+  type Area,
+  type TileSet,
+} from '../../../geo/mapPack';
 import type { MapColours } from '../../theme/mapColours';
 import { baseLayers } from './baseLayers';
 import { labelLayers } from './labelLayers';
+import { streetLayers } from './streetLayers';
 
 interface Options {
   packUrl: string;
   colours: MapColours;
   language: string;
-  areas: readonly TileSet[];
+  areas: readonly Area[];
 }
 
 /** The one style that phones and the browser share. */
 export function mapStyle({ packUrl, colours, language, areas }: Options): StyleSpecification {
+  const streets = areas.length > 0 ? [streetTiles(areas)] : [];
   return {
     version: 8,
     glyphs: `${packUrl}glyphs/{fontstack}/{range}.pbf`,
     sources: Object.fromEntries(
-      [BACKDROP_TILES, BASE_TILES, ...areas].map(tiles => [tiles.name, source(tiles, packUrl)]),
+      [BACKDROP_TILES, BASE_TILES, ...streets].map(tiles => [tiles.name, source(tiles, packUrl)]),
     ),
-    layers: [...baseLayers(colours), ...labelLayers(colours, language)],
+    layers: [
+      ...baseLayers(colours),
+      ...streets.flatMap(tiles => streetLayers(tiles, colours)),
+      ...labelLayers(colours, language, streets),
+    ],
   };
 }
 

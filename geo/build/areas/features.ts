@@ -1,0 +1,112 @@
+import { basename } from 'node:path';
+import type { Extract } from './extracts';
+import type { NodeTable, Run } from './nodes';
+import { readBlock, type Block, type Element, type Member, type Tags } from './pbf';
+import { withProgress } from './progress';
+
+export interface Way {
+  type: 'way';
+  id: number;
+  tags: Tags;
+  /** The stretches whose nodes are known: all of the way, unless an extract's edge cuts it. */
+  runs: Run[];
+  /** The nodes beyond which it goes on unseen. */
+  cutAt: number[];
+  extract: Extract;
+}
+
+export interface Restriction {
+  type: 'restriction';
+  tags: Tags;
+  members: Member[];
+}
+
+export type Feature =
+  | { type: 'node'; tags: Tags; node: number }
+  | { type: 'multipolygon'; tags: Tags; runs: Run[]; holes: Run[] }
+  | Way
+  | Restriction;
+
+/**
+ * Streams the extracts as one map, a block at a time. Every node is read before any way, so a way
+ * that leaves one extract goes on in its neighbour. What two extracts share comes once.
+ */
+export function* readFeatures(
+  extracts: Extract[],
+  nodes: NodeTable,
+  report: (line: string) => void,
+): Generator<Feature> {
+  const wayBlocks: { block: Block; extract: Extract }[] = [];
+  const relations = new Map<number, { tags: Tags; members: Member[] }>();
+  const memberRuns = new Map<number, Run[]>();
+
+  for (const extract of extracts) {
+    for (const block of withProgress(extract.blocks, `Reading ${basename(extract.file)}`, report)) {
+      const elements = readBlock<Element>(block);
+      if (elements.some(({ type }) => type === 'way')) wayBlocks.push({ block, extract });
+      for (const element of elements) {
+        const { id, tags } = element;
+        if (element.type === 'node' && nodes.find(id) < 0) {
+          const node = nodes.add({ lat: element.lat, lng: element.lon }, id);
+          if (tags) yield { type: 'node', tags, node };
+        } else if (element.type === 'relation' && tags && isWanted(tags)) {
+          const { members } = element;
+          if (members.length <= (relations.get(id)?.members.length ?? 0)) continue;
+          relations.set(id, { tags, members });
+          for (const { type, ref } of members) if (type === 'way') memberRuns.set(ref, []);
+        }
+      }
+    }
+  }
+
+  const isRepeat = repeatTest();
+  for (const { block, extract } of withProgress(wayBlocks, 'Joining up the ways', report)) {
+    for (const element of readBlock<Element>(block)) {
+      if (element.type !== 'way' || isRepeat(element.id, element.refs)) continue;
+      const { id, tags, refs } = element;
+      const { runs, cutAt } = knownStretches(refs.map(ref => nodes.find(ref)));
+      const earlier = memberRuns.get(id);
+      if (earlier && runs.flat().length > earlier.flat().length) memberRuns.set(id, runs);
+      if (tags && runs.length > 0) yield { type: 'way', id, tags, runs, cutAt, extract };
+    }
+  }
+
+  for (const { tags, members } of relations.values()) {
+    const runsOf = (...roles: string[]) =>
+      members
+        .filter(({ type, role }) => type === 'way' && roles.includes(role))
+        .flatMap(({ ref }) => memberRuns.get(ref)!);
+    const runs = runsOf('outer', '');
+    if (tags.type !== 'multipolygon') yield { type: 'restriction', tags, members };
+    else if (runs.length > 0) yield { type: 'multipolygon', tags, runs, holes: runsOf('inner') };
+  }
+}
+
+function isWanted({ type = '' }: Tags): boolean {
+  return ['multipolygon', 'restriction', 'restriction:motorcar'].includes(type);
+}
+
+/** Some tools shorten a way where they cut it. Two such copies differ, and both are needed. */
+function repeatTest(): (id: number, refs: number[]) => boolean {
+  const sums = new Map<number, number>();
+  return (id, refs) => {
+    const sum = refs.reduce((total, ref) => (total + ref) | 0, 0);
+    if (sums.get(id) === sum) return true;
+    sums.set(id, sum);
+    return false;
+  };
+}
+
+/** A missing node is -1. Joining the nodes on both sides of it would invent a road. */
+function knownStretches(nodes: number[]): Pick<Way, 'runs' | 'cutAt'> {
+  if (nodes.length > 1 && !nodes.includes(-1)) return { runs: [nodes], cutAt: [] };
+  const runs: Run[] = [[]];
+  for (const node of nodes) {
+    if (node < 0) runs.push([]);
+    else runs.at(-1)!.push(node);
+  }
+  return {
+    runs: runs.filter(run => run.length > 1),
+    cutAt: nodes.filter((node, at) => node >= 0 && (nodes[at - 1] === -1 || nodes[at + 1] === -1)),
+  };
+}

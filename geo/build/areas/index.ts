@@ -1,0 +1,113 @@
+import { join } from 'node:path';
+import type { Point } from '../../../domain/geometry';
+import { areaFiles } from '../../areaFiles';
+import { writeArrays } from '../../arrayFiles';
+import { writeJson } from '../../jsonFiles';
+import { lazy } from '../../lazy';
+import { boundsOf, type Area, type MapManifest } from '../../mapPack';
+import { isInside, type Border } from '../../places/border';
+import { indexPoints, nearestIn } from '../../places/pointIndex';
+import { gapM, toXy } from '../../routing/plane';
+import { openTerrain } from '../../routing/terrain';
+import { afloat } from '../../routing/water';
+import type { BuildContext } from '../../types';
+import { readBorder, readPlaces } from '../places';
+import { bytesIn, megabytes } from '../size';
+import { openExtracts, outsideNorway, type Extract } from './extracts';
+import { readFeatures } from './features';
+import { drawAreas } from './map';
+import { cornersOf, grown, overlapOf } from './map/box';
+import { MapSurvey } from './map/survey';
+import { NodeTable } from './nodes';
+import { refusal } from './pbf';
+import { listPlaces } from './places';
+import { PlaceSurvey } from './places/survey';
+import { buildGraph } from './roads';
+import { RoadSurvey } from './roads/survey';
+
+/** A quay this near the base's water, or the true coast, lies on it. */
+const WATERSIDE_M = 400;
+/** An area reaches at most this far beyond its streets, whatever its file says. */
+const OUTSKIRTS_DEGREES = 0.1;
+
+/** Comes first in a build, so that a bad extract is refused at once. */
+export function checkAreas({ areasDir, dataDir }: BuildContext): void {
+  openExtracts(areasDir, readBorder(dataDir));
+}
+
+/** Adds the streets, addresses and map of the operator's extracts to a pack that has the base. */
+export function buildAreas(context: BuildContext): void {
+  const border = readBorder(context.dataDir);
+  const extracts = openExtracts(context.areasDir, border);
+  const areas = extracts.length > 0 ? addAreas(extracts, border, context) : [];
+  if (areas.length === 0) context.report('Areas: none, so no streets or addresses (docs/areas.md)');
+  writeJson(join(context.outDir, 'app/map.json'), { areas } satisfies MapManifest);
+}
+
+function addAreas(extracts: Extract[], border: Border, context: BuildContext): Area[] {
+  const { dataDir, outDir, report } = context;
+  const files = areaFiles(outDir);
+  const nodes = new NodeTable();
+  const [roads, sites, map] = [new RoadSurvey(nodes), new PlaceSurvey(nodes), new MapSurvey(nodes)];
+
+  report(`Areas: ${extracts.length}`);
+  for (const feature of readFeatures(extracts, nodes, report)) {
+    for (const survey of [roads, sites, map]) survey.add(feature);
+  }
+  const areas = extracts.map(extract => areaOf(extract, roads, border));
+  writeJson(files.list, areas);
+
+  const graph = buildGraph(roads, areas);
+  writeArrays(files.graph, graph);
+  const km = graph.edgeLengthM.reduce((sum, metres) => sum + metres / 1000, 0);
+  report(`  Roads: ${Math.round(km)} km for cars, ${roads.restrictions.length} turn restrictions`);
+
+  const places = listPlaces(sites, {
+    bundled: readPlaces(dataDir),
+    isServed: point => isInside(border, point),
+    isNavigable: waterTest(map, outDir),
+  });
+  const { streets, houses, named } = places;
+  writeArrays(files.houses, houses);
+  writeJson(files.streets, streets);
+  writeJson(files.named, named);
+  const harbours = named.filter(({ kind }) => kind === 'harbour').length;
+  report(
+    `  Search: ${houses.lats.length} addresses, ${streets.length} streets, ` +
+      `${named.length - harbours} named places, ${harbours} harbours`,
+  );
+
+  const { tiles, bytes } = drawAreas(map, places, areas, context);
+  report(`  Map: ${tiles} tiles`);
+  report(
+    `  They add ${megabytes(bytes)} to the app and ${megabytes(bytesIn(files.dir))} to the functions`,
+  );
+  return areas;
+}
+
+function areaOf(extract: Extract, { roads, nodes }: RoadSurvey, border: Border): Area {
+  const streets = roads.filter(road => road.extract === extract && !road.rules.isFerry);
+  const corners = streets.flatMap(({ run }) => cornersOf(boundsOf(run.map(nodes.point))));
+  if (corners.length === 0) {
+    throw refusal(extract.file, 'holds no streets. It may be truncated, or filtered too hard.');
+  }
+  if (!corners.some(corner => isInside(border, corner))) throw outsideNorway(extract.file);
+
+  const bounds = boundsOf(corners);
+  const stated =
+    extract.statedBounds && overlapOf(extract.statedBounds, grown(bounds, OUTSKIRTS_DEGREES));
+  return { bounds: stated ?? bounds };
+}
+
+/** The water router would take a marina on a small lake for one on the nearest fjord. */
+function waterTest({ coast, nodes }: MapSurvey, packDir: string): (point: Point) => boolean {
+  const terrain = lazy(() => openTerrain(packDir));
+  const coastIndex = lazy(() => indexPoints(coast.flat().map(nodes.point)));
+  return point => {
+    const water = afloat(terrain().mesh, toXy(point));
+    if (!water) return false;
+    return (
+      gapM(water, toXy(point)) <= WATERSIDE_M || nearestIn(coastIndex(), point, WATERSIDE_M) >= 0
+    );
+  };
+}

@@ -1,0 +1,68 @@
+import { distanceM, type Point } from '../../../../domain/geometry';
+import type { HouseArrays, Street } from '../../../places/local';
+import type { Place } from '../../../places/place';
+import { wordsOf } from '../../../search/words';
+import { addTo } from '../groups';
+import { municipalityFinder } from './municipalities';
+import { listStreets } from './streets';
+import type { NamedPlace, PlaceSurvey } from './survey';
+
+/** A chain can have two cafés in one block, while two lists can put one district far apart. */
+const SAME_PLACE_M: Partial<Record<Place['kind'], number>> = {
+  restaurant: 60,
+  harbour: 150,
+  district: 2000,
+  village: 3000,
+};
+const USUALLY_SAME_M = 400;
+
+interface Surroundings {
+  bundled: Place[];
+  isServed(point: Point): boolean;
+  /** Whether the water router knows the water there. */
+  isNavigable(point: Point): boolean;
+}
+
+export interface AreaPlaces {
+  streets: Street[];
+  houses: HouseArrays;
+  named: (NamedPlace & Place)[];
+}
+
+export function listPlaces(
+  { addresses, places }: PlaceSurvey,
+  { bundled, isServed, isNavigable }: Surroundings,
+): AreaPlaces {
+  const municipalityOf = municipalityFinder(addresses, bundled);
+  const usable = places.filter(
+    place => isServed(place) && (place.kind !== 'harbour' || isNavigable(place)),
+  );
+  return {
+    ...listStreets(addresses, municipalityOf, isServed),
+    named: withoutRepeats(usable, bundled).map(place => ({
+      ...place,
+      municipality: municipalityOf(place),
+    })),
+  };
+}
+
+/** One place is often mapped both as a point and as a building, and may be bundled as well. */
+function withoutRepeats(places: NamedPlace[], bundled: Place[]): NamedPlace[] {
+  const keyOf = (name: string) => wordsOf(name).join('');
+  const known = new Map<string, Omit<Place, 'municipality'>[]>();
+  for (const place of bundled) {
+    const names = [place.name, place.name.replace(/ stasjon$/, ''), ...(place.aliases ?? [])];
+    for (const name of names) addTo(known, keyOf(name), place);
+  }
+
+  return [...places]
+    .sort((a, b) => b.size - a.size)
+    .filter(place => {
+      const isRepeat = [place.name, ...(place.aliases ?? [])]
+        .flatMap(name => known.get(keyOf(name)) ?? [])
+        .filter(other => (other.kind === 'harbour') === (place.kind === 'harbour'))
+        .some(other => distanceM(other, place) < (SAME_PLACE_M[place.kind] ?? USUALLY_SAME_M));
+      if (!isRepeat) addTo(known, keyOf(place.name), place);
+      return !isRepeat;
+    });
+}
