@@ -121,6 +121,6 @@ export const PICTURES = {
     fill('M28 123h233l-9 5H28z', DARK),
     WAKE,
   ),
-  cityBike: picture(...WHARF, PATH, ...bike('#0b7a5c', fill('M195 62h26l-4 18h-17z', TEAK))),
+  cityBike: picture(...SKERRIES, PATH, ...bike('#0b7a5c', fill('M195 62h26l-4 18h-17z', TEAK))),
   eBike: picture(...FJORD, PATH, ...bike(DARK, line('M167 104l17-17', '#f8c23c', 10))),
 };

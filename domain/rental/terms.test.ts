@@ -9,7 +9,12 @@ import {
 } from './terms';
 
 const scheduledFor = Date.parse('2027-06-10T12:00+02:00');
-const rental = { scheduledFor, endsAt: scheduledFor + 2 * HOUR, delay: null };
+const rental = {
+  scheduledFor,
+  endsAt: scheduledFor + 2 * HOUR,
+  delay: null,
+  paymentStatus: 'held',
+} as const;
 
 it('prices the hours, late hours and kept deposit as lines that add up', () => {
   expect(rentalFare({ perHourOre: 45_000 }, 3).totalOre).toBe(135_000);
@@ -27,6 +32,7 @@ it('charges for cancelling only after the start, and never a rider who was kept 
   expect(rentalCancelFeeOre(rental, scheduledFor)).toBe(0);
   expect(rentalCancelFeeOre(rental, scheduledFor + 1)).toBe(5000);
   expect(rentalCancelFeeOre({ ...rental, delay: 'over' }, scheduledFor + HOUR)).toBe(0);
+  expect(rentalCancelFeeOre({ ...rental, paymentStatus: 'needs_card' }, scheduledFor + 1)).toBe(0);
   expect(rentalCancelFeeOre(rental, rental.endsAt)).toBe(0);
 });
 

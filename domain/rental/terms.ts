@@ -29,14 +29,15 @@ export function rentalFare(
 }
 
 /**
- * Free until the start, and for a rider who was kept waiting. From its end, a rental that was
- * never collected lapses free, so cancelling cannot cost more than doing nothing.
+ * Free until the start, and for a rider who was kept waiting. A rental without a card, or never
+ * collected by its end, lapses free, and cancelling cannot cost more than doing nothing.
  */
 export function rentalCancelFeeOre(
-  { scheduledFor, endsAt, delay }: Pick<Rental, 'scheduledFor' | 'endsAt' | 'delay'>,
+  rental: Pick<Rental, 'scheduledFor' | 'endsAt' | 'delay' | 'paymentStatus'>,
   now: number,
 ): number {
-  return now <= scheduledFor || now >= endsAt || delay !== null ? 0 : CANCEL_FEE_ORE;
+  const excused = rental.delay !== null || rental.paymentStatus === 'needs_card';
+  return excused || now <= rental.scheduledFor || now >= rental.endsAt ? 0 : CANCEL_FEE_ORE;
 }
 
 export function handOverFrom({ scheduledFor }: Pick<Rental, 'scheduledFor'>): number {

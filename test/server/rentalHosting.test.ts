@@ -160,6 +160,17 @@ describe('return', () => {
     await expectEnded(server, { paymentStatus: 'paid' }, 4 * HOUR_ORE);
   });
 
+  it('that does not come is told to both sides, and then to the operator each day', async () => {
+    const server = await outAt('15:00');
+    for (const uid of ['kari', 'host']) {
+      expect(await server.all(`users/${uid}/notices`)).toContainEqual(
+        expect.objectContaining({ event: 'overdue' }),
+      );
+    }
+    await server.advance(2 * DAY);
+    expect(server.logged.filter(line => line.includes('over a day late'))).toHaveLength(2);
+  });
+
   it('cannot come before the hand-over', async () => {
     expect(await outcomeOf(takeBack(await bookedAt('13:00'), bookingId))).toBe('wrong_state');
   });

@@ -18,12 +18,13 @@ export function useVehicleFacts(vehicle: RentalVehicle): Fact[] {
   const { t } = useTranslation('rental');
   const format = useFormat();
   const { seats, lengthM, horsepower, electric, serviceCode } = vehicle;
+  const figure = (value: number): string => format.number(value, Number.isInteger(value) ? 0 : 1);
   const licence = licenceFor(vehicle);
 
   const facts: Fact[] = [{ icon: 'people-outline', label: t('vehicle.seats', { count: seats }) }];
-  if (lengthM) facts.push({ icon: 'resize-outline', label: `${format.number(lengthM, 1)} m` });
+  if (lengthM) facts.push({ icon: 'resize-outline', label: `${figure(lengthM)} m` });
   if (horsepower) {
-    const value = format.number(horsepower, Number.isInteger(horsepower) ? 0 : 1);
+    const value = figure(horsepower);
     facts.push({ icon: 'speedometer-outline', label: t('vehicle.horsepower', { value }) });
   }
   if (electric) facts.push({ icon: ELECTRIC, label: t('vehicle.electric') });

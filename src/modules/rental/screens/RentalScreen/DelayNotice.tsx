@@ -43,7 +43,7 @@ export function DelayNotice({ rental }: { rental: Rental }): ReactElement {
   );
 
   return (
-    <Column gap="sm">
+    <Column>
       <Headline
         rental={rental}
         title={t('delay.title', { name: bookedName(rental.vehicle) })}
