@@ -2,10 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_FOLDERS } from '../build/folders';
-import { openGeo } from '../open';
+import { openBase } from '../open';
 import { answer } from './answer';
 
-const geo = openGeo(DEFAULT_FOLDERS.outDir);
+const geo = openBase(DEFAULT_FOLDERS.outDir);
 const number = expect.any(Number);
 
 describe('a request', () => {

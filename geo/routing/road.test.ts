@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { distanceM, pathLengthM, shifted } from '../../domain/geometry';
 import { DEFAULT_FOLDERS } from '../build/folders';
 import { readPlaces } from '../build/places';
-import { openGeo } from '../open';
+import { openBase } from '../open';
 
-const geo = openGeo(DEFAULT_FOLDERS.outDir);
+const geo = openBase(DEFAULT_FOLDERS.outDir);
 const places = readPlaces(DEFAULT_FOLDERS.dataDir).filter(place => !place.foreign);
 const towns = places.filter(place => place.kind === 'town');
 const named = name => places.find(place => place.name === name) ?? expect.unreachable(`No ${name}`);

@@ -5,9 +5,9 @@ import { distanceM } from '../../domain/geometry';
 import { DEFAULT_FOLDERS } from '../build/folders';
 import { readHarbours } from '../build/places';
 import { readSea } from '../build/terrain';
-import { openGeo } from '../open';
+import { openBase } from '../open';
 
-const geo = openGeo(DEFAULT_FOLDERS.outDir);
+const geo = openBase(DEFAULT_FOLDERS.outDir);
 const harbours = readHarbours(DEFAULT_FOLDERS.dataDir);
 const at = (lat, lng) => ({ lat, lng });
 const AKER_BRYGGE = at(59.9102, 10.7295);

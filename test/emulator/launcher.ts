@@ -23,6 +23,8 @@ export interface EmulatorOptions {
   parallel?: boolean;
   /** Rebuilds and reloads the functions when their source changes. */
   watch?: boolean;
+  /** Hides the operator's extracts from the functions, so that tests get the same answers anywhere. */
+  withoutAreas?: boolean;
   /** Gets the functions' logs and the emulators' warnings. */
   onOutput?(line: string): void;
 }
@@ -80,11 +82,11 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
 
 async function buildFunctions(
   workDir: string,
-  { only, watch = false }: EmulatorOptions,
+  { only, watch, withoutAreas }: EmulatorOptions,
 ): Promise<(() => Promise<void>) | undefined> {
   if (!only.includes('functions')) return undefined;
   try {
-    return await buildDevFunctions(path.join(workDir, FUNCTIONS_FOLDER), { watch });
+    return await buildDevFunctions(path.join(workDir, FUNCTIONS_FOLDER), { watch, withoutAreas });
   } catch (error) {
     rmSync(workDir, { recursive: true });
     throw error;

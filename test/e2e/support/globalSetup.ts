@@ -1,4 +1,5 @@
 import { startStack } from '../../../dev/run/stack';
 import { startForTests } from '../../emulator/forTests';
 
-export default () => startForTests(() => startStack({ app: 'built', onOutput: console.log }));
+export default () =>
+  startForTests(() => startStack({ app: 'built', withoutAreas: true, onOutput: console.log }));
