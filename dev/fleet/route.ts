@@ -1,23 +1,28 @@
-import { bearing, between, distanceM, type Point } from '../../domain/geometry';
+import { bearing, between, distanceM, pathLengthM, type Point } from '../../domain/geometry';
+import { corners } from '../../domain/track';
 
 export interface Pose extends Point {
   heading: number;
 }
 
-/** `count` poses at even distances along a path. The last is the path's end. */
+/** How far a step may cut a bend: about half a street's width, or a share of a long step. */
+const STRAY = { metres: 8, shareOfStep: 0.1 };
+
+/**
+ * Some `count` poses along a path, ending at its end. The map glides straight from each to the
+ * next, so every corner gets one.
+ */
 export function stepsAlong(path: readonly Point[], count: number): Pose[] {
-  let totalM = 0;
-  const legs = path.flatMap((to, index) => {
-    const from = path[index - 1] ?? to;
-    const lengthM = distanceM(from, to);
-    totalM += lengthM;
-    return lengthM > 0 ? [{ from, to, lengthM, endM: totalM }] : [];
-  });
-  return Array.from({ length: count }, (_, step) => totalM * ((step + 1) / count)).flatMap(atM => {
-    const leg = legs.find(({ endM }) => endM >= atM);
-    if (!leg) return [];
-    const point = between(leg.to, leg.from, (leg.endM - atM) / leg.lengthM);
-    return [{ ...point, heading: bearing(leg.from, leg.to) }];
+  const stepM = pathLengthM(path) / count;
+  if (stepM === 0) return [];
+  const outline = corners(path, Math.max(STRAY.metres, STRAY.shareOfStep * stepM));
+  return outline.slice(1).flatMap((to, index) => {
+    const from = outline[index] ?? to;
+    const steps = Math.max(1, Math.floor(distanceM(from, to) / stepM));
+    return Array.from({ length: steps }, (_, step) => ({
+      ...between(to, from, 1 - (step + 1) / steps),
+      heading: bearing(from, to),
+    }));
   });
 }
 
