@@ -47,12 +47,13 @@ export function spotFinder(graph: StreetGraph): SpotFinder {
   return {
     kerbs,
     under: place => within(place, GPS_ERROR_M),
-    gates: Array.from(graph.gateLanes, lane => ({
-      ...bendAt(graph, lastBendOf(graph, lane)),
-      edge: edgeOf(lane),
-      share: isBackward(lane) ? 0 : 1,
-    })),
+    gates: Array.from(graph.gateLanes, lane => endOf(graph, lane)),
   };
+}
+
+export function endOf(graph: StreetGraph, lane: number): StreetSpot {
+  const { x, y } = bendAt(graph, lastBendOf(graph, lane));
+  return { x, y, edge: edgeOf(lane), share: isBackward(lane) ? 0 : 1 };
 }
 
 function nearestOn(graph: StreetGraph, edge: number, place: Xy): StreetSpot {

@@ -13,6 +13,8 @@ export interface Way {
   /** The nodes beyond which it goes on unseen. */
   cutAt: number[];
   extract: Extract;
+  /** An earlier extract has brought the same way. */
+  isRepeat: boolean;
 }
 
 export interface Restriction {
@@ -29,7 +31,7 @@ export type Feature =
 
 /**
  * Streams the extracts as one map, a block at a time. Every node is read before any way, so a way
- * that leaves one extract goes on in its neighbour. What two extracts share comes once.
+ * that leaves one extract goes on in its neighbour.
  */
 export function* readFeatures(
   extracts: Extract[],
@@ -59,15 +61,17 @@ export function* readFeatures(
     }
   }
 
-  const isRepeat = repeatTest();
+  const cameBefore = repeatTest();
   for (const { block, extract } of withProgress(wayBlocks, 'Joining up the ways', report)) {
     for (const element of readBlock<Element>(block)) {
-      if (element.type !== 'way' || isRepeat(element.id, element.refs)) continue;
+      if (element.type !== 'way') continue;
       const { id, tags, refs } = element;
       const { runs, cutAt } = knownStretches(refs.map(ref => nodes.find(ref)));
       const earlier = memberRuns.get(id);
       if (earlier && runs.flat().length > earlier.flat().length) memberRuns.set(id, runs);
-      if (tags && runs.length > 0) yield { type: 'way', id, tags, runs, cutAt, extract };
+      if (!tags || runs.length === 0) continue;
+      const isRepeat = extracts.length > 1 && cameBefore(id, refs);
+      yield { type: 'way', id, tags, runs, cutAt, extract, isRepeat };
     }
   }
 

@@ -4,7 +4,7 @@ import { areaFiles } from '../../areaFiles';
 import { writeArrays } from '../../arrayFiles';
 import { writeJson } from '../../jsonFiles';
 import { lazy } from '../../lazy';
-import { boundsOf, type Area, type MapManifest } from '../../mapPack';
+import type { Area, MapManifest } from '../../mapPack';
 import { isInside, type Border } from '../../places/border';
 import { indexPoints, nearestIn } from '../../places/pointIndex';
 import { gapM, toXy } from '../../routing/plane';
@@ -13,13 +13,12 @@ import { afloat } from '../../routing/water';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
 import { bytesIn, megabytes } from '../size';
-import { openExtracts, outsideNorway, type Extract } from './extracts';
+import { Coverage } from './coverage';
+import { openExtracts, type Extract } from './extracts';
 import { readFeatures } from './features';
 import { drawAreas } from './map';
-import { cornersOf, grown, overlapOf } from './map/box';
 import { MapSurvey } from './map/survey';
 import { NodeTable } from './nodes';
-import { refusal } from './pbf';
 import { listPlaces } from './places';
 import { PlaceSurvey } from './places/survey';
 import { buildGraph } from './roads';
@@ -27,8 +26,6 @@ import { RoadSurvey } from './roads/survey';
 
 /** A quay this near the base's water, or the true coast, lies on it. */
 const WATERSIDE_M = 400;
-/** An area reaches at most this far beyond its streets, whatever its file says. */
-const OUTSKIRTS_DEGREES = 0.1;
 
 /** Comes first in a build, so that a bad extract is refused at once. */
 export function checkAreas({ areasDir, dataDir }: BuildContext): void {
@@ -48,13 +45,16 @@ function addAreas(extracts: Extract[], border: Border, context: BuildContext): A
   const { dataDir, outDir, report } = context;
   const files = areaFiles(outDir);
   const nodes = new NodeTable();
+  const coverage = new Coverage(nodes, border);
   const [roads, sites, map] = [new RoadSurvey(nodes), new PlaceSurvey(nodes), new MapSurvey(nodes)];
 
   report(`Areas: ${extracts.length}`);
   for (const feature of readFeatures(extracts, nodes, report)) {
+    coverage.add(feature);
+    if (feature.type === 'way' && feature.isRepeat) continue;
     for (const survey of [roads, sites, map]) survey.add(feature);
   }
-  const areas = extracts.map(extract => areaOf(extract, roads, border));
+  const areas = extracts.map(extract => coverage.areaOf(extract));
   writeJson(files.list, areas);
 
   const graph = buildGraph(roads, areas);
@@ -83,20 +83,6 @@ function addAreas(extracts: Extract[], border: Border, context: BuildContext): A
     `  They add ${megabytes(bytes)} to the app and ${megabytes(bytesIn(files.dir))} to the functions`,
   );
   return areas;
-}
-
-function areaOf(extract: Extract, { roads, nodes }: RoadSurvey, border: Border): Area {
-  const streets = roads.filter(road => road.extract === extract && !road.rules.isFerry);
-  const corners = streets.flatMap(({ run }) => cornersOf(boundsOf(run.map(nodes.point))));
-  if (corners.length === 0) {
-    throw refusal(extract.file, 'holds no streets. It may be truncated, or filtered too hard.');
-  }
-  if (!corners.some(corner => isInside(border, corner))) throw outsideNorway(extract.file);
-
-  const bounds = boundsOf(corners);
-  const stated =
-    extract.statedBounds && overlapOf(extract.statedBounds, grown(bounds, OUTSKIRTS_DEGREES));
-  return { bounds: stated ?? bounds };
 }
 
 /** The water router would take a marina on a small lake for one on the nearest fjord. */

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import { between, distanceM, type Point } from '../../../../domain/geometry';
 import { boundsOf, contains, type Bounds } from '../../../mapPack';
-import { clipLeg, cornersOf, wayRound } from './box';
+import { clipLeg, cornersOf, wayRound } from '../box';
 
 const isRing = (line: Point[]) => line[0] === line.at(-1);
 

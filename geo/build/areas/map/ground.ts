@@ -2,7 +2,7 @@ import { distanceM, type Point } from '../../../../domain/geometry';
 import { boundsOf, contains, type Area, type Bounds, type StreetLayer } from '../../../mapPack';
 import { isClosed, type NodeTable, type Run } from '../nodes';
 import { joinRuns } from '../rings';
-import { cornersOf, grown, overlapOf, quartersOf } from './box';
+import { cornersOf, grown, overlapOf, quartersOf } from '../box';
 import { Coast } from './coast';
 import type { MapSurvey, Shape } from './survey';
 

@@ -17,7 +17,7 @@ import { addTo } from '../groups';
 import type { NodeTable, Run } from '../nodes';
 import type { AreaPlaces } from '../places';
 import { withProgress } from '../progress';
-import { overlapOf } from './box';
+import { overlapOf } from '../box';
 import { groundShapes } from './ground';
 import type { MapSurvey, Shape } from './survey';
 

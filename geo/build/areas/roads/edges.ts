@@ -1,4 +1,4 @@
-import { pathLengthM } from '../../../../domain/geometry';
+import { pathLengthM, type Point } from '../../../../domain/geometry';
 import { edgeOf, isBackward, reverseOf } from '../../../streets/graph';
 import { addTo } from '../groups';
 import type { Passage } from './rules';
@@ -14,7 +14,7 @@ export class Layout {
   readonly edges: Edge[];
   private readonly lanesByNode = new Map<number, number[]>();
 
-  constructor(survey: RoadSurvey) {
+  constructor(private readonly survey: RoadSurvey) {
     this.edges = splitAtJunctions(survey);
     for (let lane = 0; lane < this.laneCount; lane++) {
       addTo(this.lanesByNode, this.nodeOn(lane, 0), lane);
@@ -38,6 +38,10 @@ export class Layout {
   /** Counts in the lane's direction. A negative index counts from its end. */
   nodeOn(lane: number, index: number): number {
     return this.edge(lane).run.at(isBackward(lane) ? -1 - index : index)!;
+  }
+
+  pointOn(lane: number, index: number): Point {
+    return this.survey.nodes.point(this.nodeOn(lane, index));
   }
 
   /** How many edges meet at the lane's end, its own included. */

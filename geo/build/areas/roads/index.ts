@@ -26,7 +26,7 @@ export function buildGraph(survey: RoadSurvey, areas: Area[]): StreetGraph {
       layout.edges,
       ({ rules }) => (rules.canStop ? EDGE.canStop : 0) | (rules.isMain ? EDGE.isMain : 0),
     ),
-    edgeNetwork: findNetworks(layout, turns),
+    edgeNetwork: findNetworks(layout, turns, areas),
     laneSeconds: Float32Array.from(lanes, lane => drivingS(survey, layout, lane)),
     gateLanes: lanes.filter(lane => endsAtGate(survey, layout, areas, lane)),
   };
@@ -42,7 +42,7 @@ function drivingS({ signals }: RoadSurvey, layout: Layout, lane: number): number
 function endsAtGate(survey: RoadSurvey, layout: Layout, areas: Area[], lane: number): boolean {
   const node = layout.nodeOn(lane, -1);
   if (survey.cuts.has(node)) return true;
-  const point = survey.nodes.point(node);
+  const point = layout.pointOn(lane, -1);
   const justEnds = layout.armsAfter(lane) === 1 && !survey.pathEnds.has(node);
   // An extract cut along a county border has no straight edge, but main roads do not just end.
   return layout.edge(lane).rules.isMain

@@ -1,5 +1,5 @@
+import { contains, type Area } from '../../../mapPack';
 import { edgeOf, type Turns } from '../../../streets/graph';
-import type { Extract } from '../extracts';
 import type { Layout } from './edges';
 
 /** With this much lane, streets that are cut off from the rest are a town of their own. */
@@ -9,7 +9,7 @@ const OWN_NETWORK_M = 40_000;
  * For each edge, the number of the network in which a car can both reach it and leave it. Scraps
  * get 0: a yard behind a barrier, or a street that joins the rest only outside the extract.
  */
-export function findNetworks(layout: Layout, turns: Turns): Uint16Array {
+export function findNetworks(layout: Layout, turns: Turns, areas: Area[]): Uint16Array {
   const components = strongComponents(turns);
   const lengthsM = new Float64Array(components.length);
   const sizes = new Uint32Array(components.length);
@@ -19,12 +19,13 @@ export function findNetworks(layout: Layout, turns: Turns): Uint16Array {
   });
   const circuitM = (component: number) => (sizes[component]! > 1 ? lengthsM[component]! : 0);
 
-  const largest = new Map<Extract, number>();
+  const largest = new Map<Area, number>();
   components.forEach((component, state) => {
-    const { extract } = layout.edge(turns.stateLane[state]!);
-    const best = largest.get(extract);
-    if (circuitM(component) > (best === undefined ? 0 : circuitM(best))) {
-      largest.set(extract, component);
+    for (const area of areas) {
+      const best = largest.get(area);
+      if (circuitM(component) <= (best === undefined ? 0 : circuitM(best))) continue;
+      if (contains(area.bounds, layout.pointOn(turns.stateLane[state]!, 0)))
+        largest.set(area, component);
     }
   });
 

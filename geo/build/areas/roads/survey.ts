@@ -1,6 +1,5 @@
 import { pathLengthM } from '../../../../domain/geometry';
 import { DRIVING } from '../../../routing/ways';
-import type { Extract } from '../extracts';
 import type { Feature, Restriction, Way } from '../features';
 import type { NodeTable, Run } from '../nodes';
 import {
@@ -19,7 +18,6 @@ export interface Road {
   wayId: number;
   run: Run;
   rules: RoadRules;
-  extract: Extract;
 }
 
 /** Gathers what the extracts say about driving. */
@@ -44,16 +42,16 @@ export class RoadSurvey {
     if (feature.tags.highway === 'traffic_signals') this.signals.add(feature.node);
   }
 
-  private addStreet({ id, tags, runs, cutAt, extract }: Way): void {
+  private addStreet({ id, tags, runs, cutAt }: Way): void {
     const rules = streetRules(tags);
     for (const run of runs) {
-      if (rules) this.roads.push({ wayId: id, run, rules, extract });
+      if (rules) this.roads.push({ wayId: id, run, rules });
       else this.pathEnds.add(run[0]!).add(run.at(-1)!);
     }
     if (rules && tags.highway !== 'service') for (const node of cutAt) this.cuts.add(node);
   }
 
-  private addFerry({ id, tags, runs, cutAt, extract }: Way): void {
+  private addFerry({ id, tags, runs, cutAt }: Way): void {
     const [run = []] = runs;
     const seconds = statedSeconds(tags);
     const kmh = seconds
@@ -61,7 +59,7 @@ export class RoadSurvey {
       : DRIVING.ferry.countryKmh;
     const rules = ferryRules(tags, kmh);
     if (!rules) return;
-    if (cutAt.length === 0) this.roads.push({ wayId: id, run, rules, extract });
+    if (cutAt.length === 0) this.roads.push({ wayId: id, run, rules });
     // Half a crossing leads nowhere, so the streets end at its quay.
     else for (const node of runs.flat()) this.cuts.add(node);
   }

@@ -92,16 +92,16 @@ function turnBetween(
   const entersLocalRoad = !isLocal(lane) && (isLocal(next) || barrier === 'local');
   const boards = layout.edge(next).rules.isFerry && !rules.isFerry;
   return {
-    delayS: boards ? FERRY_WAIT_S : corneringS(survey, layout, lane, next),
+    delayS: boards ? FERRY_WAIT_S : corneringS(layout, lane, next),
     reluctanceS: entersLocalRoad ? RELUCTANCE_S.enterLocalRoad : 0,
   };
 }
 
-function corneringS({ nodes }: RoadSurvey, layout: Layout, lane: number, next: number): number {
+function corneringS(layout: Layout, lane: number, next: number): number {
   if (layout.armsAfter(lane) < 3) return 0;
-  const corner = nodes.point(layout.nodeOn(lane, -1));
-  const before = bearing(nodes.point(layout.nodeOn(lane, -2)), corner);
-  const after = bearing(corner, nodes.point(layout.nodeOn(next, 1)));
+  const corner = layout.pointOn(lane, -1);
+  const before = bearing(layout.pointOn(lane, -2), corner);
+  const after = bearing(corner, layout.pointOn(next, 1));
   const clockwise = ((after - before + 540) % 360) - 180;
   if (Math.abs(clockwise) <= STRAIGHT_ON_DEGREES) return 0;
   return clockwise > 0 ? DELAY_S.right : DELAY_S.left;

@@ -1,5 +1,5 @@
-import { between, type Point } from '../../../../domain/geometry';
-import type { Bounds } from '../../../mapPack';
+import { between, type Point } from '../../../domain/geometry';
+import type { Bounds } from '../../mapPack';
 
 /** Far below the centimetre that OpenStreetMap keeps, and far above rounding errors. */
 const ON_EDGE_DEGREES = 1e-11;
