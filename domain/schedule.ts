@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from './time';
 
 export const MIN_AHEAD_MS = 30 * MINUTE;
-export const MAX_AHEAD_MS = 30 * DAY;
+const MAX_AHEAD_MS = 30 * DAY;
 /** A scheduled ride looks for its driver this long before its time. */
 export const SEARCH_LEAD_MS = 15 * MINUTE;
 

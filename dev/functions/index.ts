@@ -20,7 +20,6 @@ delete process.env.K_SERVICE;
 const platform = platformServices();
 const { db } = platform;
 const standIns = {
-  payments: paymentStandIn(storedPaymentBook(db)),
   push: recordingPushSender(db),
   mailer: smtpMailer({
     url: `smtp://${HOST}:${PORTS.smtp}`,
@@ -32,7 +31,8 @@ const standIns = {
 };
 
 async function services(): Promise<Services> {
-  return { ...platform, ...standIns, clock: await storedClock(db) };
+  const [clock, book] = await Promise.all([storedClock(db), storedPaymentBook(db)]);
+  return { ...platform, ...standIns, clock, payments: paymentStandIn(book) };
 }
 
 async function anyJobRunning({ clock }: Services): Promise<boolean> {

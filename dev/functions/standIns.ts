@@ -27,12 +27,14 @@ export async function storedClock(db: Firestore): Promise<Clock> {
   return { now: () => Date.now() + Math.round(offsetMs) };
 }
 
-export function storedPaymentBook(db: Firestore): PaymentBook {
+/** Follows the payment plan that is stored at this moment. */
+export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
   const plan = db.doc(DEV_PAYMENT_PLAN);
+  const planned = await plan.get();
   const calls = db.collection(DEV_PAYMENT_CALLS);
   return {
     async nextOutcome(action) {
-      if (!(await plan.get()).get(action)?.length) return 'approve';
+      if (!planned.get(action)?.length) return 'approve';
       return db.runTransaction(async tx => {
         const [next = 'approve', ...later]: PaymentOutcome[] =
           (await tx.get(plan)).get(action) ?? [];

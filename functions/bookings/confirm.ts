@@ -43,7 +43,7 @@ export type Draft<B extends Booking> = Omit<
 >;
 
 export interface ConfirmSteps<B extends Booking> {
-  /** Checks the request and prices it, outside any transaction. */
+  /** Checks the request and prices it. Its reads are no part of the transaction. */
   draft(ridersOpenBookings: Promise<Booking[]>): Promise<Draft<B>>;
   /** Takes the booking's locks, without reading. The subject's `afterAbandon` gives them up. */
   reserve(work: Work, booking: B): void;
@@ -87,7 +87,7 @@ export async function confirmBooking<B extends Booking>(
   const { uid: riderId } = caller;
   const { bookingId: id, paymentMethodId } = request;
   // A refusal waits until we know that this is no repeat, which its own booking could block.
-  const [draft] = await Promise.allSettled([checkedDraft(services, caller, request, steps)]);
+  const drafting = Promise.allSettled([checkedDraft(services, caller, request, steps)]);
 
   const bill = await transact(services, async (work): Promise<Bill> => {
     const { db, tx, now } = work;
@@ -97,6 +97,7 @@ export async function confirmBooking<B extends Booking>(
       db.doc(`users/${riderId}`),
       ...cardRefs(db, riderId, paymentMethodId),
     );
+    const [draft] = await drafting;
     const existing = bookingIn(bookingDocument);
     const ledger = ledgerIn(ledgerDocument, existing ?? { id, riderId });
     const user = userDocument?.data() as User | undefined;
