@@ -11,6 +11,7 @@ import { runJob, sweep } from '../../functions/jobs/runner';
 import { cardVendor, type PaymentService } from '../../functions/payments/paymentService';
 import { TestServer } from '../server/harness/server';
 import { chance, pick, roll, weighted } from './dice';
+import { ReadLocks } from './readLocks';
 import { Timeline } from './timeline';
 
 /** On each side of every commit and outside call. */
@@ -33,6 +34,7 @@ export class FaultyServer extends TestServer {
   outage: Span = { from: 0, until: 0 };
 
   private readonly uncommitted = new WeakMap<Transaction, Booking[]>();
+  private readonly readLocks = new ReadLocks();
   private readonly badSpells = new Map<string, PaymentOutcome[]>();
   private readonly bounces = new Map<string, number>();
   private readonly sweeps = new Set<number>();
@@ -76,7 +78,10 @@ export class FaultyServer extends TestServer {
       afterChange: ({ tx }, _before, after) => this.uncommitted.get(tx)?.push(after),
     };
     const runTransaction: Firestore['runTransaction'] = change =>
-      step('a commit', () => this.commit(change));
+      step('a commit', async () => {
+        if (chance(0.02)) await this.tryInVain(change);
+        return this.commit(change);
+      });
 
     return {
       ...sound,
@@ -99,14 +104,26 @@ export class FaultyServer extends TestServer {
 
   private async commit<Result>(change: (tx: Transaction) => Promise<Result>): Promise<Result> {
     let versions: Booking[] = [];
-    const result = await this.db.runTransaction(tx => {
-      this.uncommitted.set(tx, (versions = []));
-      return change(tx);
-    });
+    let unlock = () => {};
+    const result = await this.db
+      .runTransaction(tx => {
+        unlock();
+        unlock = this.readLocks.guard(tx);
+        this.uncommitted.set(tx, (versions = []));
+        return change(tx);
+      })
+      .finally(() => unlock());
     for (const booking of versions) {
       this.history.set(booking.id, [...(this.history.get(booking.id) ?? []), booking]);
     }
     return result;
+  }
+
+  /** A try that loses to another transaction, and must leave no trace in the next. */
+  private async tryInVain(change: (tx: Transaction) => Promise<unknown>): Promise<void> {
+    this.count('fault: transaction retried');
+    const lose = () => Promise.reject(new Error('Aborted.'));
+    await Promise.allSettled([this.commit(tx => change(tx).then(lose))]);
   }
 
   private moodyBank(bank: PaymentService, step: Step): PaymentService {
