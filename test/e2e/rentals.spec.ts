@@ -1,0 +1,206 @@
+import type { Page } from '@playwright/test';
+import { RENTAL_TARIFFS } from '../../dev/sample/rentals';
+import { rentalSchema } from '../../domain/booking';
+import { formats } from '../../domain/format';
+import { addDays, dayOf, HOUR, MINUTE, norwegianClock, stepsOn } from '../../domain/time';
+import { expect, setOffline, test } from './fixtures';
+import { button, shown } from './support/ride';
+import type { World } from './support/world';
+
+const { money } = formats.en;
+const { boat_rental: BOAT, yacht_rental: YACHT, bike_rental: BIKE } = RENTAL_TARIFFS;
+/** The sample station with a single boat, Friaren. */
+const GEIRANGER = { position: { lat: 62.1, lng: 7.206 } };
+
+const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
+const inSheet = (page: Page, name: string | RegExp) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+const sees = (page: Page, text: string) => expect(shown(page, text)).toBeVisible();
+
+async function browse(world: World, options?: Parameters<World['open']>[1]) {
+  const page = await world.open(await world.rider(), options);
+  await page.getByRole('tab', { name: 'Rentals' }).click();
+  return page;
+}
+
+async function hostsPhone(world: World) {
+  const page = await world.open(await world.host());
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Switch to driver mode').click();
+  await expect(page.getByRole('tab', { name: 'Trips' })).toBeHidden();
+  await page.getByRole('tab', { name: 'Rentals' }).click();
+  return page;
+}
+
+/** Resolves to the pickup code. */
+async function confirm(page: Page) {
+  await button(page, 'Confirm').click();
+  return page.getByTestId('pickup-code').innerText();
+}
+
+async function rentals({ db }: World) {
+  const { docs } = await db.collection('bookings').where('kind', '==', 'rental').get();
+  return docs.map(document => rentalSchema.parse(document.data()));
+}
+
+// Every test begins at 10:05, so the first start on offer is 10:30.
+test.beforeEach(async ({ world }) => {
+  const now = await world.now();
+  const ten = stepsOn(addDays(dayOf(now), 1), HOUR).find(at => norwegianClock(at).hour() === 10)!;
+  await world.advanceClock(ten + 5 * MINUTE - now);
+});
+
+test('check 9: a boat for 3 h costs three times the hourly price, and an overlap is refused', async ({
+  world,
+}) => {
+  const [first, second] = [await browse(world, GEIRANGER), await browse(world, GEIRANGER)];
+  await button(first, /^Friaren/).click();
+  await button(first, 'Hours: more').click();
+  await sees(first, money(BOAT.perHourOre * 3));
+  await sees(first, `Back by 13:30 · ${money(BOAT.depositOre)} deposit`);
+  await button(second, /^Friaren/).click();
+  await expect(button(second, 'Confirm')).toBeEnabled();
+
+  // The second rider taps Confirm too, and their request is the slower.
+  const held = new Promise<() => Promise<void>>(resolve => {
+    void second.route('**/confirmRental', route => resolve(() => route.continue()), { times: 1 });
+  });
+  await button(second, 'Confirm').click();
+  const release = await held;
+  await confirm(first);
+  await release();
+
+  await sees(second, 'Someone just booked Friaren');
+  expect(await rentals(world)).toMatchObject([
+    { state: 'confirmed', rentalHours: 3, quoteOre: BOAT.perHourOre * 3 },
+  ]);
+
+  await inSheet(second, 'Move to: Today, 13:30').click();
+  await button(second, /^Today, 13:30/).click();
+  await expect(radio(second, '13:00')).toBeDisabled();
+  await button(second, 'Done').click();
+  await confirm(second);
+  expect(await rentals(world)).toHaveLength(2);
+});
+
+test('a boat goes out with its code, is extended, and comes back with the deposit released', async ({
+  world,
+}) => {
+  const rider = await browse(world);
+  await button(rider, /^Terna/).click();
+  const code = await confirm(rider);
+
+  const host = await hostsPhone(world);
+  await button(host, 'Hand over').click();
+  await host.getByLabel('Pickup code').fill(code === '0000' ? '0001' : '0000');
+  await inSheet(host, 'Hand over').click();
+  await sees(host, 'That is not the code');
+  await host.getByLabel('Pickup code').fill(code);
+  await inSheet(host, 'Hand over').click();
+
+  await sees(rider, 'Return by: Today, 12:30');
+  await button(rider, 'Extend').click();
+  await inSheet(rider, 'Add 1 hour').click();
+  await sees(rider, 'Return by: Today, 13:30');
+
+  await button(host, 'Take back').click();
+  await inSheet(host, 'Complete return').click();
+  await sees(rider, `Deposit released${money(BOAT.depositOre)}`);
+  await sees(rider, `Total${money(BOAT.perHourOre * 3)}`);
+  await sees(rider, 'Receipt sent');
+});
+
+test('a yacht needs a licence, and the rider sees why part of the deposit was kept', async ({
+  world,
+}) => {
+  const rider = await browse(world);
+  await radio(rider, /^Yacht/).click();
+  await button(rider, /^Solgang/).click();
+  await button(rider, 'Confirm').click();
+  await sees(rider, 'This boat has a licence requirement');
+  await radio(rider, 'I have a boating licence').click();
+  const code = await confirm(rider);
+
+  const host = await hostsPhone(world);
+  await button(host, 'Hand over').click();
+  await host.getByLabel('Pickup code').fill(code);
+  await host.getByRole('checkbox', { name: /boating licence/ }).click();
+  await inSheet(host, 'Hand over').click();
+  await button(host, 'Take back').click();
+  await host.getByRole('checkbox', { name: /Keep part/ }).click();
+  await host.getByLabel('Amount in NOK').fill('1 200,-');
+  await host.getByLabel('Reason').fill('Lost a fender');
+  await inSheet(host, 'Complete return').click();
+
+  await sees(rider, 'Lost a fender');
+  await sees(rider, `Deposit released${money(YACHT.depositOre - 120_000)}`);
+  expect(await rentals(world)).toMatchObject([
+    { state: 'completed', finalOre: YACHT.perHourOre * 2 + 120_000 },
+  ]);
+});
+
+test('a bike is found without location, goes out on an ID check and comes back late', async ({
+  world,
+}) => {
+  const rider = await browse(world, { locationPermission: 'denied' });
+  await radio(rider, /^Bike/).click();
+  await button(rider, 'Choose a station').click();
+  await rider.getByLabel('Search by name or town').fill('flaam');
+  await button(rider, /^Flåm kai/).click();
+  await button(rider, /^Buddy M1, 4 available/).click();
+  await confirm(rider);
+
+  const host = await hostsPhone(world);
+  await button(host, 'Hand over').click();
+  await radio(host, 'ID check').click();
+  await host.getByRole('checkbox', { name: /photo ID/ }).click();
+  await inSheet(host, 'Hand over').click();
+  await sees(rider, 'Time left');
+
+  await world.advanceClock(3 * HOUR);
+  await sees(rider, 'Come back now');
+  await expect(host.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await button(host, 'Take back').click();
+  await inSheet(host, 'Late hours to add: more').click();
+  await inSheet(host, 'Complete return').click();
+  await sees(rider, 'Late return');
+  await sees(rider, `Total${money(BIKE.perHourOre * 3)}`);
+});
+
+test('a Confirm whose reply is lost is one booking, with its code at hand offline, and cancels free', async ({
+  world,
+}) => {
+  const rider = await browse(world);
+  await button(rider, /^Terna/).click();
+  const sentIds: string[] = [];
+  rider.on('request', request => {
+    if (request.method() === 'POST' && request.url().endsWith('/confirmRental')) {
+      sentIds.push(request.postDataJSON().data.bookingId);
+    }
+  });
+  await world.controls.planPayments({ authorise: ['approve', 'decline'] });
+  await button(rider, 'Confirm').click();
+  await sees(rider, 'declined for the deposit');
+
+  await rider.route('**/confirmRental', route => route.abort(), { times: 1 });
+  await inSheet(rider, 'Confirm').click();
+  await sees(rider, 'No answer yet');
+  await rider.route('**/confirmRental', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await inSheet(rider, 'Try again').click();
+  const code = await rider.getByTestId('pickup-code').innerText();
+
+  await setOffline(rider, true);
+  await rider.reload();
+  await rider.getByRole('tab', { name: 'Trips' }).click();
+  await button(rider, /Boat rental/).click();
+  await expect(rider.getByTestId('pickup-code')).toHaveText(code);
+
+  await setOffline(rider, false);
+  await button(rider, 'Cancel rental').click();
+  await inSheet(rider, 'Cancel for free').click();
+  await sees(rider, 'You were not charged');
+  expect(await rentals(world)).toMatchObject([{ state: 'cancelled_by_rider', finalOre: 0 }]);
+  expect(sentIds).toEqual(Array(3).fill(sentIds[0]));
+});
