@@ -45,3 +45,14 @@ export function press(label) {
 export function type(label, text) {
   return settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
+
+/** Everything that `change` made React render anew, each as the names of the components around it. */
+export async function renderedBy(change) {
+  const everything = () => screen.UNSAFE_root.findAll(() => true);
+  const before = new Set(everything().map(node => node.props));
+  await act(async () => change());
+  const names = node => (node ? [node.type.name, ...names(node.parent)] : []);
+  return everything()
+    .filter(node => !before.has(node.props))
+    .map(node => names(node.parent));
+}

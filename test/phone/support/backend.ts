@@ -2,7 +2,8 @@
 // and queries are right is for the tests against the emulators to say.
 
 const documents = new Map();
-const listeners = new Set();
+/** Each with the path of its document or collection. */
+const listeners = new Map();
 const replies = {};
 
 export const UID = 'kari';
@@ -12,7 +13,9 @@ export const backend = {
   /** Takes documents by path. */
   put(changes) {
     for (const [path, data] of Object.entries(changes)) documents.set(path, data);
-    listeners.forEach(listener => listener());
+    for (const [listener, watched] of listeners) {
+      if (Object.keys(changes).some(path => path.startsWith(watched))) listener();
+    }
   },
   get: path => documents.get(path),
   /** Takes results by command. */
@@ -56,7 +59,7 @@ export const firestore = {
   updateDoc: write,
   onSnapshot(target, _options, onNext) {
     const listener = () => listeners.has(listener) && onNext(snapshotOf(target));
-    listeners.add(listener);
+    listeners.set(listener, target.path);
     void Promise.resolve().then(listener);
     return () => listeners.delete(listener);
   },
