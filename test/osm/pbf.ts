@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import type { Element, Tags } from '../../geo/build/areas/pbf';
+import type { Element } from '../../geo/build/areas/pbf';
 import type { Bounds } from '../../geo/mapPack';
 
 // The field numbers are those of fileformat.proto and osmformat.proto.

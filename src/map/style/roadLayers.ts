@@ -59,8 +59,10 @@ export function roadLayers(
 }
 
 function byClass(valueOf: (kind: RoadClass) => string | number): ExpressionSpecification {
-  const cases = ROAD_CLASSES.flatMap(kind => [kind, valueOf(kind)]);
-  return ['match', ['get', 'kind'], ...cases.concat(valueOf('street'))] as ExpressionSpecification;
+  // The type of a match expression requires its first case to be explicit.
+  const [first, ...others] = ROAD_CLASSES;
+  const otherCases = others.flatMap(kind => [kind, valueOf(kind)]);
+  return ['match', ['get', 'kind'], first, valueOf(first), ...otherCases, valueOf('street')];
 }
 
 function width(withEdge: boolean): ExpressionSpecification {
