@@ -1,5 +1,5 @@
 import { Filter, type Query } from 'firebase-admin/firestore';
-import { geohashQueryBounds } from 'geofire-common';
+import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
 import { POSITION_FRESH_MS } from '../../domain/dispatch';
 import { driverStatusSchema, type DriverStatus, type ServiceCode } from '../../domain/fleet';
 import type { Point } from '../../domain/geometry';
@@ -26,9 +26,20 @@ export async function lastPosition(
   );
 }
 
+/** Merges ranges that overlap or touch, so that no document matches two of them. */
+export function mergeRanges(ranges: readonly GeohashRange[]): GeohashRange[] {
+  const merged: GeohashRange[] = [];
+  for (const [first, last] of [...ranges].sort(([a], [b]) => (a < b ? -1 : 1))) {
+    const previous = merged.at(-1);
+    if (!previous || previous[1] < first) merged.push([first, last]);
+    else if (previous[1] < last) previous[1] = last;
+  }
+  return merged;
+}
+
 function cellsAround(centres: Point[], radiusM: number): Filter[] {
   const ranges = centres.flatMap(({ lat, lng }) => geohashQueryBounds([lat, lng], radiusM));
-  return [...new Map(ranges.map(range => [range.join(), range])).values()].map(([first, last]) =>
+  return mergeRanges(ranges).map(([first, last]) =>
     Filter.and(Filter.where('geohash', '>=', first), Filter.where('geohash', '<=', last)),
   );
 }
@@ -51,8 +62,7 @@ export async function driversAround(
 
   const answers = await Promise.all(queries.map(query => query.get()));
   const now = services.clock.now();
-  const fresh = answers
+  return answers
     .flatMap(answer => allChecked(services, driverStatusSchema, answer))
     .filter(status => isFresh(status, now));
-  return [...new Map(fresh.map(status => [status.driverId, status])).values()];
 }
