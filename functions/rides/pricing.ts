@@ -4,7 +4,7 @@ import type { RideCode, ServiceType } from '../../domain/fleet';
 import { distanceM, encodePath, type Point } from '../../domain/geometry';
 import type { Stop } from '../../domain/places';
 import type { NearbyQuay, RideOption } from '../../domain/quote';
-import type { Geo, Route } from '../../geo/types';
+import type { Geo, RoadOptions, Route } from '../../geo/types';
 import { activeTariffs } from '../core/fleet';
 import type { Services } from '../core/services';
 import { nearestQuay } from './quays';
@@ -28,8 +28,11 @@ export function routeBy(
   { code, waterOnly }: ServiceType,
   from: Point,
   to: Point,
+  options?: RoadOptions,
 ): Route | null {
-  return waterOnly ? geo.water(from, to, code === 'yacht' ? 'yacht' : 'boat') : geo.road(from, to);
+  return waterOnly
+    ? geo.water(from, to, code === 'yacht' ? 'yacht' : 'boat')
+    : geo.road(from, to, options);
 }
 
 function rowOf({ code, capacity }: ServiceType): Pick<RideOption, 'serviceCode' | 'capacity'> {

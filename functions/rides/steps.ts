@@ -89,7 +89,8 @@ export async function completeTrip(
     ride,
     ride.state === 'in_progress' ? track : [],
     services.clock.now(),
-    (from, to) => routeBy(services.geo(), ride.tariff, from, to)?.distanceM ?? null,
+    (from, to) =>
+      routeBy(services.geo(), ride.tariff, from, to, { underWay: true })?.distanceM ?? null,
   );
   return takeStep(services, caller, bookingId, 'completed', () => fare);
 }
