@@ -2,17 +2,20 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { SECOND } from '../../domain/time';
 import type { Services } from '../../functions/core/services';
+import type { Trigger } from '../../functions/core/subject';
 import { defineFunctions } from '../../functions/firebase/define';
 import { platformServices } from '../../functions/firebase/platform';
 import { jobsIn } from '../../functions/jobs/job';
 import { sweep } from '../../functions/jobs/runner';
 import { smtpMailer } from '../../functions/mail/mailer';
+import { validationTriggers } from '../../functions/operator';
+import { triggers } from '../../functions/subjects';
 import { HOST, PORTS, REGION } from '../../test/emulator/ports';
 import { paymentStandIn } from './paymentStandIn';
 import { recordingPushSender, SAMPLE_SELLER, storedClock, storedPaymentBook } from './standIns';
 
 /** How long to wait for jobs that another worker is running. */
-const PATIENCE_MS = 20 * SECOND;
+const JOB_WAIT_TIMEOUT_MS = 20 * SECOND;
 
 // With this set, Google's libraries believe that they are in the cloud and call its metadata server.
 delete process.env.K_SERVICE;
@@ -39,16 +42,32 @@ async function anyJobRunning({ clock }: Services): Promise<boolean> {
   return !(await jobsIn(db).where('leasedUntil', '>', clock.now()).limit(1).get()).empty;
 }
 
+/** Production retries a failed trigger. The emulator kills the worker, with its calls in flight. */
+function addRetry({ collection, run }: Trigger): Trigger {
+  return {
+    collection,
+    run: (current, id) =>
+      run(current, id)
+        .catch(() => run(current, id))
+        .catch(error => current.log.error(`The trigger on ${collection}/${id} failed.`, error)),
+  };
+}
+
+// validationListener.ts replaces the validation triggers.
+const emulatedTriggers = triggers
+  .filter(([name]) => !(name in validationTriggers))
+  .map(([name, trigger]): [string, Trigger] => [name, addRetry(trigger)]);
+
 const region = REGION;
 module.exports = {
-  ...defineFunctions({ region, services }),
+  ...defineFunctions({ region, services }, emulatedTriggers),
 
   sweepJobs: onRequest({ region }, async (_request, response) => {
     await sweep(await services());
     response.sendStatus(204);
   }),
   runDueJobs: onRequest({ region }, async (_request, response) => {
-    const giveUpAt = Date.now() + PATIENCE_MS;
+    const giveUpAt = Date.now() + JOB_WAIT_TIMEOUT_MS;
     // Twice in a row, since another worker may finish a job and enqueue one between the two looks.
     for (let quiet = 0; quiet < 2 && Date.now() < giveUpAt;) {
       const current = await services();

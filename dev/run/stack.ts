@@ -9,6 +9,7 @@ import { requireFreePorts } from '../../test/emulator/prerequisites';
 import { adminDb, stackMarker } from '../admin';
 import { startFleet } from '../fleet';
 import { startJobPoller } from '../functions/poller';
+import { startValidationListener } from '../functions/validationListener';
 import { startMailServer } from '../mail/server';
 import { addSampleData } from '../sample';
 import { serveApp, type AppMode } from './app';
@@ -50,6 +51,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
       await marker.set({ keepsData: options.dataDir !== undefined });
     }
     running.push({ stop: startJobPoller(adminDb()) });
+    if (app === 'live') running.push({ stop: startValidationListener(adminDb()) });
 
     if (fleet) {
       onProgress?.('Putting the simulated drivers online');

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fields';
 import { serviceCodeSchema } from '../fleet';
-import { pointSchema } from '../geometry';
 import { norwegianClock } from '../time';
 
 const MINUTES_A_DAY = 24 * 60;
@@ -17,9 +16,17 @@ const clockTimeSchema = z
 const openingHoursSchema = z.object({ opens: clockTimeSchema, closes: clockTimeSchema });
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
+/** One axis of Norway's bounding box, which rejects a swapped latitude and longitude. */
+function createDegreesSchema(min: number, max: number): z.ZodNumber {
+  const message = `Expected ${min} to ${max} degrees, as in Norway`;
+  return z.number().min(min, message).max(max, message);
+}
+
 /** `rentalStations/{id}`, typed by the operator. Without opening hours it never closes. */
-export const stationSchema = pointSchema.extend({
+export const stationSchema = z.object({
   id: idSchema,
+  lat: createDegreesSchema(57, 72),
+  lng: createDegreesSchema(4, 32),
   name: z.string().trim().min(1).max(160),
   town: z.string().trim().default(''),
   serviceCodes: z.array(serviceCodeSchema),

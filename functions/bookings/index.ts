@@ -1,7 +1,6 @@
 import type { Subject } from '../core/subject';
 import { alignHolds } from '../payments/alignHolds';
 import { payWithCard } from '../payments/payWithCard';
-import { answerOperatorRequest } from './operatorRequests';
 import { redact } from './redact';
 
 /** What rides and rentals have in common. */
@@ -11,5 +10,4 @@ export const bookings: Subject<'ping' | 'payWithCard'> = {
     payWithCard: { run: payWithCard },
   },
   jobs: { holds: alignHolds, redact },
-  triggers: { onOperatorRequest: { collection: 'operatorRequests', run: answerOperatorRequest } },
 };

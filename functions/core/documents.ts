@@ -13,7 +13,9 @@ export function checked<Schema extends z.ZodType>(
   if (!document?.exists) return null;
   const parsed = schema.safeParse({ ...document.data(), id: document.id });
   if (parsed.success) return parsed.data;
-  const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  const faults = parsed.error.issues.map(({ path, message }) =>
+    path.length > 0 ? `${path.join('.')}: ${message}` : message,
+  );
   log.error(`${document.ref.path} is left out. ${faults.join('; ')}`);
   return null;
 }

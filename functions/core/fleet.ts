@@ -1,31 +1,24 @@
 import { driverProfileSchema } from '../../domain/account/driverProfile';
 import type { Booking } from '../../domain/booking';
 import { Refusal } from '../../domain/errors';
-import {
-  serviceTypeSchema,
-  type ServiceCode,
-  type ServiceType,
-  type Vehicle,
-} from '../../domain/fleet';
+import type { ServiceCode, ServiceType, Vehicle } from '../../domain/fleet';
 import type { User } from '../../domain/user';
 import { checked } from './documents';
 import type { Services } from './services';
+import { tariffSchema } from './tariff';
 
-type Reader = Pick<Services, 'db' | 'log'>;
+export type Reader = Pick<Services, 'db' | 'log'>;
 
 /** Those of the services that are on offer, in the order asked for. */
 export async function activeTariffs(
   reader: Reader,
   codes: readonly ServiceCode[],
 ): Promise<ServiceType[]> {
-  const { db, log } = reader;
+  const { db } = reader;
   const documents = await db.getAll(...codes.map(code => db.doc(`serviceTypes/${code}`)));
   return documents.flatMap(document => {
-    const tariff = checked(reader, serviceTypeSchema, document);
-    if (!tariff?.active) return [];
-    if (tariff.code === document.id) return [tariff];
-    log.error(`${document.ref.path} is left out. code: must be the same as the document's id`);
-    return [];
+    const tariff = checked(reader, tariffSchema, document);
+    return tariff?.active ? [tariff] : [];
   });
 }
 

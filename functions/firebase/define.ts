@@ -9,6 +9,7 @@ import type { GlobalOptions } from 'firebase-functions/options';
 import { Refusal, type ErrorCode, type RefusalDetails } from '../../domain/errors';
 import { serve, type Incoming } from '../core/serve';
 import type { Services } from '../core/services';
+import type { Trigger } from '../core/subject';
 import { commandHandlers, triggers } from '../subjects';
 
 const TIMEOUT_SECONDS = 60;
@@ -53,7 +54,10 @@ function rethrowForApp(error: unknown): never {
 }
 
 /** Every command and trigger as a Cloud Function, by name. */
-export function defineFunctions(host: Host): Record<string, unknown> {
+export function defineFunctions(
+  host: Host,
+  namedTriggers: [string, Trigger][] = triggers,
+): Record<string, unknown> {
   const callables = commandHandlers.map(([name, handler]) => {
     const endpoint = serve(name, handler);
     const callable = onCall(runOptions(host, handler), async request =>
@@ -61,7 +65,7 @@ export function defineFunctions(host: Host): Record<string, unknown> {
     );
     return [name, callable];
   });
-  const watchers = triggers.map(([name, { collection, run }]) => {
+  const watchers = namedTriggers.map(([name, { collection, run }]) => {
     const options = { ...runOptions(host, {}), document: `${collection}/{id}`, retry: true };
     const watcher = onDocumentWritten(options, async ({ data }) => {
       if (data) await run(await host.services(), data.after.id);

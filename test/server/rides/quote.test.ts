@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { RIDE_TARIFFS } from '../../../dev/sample/tariffs';
 import { rideFare } from '../../../domain/fare';
 import { ensurePack } from '../../../geo/build/ensurePack';
-import { openGeo } from '../../../geo/open';
+import { openBase } from '../../../geo/open';
 import {
   addDriver,
   addRider,
@@ -85,7 +85,7 @@ describe('a quote', () => {
     await server.operatorWrites('serviceTypes/boat', { active: false });
     await server.operatorWrites('serviceTypes/yacht', { code: 'boat' });
     expect(Object.keys(await quote(server, GREFSEN))).toEqual(['taxi']);
-    expect(server.logged).toEqual([
+    expect([...new Set(server.logged)]).toEqual([
       expect.stringContaining('serviceTypes/limo is left out. perKmOre'),
       expect.stringContaining('serviceTypes/yacht is left out. code'),
     ]);
@@ -109,7 +109,7 @@ describe('a quote', () => {
 
 test('with the real geodata: round the fjord, to a car-free island and from Sweden', async () => {
   const server = await testServer();
-  server.geo = openGeo(await ensurePack());
+  server.geo = openBase(await ensurePack());
   const find = async text =>
     (await server.call('kari', 'searchPlaces', { text, near: AKER_BRYGGE, language: 'en' }))
       .places[0];

@@ -2,31 +2,29 @@ import { z } from 'zod';
 import type { AutomaticCancelReason } from '../../domain/cancellation';
 import { idSchema } from '../../domain/fields';
 import { mayMove } from '../../domain/transitions';
-import { checked } from '../core/documents';
+import { move } from '../bookings/move';
 import type { Services } from '../core/services';
 import { transact, type Work } from '../core/transact';
 import { enqueue } from '../jobs/job';
 import { findBill, saveLedger } from '../payments/bills';
 import { holdsJob } from '../payments/ledger';
-import { move } from './move';
+import { shares } from '../payments/settlement';
+import { normalizeFields } from './normalize';
 
-const requestSchema = z.object({
-  action: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .pipe(z.enum(['close', 'waive'])),
-  bookingId: z.string().trim().pipe(idSchema),
-});
+const requestSchema = z.object({ action: z.enum(['close', 'waive']), bookingId: idSchema });
 
-/** Answers in words, which the operator reads in the console. */
-async function carryOut(work: Work, request: z.infer<typeof requestSchema>): Promise<string> {
+/** Returns the `result` text, which the operator reads in the console. */
+async function executeRequest(work: Work, request: z.infer<typeof requestSchema>): Promise<string> {
   const bill = await findBill(work, request.bookingId);
   if (!bill) return 'No booking has that id.';
   const { booking, ledger } = bill;
 
   if (request.action === 'waive') {
     if (booking.paymentStatus !== 'due') return 'Nothing is due on that booking.';
+    // A capture with an unknown outcome may have succeeded, and a waiver would not refund it.
+    if (shares(bill).some(({ amountOre }) => amountOre > 0)) {
+      return 'The card vendor has not yet said whether it took the money. Ask again in an hour.';
+    }
     saveLedger(work, { booking, ledger: { ...ledger, waived: true } });
     enqueue(work, holdsJob(booking.id));
     return 'Done.';
@@ -45,9 +43,10 @@ export function answerOperatorRequest(services: Services, id: string): Promise<v
   return transact(services, async work => {
     const document = await work.tx.get(work.db.doc(`operatorRequests/${id}`));
     if (!document.exists || document.get('result')) return;
-    const request = checked(work, requestSchema, document);
+    const fields = normalizeFields(requestSchema, document.data() ?? {});
+    const { data: request } = requestSchema.safeParse(fields);
     const result = request
-      ? await carryOut(work, request)
+      ? await executeRequest(work, request)
       : 'A request needs an action (close or waive) and a bookingId.';
     work.tx.update(document.ref, { result, answeredAt: new Date(work.now) });
   });
