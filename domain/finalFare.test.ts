@@ -15,6 +15,7 @@ function settle(track, { estimated = false, lowestPriceApplies = false, ...chang
   const {
     router = (from, to) => distanceM(from, to) * (estimated ? 1.4 : 1),
     now = track.at(-1)?.at,
+    reachedPickupAt = 0,
   } = changes;
   const estDistanceM = changes.estDistanceM ?? Math.round(router(at(0), at(10_000)));
   const tariff = { ...rates, lowestPriceApplies };
@@ -22,7 +23,7 @@ function settle(track, { estimated = false, lowestPriceApplies = false, ...chang
     distanceM: estDistanceM,
     durationS: 1000,
   });
-  const ends = { pickup: at(0), dropoff: at(10_000), reachedPickupAt: 0, startedAt: 0 };
+  const ends = { pickup: at(0), dropoff: at(10_000), reachedPickupAt, startedAt: 0 };
   const fare = finalFare(
     { ...ends, tariff, quoteOre, fareLines, estDistanceM, estimated },
     track,
@@ -104,6 +105,20 @@ describe.each([false, true])('when the quote is an estimate: %s', estimated => {
   ])('an out-and-back detour of 3 km %s is paid for', (_, detour) => {
     const fare = settle(noisy(through(at(0), ...detour, at(10_000)), 1), { estimated });
     expect(fare.reason).toBe('longer');
+    expect(fare.distanceM / (estimated ? 1.4 : 1) / 13_000).toBeCloseTo(1, 1);
+  });
+
+  test.each([null, 5 * MINUTE])(
+    'the approach after an early Started is not charged (reachedPickupAt %s)',
+    reachedPickupAt => {
+      const track = noisy(through(at(0, 3000), at(0), at(10_000)), 1);
+      expect(settle(track, { estimated, reachedPickupAt }).reason).toBe('quote');
+    },
+  );
+
+  test('a detour back to the pickup is charged after an early Started too', () => {
+    const track = through(at(0, 3000), at(0), at(1500), at(0), at(10_000));
+    const fare = settle(track, { estimated, reachedPickupAt: 5 * MINUTE });
     expect(fare.distanceM / (estimated ? 1.4 : 1) / 13_000).toBeCloseTo(1, 1);
   });
 

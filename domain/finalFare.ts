@@ -37,6 +37,24 @@ function rationed(routeLength: RouteLength): Measure {
     (calls++ < MAX_ROUTER_CALLS ? routeLength(from, to) : null) ?? distanceM(from, to);
 }
 
+/** If Started was tapped before the pickup, drops the fixes that precede the arrival there. */
+function dropApproach(ride: QuotedRide, track: TrackPoint[]): TrackPoint[] {
+  const { pickup, reachedPickupAt, startedAt } = ride;
+  if (reachedPickupAt !== null && reachedPickupAt <= (startedAt ?? 0)) return track;
+
+  let nearest = { index: 0, distanceM: Infinity };
+  for (const [index, point] of track.entries()) {
+    const toPickupM = distanceM(point, pickup);
+    if (toPickupM > AT_PICKUP_M) {
+      // A later return to the pickup is a detour.
+      if (nearest.distanceM <= AT_PICKUP_M) break;
+    } else if (toPickupM <= nearest.distanceM) {
+      nearest = { index, distanceM: toPickupM };
+    }
+  }
+  return track.slice(nearest.index);
+}
+
 /** The length of the track, without its jitter and with its gaps bridged. */
 function measuredM(ride: QuotedRide, track: TrackPoint[], measure: Measure): number {
   let total = 0;
@@ -105,7 +123,7 @@ export function finalFare(
   routeLength: RouteLength,
 ): FinalFare {
   const asQuoted = { fareLines: ride.fareLines, fareChange: null };
-  const track = withoutJumps(recorded);
+  const track = dropApproach(ride, withoutJumps(recorded));
   const [first, last] = [track[0], track.at(-1)];
   if (!first || !last || first === last) return asQuoted;
 

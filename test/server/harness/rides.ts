@@ -51,15 +51,22 @@ export async function pendingOffers(server: TestServer): Promise<Offer[]> {
 export async function rideAt(
   server: TestServer,
   state: BookingState,
-  { bookingId = 'ride', riderId = 'rider', driverId = 'driver' } = {},
+  {
+    bookingId = 'ride',
+    riderId = 'rider',
+    driverId = 'driver',
+    pickup = AKER_BRYGGE,
+    dropoff = GREFSEN,
+  } = {},
 ): Promise<Ride> {
   await addRider(server, riderId);
-  await addDriver(server, driverId, north(2000));
-  let reached: BookingState = (await bookRide(server, { bookingId }, riderId)).state;
+  await addDriver(server, driverId, shifted(pickup, 2000, 0));
+  let reached: BookingState = (await bookRide(server, { bookingId, pickup, dropoff }, riderId))
+    .state;
   const offer = (await pendingOffers(server)).find(open => open.bookingId === bookingId);
   if (!offer) throw new Error(`Nobody was offered ${bookingId}.`);
 
-  const atPickup = { bookingId, position: AKER_BRYGGE };
+  const atPickup = { bookingId, position: pickup };
   const steps = [
     () => server.call(offer.driverId, 'acceptOffer', { offerId: offer.id }),
     () => server.call(offer.driverId, 'markOnTheWay', { bookingId }),
