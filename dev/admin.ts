@@ -29,8 +29,10 @@ export function stackMarker(): DocumentReference {
   return adminDb().doc('dev/stack');
 }
 
-export async function writeDocuments(documents: Documents): Promise<void> {
-  const db = adminDb();
+export async function writeDocuments(
+  documents: Documents,
+  db: Firestore = adminDb(),
+): Promise<void> {
   const batch = db.batch();
   for (const [path, data] of Object.entries(documents)) batch.set(db.doc(path), data);
   await batch.commit();

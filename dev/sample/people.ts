@@ -21,7 +21,11 @@ export async function createLogin({ uid, email, password }: Person): Promise<voi
     await adminAuth().createUser({ uid, email, password, emailVerified: true });
 }
 
-export function userDocument(person: Person, roles: User['roles']): Documents {
+export function userDocument(
+  person: Omit<Person, 'password'>,
+  roles: User['roles'],
+  createdAt: number = Date.now(),
+): Documents {
   const { uid, email, name, language = 'en' } = person;
   const contact = { name, phone: '+4740612345', email, receiptEmail: email };
   const user: User = {
@@ -31,7 +35,7 @@ export function userDocument(person: Person, roles: User['roles']): Documents {
     roles,
     textScale: 1,
     language,
-    createdAt: Date.now(),
+    createdAt,
   };
   return { [`users/${uid}`]: user };
 }

@@ -1,6 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
+import { writeDocuments, type Documents } from '../../../dev/admin';
 import { devCardToken } from '../../../dev/functions/documents';
+import { userDocument } from '../../../dev/sample/people';
 import type { DriverStatus, RideCode } from '../../../domain/fleet';
 import type { Point } from '../../../domain/geometry';
 import type { PaymentMethod, User } from '../../../domain/user';
@@ -10,19 +12,12 @@ interface World {
   now: number;
 }
 
-/** By path. */
-export type Documents = Record<string, object>;
-
-export async function put({ db }: Pick<World, 'db'>, documents: Documents): Promise<void> {
-  const batch = db.batch();
-  for (const [path, data] of Object.entries(documents)) batch.set(db.doc(path), data);
-  await batch.commit();
+export function put({ db }: Pick<World, 'db'>, documents: Documents): Promise<void> {
+  return writeDocuments(documents, db);
 }
 
-function user(id: string, roles: User['roles'], createdAt: number): User {
-  const email = `${id}@example.com`;
-  const contact = { name: `Test ${id}`, phone: '+4740612345', email, receiptEmail: email };
-  return { id, authSubject: id, ...contact, roles, textScale: 1, language: 'en', createdAt };
+function buildUserDocument(uid: string, roles: User['roles'], createdAt: number): Documents {
+  return userDocument({ uid, name: `Test ${uid}`, email: `${uid}@example.com` }, roles, createdAt);
 }
 
 export function addCard(world: World, userId: string, id: string, last4 = '4242'): Promise<void> {
@@ -34,7 +29,7 @@ export function addCard(world: World, userId: string, id: string, last4 = '4242'
 
 /** A user whose default card is `<uid>-card`. */
 export async function addRider(world: World, uid: string): Promise<void> {
-  await put(world, { [`users/${uid}`]: user(uid, ['rider'], world.now) });
+  await put(world, buildUserDocument(uid, ['rider'], world.now));
   await addCard(world, uid, `${uid}-card`);
 }
 
@@ -42,7 +37,7 @@ export async function addRider(world: World, uid: string): Promise<void> {
 export function driverDocuments(uid: string, serviceCode: RideCode, now: number): Documents {
   const car = { model: 'Volvo EX90', colour: 'Black', plateOrName: 'EK 12345', seats: 4 };
   return {
-    [`users/${uid}`]: user(uid, ['rider', 'driver'], now),
+    ...buildUserDocument(uid, ['rider', 'driver'], now),
     [`driverProfiles/${uid}`]: { active: true },
     [`vehicles/${uid}-vehicle`]: { ...car, driverId: uid, serviceCode, electric: true },
   };
