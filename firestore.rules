@@ -16,6 +16,10 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/$(collection)/$(id)).data;
     }
 
+    function isDriver(uid) {
+      return isUser(uid) && 'driver' in stored('users', request.auth.uid).roles;
+    }
+
     function isText(value, maxLength) {
       return value is string && value.trim().size() > 0 && value.size() <= maxLength;
     }
@@ -102,9 +106,8 @@ service cloud.firestore {
       }
 
       allow get: if isUser(uid) || (signedIn() && isRiderOfLiveJob());
-      allow create, update: if isUser(uid)
+      allow create, update: if isDriver(uid)
         && isStatus(request.resource.data)
-        && 'driver' in stored('users', uid).roles
         && namesOwnVehicle(request.resource.data);
     }
 
@@ -113,7 +116,7 @@ service cloud.firestore {
     }
 
     match /bookings/{id} {
-      allow read: if isUser(resource.data.riderId) || isUser(resource.data.visibleToDriver);
+      allow read: if isUser(resource.data.riderId) || isDriver(resource.data.visibleToDriver);
     }
 
     match /offers/{id} {

@@ -1,7 +1,7 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import { OPEN_STATES } from '../../domain/booking';
 import { Refusal } from '../../domain/errors';
-import { cardsOf, forgetCardsAtVendor, unsettledBookings } from '../cards/cards';
+import { queryOpenBookingsOfDriver } from '../bookings/store';
+import { cardsOf, forgetCardsAtVendor, UNSETTLED, unsettledBookings } from '../cards/cards';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
 import { transact } from '../core/transact';
@@ -16,11 +16,7 @@ function ofRider(db: Firestore, collection: string, uid: string): Query {
 /** With no card and no driver profile, nothing new can start while the rest is removed. */
 function closeForBusiness(services: Services, uid: string): Promise<void> {
   return transact(services, async ({ db, tx }) => {
-    const jobs = db
-      .collection('bookings')
-      .where('driverId', '==', uid)
-      .where('state', 'in', OPEN_STATES);
-    for (const open of [unsettledBookings(db, uid), jobs]) {
+    for (const open of [unsettledBookings(db, uid), queryOpenBookingsOfDriver(db, uid)]) {
       if (!(await tx.get(open.limit(1))).empty) throw new Refusal('account_in_use');
     }
     for (const card of (await tx.get(cardsOf(db, uid))).docs) tx.delete(card.ref);
@@ -32,7 +28,13 @@ function closeForBusiness(services: Services, uid: string): Promise<void> {
 
 async function eraseHistory(services: Services, uid: string): Promise<void> {
   const { db } = services;
-  const bookings = await ofRider(db, 'bookings', uid).select('receiptStatus').get();
+  const bookings = await ofRider(db, 'bookings', uid)
+    .select('receiptStatus', 'paymentStatus')
+    .get();
+  // Another device may have added a card and booked. Deleting that booking would orphan its holds.
+  if (bookings.docs.some(booking => UNSETTLED.includes(booking.get('paymentStatus')))) {
+    throw new Refusal('account_in_use');
+  }
   for (const booking of bookings.docs) {
     if (booking.get('receiptStatus') === 'queued')
       await issueReceipt(services, { bookingId: booking.id });

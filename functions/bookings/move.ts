@@ -37,7 +37,3 @@ export function move<B extends Booking>(
   const end = ending(changes.fareLines ?? [], work.now);
   return updateBooking(work, booking, { ...changes, ...end, state });
 }
-
-export function cancellationLines(feeOre: number): FareLine[] {
-  return feeOre > 0 ? [{ kind: 'cancellation_fee', amountOre: feeOre }] : [];
-}

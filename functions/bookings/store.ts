@@ -1,6 +1,12 @@
-import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { bookingSchema, type Booking } from '../../domain/booking';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
+import { bookingSchema, OPEN_STATES, type Booking } from '../../domain/booking';
 import { Refusal } from '../../domain/errors';
+import type { User } from '../../domain/user';
 import type { Caller } from '../core/subject';
 import type { Work } from '../core/transact';
 
@@ -12,6 +18,13 @@ type BookingOf<Kind extends Booking['kind']> = Extract<Booking, { kind: Kind }>;
 
 export function bookingRef(db: Firestore, id: string): DocumentReference {
   return db.doc(`bookings/${id}`);
+}
+
+export function queryOpenBookingsOfDriver(db: Firestore, driverId: string): Query {
+  return db
+    .collection('bookings')
+    .where('driverId', '==', driverId)
+    .where('state', 'in', OPEN_STATES);
 }
 
 export function bookingIn(document: DocumentSnapshot | undefined): Booking | null {
@@ -29,7 +42,13 @@ export async function findBooking<Kind extends Booking['kind']>(
   return kind && booking?.kind !== kind ? null : (booking as BookingOf<Kind> | null);
 }
 
-/** The booking, if the caller is that party to it. */
+/** Read outside any transaction, so that a driver's commands do not lock their User. */
+async function hasDriverRole({ db }: Source, uid: string): Promise<boolean> {
+  const user = (await db.doc(`users/${uid}`).get()).data() as User | undefined;
+  return user?.roles.includes('driver') ?? false;
+}
+
+/** The booking, if the caller is that party to it. A driver or host must still have the role. */
 export async function ownBooking<Kind extends Booking['kind']>(
   source: Source,
   { uid }: Caller,
@@ -37,9 +56,12 @@ export async function ownBooking<Kind extends Booking['kind']>(
   id: string,
   kind?: Kind,
 ): Promise<BookingOf<Kind>> {
-  const booking = await findBooking(source, id, kind);
+  const [booking, hasRole] = await Promise.all([
+    findBooking(source, id, kind),
+    party === 'rider' || hasDriverRole(source, uid),
+  ]);
   if (!booking) throw new Refusal('not_found');
-  if (booking[`${party}Id`] !== uid) throw new Refusal('not_allowed');
+  if (booking[`${party}Id`] !== uid || !hasRole) throw new Refusal('not_allowed');
   return booking;
 }
 

@@ -14,7 +14,13 @@ import { cardVendor } from '../payments/paymentService';
 
 const MAX_CARDS = 10;
 const CARDS_ADDED: Limit = { max: 20, windowMs: HOUR };
-const UNSETTLED: Booking['paymentStatus'][] = ['pending', 'held', 'needs_card', 'settling', 'due'];
+export const UNSETTLED: Booking['paymentStatus'][] = [
+  'pending',
+  'held',
+  'needs_card',
+  'settling',
+  'due',
+];
 
 export function cardsOf(db: Firestore, uid: string): Query {
   return db.collection('paymentMethods').where('userId', '==', uid);

@@ -41,6 +41,11 @@ export async function driverSummary(reader: Reader, uid: string): Promise<Bookin
   return { name: user.name, phone: user.phone, photoUrl: profile.photoUrl, rating: profile.rating };
 }
 
+export async function isDriverActive(reader: Reader, uid: string): Promise<boolean> {
+  const document = await reader.db.doc(`driverProfiles/${uid}`).get();
+  return checked(reader, driverProfileSchema, document)?.active ?? false;
+}
+
 export function vehicleSummary(vehicle: Vehicle): NonNullable<Booking['vehicle']> {
   const { id, driverId, active, ...summary } = vehicle;
   return summary;

@@ -3,7 +3,8 @@ import type { CommandRequest } from '../../domain/commands';
 import type { Moved } from '../../domain/commands/ride';
 import { Refusal } from '../../domain/errors';
 import { noShowFrom, rentalCancelFeeOre } from '../../domain/rental/terms';
-import { cancellationLines, move } from '../bookings/move';
+import { cancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
+import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
@@ -13,7 +14,8 @@ import { currentDelay } from './delays';
 /** Looks for itself whether the vehicle is overdue, so that a late job never costs a rider a fee. */
 async function feeNow(work: Work, rental: Rental): Promise<number> {
   if (rental.state !== 'confirmed' || rentalCancelFeeOre(rental, work.now) === 0) return 0;
-  return rentalCancelFeeOre({ ...rental, delay: await currentDelay(work, rental) }, work.now);
+  const delay = await currentDelay(work, rental);
+  return waiveFeeIfWithdrawn(work, rental, rentalCancelFeeOre({ ...rental, delay }, work.now));
 }
 
 export function cancelRental(

@@ -5,6 +5,7 @@ import type { Span } from '../../domain/rental/period';
 import { extensionProblem, rentalFare } from '../../domain/rental/terms';
 import { HOUR, SECOND } from '../../domain/time';
 import { ownBooking, updateBooking } from '../bookings/store';
+import { isDriverActive } from '../core/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
 import type { Work } from '../core/transact';
@@ -45,10 +46,9 @@ export async function extendRental(
   caller: Caller,
   { bookingId, hours }: CommandRequest<'extendRental'>,
 ): Promise<null> {
-  const { station } = await vehicleAtStation(
-    services,
-    await ownBooking(services, caller, 'rider', bookingId, 'rental'),
-  );
+  const booking = await ownBooking(services, caller, 'rider', bookingId, 'rental');
+  const { station } = await vehicleAtStation(services, booking);
+  if (!(await isDriverActive(services, booking.driverId))) throw new Refusal('vehicle_inactive');
   await addHolds<Rental>(services, {
     bookingId,
     intent: `extend:${hours}`,

@@ -2,7 +2,8 @@ import { rideCancellation } from '../../domain/cancellation';
 import type { CommandRequest } from '../../domain/commands';
 import type { Moved } from '../../domain/commands/ride';
 import { Refusal } from '../../domain/errors';
-import { cancellationLines, move } from '../bookings/move';
+import { cancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
+import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
@@ -21,9 +22,10 @@ export async function cancelRide(
     const position = await lastPosition(services, ride.driverId);
     const terms = rideCancellation(ride, position?.updatedAt ?? null, work.now);
     if (!terms.allowed) throw new Refusal('wrong_state');
-    if (terms.feeOre > seenFeeOre) throw new Refusal('fee_changed', terms.feeOre);
+    const feeOre = await waiveFeeIfWithdrawn(work, ride, terms.feeOre);
+    if (feeOre > seenFeeOre) throw new Refusal('fee_changed', feeOre);
     return move(work, ride, 'cancelled_by_rider', 'rider', {
-      fareLines: cancellationLines(terms.feeOre),
+      fareLines: cancellationLines(feeOre),
     });
   });
   return { state };

@@ -40,6 +40,7 @@ const TABLE = {
   'driverProfiles/former': { get: former },
   'bookings/live': { get: ['owner', 'driver'] },
   'bookings/past': { get: owner },
+  'bookings/hosted': { get: owner },
   'bookings/offered': { get: owner },
   'offers/pending': { get: driver },
   'paymentMethods/card': { get: owner },
@@ -92,6 +93,7 @@ test('the table has a row for every collection in the rules', () => {
 test.each([
   ['bookings', 'riderId', '==', 'owner', owner],
   ['bookings', 'visibleToDriver', '==', 'driver', driver],
+  ['bookings', 'visibleToDriver', '==', 'former', []],
   ['bookings', 'visibleToDriver', '==', null, []],
   ['bookings', 'driverId', '==', 'former', []],
   ['bookings', 'state', '==', 'searching', []],

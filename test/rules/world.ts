@@ -60,6 +60,12 @@ export const DOCUMENTS = {
     visibleToDriver: null,
     state: 'completed',
   },
+  'bookings/hosted': {
+    riderId: 'owner',
+    driverId: 'former',
+    visibleToDriver: 'former',
+    state: 'confirmed',
+  },
   'bookings/offered': {
     riderId: 'owner',
     driverId: null,

@@ -150,6 +150,18 @@ describe('every command', () => {
     }
     expect(await records()).toEqual(before);
   });
+
+  test('refuses a withdrawn driver or host on their own booking', async () => {
+    const server = await addQuay(await testServer());
+    await rideAt(server, 'accepted');
+    await rent(server, 'rider');
+    for (const uid of ['driver', 'host']) {
+      await server.operatorWrites(`driverProfiles/${uid}`, { active: false });
+      for (const { name, input } of rows.filter(row => row.owner === uid && row.input.bookingId)) {
+        expect(await outcomeOf(server.call(uid, name, input)), name).toBe('not_allowed');
+      }
+    }
+  });
 });
 
 describe('limits', () => {
@@ -173,6 +185,10 @@ describe('limits', () => {
     ['searchPlaces', 300],
     ['quoteRide', 120],
     ['confirmRide', 60],
+    ['locatePoint', 300],
+    ['rentalAvailability', 240],
+    ['confirmRental', 20],
+    ['extendRental', 20],
   ])('allow one user to call %s %i times a minute', async (name, perMinute) => {
     const server = await testServer();
     const call = uid => outcomeOf(server.call(uid, name, {}));
@@ -181,6 +197,25 @@ describe('limits', () => {
     expect([await call('kari'), await call('ola')]).toEqual(['rate_limited', 'invalid_input']);
     server.now += MINUTE;
     expect(await call('kari')).toBe('invalid_input');
+  });
+
+  test('allow a user to add a card 20 times an hour', async () => {
+    const server = await testServer();
+    await addRider(server, 'rider');
+    const addCard = () => outcomeOf(server.call('rider', 'addCard', { token: 'dev:Visa:4242' }));
+    for (let count = 0; count < 20; count++) expect(await addCard()).toBe('ok');
+    expect(await addCard()).toBe('rate_limited');
+  });
+
+  test('allow one IP address 60 password resets an hour', async () => {
+    const server = await testServer();
+    const requestReset = index =>
+      outcomeOf(
+        server.call(null, 'sendPasswordReset', { language, email: `${index}@example.com` }),
+      );
+    for (let index = 0; index < 60; index++) expect(await requestReset(index)).toBe('ok');
+    server.now += MINUTE;
+    expect(await requestReset(60)).toBe('rate_limited');
   });
 
   test("allow a rider's cards to be tried 60 times an hour", async () => {

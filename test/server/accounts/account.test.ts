@@ -3,7 +3,10 @@ import { devCardToken } from '../../../dev/functions/documents';
 import { DAY, HOUR } from '../../../domain/time';
 import { answerResetRequest } from '../../../functions/accounts/links';
 import {
+  addCard,
   addDriver,
+  addRider,
+  bookRide,
   GREFSEN,
   north,
   outcomeOf,
@@ -180,6 +183,18 @@ describe('deleting an account', () => {
     expect(await server.run(({ payments }) => payments.listMethods('rider'))).toEqual([]);
     expect(await server.all('receipts')).toMatchObject([{ number: 1, totalOre: ride.quoteOre }]);
     expect(await outcomeOf(server.call('rider', 'createAccount', CONTACT))).toBe('signed_out');
+  });
+
+  it('is refused when another device books while the cards are being removed', async () => {
+    const server = await testServer();
+    await addRider(server, 'rider');
+    await server.call('rider', 'addCard', { token: devCardToken('Visa', '1111') });
+    server.bank.plan('remove', async () => {
+      await addCard(server, 'rider', 'new-card');
+      await bookRide(server, { paymentMethodId: 'new-card' });
+    });
+    expect(await remove(server)).toBe('account_in_use');
+    expect((await server.booking('ride')).state).toBe('searching');
   });
 
   it('first issues a receipt that is still waiting for its number', async () => {
