@@ -48,11 +48,11 @@ test('adds a card and makes it the default, and removes a card only once no book
   await button(page, /Mastercard 4444/).click();
   await button(page, 'Make default').click();
   const cards = world.db.collection('paymentMethods').where('userId', '==', rider.uid);
-  await expect
-    .poll(async () =>
-      (await cards.where('isDefault', '==', true).get()).docs.map(card => card.get('last4')),
-    )
-    .toEqual(['4444']);
+  async function getDefaultCardDigits() {
+    const { docs } = await cards.get();
+    return docs.filter(card => card.get('isDefault')).map(card => card.get('last4'));
+  }
+  await expect.poll(getDefaultCardDigits).toEqual(['4444']);
 
   await button(page, /^Remove Visa/).click();
   await confirmSheet(page, 'Remove');
