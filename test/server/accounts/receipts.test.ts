@@ -3,7 +3,7 @@ import type { Receipt } from '../../../domain/account/receipt';
 import { DAY, MINUTE, SECOND } from '../../../domain/time';
 import { sweep } from '../../../functions/jobs/runner';
 import { issueReceipt, mailReceipt } from '../../../functions/receipts/receipts';
-import { north, outcomeOf, put, rideAt, sendPosition, testServer } from '../harness';
+import { addDriver, north, outcomeOf, put, rideAt, sendPosition, testServer } from '../harness';
 import { testSmtp } from './smtp';
 
 const RIDE = { bookingId: 'ride' };
@@ -176,6 +176,7 @@ it('gives twenty trips that complete together twenty consecutive numbers', async
   const server = await testServer();
   const ride = await rideAt(server, 'in_progress');
   const ids = Array.from({ length: 20 }, (_, n) => `trip${n}`);
+  await Promise.all(ids.map(id => addDriver(server, id)));
   await put(
     server,
     Object.fromEntries(ids.map(id => [`bookings/${id}`, { ...ride, id, driverId: id }])),
