@@ -1,7 +1,7 @@
-import { expect, test } from 'vitest';
-import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import { expect, test, vi } from 'vitest';
+import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
 import { transact } from '../../functions/core/transact';
-import { defineJobFunctions } from '../../functions/firebase/jobFunctions';
+import { defineJobFunctions, taskQueueWaker } from '../../functions/firebase/jobFunctions';
 import { enqueue } from '../../functions/jobs/job';
 import { LEASE_MS, runJob, sweep } from '../../functions/jobs/runner';
 import { subjects } from '../../functions/subjects';
@@ -87,6 +87,25 @@ test('with every wake-up lost, the sweep still ends the search and releases the 
     paymentStatus: 'released',
   });
   expect(server.bank.states()).toEqual(['released']);
+});
+
+test('a job beyond the 30-day limit of Cloud Tasks gets no task, and is run by the sweep', async () => {
+  const enqueueTask = vi.fn();
+  const handler = vi.fn();
+  const functions = { taskQueue: () => ({ enqueue: enqueueTask }) };
+  const server = await testServer({
+    subjects: [{ jobs: { distant: handler } }],
+    waker: taskQueueWaker(functions, 'europe-west1', { now: () => START }),
+  });
+  const dueAt = START + 31 * DAY;
+  await server.run(services =>
+    transact(services, async work => enqueue(work, { kind: 'distant', bookingId: 'one' }, dueAt)),
+  );
+  server.now = dueAt;
+  await server.run(sweep);
+
+  expect(enqueueTask).not.toHaveBeenCalled();
+  expect(handler).toHaveBeenCalledOnce();
 });
 
 test('with no sweep, wake-ups alone take a search from offer to offer', async () => {
