@@ -11,6 +11,11 @@ export function landColour(colours: MapColours): ExpressionSpecification {
   return byZoom({ 9: colours.land, 12: colours.nearLand });
 }
 
+/** Fades to the plain sea colour, so that an area's edge does not show in the water at street zoom. */
+function getWaterColour(colours: MapColours, depth: 'ocean' | 'shallows'): ExpressionSpecification {
+  return byZoom({ 11: colours[depth], 13: colours.sea });
+}
+
 export function shoreLine(colours: MapColours): LineLayerSpecification['paint'] {
   return { 'line-color': colours.shore, 'line-width': byZoom({ 7: 0.3, 12: 1.1 }) };
 }
@@ -23,22 +28,22 @@ export function baseLayers(colours: MapColours): LayerSpecification[] {
 
   return [
     { id: 'paper', type: 'background', paint: { 'background-color': colours.nearLand } },
-    backdrop.fill('ocean', colours.ocean),
+    backdrop.fill('ocean', getWaterColour(colours, 'ocean')),
     backdrop.fill('land', colours.land),
-    fill('ocean', colours.ocean),
+    fill('ocean', getWaterColour(colours, 'ocean')),
     line('land', 'coastal-water', 7, {
       'line-color': colours.sea,
       'line-width': byZoom({ 7: 0, 9: 16, 11: 44, 14: 150 }),
     }),
     line('land', 'shallows', 8, {
-      'line-color': colours.shallows,
+      'line-color': getWaterColour(colours, 'shallows'),
       'line-width': byZoom({ 8: 0, 9: 5, 11: 16, 14: 56 }),
     }),
     fill('land', landColour(colours)),
     line('land', 'shore', 7, shore),
     fill('glaciers', colours.glacier),
     line('glaciers', 'edge', 6, { 'line-color': colours.glacierEdge, 'line-width': 1 }),
-    fill('inlandSeas', colours.ocean),
+    fill('inlandSeas', getWaterColour(colours, 'ocean')),
     fill('lakes', colours.sea),
     line('lakes', 'shore', 8, shore),
     {
