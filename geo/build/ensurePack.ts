@@ -9,6 +9,7 @@ import {
 } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
 import { InputError } from '../inputError';
+import { checkTotalSize } from './areas/extracts';
 import { fingerprintOf, readStamp, writeStamp } from './fingerprint';
 import { DEFAULT_FOLDERS, type Folders } from './folders';
 import { STEPS } from './steps';
@@ -37,6 +38,8 @@ export async function ensurePack(options: PackOptions = {}): Promise<string> {
     throw new InputError(`${outDir} holds other files than a pack. Name a new or empty folder.`);
   }
 
+  // Before the fingerprint, which would read an oversized file to its end.
+  checkTotalSize(areasDir);
   const fingerprint = await fingerprintOf({ dataDir, areasDir, outDir });
   const isNeeded = () => force || readStamp(outDir) !== fingerprint;
   if (!isNeeded()) return outDir;

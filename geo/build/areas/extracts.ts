@@ -25,16 +25,23 @@ export const outsideNorway = (file: string): InputError =>
 
 /** Newest first. Refuses whatever can be found wrong without reading a file through. */
 export function openExtracts(areasDir: string, border: Border): Extract[] {
-  const files = (existsSync(areasDir) ? readdirSync(areasDir) : [])
+  checkTotalSize(areasDir);
+  return listExtractFiles(areasDir)
+    .map(file => openExtract(file, border))
+    .sort((a, b) => b.madeAt - a.madeAt);
+}
+
+function listExtractFiles(areasDir: string): string[] {
+  return (existsSync(areasDir) ? readdirSync(areasDir) : [])
     .filter(name => !BESIDE_EXTRACTS.test(name))
     .sort()
     .map(name => join(areasDir, name))
     .filter(file => statSync(file).isFile());
-  checkSize(files);
-  return files.map(file => openExtract(file, border)).sort((a, b) => b.madeAt - a.madeAt);
 }
 
-function checkSize(files: string[]): void {
+/** Throws if the extracts in `areasDir` exceed `SIZE_LIMIT_MB`. It reads none of them. */
+export function checkTotalSize(areasDir: string): void {
+  const files = listExtractFiles(areasDir);
   const megabytes = Math.ceil(files.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6);
   if (megabytes <= SIZE_LIMIT_MB) return;
   const fault = `too large: ${megabytes} MB, and the limit is ${SIZE_LIMIT_MB} MB. Cut out only what you serve (see docs/areas.md).`;
