@@ -2,7 +2,9 @@ import { distanceM, type Point } from '../../domain/geometry';
 import type { Language } from '../../domain/language';
 import type { FoundPlace, LocatedPoint, PlaceKind, Stop } from '../../domain/places';
 import { lazy } from '../lazy';
+import { searchAddressParts } from '../search/addressParts';
 import { mergeMatches } from '../search/merge';
+import type { Match } from '../search/ranking';
 import { createSearch } from '../search/search';
 import type { Gazetteer, SearchOptions } from '../types';
 import { isInside, type Border } from './border';
@@ -51,9 +53,15 @@ export function createDirectory(sources: Sources): Directory {
 
   const inNorway = (point: Point) => isInside(border(), point);
 
-  function search(text: string, options: SearchOptions = {}): FoundPlace[] {
+  function searchAllSources(text: string, options: SearchOptions = {}): Match<Place>[] {
     const bundled = searchBundled()(text, options);
-    const matches = mergeMatches(bundled, local?.search(text, options) ?? [], options.limit);
+    return mergeMatches(bundled, local?.search(text, options) ?? [], options.limit);
+  }
+
+  function search(text: string, options: SearchOptions = {}): FoundPlace[] {
+    let matches = searchAllSources(text, options);
+    if (local && matches.length === 0)
+      matches = searchAddressParts(searchAllSources, text, options);
     return matches.map(({ row }) => toFoundPlace(row, options.language));
   }
 

@@ -21,6 +21,9 @@ addStreet(oslo, 'Storgata', 100, ['10B', '10 a', '12;14', '16-18', '100'], ['015
 addStreet(oslo, 'Sørkedalsveien', 200, ['5'], ['0369', 'Oslo']);
 addStreet(oslo, '7. juni-plassen', 300, ['1', '7'], ['0251', 'Oslo']);
 addStreet(oslo, 'Tomme stredet', 400, [], []);
+addStreet(oslo, 'Haakon VIIs gate', 500, ['1', '7'], ['0161', 'Oslo']);
+addStreet(oslo, 'St. Olavs gate', 600, ['2'], ['0165', 'Oslo']);
+oslo.way({ highway: 'footway', indoor: 'yes', name: 'Innegangen' }, [0, 700], [50, 700]);
 const sameHouse = { 'addr:street': 'Karl Johans gate', 'addr:housenumber': '22' };
 oslo.node([32, 14], { amenity: 'cafe', name: 'Geiranger', ...sameHouse });
 oslo.node([200, 50], { tourism: 'hotel', name: 'Hotell Måken', 'name:en': 'Seagull Hotel' });
@@ -31,8 +34,10 @@ oslo.way(
   [210, 60],
   [190, 40],
 );
-oslo.node([250, 150], { railway: 'station', name: 'Prøvebakken' });
+oslo.node([250, 150], { railway: 'station', station: 'subway', name: 'Prøvebakken' });
+oslo.node([250, 250], { place: 'suburb', name: 'Prøvebakken' });
 oslo.node([-300, -800], { amenity: 'ferry_terminal', name: 'Prøvekaia' });
+oslo.node([-300, -1100], { amenity: 'ferry_terminal', name: 'Prøvekaia' });
 
 const inland = new Sketch();
 addStreet(inland, 'Storgata', 0, ['10B'], ['2435', 'NES I SKOGEN']);
@@ -64,13 +69,45 @@ describe('search', () => {
     ['7. juni-plassen', '7. juni-plassen'],
     ['tomme str', 'Tomme stredet'],
     ['maken', 'Seagull Hotel'],
-    ['Prøvebakken stasjon', 'Prøvebakken'],
+    ['Karl Johans street 22', 'Karl Johans gate 22'],
+    ['Storgata 10-B', 'Storgata 10B'],
+    ['Storgata 10, oppg. B', 'Storgata 10B'],
+    ['Storgata 10 inngang b', 'Storgata 10B'],
+    ['Storgata 10B, 0150 Oslo', 'Storgata 10B'],
+    ['Storgata 10B, Prøvebakken', 'Storgata 10B'],
+    ['storgata 10 b provebakken oslo', 'Storgata 10B'],
+    ['c/o Hansen, Storgata 10B, 2. etg', 'Storgata 10B'],
+    ['Hotell Måken, Karl Johans gate 25, 0159 Oslo, Norway', 'Karl Johans gate 25'],
+    ['Haakon 7 gate 1', 'Haakon VIIs gate 1'],
+    ['Håkon den syvendes gt 7', 'Haakon VIIs gate 7'],
+    ['Sankt Olavs gate 2', 'St. Olavs gate 2'],
   ])('%s finds %s first', (text, label) => {
     expect(geo.search(text, { near })[0]).toMatchObject({
       label,
       municipality: 'Oslo',
       inNorway: true,
     });
+  });
+
+  it.each(['Prøvebakken stasjon', 'Prøvebakken T-bane'])(
+    '%s finds the station, not the district of the same name',
+    text => {
+      expect(geo.search(text)[0]).toMatchObject({ label: 'Prøvebakken', kind: 'station' });
+    },
+  );
+
+  it.each([
+    'Storgata 10B, 2000 Lillestrøm',
+    'Storgata 10B Tromsø',
+    'Tromsø, Storgata 10B',
+    'Storgata 10B, 9999 Ukjentby',
+    'Storgata 10B, 2000 Norway',
+  ])('%s returns no address in another town', text => {
+    expect(labels(text)).toEqual([]);
+  });
+
+  it('does not list an indoor passage as a street', () => {
+    expect(labels('Innegangen')).toEqual([]);
   });
 
   it('gives the position of the house', () => {
@@ -96,9 +133,12 @@ describe('search', () => {
     ]);
   });
 
-  it.each(['Karl Johans gate', 'Karl Johans gate 22', 'Seagull Hotel'])('lists %s once', name => {
-    expect(labels(name).filter(label => label === name)).toHaveLength(1);
-  });
+  it.each(['Karl Johans gate', 'Karl Johans gate 22', 'Seagull Hotel', 'Prøvekaia'])(
+    'lists %s once',
+    name => {
+      expect(labels(name).filter(label => label === name)).toHaveLength(1);
+    },
+  );
 
   it('puts a village before a café that is named after it', () => {
     const kinds = geo.search('Geiranger', { near }).map(({ kind }) => kind);

@@ -3,6 +3,7 @@ import { COST } from './costs';
 import { houseCost, houseReadings } from './houseNumbers';
 import { createRanking, type Match } from './ranking';
 import { createSearch, DEFAULT_LIMIT, searchedWords, type Search } from './search';
+import { listStreetAliases } from './streetAliases';
 import { withPlainEnding } from './streetEndings';
 import { wordsOf } from './words';
 
@@ -53,11 +54,7 @@ export function createAddressSearch<Street extends Numbered>(
 /** A street may be among the matches more than once, and they are in no order. */
 function createStreetSearch<Street extends Place>(streets: readonly Street[]): Search<Street> {
   const search = createSearch(
-    streets.map(street => {
-      const words = wordsOf(street.name);
-      const [plain] = withPlainEnding(words.slice(-1));
-      return { ...street, aliases: plain && [[...words.slice(0, -1), ...plain].join(' ')] };
-    }),
+    streets.map(street => ({ ...street, aliases: listStreetAliases(street.name) })),
   );
 
   return (text, options) => {

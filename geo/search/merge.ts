@@ -4,8 +4,8 @@ import { COST } from './costs';
 import { byRank, type Match } from './ranking';
 import { DEFAULT_LIMIT } from './search';
 
-/** A street's middle can lie this far from the square or sight of the same name. */
-const SAME_STREET_M = 1500;
+/** Two sources can put one street, quay or hospital this far apart. */
+const DUPLICATE_RADIUS_M = 1500;
 
 /** One list of the matches among the bundled places and among those from extracts. */
 export function mergeMatches(
@@ -21,11 +21,16 @@ export function mergeMatches(
   const all = [...bundled, ...yielding].sort(byRank);
   return all
     .filter(({ cost }) => cost < all[0]!.cost + COST.typo - COST.alias)
-    .filter(({ row }, at) => !all.slice(0, at).some(earlier => isSame(earlier.row, row)))
+    .filter(({ row }, at) => !all.slice(0, at).some(earlier => isDuplicate(earlier.row, row)))
     .slice(0, limit);
 }
 
-function isSame(a: Place, b: Place): boolean {
-  const reachM = a.kind === 'street' || b.kind === 'street' ? SAME_STREET_M : 1;
-  return a.name.toLowerCase() === b.name.toLowerCase() && distanceM(a, b) < reachM;
+function isDuplicate(a: Place, b: Place): boolean {
+  if (a.name.toLowerCase() !== b.name.toLowerCase()) return false;
+  // A street may also be listed as a square or a sight.
+  const isStreet = a.kind === 'street' || b.kind === 'street';
+  // Restaurants of one chain share a name.
+  const isSameKind =
+    a.kind === b.kind && a.kind !== 'restaurant' && a.municipality === b.municipality;
+  return distanceM(a, b) < (isStreet || isSameKind ? DUPLICATE_RADIUS_M : 1);
 }

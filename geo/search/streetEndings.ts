@@ -1,7 +1,7 @@
 /** Each usual ending of a street's name, and the ways that it is written and shortened. */
 const ENDINGS: [plain: string, written: RegExp][] = [
-  ['gate', /(gate|gata|gaten|gt|g)$/],
-  ['vei', /(vei|veien|veg|vegen|vn|v)$/],
+  ['gate', /(gate|gata|gaten|gt|g|street)$/],
+  ['vei', /(vei|veien|veg|vegen|vn|v|road)$/],
   ['plass', /(plass|plassen|pl)$/],
   ['alle', /(alle|alleen)$/],
   ['torg', /(torg|torget|torv|torvet)$/],

@@ -46,6 +46,11 @@ export function listPlaces(
   };
 }
 
+/** A quay or station is named after a district or sight nearby, but is a place of its own. */
+function getCategory(kind: Place['kind']): string {
+  return kind === 'harbour' || kind === 'station' ? kind : 'other';
+}
+
 /** One place is often mapped both as a point and as a building, and may be bundled as well. */
 function withoutRepeats(places: NamedPlace[], bundled: Place[]): NamedPlace[] {
   const keyOf = (name: string) => wordsOf(name).join('');
@@ -60,7 +65,7 @@ function withoutRepeats(places: NamedPlace[], bundled: Place[]): NamedPlace[] {
     .filter(place => {
       const isRepeat = [place.name, ...(place.aliases ?? [])]
         .flatMap(name => known.get(keyOf(name)) ?? [])
-        .filter(other => (other.kind === 'harbour') === (place.kind === 'harbour'))
+        .filter(other => getCategory(other.kind) === getCategory(place.kind))
         .some(other => distanceM(other, place) < (SAME_PLACE_M[place.kind] ?? USUALLY_SAME_M));
       if (!isRepeat) addTo(known, keyOf(place.name), place);
       return !isRepeat;

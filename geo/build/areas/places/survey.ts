@@ -5,11 +5,12 @@ import { wordsOf } from '../../../search/words';
 import type { Feature, Restriction } from '../features';
 import type { NodeTable } from '../nodes';
 import type { Tags } from '../pbf';
-import { isUnderground } from '../roads/rules';
+import { isSet, isUnderground } from '../roads/rules';
 import { roleOf, type Role } from './kinds';
 
 const LONGEST = { name: 80, houseNumber: 12 };
 const NO_STREET = /^(motorway|platform|proposed|construction|corridor|bus_stop)|_link$/;
+const METRO_KEYWORDS = 'T-bane T-banen T-banestasjon tbane metro subway';
 const ALIAS_KEYS = ['alt_name', 'short_name', 'official_name', 'loc_name', 'name:no', 'name:se'];
 
 export interface Address extends Point {
@@ -63,7 +64,8 @@ export class PlaceSurvey {
 }
 
 function isStreet(tags: Tags): boolean {
-  return tags.highway !== undefined && !NO_STREET.test(tags.highway) && !isUnderground(tags);
+  if (tags.highway === undefined || NO_STREET.test(tags.highway)) return false;
+  return !isUnderground(tags) && !isSet(tags.indoor);
 }
 
 /** Undefined for a name that could not be typed, or is too long to be one. */
@@ -72,9 +74,13 @@ function tidy(text: string | undefined): string | undefined {
   return name && name.length <= LONGEST.name && wordsOf(name).length > 0 ? name : undefined;
 }
 
-function otherNames(tags: Tags): Pick<Place, 'nameEn' | 'aliases'> {
+function otherNames(tags: Tags): Pick<Place, 'nameEn' | 'aliases' | 'keywords'> {
   const aliases = ALIAS_KEYS.flatMap(key => tags[key]?.split(';') ?? []).flatMap(
     alias => tidy(alias) ?? [],
   );
-  return { nameEn: tidy(tags['name:en']), aliases: aliases.length > 0 ? aliases : undefined };
+  return {
+    nameEn: tidy(tags['name:en']),
+    aliases: aliases.length > 0 ? aliases : undefined,
+    keywords: tags.station === 'subway' ? METRO_KEYWORDS : undefined,
+  };
 }
