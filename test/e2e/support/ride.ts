@@ -25,8 +25,8 @@ export async function searchFor(page: Page, field: string, text: string, result:
     .click();
 }
 
-/** Taps a favourite's chip on Home, which opens the Service Picker for a trip across the fjord. */
-export async function openPicker(world: World, rider: Rider, options?: PhoneOptions) {
+/** Saves `ACROSS_THE_FJORD` as the favourite "Cabin", then opens the app as `rider`. */
+export async function openHomeWithFavourite(world: World, rider: Rider, options?: PhoneOptions) {
   const { label: address, lat, lng } = ACROSS_THE_FJORD;
   await rider.call('editFavourite', {
     action: 'add',
@@ -36,7 +36,12 @@ export async function openPicker(world: World, rider: Rider, options?: PhoneOpti
     lat,
     lng,
   });
-  const page = await world.open(rider, options);
+  return world.open(rider, options);
+}
+
+/** Taps the favourite's chip on Home, which opens the Service Picker for `TRIP`. */
+export async function openPicker(world: World, rider: Rider, options?: PhoneOptions) {
+  const page = await openHomeWithFavourite(world, rider, options);
   await button(page, 'Cabin').click();
   await expect(serviceRow(page, 'Taxi')).toBeChecked();
   return page;
