@@ -21,8 +21,8 @@ import { overlapOf } from '../box';
 import { groundShapes } from './ground';
 import type { MapSurvey, Shape } from './survey';
 
-/** Tiles are cut three zoom levels at a time, so that little of the map is in memory at once. */
-const BRANCH_DEPTH = 3;
+/** Tiles are cut two zoom levels at a time, so that little of the map is in memory at once. */
+const BRANCH_DEPTH = 2;
 /** A park or a pond is drawn once it is this many points across. */
 const SPECK = 6;
 const FADES_WHEN_SMALL: StreetLayer[] = ['cover', 'lakes', 'piers'];
@@ -48,9 +48,10 @@ export function drawAreas(
   });
   index.finish();
 
-  const branches = [tileSet.minZoom, tileSet.minZoom + BRANCH_DEPTH].flatMap(zoom =>
-    branchesOver(areas, zoom),
-  );
+  let branches: Branch[] = [];
+  for (let zoom = tileSet.minZoom; zoom <= tileSet.maxZoom; zoom += BRANCH_DEPTH) {
+    branches = branches.concat(branchesOver(areas, zoom));
+  }
   const total = { tiles: 0, bytes: 0 };
   for (const branch of withProgress(branches, 'Drawing the map', report)) {
     const layers = new Map<string, Feature[]>();
