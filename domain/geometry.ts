@@ -9,6 +9,8 @@ export type Point = z.infer<typeof pointSchema>;
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS = Math.PI / 180;
+/** Metres per degree of latitude. */
+export const DEGREE_M = EARTH_RADIUS_M * RADIANS;
 
 /** Great-circle distance. */
 export function distanceM(a: Point, b: Point): number {
@@ -32,10 +34,9 @@ export function between(from: Point, to: Point, share: number): Point {
 }
 
 export function shifted(from: Point, northM: number, eastM: number): Point {
-  const degreeM = EARTH_RADIUS_M * RADIANS;
   return {
-    lat: from.lat + northM / degreeM,
-    lng: from.lng + eastM / (degreeM * Math.cos(from.lat * RADIANS)),
+    lat: from.lat + northM / DEGREE_M,
+    lng: from.lng + eastM / (DEGREE_M * Math.cos(from.lat * RADIANS)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { bearing, distanceM, RADIANS, type Point } from './geometry';
+import { bearing, DEGREE_M, distanceM, RADIANS, type Point } from './geometry';
 import { SECOND } from './time';
 
 export interface TrackPoint extends Point {
@@ -66,22 +66,35 @@ function smoothed(track: readonly TrackPoint[]): TrackPoint[] {
   });
 }
 
-/** The index of the point that strays most from the line between the ends, if any strays enough. */
-function worstStray(path: readonly Point[], toleranceM: number): number | null {
+/** The index of the largest deviation from the line between `path`'s ends, if above `toleranceM`. */
+function findSplitIndex(path: readonly Point[], toleranceM: number): number | null {
   const [from, to] = [path[0], path.at(-1)];
   if (!from || !to) return null;
-  const [length, heading] = [distanceM(from, to), bearing(from, to)];
-  let worst = { index: 0, strayM: toleranceM };
-  let reached = 0;
-  for (const [index, point] of path.slice(0, -1).entries()) {
-    const angle = (bearing(from, point) - heading) * RADIANS;
-    const away = distanceM(from, point);
-    const along = away * Math.cos(angle);
-    reached = Math.min(length, Math.max(reached, along));
-    const strayM = Math.hypot(away * Math.sin(angle), (along - reached) / 2);
-    if (strayM > worst.strayM) worst = { index, strayM };
-  }
-  return worst.index || null;
+  // A flat projection keeps trigonometry out of the loop, which can run a million times a track.
+  const longitudeDegreeM = DEGREE_M * Math.cos(((from.lat + to.lat) / 2) * RADIANS);
+  const heading = bearing(from, to) * RADIANS;
+  const [unitEast, unitNorth] = [Math.sin(heading), Math.cos(heading)];
+  const lengthM = Math.hypot(
+    (to.lng - from.lng) * longitudeDegreeM,
+    (to.lat - from.lat) * DEGREE_M,
+  );
+
+  let splitIndex: number | null = null;
+  let maxSquaredDeviation = toleranceM ** 2;
+  let progressM = 0;
+  path.slice(0, -1).forEach((point, index) => {
+    const eastM = (point.lng - from.lng) * longitudeDegreeM;
+    const northM = (point.lat - from.lat) * DEGREE_M;
+    const alongM = eastM * unitEast + northM * unitNorth;
+    const acrossM = eastM * unitNorth - northM * unitEast;
+    progressM = Math.min(lengthM, Math.max(progressM, alongM));
+    const squaredDeviation = acrossM ** 2 + ((alongM - progressM) / 2) ** 2;
+    if (squaredDeviation > maxSquaredDeviation) {
+      splitIndex = index;
+      maxSquaredDeviation = squaredDeviation;
+    }
+  });
+  return splitIndex;
 }
 
 /** Douglas-Peucker, except that going back along the same line counts as straying from it. */
@@ -89,7 +102,7 @@ export function corners<P extends Point>(path: readonly P[], toleranceM: number)
   const kept = path.slice(0, 1);
   const parts = path.length > 1 ? [path] : [];
   for (let part = parts.pop(); part; part = parts.pop()) {
-    const split = worstStray(part, toleranceM);
+    const split = findSplitIndex(part, toleranceM);
     if (split === null) kept.push(...part.slice(-1));
     else parts.push(part.slice(split), part.slice(0, split + 1));
   }
