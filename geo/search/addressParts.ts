@@ -15,6 +15,8 @@ const PART_SEPARATOR = /,|(?<=\d ?\p{L}?) (?=\p{L}{2})/u;
 const STREET_AND_NUMBER = /\p{L}.*\d/u;
 /** The maximum distance from a district's centre to an address in it. */
 const DISTRICT_RADIUS_M = 2500;
+/** Each part costs one search. */
+const MAX_PART_COUNT = 5;
 
 /**
  * The fallback for an address that does not match as a whole: one with a leading venue or c/o, a
@@ -29,7 +31,7 @@ export function searchAddressParts(
   if (searchedWords(text).length === 0) return [];
   const parts = splitAddress(text);
   const addressIndex = parts.findIndex(part => STREET_AND_NUMBER.test(part));
-  if (addressIndex < 0 || parts.length === 1) return [];
+  if (addressIndex < 0 || parts.length === 1 || parts.length > MAX_PART_COUNT) return [];
 
   const findPlacesNamed = (name: string) =>
     search(name, options).flatMap(({ row, cost }) => (cost < COST.halfTyped ? row : []));
