@@ -5,11 +5,11 @@ import type { Language } from '../../domain/language';
 import { serviceName } from '../../domain/wording';
 import type { Party } from '../bookings/store';
 
+/** The rider's name is omitted, since a host's notice can outlive the rider's account. */
 interface Facts {
   /** Such as "Taxi, Aker Brygge, 8 Jan 2027, 14:30". */
   booking: string;
   service: string;
-  rider: string;
   driver: string;
   vehicle: string;
   amount: string;
@@ -24,7 +24,7 @@ interface Texts {
 }
 
 const TEXTS: Record<Language, (facts: Facts) => Texts> = {
-  en: ({ booking, service, rider, driver, vehicle, amount }) => ({
+  en: ({ booking, service, driver, vehicle, amount }) => ({
     events: {
       accepted: ['Ride accepted', `${driver}, ${vehicle}`],
       arrived: ['Ready at the pickup', `Look for ${vehicle}.`],
@@ -35,7 +35,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
         `${booking}. We could not renew the reservation on your card. Choose another under Trips, or the booking is cancelled at no cost.`,
       ],
       receipt_sent: ['Receipt emailed', `${service}, ${amount}`],
-      new_rental: ['New rental', `${booking}. ${rider} has booked ${vehicle}.`],
+      new_rental: ['New rental', `${booking}. ${vehicle} is booked.`],
       delayed: [
         'Your rental is not back yet',
         `${booking}. The previous renter is late. Under Trips you can choose another, or cancel at no cost.`,
@@ -46,7 +46,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
     free: 'You have not been charged.',
     fee: `The fee is ${amount}.`,
   }),
-  nb: ({ booking, service, rider, driver, vehicle, amount }) => ({
+  nb: ({ booking, service, driver, vehicle, amount }) => ({
     events: {
       accepted: ['Turen er godtatt', `${driver}, ${vehicle}`],
       arrived: ['Klar på hentestedet', `Se etter ${vehicle}.`],
@@ -57,7 +57,7 @@ const TEXTS: Record<Language, (facts: Facts) => Texts> = {
         `${booking}. Vi fikk ikke fornyet reservasjonen på kortet. Velg et annet under Turer, ellers avbestilles den gratis.`,
       ],
       receipt_sent: ['Kvittering på e-post', `${service}, ${amount}`],
-      new_rental: ['Ny utleie', `${booking}. ${rider} har bestilt ${vehicle}.`],
+      new_rental: ['Ny utleie', `${booking}. ${vehicle} er bestilt.`],
       delayed: [
         'Det du har leid, er ikke tilbake',
         `${booking}. Forrige leietaker er sen. Under Turer kan du velge noe annet, eller avbestille gratis.`,
@@ -78,7 +78,6 @@ function factsOf(booking: Booking, language: Language): Facts {
   return {
     service,
     booking: [service, pickup.label, ...when].join(', '),
-    rider: booking.rider.name,
     driver: booking.driver?.name ?? '',
     vehicle: vehicle ? `${vehicle.model}, ${vehicle.plateOrName}` : '',
     amount: format.money(booking.finalOre ?? booking.quoteOre),

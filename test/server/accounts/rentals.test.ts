@@ -15,8 +15,18 @@ it('tells the host of a new rental in the app and by mail', async () => {
   expect(await server.all('users/host/notices')).toMatchObject([{ event: 'new_rental' }]);
   expect(server.mails).toMatchObject([{ to: { address: 'host@example.com' } }]);
   expect(server.mails[0].text).toContain(
-    'Aker Brygge, 1 Feb 2027, 13:00. Test kari has booked Pioner 14',
+    'Aker Brygge, 1 Feb 2027, 13:00. Pioner 14, Terna is booked.',
   );
+});
+
+it('leaves no name of a deleted renter in the host’s notices', async () => {
+  const server = await rentalInUse();
+  await takeBack(server, 'kari');
+  await server.runJobs();
+  await server.call('kari', 'deleteAccount', {});
+  expect(await server.all('users/host/notices')).toMatchObject([
+    { body: expect.not.stringContaining('Test kari') },
+  ]);
 });
 
 it('tells both sides and the next renter when a rental is overdue', async () => {
