@@ -2,10 +2,10 @@ import { driverProfileSchema } from '../../domain/account/driverProfile';
 import type { Booking } from '../../domain/booking';
 import { Refusal } from '../../domain/errors';
 import type { ServiceCode, ServiceType, Vehicle } from '../../domain/fleet';
+import { strictTariffSchema } from '../../domain/tariff';
 import type { User } from '../../domain/user';
 import { checked } from './documents';
 import type { Services } from './services';
-import { tariffSchema } from './tariff';
 
 export type Reader = Pick<Services, 'db' | 'log'>;
 
@@ -17,7 +17,7 @@ export async function activeTariffs(
   const { db } = reader;
   const documents = await db.getAll(...codes.map(code => db.doc(`serviceTypes/${code}`)));
   return documents.flatMap(document => {
-    const tariff = checked(reader, tariffSchema, document);
+    const tariff = checked(reader, strictTariffSchema, document);
     return tariff?.active ? [tariff] : [];
   });
 }

@@ -4,14 +4,14 @@ import { driverProfileSchema } from '../../domain/account/driverProfile';
 import { rentalCodeSchema, vehicleSchema } from '../../domain/fleet';
 import { rentalVehicleSchema } from '../../domain/rental/availability';
 import { stationSchema } from '../../domain/rental/station';
+import { strictTariffSchema } from '../../domain/tariff';
 import { findUser } from '../accounts/users';
 import { checked } from '../core/documents';
 import type { Reader } from '../core/fleet';
-import { tariffSchema } from '../core/tariff';
 import { normalizeFields } from './normalize';
 
 const SCHEMAS = {
-  serviceTypes: tariffSchema,
+  serviceTypes: strictTariffSchema,
   vehicles: vehicleSchema,
   rentalStations: stationSchema,
   driverProfiles: driverProfileSchema,

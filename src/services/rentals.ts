@@ -1,14 +1,10 @@
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 import { rentalSchema, type Rental } from '../../domain/booking';
 import { idSchema } from '../../domain/fields';
-import {
-  RENTAL_CODES,
-  serviceTypeSchema,
-  type RentalCode,
-  type ServiceType,
-} from '../../domain/fleet';
+import { RENTAL_CODES, type RentalCode, type ServiceType } from '../../domain/fleet';
 import { pickupCodeSchema } from '../../domain/rental/booking';
 import { stationSchema, type Station } from '../../domain/rental/station';
+import { tariffSchema } from '../../domain/tariff';
 import type { FirebaseClient } from './firebase';
 import { listenToQuery, parseDocs, type Unsubscribe } from './listen';
 
@@ -25,10 +21,10 @@ export async function readCatalogue({ db }: FirebaseClient): Promise<Catalogue> 
     getDocsFromServer(query(collection(db, 'serviceTypes'), where('kind', '==', 'rental'))),
     getDocsFromServer(collection(db, 'rentalStations')),
   ]);
-  const types = parseDocs(typeDocs.docs, serviceTypeSchema.extend({ id: idSchema }));
+  const types = parseDocs(typeDocs.docs, tariffSchema);
   const stations = parseDocs(stationDocs.docs, stationSchema).filter(({ active }) => active);
   const tariffs = RENTAL_CODES.flatMap(code => {
-    const type = types.find(each => each.id === code && each.code === code);
+    const type = types.find(each => each.code === code);
     const offered = stations.some(({ serviceCodes }) => serviceCodes.includes(code));
     return type?.active && offered ? [{ ...type, code }] : [];
   });

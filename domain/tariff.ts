@@ -1,17 +1,14 @@
 import { z } from 'zod';
-import { rideFare } from '../../domain/fare';
-import { rideCodeSchema, serviceTypeSchema } from '../../domain/fleet';
+import { rideFare } from './fare';
+import { rideCodeSchema, serviceTypeSchema } from './fleet';
 
 const REFERENCE_RIDE = { distanceM: 10_000, durationS: 900 };
 /** A lower price for the reference ride, or for one rental hour, was typed in kroner or left at 0. */
 const MIN_PRICE_ORE = { land: 10_00, water: 100_00 };
 
-/**
- * `serviceTypes/{code}` as the server accepts it. Unknown fields are rejected, since a misspelt
- * `depositOre` or `lowestPriceApplies` would change what riders pay.
- */
-export const tariffSchema = z
-  .strictObject({ ...serviceTypeSchema.shape, id: z.string() })
+/** `serviceTypes/{code}`, with the checks that catch a mistyped price. */
+export const tariffSchema = serviceTypeSchema
+  .extend({ id: z.string() })
   .superRefine((tariff, context) => {
     const addIssue = (field: string, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
@@ -29,3 +26,9 @@ export const tariffSchema = z
       addIssue(isRide ? 'perKmOre' : 'perHourOre', 'too low. Amounts are in øre, so 58 kr is 5800');
     }
   });
+
+/**
+ * The server also rejects unknown fields, since a misspelt `depositOre` or `lowestPriceApplies`
+ * would change what riders pay. The app accepts them, since it may be older than the document.
+ */
+export const strictTariffSchema = tariffSchema.strict();

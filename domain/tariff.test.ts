@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { RENTAL_TARIFFS } from '../../dev/sample/rentals';
-import { RIDE_TARIFFS } from '../../dev/sample/tariffs';
-import { tariffSchema } from './tariff';
+import { RENTAL_TARIFFS } from '../dev/sample/rentals';
+import { RIDE_TARIFFS } from '../dev/sample/tariffs';
+import { strictTariffSchema, tariffSchema } from './tariff';
 
 const TARIFFS = { ...RIDE_TARIFFS, ...RENTAL_TARIFFS };
 
@@ -16,6 +16,10 @@ test.each([
   ['bike_rental', { perHourOre: 0 }, 'perHourOre'],
   ['boat_rental', { kind: 'ride' }, 'kind'],
 ])('%s with %j is rejected, naming %s', (code, changes, expectedText) => {
-  const { error } = tariffSchema.safeParse({ ...TARIFFS[code], id: code, ...changes });
+  const { error } = strictTariffSchema.safeParse({ ...TARIFFS[code], id: code, ...changes });
   expect(error.message).toContain(expectedText);
+});
+
+test("the app's schema accepts a field that a later release added", () => {
+  expect(tariffSchema.safeParse({ ...TARIFFS.taxi, id: 'taxi', nightOre: 1 }).success).toBe(true);
 });
