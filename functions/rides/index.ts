@@ -2,7 +2,7 @@ import type { rideCommands } from '../../domain/commands/ride';
 import type { Subject } from '../core/subject';
 import { cancelRide } from './cancel';
 import { confirmRide } from './confirm';
-import { freeLocks, freeLocksAtEnd } from './locks';
+import { freeLocksAtEnd, freeLocksIfUnconfirmed } from './locks';
 import { acceptOffer, declineOffer } from './offers';
 import { quoteRide } from './quote';
 import { continueSearch, expireOfferAtEnd } from './search';
@@ -39,5 +39,5 @@ export const rides: Subject<Exclude<keyof typeof rideCommands, 'ping' | 'payWith
     expireOfferAtEnd(work, before, after);
     freeLocksAtEnd(work, before, after);
   },
-  afterAbandon: freeLocks,
+  afterAbandon: freeLocksIfUnconfirmed,
 };

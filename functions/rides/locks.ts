@@ -12,7 +12,7 @@ export function riderLockRef(db: Firestore, riderId: string): DocumentReference 
   return db.doc(`riderLocks/${riderId}`);
 }
 
-export function freeLocks({ db, tx }: Work, booking: Booking): void {
+function freeLocks({ db, tx }: Work, booking: Booking): void {
   if (booking.kind !== 'ride') return;
   if (booking.scheduledFor === null) tx.delete(riderLockRef(db, booking.riderId));
   if (booking.driverId) tx.delete(driverLockRef(db, booking.driverId));
@@ -20,4 +20,9 @@ export function freeLocks({ db, tx }: Work, booking: Booking): void {
 
 export function freeLocksAtEnd(work: Work, before: Booking, after: Booking): void {
   if (hasEnded(after) && !hasEnded(before)) freeLocks(work, after);
+}
+
+/** Only a failed Confirm frees locks. After a later failed charge they may belong to another ride. */
+export function freeLocksIfUnconfirmed(work: Work, booking: Booking): void {
+  if (booking.state === 'requested') freeLocks(work, booking);
 }

@@ -72,6 +72,15 @@ describe('a fare above the hold', () => {
     });
   });
 
+  test("keeps the locks of the driver's and rider's next ride when the rest is declined", async () => {
+    const { server } = await completed(1500);
+    await rideAt(server, 'accepted', { bookingId: 'next' });
+    server.bank.plan('authorise', 'decline');
+    await server.runJobs();
+    expect(await server.all('driverLocks')).toEqual([{ bookingId: 'next' }]);
+    expect(await server.all('riderLocks')).toEqual([{ bookingId: 'next' }]);
+  });
+
   test.each(['timeout_after', 'crash'] as const)('is charged once despite %s', async outcome => {
     const { server, finalOre } = await completed(1500);
     server.bank.plan('authorise', outcome);
