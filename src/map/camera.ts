@@ -140,7 +140,7 @@ function wayRoundForPoint(viewport: Viewport, buttons: readonly Obstruction[]): 
   );
 }
 
-/** Room for markers at the trip's ends, most of it above for a pin. It shrinks on a small map. */
+/** Room for a pin above the trip, and for a marker and the attribution below. Less on a small map. */
 function margins(
   viewport: Viewport,
   buttons: Obstruction,
@@ -151,7 +151,7 @@ function margins(
     left: side,
     right: side + buttons.right,
     top: Math.min(60, height * 0.2),
-    bottom: Math.min(40, height * 0.12) + buttons.bottom,
+    bottom: Math.min(40, height * 0.21) + buttons.bottom,
   };
 }
 

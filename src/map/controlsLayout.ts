@@ -1,7 +1,7 @@
 import { MIN_TARGET, spacing } from '../theme/sizes';
 import { openHeight, type Obstruction, type Viewport } from './camera';
 
-const ATTRIBUTION_HEIGHT = 20;
+export const ATTRIBUTION_HEIGHT = 20;
 
 export interface ControlsLayout {
   direction: 'column' | 'row';
