@@ -23,8 +23,9 @@ const NONE = -1;
 
 /** A* over the states. Its arrays are kept between searches, so a short trip touches little. */
 export function driveFinder(graph: StreetGraph): DriveFinder {
-  const { stateLane, firstTurn, turnTarget, turnCostS, laneSeconds, bends } = graph;
+  const { stateLane, firstTurn, turnTarget, turnCostS, laneSeconds } = graph;
   const pace = fastestPace(graph);
+  const laneEnds = listLaneEnds(graph);
   /** The cost of getting to the end of each state. */
   const costs = new Float64Array(stateLane.length);
   const cameFrom = new Int32Array(stateLane.length);
@@ -68,9 +69,8 @@ export function driveFinder(graph: StreetGraph): DriveFinder {
       reachedIn[state] = search;
       costs[state] = cost;
       cameFrom[state] = from;
-      const bend = 2 * lastBendOf(graph, lane);
-      const east = bends[bend]! - x;
-      const north = bends[bend + 1]! - y;
+      const east = laneEnds[2 * lane]! - x;
+      const north = laneEnds[2 * lane + 1]! - y;
       queue.push(state, cost + pace * Math.sqrt(east * east + north * north) + leastExtraS);
     }
 
@@ -113,6 +113,17 @@ export function driveFinder(graph: StreetGraph): DriveFinder {
     }
     return best;
   };
+}
+
+/** x and y of the end of each lane, stored contiguously for the search's inner loop. */
+function listLaneEnds(graph: StreetGraph): Float32Array {
+  const coordinates = new Float32Array(2 * graph.laneSeconds.length);
+  for (let lane = 0; lane < graph.laneSeconds.length; lane++) {
+    const bend = lastBendOf(graph, lane);
+    coordinates[2 * lane] = graph.bends[2 * bend]!;
+    coordinates[2 * lane + 1] = graph.bends[2 * bend + 1]!;
+  }
+  return coordinates;
 }
 
 /**
