@@ -1,5 +1,5 @@
 export { Avatar } from './Avatar/Avatar';
-export { Badge } from './Badge/Badge';
+export { Badge, type BadgeProps } from './Badge/Badge';
 export { Banner } from './Banner/Banner';
 export { BottomBar } from './BottomBar/BottomBar';
 export { Button } from './Button/Button';
@@ -22,6 +22,7 @@ export { ListGroup } from './ListRow/ListGroup';
 export { ListRow } from './ListRow/ListRow';
 export { EmptyState, ErrorState, LoadingState, OfflineState } from './ListStates/ListStates';
 export { MapSheet } from './MapSheet/MapSheet';
+export { MapTop } from './MapTop/MapTop';
 export { OptionCard } from './OptionCard/OptionCard';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { Fill, Row } from './Row/Row';

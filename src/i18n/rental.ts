@@ -330,7 +330,7 @@ export const rental = defineTexts(
       returnBy: 'Leveres innen: {{time}}',
       timeUsed: 'Brukt tid',
       comeBack: 'Lever nå, eller forleng',
-      safety: 'Sikkerhet',
+      safety: 'Trygghet',
       shared: 'Jeg har leid {{vehicle}} fra {{station}} med Fjordvei. Skal være tilbake {{time}}.',
     },
     extend: {

@@ -97,8 +97,8 @@ export const ride = defineTexts(
     },
     live: {
       searchTakes: 'Up to 3 minutes',
-      toPickup: 'Here in {{time}} · {{clock}}',
-      toDestination: '{{time}} left · {{clock}}',
+      toPickup: 'Here in {{time}}',
+      toDestination: '{{time}} left',
       newDriver: 'New',
       electric: 'Electric',
       shared:
@@ -179,7 +179,7 @@ export const ride = defineTexts(
       schedule: 'Planlegg',
       pricing: 'Regner ut priser',
       eta: 'Om {{time}}',
-      tripTime: 'tar {{time}}',
+      tripTime: '{{time}} tur',
       noneNear: 'Ingen nær',
       seats_one: '{{count}} plass',
       seats_other: '{{count}} plasser',
@@ -232,8 +232,8 @@ export const ride = defineTexts(
     },
     live: {
       searchTakes: 'Inntil 3 minutter',
-      toPickup: 'Her om {{time}} · {{clock}}',
-      toDestination: '{{time}} igjen · {{clock}}',
+      toPickup: 'Her om {{time}}',
+      toDestination: '{{time}} igjen',
       newDriver: 'Ny',
       electric: 'Elektrisk',
       shared: 'Jeg reiser med Fjordvei.\nFra: {{from}}\nTil: {{to}}\nMed: {{driver}} ({{vehicle}})',

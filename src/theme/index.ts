@@ -4,4 +4,10 @@ export { makeStyles } from './makeStyles';
 export { MIN_TARGET, radii, spacing, type Space } from './sizes';
 export { TextScaleContext, useStacked, useTextScale } from './textScale';
 export { ThemeProvider, useTheme, type Appearance, type Theme } from './ThemeProvider';
-export { HEADER_TEXT_SCALE, PINNED_TEXT_SCALE, typeStyle, type TextVariant } from './typography';
+export {
+  HEADER_TEXT_SCALE,
+  estimateCharactersPerLine,
+  PINNED_TEXT_SCALE,
+  typeStyle,
+  type TextVariant,
+} from './typography';

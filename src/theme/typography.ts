@@ -3,6 +3,8 @@ const fonts = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold', bold: 'Int
 
 const BODY_SIZE = 18;
 const MAX_TEXT_SCALE = 3.6;
+/** An upper estimate of the mean character width of Inter. */
+const CHARACTER_WIDTH_EM = 0.56;
 
 /** How far text grows in controls that must stay on screen. */
 export const PINNED_TEXT_SCALE = 2;
@@ -22,6 +24,10 @@ export type TextVariant = keyof typeof variants;
 
 export function combineTextScales(system: number, profile: number): number {
   return Math.min(Math.max(system * profile, 1), MAX_TEXT_SCALE);
+}
+
+export function estimateCharactersPerLine(width: number, scale: number): number {
+  return Math.max(Math.floor(width / (BODY_SIZE * scale * CHARACTER_WIDTH_EM)), 1);
 }
 
 /** Every variant gains the same number of points as body text, so that titles still fit a phone. */

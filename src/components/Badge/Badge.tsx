@@ -5,13 +5,13 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { styles } from './styles';
 
-interface Props {
+export interface BadgeProps {
   label: string;
   status?: Status;
   icon?: IconName;
 }
 
-export function Badge({ label, status = 'neutral', icon }: Props): ReactElement {
+export function Badge({ label, status = 'neutral', icon }: BadgeProps): ReactElement {
   const { colours } = useTheme();
   const { tone, ground } = STATUSES[status];
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStacked } from '../../theme';
+import { Badge, type BadgeProps } from '../Badge/Badge';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconDisc } from '../IconDisc/IconDisc';
 import { Row } from '../Row/Row';
@@ -19,8 +20,9 @@ interface Props {
   onPress?: () => void;
   /** A control of its own beside the row, in place of the chevron. */
   trailing?: ReactNode;
-  /** Shown under the words, such as a Badge. */
-  children?: ReactNode;
+  /** Shown under `detail`. */
+  description?: string;
+  badge?: BadgeProps;
 }
 
 export function ListRow({
@@ -31,7 +33,8 @@ export function ListRow({
   danger,
   onPress,
   trailing,
-  children,
+  description,
+  badge,
 }: Props): ReactElement {
   const stacked = useStacked();
   const mainStyle = [
@@ -50,7 +53,12 @@ export function ListRow({
           {!!value && <Text tone="muted">{value}</Text>}
         </Row>
         {!!detail && <Text tone="muted">{detail}</Text>}
-        {children}
+        {!!description && <Text>{description}</Text>}
+        {badge && (
+          <View style={styles.badge}>
+            <Badge {...badge} />
+          </View>
+        )}
       </View>
       {onPress && !trailing && !stacked && (
         <Icon name="chevron-forward" size="small" tone="muted" />
@@ -62,7 +70,7 @@ export function ListRow({
     <Row stacks>
       {onPress ? (
         <Touchable
-          label={[title, value, detail].filter(Boolean).join(', ')}
+          label={[title, value, detail, description, badge?.label].filter(Boolean).join(', ')}
           onPress={() => onPress()}
           style={mainStyle}
         >

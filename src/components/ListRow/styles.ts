@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   besideTrailing: { paddingRight: 0 },
   titleRow: { rowGap: 0 },
+  badge: { marginTop: spacing.sm },
   trailing: { marginRight: spacing.xs },
   trailingBelow: { alignSelf: 'flex-end', marginBottom: spacing.sm },
 });

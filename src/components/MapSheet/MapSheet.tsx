@@ -119,7 +119,7 @@ export function MapSheet({
           <BottomSheet
             index={expanded ? 1 : 0}
             snapPoints={snapPoints}
-            onChange={index => setWantsMore(index === 1)}
+            onChange={index => high && setWantsMore(index === 1)}
             animatedPosition={position}
             animateOnMount={false}
             enableDynamicSizing={false}

@@ -5,14 +5,12 @@ import {
 import { useContext, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { spacing, typeStyle, useTextScale } from '../../theme';
+import { estimateCharactersPerLine, spacing, useTextScale } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
 
-/** A generous mean width of Inter's letters, as a share of the font size. */
-const LETTER_WIDTH = 0.56;
 /** VoiceOver knows no tab role. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -36,7 +34,7 @@ export function TabBar({
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const tabWidth = useSafeAreaFrame().width / state.routes.length - spacing.sm;
-  const { fontSize } = typeStyle('strong', useTextScale());
+  const maxLabelLength = estimateCharactersPerLine(tabWidth, useTextScale());
 
   const tabs = state.routes.map((route, index) => ({
     route,
@@ -44,7 +42,7 @@ export function TabBar({
     icon: icons[route.name],
     open: index === state.index,
   }));
-  const labelsFit = tabs.every(({ label }) => label.length * fontSize * LETTER_WIDTH <= tabWidth);
+  const labelsFit = tabs.every(({ label }) => label.length <= maxLabelLength);
 
   function press({ route, open }: (typeof tabs)[number]): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 import {
-  PINNED_TEXT_SCALE,
   TONE_COLOURS,
   typeStyle,
   useTextScale,
@@ -9,7 +8,10 @@ import {
   type TextVariant,
   type Tone,
 } from '../../theme';
+import { LargeText } from './LargeText';
 import { styles } from './styles';
+
+type TextContent = string | number | false | null | undefined;
 
 interface Props extends Omit<TextProps, 'allowFontScaling' | 'adjustsFontSizeToFit'> {
   variant?: TextVariant;
@@ -21,6 +23,7 @@ interface Props extends Omit<TextProps, 'allowFontScaling' | 'adjustsFontSizeToF
   spaced?: boolean;
   /** For layout. Size, face and colour come from `variant` and `tone` alone. */
   style?: StyleProp<TextStyle>;
+  children: TextContent | TextContent[];
 }
 
 export function Text({
@@ -34,12 +37,12 @@ export function Text({
 }: Props): ReactElement {
   const { colours } = useTheme();
   const scale = useTextScale();
+  const Base = scale > 1 ? LargeText : NativeText;
 
   return (
-    <NativeText
+    <Base
       {...rest}
       allowFontScaling={false}
-      android_hyphenationFrequency={scale > PINNED_TEXT_SCALE ? 'normal' : 'none'}
       style={[
         styles.text,
         align && { textAlign: align },

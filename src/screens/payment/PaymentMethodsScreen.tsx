@@ -84,10 +84,7 @@ function SavedCard({ card, disabled }: { card: PaymentMethod; disabled: boolean 
         <Row gap="md" stacks>
           <IconDisc icon="card-outline" />
           <Fill>
-            <Column gap="xs">
-              <Text variant="strong">{cardName(card)}</Text>
-              {card.isDefault && <Badge status="success" icon="checkmark" label={t('default')} />}
-            </Column>
+            <Text variant="strong">{cardName(card)}</Text>
           </Fill>
           <IconButton
             icon="trash-outline"
@@ -98,7 +95,9 @@ function SavedCard({ card, disabled }: { card: PaymentMethod; disabled: boolean 
           />
         </Row>
         <Failure error={makeDefault.error} />
-        {!card.isDefault && (
+        {card.isDefault ? (
+          <Badge status="success" icon="checkmark" label={t('default')} />
+        ) : (
           <Button
             variant="outlined"
             label={t('makeDefault')}

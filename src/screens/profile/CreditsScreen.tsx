@@ -3,13 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Screen, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/stack';
 
+const PUBLIC_DOMAIN = 'publicDomain';
+
 const SOURCES = [
   { gives: 'openStreetMap', name: '© OpenStreetMap contributors', licence: 'ODbL 1.0' },
   { gives: 'geoNames', name: 'GeoNames', licence: 'CC BY 4.0' },
   { gives: 'kartverket', name: '© Kartverket', licence: 'CC BY 4.0' },
   { gives: 'entur', name: 'Entur', licence: 'NLOD' },
-  { gives: 'naturalEarth', name: 'Natural Earth', licence: null },
-  { gives: 'ourAirports', name: 'OurAirports', licence: null },
+  { gives: 'naturalEarth', name: 'Natural Earth', licence: PUBLIC_DOMAIN },
+  { gives: 'ourAirports', name: 'OurAirports', licence: PUBLIC_DOMAIN },
+  { gives: 'wikidata', name: 'Wikidata', licence: 'CC0' },
+  { gives: 'yr', name: 'Yr', licence: undefined },
+  { gives: 'kyogre', name: 'Kyogre (orcalabs)', licence: undefined },
   { gives: 'type', name: 'Inter', licence: 'OFL 1.1' },
 ] as const;
 
@@ -23,10 +28,11 @@ export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElem
           <ListRow
             key={gives}
             title={name}
-            detail={`${t(gives)}. ${licence ?? t('publicDomain')}.`}
+            detail={t(gives)}
+            description={licence === PUBLIC_DOMAIN ? t(licence) : licence}
           />
         ))}
-        <ListRow title="Fjordvei" detail={`${t('own')}.`} />
+        <ListRow title="Fjordvei" detail={t('own')} />
       </ListGroup>
     </Screen>
   );

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BookingState, Ride } from '../../../../domain/booking';
 import {
   Avatar,
@@ -11,17 +10,17 @@ import {
   Fill,
   LabelValue,
   MapSheet,
+  MapTop,
   Row,
   StopsTimeline,
   Text,
-  TextScaleCap,
 } from '../../../components';
 import { useFormat } from '../../../helpers/format';
 import { callNumber, openDirections } from '../../../helpers/links';
 import { useAnnouncement } from '../../../helpers/useAnnouncement';
-import { useHeight } from '../../../helpers/useHeight';
+import { useMapRoom } from '../../../helpers/useMapRoom';
 import { useTrack } from '../../../stores/driver';
-import { spacing, useStacked } from '../../../theme';
+import { useStacked } from '../../../theme';
 import { CancelJob } from '../components/CancelJob/CancelJob';
 import { JobMap } from '../components/JobMap/JobMap';
 import { JobStep, type Leg } from '../components/JobStep/JobStep';
@@ -33,10 +32,8 @@ const LEGS: Partial<Record<BookingState, Leg>> = { arrived: 'atPickup', in_progr
 export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const format = useFormat();
-  const { top } = useSafeAreaInsets();
   const tight = useStacked();
-  const [banners, measureBanners] = useHeight();
-  const [sheet, setSheet] = useState(0);
+  const room = useMapRoom();
   const finished = useTrack(track => track.finished);
 
   const leg = LEGS[job.state] ?? 'toPickup';
@@ -48,26 +45,23 @@ export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <JobMap job={job} approaching={leg === 'toPickup'} insets={{ top: banners, bottom: sheet }} />
-      <View onLayout={measureBanners} style={[styles.banners, { paddingTop: top + spacing.sm }]}>
-        <TextScaleCap>
-          {finished ? (
-            <Banner
-              floating
-              status="success"
-              icon="cloud-upload-outline"
-              title={t('job.queued')}
-              message={tight ? undefined : t('job.queuedHelp')}
-            />
-          ) : (
-            <TroubleBanner floating />
-          )}
-        </TextScaleCap>
-      </View>
+      <JobMap {...room.map} job={job} approaching={leg === 'toPickup'} />
+      <MapTop {...room.top}>
+        {finished ? (
+          <Banner
+            floating
+            status="success"
+            icon="cloud-upload-outline"
+            title={t('job.queued')}
+            message={tight ? undefined : t('job.queuedHelp')}
+          />
+        ) : (
+          <TroubleBanner floating />
+        )}
+      </MapTop>
       <MapSheet
+        {...room.sheet}
         peek={showsNote ? 228 : 142}
-        mapClearance={160}
-        onHeightChange={(height, expanded) => expanded || setSheet(height)}
         title={
           <>
             <Text variant="heading" role="heading">

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { HALF_HOUR, halfHoursOn, norwegianClock } from '../../../../../domain/time';
+import { HALF_HOUR, halfHoursOn, MINUTE, norwegianClock } from '../../../../../domain/time';
 import { Chip, Column, EmptyState, Section } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
+import { useNow } from '../../../../services/useNow';
 import { useTextScale } from '../../../../theme';
 import { DayChooser, type DayChooserProps } from './DayChooser';
 import { useStyles } from './styles';
@@ -20,7 +21,7 @@ interface Props extends DayChooserProps {
   isDisabled: (instant: number) => boolean;
 }
 
-/** A Norwegian day's half-hours. A part of the day with nothing to choose is left out. */
+/** A Norwegian day's half-hours. Omits past slots, and parts of the day with no enabled slot. */
 export function DayTimePicker({
   day,
   onDayChange,
@@ -34,7 +35,8 @@ export function DayTimePicker({
   const fitting = Math.floor(useSafeAreaFrame().width / (CHIP_WIDTH * useTextScale()));
   const columns = Math.min(Math.max(fitting, 1), 3);
 
-  const halfHours = halfHoursOn(day);
+  const now = useNow(MINUTE);
+  const halfHours = halfHoursOn(day).filter(slot => slot > now || !isDisabled(slot));
   const parts = PARTS_OF_DAY.map((part, index) => ({
     title: t(`partOfDay.${part}`),
     slots: halfHours.filter(slot => Math.floor(norwegianClock(slot).hour() / 6) === index),

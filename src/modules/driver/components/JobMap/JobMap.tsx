@@ -19,9 +19,10 @@ interface Props {
   /** Shows the way to the pickup instead of the trip. */
   approaching: boolean;
   insets: MapInsets;
+  controls: boolean;
 }
 
-export function JobMap({ job, approaching, insets }: Props): ReactElement {
+export function JobMap({ job, approaching, insets, controls }: Props): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const { path, estimated } = (approaching && job.approach) || job;
   const route = useMemo(() => ({ path: decodePath(path), estimated }), [path, estimated]);
@@ -34,6 +35,7 @@ export function JobMap({ job, approaching, insets }: Props): ReactElement {
     <TripMap
       focus={route.path.length > 0 ? route.path : [job.pickup]}
       insets={insets}
+      controls={controls}
       route={route}
       markers={approaching ? markers.slice(0, 1) : markers}
       vehicle={{

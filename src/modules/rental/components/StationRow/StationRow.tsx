@@ -1,27 +1,25 @@
 import type { ReactElement } from 'react';
 import type { Station } from '../../../../../domain/rental/station';
-import { Column, ListRow, Text } from '../../../../components';
+import { ListRow } from '../../../../components';
+import { useAvailabilityBadge, type AvailabilityQuery } from '../../hooks/useAvailabilityBadge';
 import { useRentalWords } from '../../hooks/useRentalWords';
-import { FreeCount, type Wanted } from './FreeCount';
 
-interface Props extends Wanted {
+interface Props extends AvailabilityQuery {
   station: Station;
   onPress: () => void;
 }
 
-export function StationRow({ station, onPress, ...wanted }: Props): ReactElement {
+export function StationRow({ station, onPress, ...availabilityQuery }: Props): ReactElement {
   const words = useRentalWords();
+  const badge = useAvailabilityBadge({ station, ...availabilityQuery });
   return (
     <ListRow
       icon="location-outline"
       title={station.name}
       detail={words.whereabouts(station)}
+      description={words.openingHours(station)}
+      badge={badge}
       onPress={onPress}
-    >
-      <Column gap="sm">
-        <Text tone="muted">{words.openingHours(station)}</Text>
-        <FreeCount station={station} {...wanted} />
-      </Column>
-    </ListRow>
+    />
   );
 }

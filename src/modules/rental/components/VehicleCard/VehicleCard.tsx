@@ -7,12 +7,13 @@ import {
   type Calendar,
   type Group,
 } from '../../../../../domain/rental/availability';
-import { listingName, vehicleDescription } from '../../../../../domain/rental/names';
+import { listingName } from '../../../../../domain/rental/names';
 import { periodProblem, spanOf, type Period } from '../../../../../domain/rental/period';
 import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
+import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
 import { useStacked } from '../../../../theme';
-import { ElectricBadge, useVehicleFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
+import { ElectricBadge, useBadgeFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
 import { styles } from './styles';
 
 interface Props {
@@ -30,11 +31,12 @@ export function VehicleCard({
   totalOre,
   onPress,
 }: Props): ReactElement {
+  const describeVehicle = useVehicleDescription();
   const { t } = useTranslation('rental');
   const format = useFormat();
   const align = useStacked() ? 'left' : 'right';
   const [vehicle] = vehicles;
-  const facts = useVehicleFacts(vehicle).map(({ label }) => label);
+  const facts = useBadgeFacts(vehicle).map(({ label }) => label);
 
   const closed = periodProblem(period, calendar.openingHours, calendar.now) !== null;
   const count = closed ? 0 : freeDuring(vehicles, spanOf(period)).length;
@@ -42,13 +44,42 @@ export function VehicleCard({
   const free = vehicles.length > 1 ? t('vehicle.freeCount', { count }) : t('vehicle.free');
   const status = count > 0 ? free : t(closed ? 'station.closed' : 'vehicle.taken');
   const price = format.money(totalOre);
+  const duration = t('hours', { count: period.hours });
+  const nextAvailability =
+    freeAt !== null && t('vehicle.freeAt', { time: format.dayTime(freeAt, calendar.now) });
+  const label = [
+    listingName(vehicle),
+    describeVehicle(vehicle),
+    price,
+    duration,
+    ...facts,
+    nextAvailability,
+    status,
+    vehicle.electric && t('vehicle.electric'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
-    <Card
-      flush
-      label={[listingName(vehicle), status, price, ...facts].join(', ')}
-      onPress={onPress}
-    >
+    <Card flush label={label} style={styles.card} onPress={onPress}>
+      <Column style={styles.body}>
+        <Row stacks>
+          <Fill>
+            <Text variant="heading">{listingName(vehicle)}</Text>
+            <Text tone="muted">{describeVehicle(vehicle)}</Text>
+          </Fill>
+          <View style={styles.price}>
+            <Text variant="heading" tone="primary" align={align}>
+              {price}
+            </Text>
+            <Text tone="muted" align={align}>
+              {duration}
+            </Text>
+          </View>
+        </Row>
+        <VehicleFacts vehicle={vehicle} />
+        {nextAvailability && <Text variant="strong">{nextAvailability}</Text>}
+      </Column>
       <VehiclePicture service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
         <Badge
           label={status}
@@ -57,28 +88,6 @@ export function VehicleCard({
         />
         <ElectricBadge vehicle={vehicle} />
       </VehiclePicture>
-      <Column style={styles.body}>
-        <Row stacks>
-          <Fill>
-            <Text variant="heading">{listingName(vehicle)}</Text>
-            <Text tone="muted">{vehicleDescription(vehicle)}</Text>
-          </Fill>
-          <View style={styles.price}>
-            <Text variant="heading" tone="primary" align={align}>
-              {price}
-            </Text>
-            <Text tone="muted" align={align}>
-              {t('hours', { count: period.hours })}
-            </Text>
-          </View>
-        </Row>
-        <VehicleFacts vehicle={vehicle} />
-        {freeAt !== null && (
-          <Text variant="strong">
-            {t('vehicle.freeAt', { time: format.dayTime(freeAt, calendar.now) })}
-          </Text>
-        )}
-      </Column>
     </Card>
   );
 }

@@ -41,15 +41,18 @@ export function ElectricBadge({ vehicle }: { vehicle: RentalVehicle }): ReactEle
   return fact ? <Badge {...fact} /> : null;
 }
 
+/** The facts that VehicleFacts renders: all except the one in ElectricBadge. */
+export function useBadgeFacts(vehicle: RentalVehicle): Fact[] {
+  return useVehicleFacts(vehicle).filter(({ icon }) => icon !== ELECTRIC);
+}
+
 /** Goes under a picture that has the ElectricBadge. */
 export function VehicleFacts({ vehicle }: { vehicle: RentalVehicle }): ReactElement {
   return (
     <Row wrap>
-      {useVehicleFacts(vehicle)
-        .filter(({ icon }) => icon !== ELECTRIC)
-        .map(fact => (
-          <Badge key={fact.icon} {...fact} />
-        ))}
+      {useBadgeFacts(vehicle).map(fact => (
+        <Badge key={fact.icon} {...fact} />
+      ))}
     </Row>
   );
 }

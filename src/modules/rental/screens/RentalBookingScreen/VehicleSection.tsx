@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CANCEL_FEE_ORE } from '../../../../../domain/cancellation';
-import { listingName, vehicleDescription } from '../../../../../domain/rental/names';
+import { listingName } from '../../../../../domain/rental/names';
 import {
   Banner,
   Button,
@@ -14,6 +14,7 @@ import {
   VehiclePicture,
 } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
+import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
 import { refusalText } from '../../../../i18n/errors';
 import {
   ElectricBadge,
@@ -31,6 +32,7 @@ interface Props {
 }
 
 export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): ReactElement {
+  const describeVehicle = useVehicleDescription();
   const { t } = useTranslation('rental');
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
@@ -57,7 +59,7 @@ export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): R
           <Text variant="title" role="heading" aria-level={2}>
             {name}
           </Text>
-          <Text tone="muted">{vehicleDescription(vehicle)}</Text>
+          <Text tone="muted">{describeVehicle(vehicle)}</Text>
         </Fill>
         {groups.length > 1 && (
           <Button
@@ -80,9 +82,7 @@ export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): R
               key={each.key}
               title={listingName(each.vehicles[0])}
               detail={
-                freeGroups.includes(each)
-                  ? vehicleDescription(each.vehicles[0])
-                  : t('vehicle.taken')
+                freeGroups.includes(each) ? describeVehicle(each.vehicles[0]) : t('vehicle.taken')
               }
               selected={each === group}
               disabled={!freeGroups.includes(each)}

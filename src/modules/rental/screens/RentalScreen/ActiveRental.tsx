@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Rental } from '../../../../../domain/booking';
-import { bookedName, vehicleDescription } from '../../../../../domain/rental/names';
+import { bookedName } from '../../../../../domain/rental/names';
 import { isOverdue } from '../../../../../domain/rental/terms';
 import { SECOND } from '../../../../../domain/time';
 import { Banner, Button, Card, Column, Fill, ProgressBar, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
 import { useNow } from '../../../../services/useNow';
 import { SafetySheet } from '../../../booking/components/SafetySheet/SafetySheet';
 import { useRentalWords } from '../../hooks/useRentalWords';
@@ -97,11 +98,12 @@ export function RentalSafetySheet({
   rental,
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
+  const describeVehicle = useVehicleDescription();
   const { t } = useTranslation('rental');
   const format = useFormat();
   const { vehicle, pickup, endsAt } = rental;
   const details = t('active.shared', {
-    vehicle: `${bookedName(vehicle)} (${vehicleDescription(vehicle)})`,
+    vehicle: `${bookedName(vehicle)} (${describeVehicle(vehicle)})`,
     station: pickup.label,
     time: format.dateTime(endsAt),
   });

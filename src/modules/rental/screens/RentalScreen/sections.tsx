@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Rental } from '../../../../../domain/booking';
-import { bookedName, vehicleDescription } from '../../../../../domain/rental/names';
+import { bookedName } from '../../../../../domain/rental/names';
 import { MINUTE } from '../../../../../domain/time';
 import {
   Button,
@@ -18,6 +18,7 @@ import {
 import { useFormat } from '../../../../helpers/format';
 import { callNumber, openDirections } from '../../../../helpers/links';
 import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
 import { useNow } from '../../../../services/useNow';
 import type { Status } from '../../../../theme';
 import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
@@ -58,12 +59,13 @@ export function Headline({
 }
 
 export function VehicleRow({ rental: { vehicle } }: Props): ReactElement {
+  const describeVehicle = useVehicleDescription();
   return (
     <Row stacks gap="md">
       <Thumbnail vehicle={vehicle} />
       <Fill>
         <Text variant="heading">{bookedName(vehicle)}</Text>
-        <Text tone="muted">{vehicleDescription(vehicle)}</Text>
+        <Text tone="muted">{describeVehicle(vehicle)}</Text>
       </Fill>
     </Row>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Station } from '../../../../../domain/rental/station';
 import { Button, EmptyState, ListGroup, ScrollArea, Text, TextField } from '../../../../components';
-import type { Wanted } from '../../components/StationRow/FreeCount';
+import type { AvailabilityQuery } from '../../hooks/useAvailabilityBadge';
 import { StationRow } from '../../components/StationRow/StationRow';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { searchStations } from '../../stations';
@@ -11,12 +11,16 @@ import { useStyles } from './styles';
 /** Each row asks the server what is free, so rows are added a few at a time. */
 const PAGE = 10;
 
-export interface StationsProps extends Wanted {
+export interface StationsProps extends AvailabilityQuery {
   stations: Station[];
   onChoose: (stationId: string) => void;
 }
 
-export function StationList({ stations, onChoose, ...wanted }: StationsProps): ReactElement {
+export function StationList({
+  stations,
+  onChoose,
+  ...availabilityQuery
+}: StationsProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['rental', 'common']);
   const words = useRentalWords();
@@ -43,14 +47,15 @@ export function StationList({ stations, onChoose, ...wanted }: StationsProps): R
       ) : (
         <>
           <Text tone="muted">
-            {t(`common:service.${wanted.serviceCode}`)} · {words.period(wanted.period, wanted.now)}
+            {t(`common:service.${availabilityQuery.serviceCode}`)} ·{' '}
+            {words.period(availabilityQuery.period, availabilityQuery.now)}
           </Text>
           <ListGroup>
             {found.slice(0, shown).map(station => (
               <StationRow
                 key={station.id}
                 station={station}
-                {...wanted}
+                {...availabilityQuery}
                 onPress={() => onChoose(station.id)}
               />
             ))}

@@ -1,11 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Column, Fill, IconButton, Row, Text, TextScaleCap } from '../../../../components';
+import type { Station } from '../../../../../domain/rental/station';
+import {
+  Badge,
+  Button,
+  Column,
+  Fill,
+  IconButton,
+  Row,
+  Text,
+  TextScaleCap,
+} from '../../../../components';
 import { TripMap } from '../../../../map/TripMap';
 import type { MapMarker } from '../../../../map/types';
 import { HEADER_TEXT_SCALE } from '../../../../theme';
-import { FreeCount } from '../../components/StationRow/FreeCount';
+import { useAvailabilityBadge, type AvailabilityQuery } from '../../hooks/useAvailabilityBadge';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import type { StationsProps } from './StationList';
 import { useStyles } from './styles';
@@ -13,7 +23,11 @@ import { useStyles } from './styles';
 /** The map opens on this many of the nearest stations. */
 const FIRST_IN_VIEW = 4;
 
-export function StationMap({ stations, onChoose, ...wanted }: StationsProps): ReactElement | null {
+export function StationMap({
+  stations,
+  onChoose,
+  ...availabilityQuery
+}: StationsProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation('rental');
   const words = useRentalWords();
@@ -52,7 +66,7 @@ export function StationMap({ stations, onChoose, ...wanted }: StationsProps): Re
                 .join(' · ')}
             </Text>
           </View>
-          <FreeCount station={station} {...wanted} />
+          <AvailabilityBadge station={station} {...availabilityQuery} />
           <Row>
             <IconButton
               icon="chevron-back"
@@ -76,4 +90,9 @@ export function StationMap({ stations, onChoose, ...wanted }: StationsProps): Re
       </TextScaleCap>
     </>
   );
+}
+
+function AvailabilityBadge(props: AvailabilityQuery & { station: Station }): ReactElement | null {
+  const badge = useAvailabilityBadge(props);
+  return badge ? <Badge {...badge} /> : null;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { distanceM, type Point } from '../../../../../domain/geometry';
 import type { FoundPlace, PlaceKind } from '../../../../../domain/places';
-import { IconButton, ListGroup, ListRow, Text, type IconName } from '../../../../components';
+import { IconButton, ListGroup, ListRow, type IconName } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import { refusalText } from '../../../../i18n/errors';
 import { useFavourites } from '../../../../screens/favourites/useFavourites';
@@ -56,16 +56,15 @@ export function PlaceList({ places, from, onChoose }: Props): ReactElement {
           detail={[place.municipality, from && format.distance(distanceM(from, place))]
             .filter(Boolean)
             .join(' · ')}
+          description={place.line}
+          badge={
+            place.inNorway
+              ? undefined
+              : { label: refusalText('outside_service_area'), status: 'danger' }
+          }
           trailing={place.inNorway && starFor(place)}
           onPress={() => onChoose(place)}
-        >
-          {!place.inNorway && (
-            <Text variant="strong" tone="danger">
-              {refusalText('outside_service_area')}
-            </Text>
-          )}
-          {!!place.line && <Text>{place.line}</Text>}
-        </ListRow>
+        />
       ))}
     </ListGroup>
   );

@@ -3,26 +3,28 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Point } from '../../../../../domain/geometry';
-import { Banner, MapSheet, showToast, Text } from '../../../../components';
+import { Banner, MapSheet, MapTop, showToast, Text } from '../../../../components';
+import { useMapRoom } from '../../../../helpers/useMapRoom';
 import { TripMap } from '../../../../map/TripMap';
 import type { MapMarker } from '../../../../map/types';
 import { SavePlaceSheet } from '../../../../screens/favourites/SavePlaceSheet';
 import { useOnline } from '../../../../stores/connection';
 import { useSession } from '../../../../stores/session';
 import { useStacked } from '../../../../theme';
-import { MapTop } from '../../components/MapTop/MapTop';
 import {
   FavouriteChips,
   RecentPlaces,
   WorthTheTrip,
 } from '../../components/Suggestions/Suggestions';
 import { useChoosePlace } from '../../hooks/useChoosePlace';
-import { useMapRoom } from '../../hooks/useMapRoom';
 import { useHere, useNamedPoint } from '../../hooks/useNamedPoint';
 import { startDraft, setEnd, useDraft, type ChosenPlace, type End } from '../../stores/draft';
 import { mapScreen } from '../styles';
 import { OpenRides } from './OpenRides';
 import { PickupLine, WhereTo } from './TripFields';
+
+/** One row of favourite chips at the largest text size. */
+const FAVOURITES_HEIGHT = 116;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('ride');
@@ -88,11 +90,12 @@ export function HomeScreen(): ReactElement {
       </MapTop>
       <MapSheet
         {...room.sheet}
-        title={stacked ? whereTo : greeting}
+        peek={room.tight ? FAVOURITES_HEIGHT : undefined}
+        title={room.tight ? whereTo : greeting}
         header={
           <>
             <PickupLine pickup={pickup} onPress={() => search('pickup')} />
-            {!stacked && whereTo}
+            {!room.tight && whereTo}
           </>
         }
       >

@@ -46,7 +46,7 @@ export function PickupLine({ pickup, onPress }: PickupProps): ReactElement {
       <Text tone={outside ? 'danger' : 'default'} style={styles.words}>
         {label}
       </Text>
-      {!stacked && <Icon name="pencil-outline" size="small" tone="muted" />}
+      {!stacked && <Icon name="create-outline" tone="muted" />}
     </Touchable>
   );
 }

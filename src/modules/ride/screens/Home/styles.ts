@@ -1,7 +1,7 @@
 import { makeStyles, radii, spacing } from '../../../../theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.xs },
   whereTo: {
     minHeight: 64,
     paddingHorizontal: spacing.md,

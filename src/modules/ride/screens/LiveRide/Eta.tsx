@@ -8,6 +8,7 @@ import { useFormat } from '../../../../helpers/format';
 import { useAnnouncement } from '../../../../helpers/useAnnouncement';
 import { useNow } from '../../../../services/useNow';
 import { useConnection } from '../../../../stores/connection';
+import { useStacked } from '../../../../theme';
 import { useMapRoute } from '../../hooks/useMapRoute';
 import { useDriverPosition } from '../../stores/driverPosition';
 
@@ -19,6 +20,7 @@ export function Eta({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation('ride');
   const format = useFormat();
   const now = useNow(SECOND);
+  const separator = useStacked() ? '\n' : ' · ';
   const position = useDriverPosition(ride.id);
   const linked = useConnection(state => state.online && state.listening);
   const { approach, state } = ride;
@@ -31,10 +33,9 @@ export function Eta({ ride }: { ride: Ride }): ReactElement {
     if (!approach || !route || state === 'arrived') return null;
     const wholeS = aboard ? ride.estDurationS : (approach.etaAt - approach.acceptedAt) / SECOND;
     const leftS = position ? secondsLeft(route.path, wholeS, position) : wholeS;
-    return t(aboard ? 'live.toDestination' : 'live.toPickup', {
-      time: format.duration(leftS),
-      clock: format.time(now + leftS * SECOND),
-    });
+    const time = format.duration(leftS);
+    const remaining = t(aboard ? 'live.toDestination' : 'live.toPickup', { time });
+    return remaining + separator + format.time(now + leftS * SECOND);
   }
 
   const eta = words();
@@ -52,6 +53,9 @@ export function Eta({ ride }: { ride: Ride }): ReactElement {
 
 function Reconnecting(): ReactElement {
   const { t } = useTranslation();
+  const stacked = useStacked();
   useAnnouncement(t('reconnecting'));
-  return <Badge status="warning" icon="sync-outline" label={t('reconnecting')} />;
+  return (
+    <Badge status="warning" icon={stacked ? undefined : 'sync-outline'} label={t('reconnecting')} />
+  );
 }

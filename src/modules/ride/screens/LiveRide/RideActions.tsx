@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../../../../domain/account/profile';
 import type { Ride } from '../../../../../domain/booking';
 import { rideCancellation } from '../../../../../domain/cancellation';
 import { SECOND } from '../../../../../domain/time';
@@ -78,7 +79,7 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
       <ConfirmSheet
         visible={open === 'help'}
         title={t('help.title')}
-        message={t('help.message', { name: operator.name, phone: operator.phone })}
+        message={t('help.message', { name: operator.name, phone: formatPhone(operator.phone) })}
         confirmLabel={t('common:call')}
         cancelLabel={t('common:back')}
         onConfirm={() => callNumber(operator.phone)}

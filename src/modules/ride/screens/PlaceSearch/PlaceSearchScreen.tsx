@@ -1,8 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPlace } from '../../../../../domain/places';
-import { Column, IconButton, ListGroup, ListRow, Screen } from '../../../../components';
+import {
+  Column,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  TextScaleCap,
+} from '../../../../components';
 import type { ScreenProps } from '../../../../navigation/stack';
+import { HEADER_TEXT_SCALE } from '../../../../theme';
 import {
   FavouriteChips,
   RecentPlaces,
@@ -65,19 +73,22 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
         />
       }
     >
-      <Column gap="sm">
-        {ENDS.map(each => (
-          <EndField
-            key={each}
-            end={each}
-            place={trip[each]}
-            active={each === end}
-            typed={each === end ? typed : null}
-            onType={setTyped}
-            onActivate={() => edit(each)}
-          />
-        ))}
-      </Column>
+      {/* Capped, so that the first result is visible while typing. */}
+      <TextScaleCap max={HEADER_TEXT_SCALE}>
+        <Column gap="sm">
+          {ENDS.map(each => (
+            <EndField
+              key={each}
+              end={each}
+              place={trip[each]}
+              active={each === end}
+              typed={each === end ? typed : null}
+              onType={setTyped}
+              onActivate={() => edit(each)}
+            />
+          ))}
+        </Column>
+      </TextScaleCap>
       {text !== '' && <SearchResults search={search} from={from} onChoose={chooseResult} />}
       <ListGroup>
         {end === 'pickup' && here && (

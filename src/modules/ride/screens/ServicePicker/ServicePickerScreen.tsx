@@ -2,15 +2,23 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconButton, ListGroup, ListRow, MapSheet, Row, Text } from '../../../../components';
+import {
+  Card,
+  IconButton,
+  ListGroup,
+  ListRow,
+  MapSheet,
+  MapTop,
+  Row,
+  Text,
+} from '../../../../components';
+import { useMapRoom } from '../../../../helpers/useMapRoom';
 import { TripMap } from '../../../../map/TripMap';
 import { CardRow } from '../../../../screens/payment/CardRow';
 import { useCardChoice } from '../../../../screens/payment/cards';
 import { PaymentNotice } from '../../../../screens/payment/PaymentNotice';
 import { useBookings } from '../../../../stores/bookings';
 import { useStacked } from '../../../../theme';
-import { MapTop } from '../../components/MapTop/MapTop';
-import { useMapRoom } from '../../hooks/useMapRoom';
 import { useMapRoute } from '../../hooks/useMapRoute';
 import { clearDraft, useDraft, type ChosenPlace } from '../../stores/draft';
 import { mapScreen } from '../styles';
@@ -90,7 +98,7 @@ function ServicePicker(trip: { pickup: ChosenPlace; dropoff: ChosenPlace }): Rea
               style={styles.trip}
               onPress={changePlaces}
             >
-              <Text tone="muted">{from}</Text>
+              {!room.tight && <Text tone="muted">{from}</Text>}
               <Text variant="strong">{to}</Text>
             </Card>
           )}
@@ -124,7 +132,7 @@ function ServicePicker(trip: { pickup: ChosenPlace; dropoff: ChosenPlace }): Rea
         <ScheduledTime onSchedule={schedule} />
         <ServiceRows quote={quote} chosen={option?.serviceCode} onChangePlaces={changePlaces} />
         {stacked && when}
-        {stacked && (
+        {room.tight && (
           <ListGroup>
             <ListRow title={to} detail={from} onPress={changePlaces} />
           </ListGroup>

@@ -27,6 +27,8 @@ export function ServiceRows({ quote, chosen, onChangePlaces }: Props): ReactElem
   const scheduled = useDraft(state => state.scheduledFor !== null);
   const { data: options, error } = quote;
   const nearQuay = options?.find(option => !option.available && option.instead);
+  // Rendered first when no service is available, since it is then the only way to continue.
+  const quayOffer = nearQuay?.available === false && <QuayOffer option={nearQuay} />;
   const retry = {
     label: t('common:retry'),
     onPress: () => void quote.refetch(),
@@ -55,6 +57,7 @@ export function ServiceRows({ quote, chosen, onChangePlaces }: Props): ReactElem
       {options?.length === 0 && (
         <Banner status="warning" title={t('picker.closed')} action={retry} />
       )}
+      {chosen === undefined && quayOffer}
       {!!options?.length && (
         <View role="radiogroup" aria-label={t('picker.title')} style={styles.rows}>
           {options.map(option => (
@@ -68,7 +71,7 @@ export function ServiceRows({ quote, chosen, onChangePlaces }: Props): ReactElem
           ))}
         </View>
       )}
-      {nearQuay?.available === false && <QuayOffer option={nearQuay} />}
+      {chosen !== undefined && quayOffer}
     </>
   );
 }

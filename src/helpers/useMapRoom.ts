@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHeight } from '../../../helpers/useHeight';
-import type { MapInsets } from '../../../map/types';
-import { MIN_TARGET, spacing, useStacked } from '../../../theme';
+import { useHeight } from './useHeight';
+import type { MapInsets } from '../map/types';
+import { MIN_TARGET, spacing, useStacked } from '../theme';
 
 const SHORT_SCREEN = 700;
 const GOOD_VIEW = 170;
@@ -13,7 +13,7 @@ interface MapRoom {
   /** The screen is short, or its text large. */
   tight: boolean;
   map: { insets: MapInsets; controls: boolean };
-  top: { onLayout: (event: LayoutChangeEvent) => void };
+  top: { height: number; onLayout: (event: LayoutChangeEvent) => void };
   sheet: {
     mapClearance: number;
     topClearance: number;
@@ -34,7 +34,7 @@ export function useMapRoom(): MapRoom {
   return {
     tight,
     map: { insets: { top, bottom }, controls: !covered },
-    top: { onLayout },
+    top: { height: top, onLayout },
     sheet: {
       mapClearance: floating + (tight ? BUTTONS_ONLY : GOOD_VIEW),
       topClearance: floating + spacing.sm,

@@ -1,0 +1,15 @@
+import { expect, it } from 'vitest';
+import { translateColour } from './vehicleColours';
+
+it('translates a colour in both directions', () => {
+  expect(translateColour('Black', 'nb')).toBe('Svart');
+  expect(translateColour('Grønn', 'en')).toBe('Green');
+});
+
+it('ignores case and surrounding whitespace', () => {
+  expect(translateColour(' BLÅ ', 'en')).toBe('Blue');
+});
+
+it('returns an unknown colour unchanged', () => {
+  expect(translateColour('Midnattsblå', 'en')).toBe('Midnattsblå');
+});
