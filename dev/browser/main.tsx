@@ -7,6 +7,7 @@ import { connectControls } from '../controls';
 import { DevApp } from '../standIns/DevApp';
 import { startStandIns } from '../standIns/services';
 import { connectDeviceToPage } from './deviceRemote';
+import { connectDisplayToPage } from './displayRemote';
 import { BrowserMapView } from './mapView/BrowserMapView';
 import { Panel } from './panel/Panel';
 
@@ -15,6 +16,7 @@ function mount(id: string, element: ReactElement): void {
 }
 
 connectDeviceToPage();
+connectDisplayToPage();
 const controls = connectControls();
 const services: AppServices = {
   ...startStandIns(controls),

@@ -8,6 +8,8 @@ export interface DeviceState {
   locationPermission: Permission;
   pushPermission: Permission;
   fontScale: number;
+  /** If false, the browser's map renders only its markers, since software WebGL is slow. */
+  mapTiles: boolean;
   /** Whom Google or Apple vouch for. Null is backing out of their sheet. */
   socialAccount: { email: string; name: string } | null;
 }
@@ -29,5 +31,6 @@ export const DEFAULT_DEVICE: DeviceState = {
   locationPermission: 'granted',
   pushPermission: 'granted',
   fontScale: 1,
+  mapTiles: true,
   socialAccount: { email: 'social@fjordvei.test', name: 'Sample Social' },
 };

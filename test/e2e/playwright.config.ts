@@ -4,8 +4,12 @@ import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'flows', testDir: '.' },
+    { name: 'sweep', testDir: '../sweep' },
+  ],
   outputDir: fromRoot('test-results'),
-  globalSetup: './support/globalSetup.ts',
+  globalSetup: fromRoot('test/e2e/support/globalSetup.ts'),
   // The tests share the server's clock and its drivers.
   workers: 1,
   retries: 0,

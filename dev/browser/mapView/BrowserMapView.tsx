@@ -14,6 +14,7 @@ import {
 import { MIN_ZOOM } from '../../../src/map/camera';
 import { fromLngLat, toLngLat } from '../../../src/map/lngLat';
 import type { MapOverlay, MapViewProps } from '../../../src/map/types';
+import { useDevice } from '../../standIns/device';
 import { BrowserPin, MapContext } from './BrowserPin';
 import { onLongPress } from './longPress';
 
@@ -31,6 +32,7 @@ export function BrowserMapView({
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map | null>(null);
   const [start] = useState(props.initialCamera);
+  const rendersTiles = useDevice(device => device.mapTiles);
   const latest = useEffectEvent(() => props);
 
   useLayoutEffect(() => {
@@ -42,13 +44,15 @@ export function BrowserMapView({
       minZoom: MIN_ZOOM,
       attributionControl: false,
       dragRotate: false,
+      keyboard: false,
       touchPitch: false,
       renderWorldCopies: false,
       // Fading labels would redraw the map many times after each move.
       fadeDuration: 0,
     });
     created.touchZoomRotate.disableRotation();
-    created.keyboard.disableRotation();
+    // As on a phone, screen readers get the markers and buttons but not the canvas.
+    Object.assign(created.getCanvas(), { ariaHidden: 'true', ariaLabel: null, tabIndex: -1 });
     created.on('movestart', event => event.originalEvent && latest().onGesture());
     created.on('moveend', () =>
       latest().onRest({
@@ -64,8 +68,8 @@ export function BrowserMapView({
   }, [start]);
 
   useEffect(() => {
-    map?.setStyle(withOverlay(styleAt(`${location.origin}/map/`), overlay));
-  }, [map, styleAt, overlay]);
+    if (rendersTiles) map?.setStyle(withOverlay(styleAt(`${location.origin}/map/`), overlay));
+  }, [map, rendersTiles, styleAt, overlay]);
 
   useEffect(() => {
     map?.setMaxZoom(maxZoom);
@@ -105,6 +109,8 @@ function withOverlay(
 function markWhenDrawn(map: Map): void {
   const { dataset } = map.getContainer();
   dataset.mapDrawn = 'false';
-  map.on('render', () => (dataset.mapDrawn = 'false'));
+  for (const event of ['render', 'resize', 'dataloading'] as const) {
+    map.on(event, () => (dataset.mapDrawn = 'false'));
+  }
   map.on('idle', () => (dataset.mapDrawn = 'true'));
 }

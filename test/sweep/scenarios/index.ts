@@ -1,0 +1,23 @@
+import type { Scenario } from '../runScenario';
+import { visitPlaceSearch, visitServicePicker } from './booking';
+import { visitDriverScreens } from './driver';
+import { visitHostScreens } from './host';
+import { visitLiveTrip } from './liveTrip';
+import { visitProfile, visitUncachedLists } from './profile';
+import { visitBookedRental, visitRentalSearch } from './rentals';
+import { visitSignIn } from './signIn';
+import { visitTrips } from './trips';
+
+export const SCENARIOS: Record<string, Scenario> = {
+  'sign-in': visitSignIn,
+  'place search': visitPlaceSearch,
+  'service picker': visitServicePicker,
+  'live trip': visitLiveTrip,
+  'rental search': visitRentalSearch,
+  'booked rental': visitBookedRental,
+  trips: visitTrips,
+  profile: visitProfile,
+  'uncached lists': visitUncachedLists,
+  driver: visitDriverScreens,
+  host: visitHostScreens,
+};

@@ -1,0 +1,62 @@
+import { shifted } from '../../../domain/geometry';
+import { MINUTE } from '../../../domain/time';
+import { setOffline } from '../../e2e/support/phone';
+import { button, PICKUP, shown, TRIP, TWO_KM_AWAY } from '../../e2e/support/ride';
+import type { Scenario } from '../runScenario';
+import { closeSheet, getRadio, getSheet, getToast, sendLongNotice, tapButton } from './steps';
+
+export const visitLiveTrip: Scenario = async (world, captureState) => {
+  const rider = await world.rider();
+  const page = await world.open(rider);
+  await rider.book({ ...TRIP, serviceCode: 'boat', note: 'Ved klokketårnet, med ski' });
+  await captureState('ride-searching', shown(page, 'Finding a skipper'));
+  await world.advanceClock(3 * MINUTE);
+  await captureState('ride-no-driver', shown(page, 'No skipper was available'));
+
+  const skipper = await world.driver({ serviceCode: 'boat', at: shifted(PICKUP, -1500, -1200) });
+  await tapButton(page, 'Try again');
+  const boatBookingId = await skipper.accept();
+  await captureState('ride-boat', shown(page, 'Your skipper is on the way'));
+  await tapButton(page, 'Safety');
+  await captureState('ride-safety', getSheet(page, 'Safety'));
+  await closeSheet(page);
+  await skipper.call('cancelJob', { bookingId: boatBookingId, reason: 'conditions' });
+  await captureState('ride-cancelled', button(page, 'Try again'));
+  await tapButton(page, 'Close');
+
+  const driver = await world.driver({ at: TWO_KM_AWAY });
+  const bookingId = await rider.book(TRIP);
+  await driver.accept();
+  await captureState('ride-arriving', shown(page, 'Your driver is on the way'));
+  await captureState('ride-toast', getToast(page), () => sendLongNotice(world, rider));
+  await tapButton(page, 'Back');
+  await captureState('home-ride-under-way', button(page, /^Your ride is under way/));
+  await tapButton(page, /^Your ride is under way/);
+  await setOffline(page, true);
+  await captureState('ride-reconnecting', shown(page, 'Reconnecting'));
+  await setOffline(page, false);
+
+  await world.advanceClock(3 * MINUTE);
+  await driver.moveTo(PICKUP);
+  await driver.call('markArrived', { bookingId, position: PICKUP });
+  await tapButton(page, 'Show more');
+  await captureState('ride-arrived', shown(page, 'Your driver has arrived'));
+  await tapButton(page, 'Show less');
+  await tapButton(page, 'Cancel');
+  await captureState('ride-cancel', getSheet(page, 'Cancel this ride?'));
+  await closeSheet(page);
+
+  await driver.moveTo(PICKUP);
+  await driver.call('startTrip', { bookingId, position: PICKUP });
+  await captureState('ride-aboard', button(page, 'Help'));
+  await tapButton(page, 'Help');
+  await captureState('ride-help', getSheet(page, 'Help'));
+  await closeSheet(page);
+
+  await driver.complete(bookingId);
+  await captureState('ride-rate', shown(page, 'Tap a star'));
+  await getRadio(page, '4 stars').click();
+  await page.getByRole('checkbox', { name: 'Scenic' }).click();
+  await page.getByRole('textbox').fill('Fin tur langs fjorden!');
+  await captureState('ride-rated', shown(page, /^Good$/));
+};
