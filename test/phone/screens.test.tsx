@@ -66,7 +66,7 @@ describe('signed in', () => {
   });
 
   it('shows Home on a map made of the app’s own assets', async () => {
-    sees('Hello, Kari');
+    sees('Where to?');
     expect(screen.getByTestId('me-marker')).toBeOnTheScreen();
     const style = JSON.parse(screen.UNSAFE_getByType('MLRNMapView').props.mapStyle);
     expect(style.sources.base.tiles).toEqual(['asset://map/tiles/base/{z}/{x}/{y}.pbf']);

@@ -5,6 +5,10 @@ import { runScenario } from './runScenario';
 import { SCENARIOS } from './scenarios';
 import { ANIMATION_END_FRAME_COUNT, waitForStableLayout } from './violations';
 
+/** Without a filter, Chromium's software compositor culls the wrong edge of a covered canvas. */
+const MAP_CANVAS_STYLE = '.maplibregl-canvas { filter: blur(0.01px) }';
+const HIDDEN_TOAST_STYLE = '[data-testid=toasts] { visibility: hidden }';
+
 const configs = selectConfigs(['390-x1-en-light', '320-x1-nb-dark', '320-x3.6-nb-light']);
 
 for (const [title, scenario] of Object.entries(SCENARIOS)) {
@@ -17,7 +21,7 @@ for (const [title, scenario] of Object.entries(SCENARIOS)) {
         await expect(page.locator('[data-map-drawn=false]:visible')).toHaveCount(0);
         await page.screenshot({
           path: fromRoot(`screenshots/${getConfigName(config)}/${name}.png`),
-          style: showToast ? undefined : '[data-testid=toasts] { visibility: hidden }',
+          style: MAP_CANVAS_STYLE + (showToast ? '' : HIDDEN_TOAST_STYLE),
         });
       }
     });

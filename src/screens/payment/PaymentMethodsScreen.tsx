@@ -22,6 +22,7 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useCommand } from '../../services/useCommand';
 import { useCards } from '../../stores/cards';
 import { useOnline } from '../../stores/connection';
+import { useStacked } from '../../theme';
 import { Failure } from '../shared/Failure';
 import { UnloadedList } from '../shared/UnloadedList';
 import { cardName, useAddCard } from './cards';
@@ -68,6 +69,7 @@ export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods
 
 function SavedCard({ card, disabled }: { card: PaymentMethod; disabled: boolean }): ReactElement {
   const { t } = useTranslation('payment');
+  const stacked = useStacked();
   const [removing, setRemoving] = useState(false);
   const makeDefault = useCommand('setDefaultCard');
   const remove = useCommand('removeCard', { onSuccess: () => showToast(t('removed')) });
@@ -81,8 +83,8 @@ function SavedCard({ card, disabled }: { card: PaymentMethod; disabled: boolean 
   return (
     <Card>
       <Column>
-        <Row gap="md" stacks>
-          <IconDisc icon="card-outline" />
+        <Row gap="md">
+          {!stacked && <IconDisc icon="card-outline" />}
           <Fill>
             <Text variant="strong">{cardName(card)}</Text>
           </Fill>
