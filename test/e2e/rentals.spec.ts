@@ -147,7 +147,7 @@ test('a bike is found without location, goes out on an ID check and comes back l
   await button(rider, 'Choose a station').click();
   await rider.getByLabel('Search by name or town').fill('flaam');
   await button(rider, /^Flåm kai/).click();
-  await button(rider, /^Buddy M1,.* 4 available/).click();
+  await button(rider, /^Buddy M1, 4 available/).click();
   await confirm(rider);
 
   const host = await hostsPhone(world);

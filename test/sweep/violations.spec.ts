@@ -26,6 +26,7 @@ const INVALID_PAGES_BY_RULE = {
   ],
   'small target': ['<button style="min-height: 55px">Ring</button>'],
   'unnamed control': ['<button>&#xF101;</button>'],
+  'incomplete label': ['<button aria-label="Ring">Ring Kari</button>'],
   'low contrast': [
     '<p style="color: #5a5a5a">Hei</p>',
     '<div style="opacity: 0.6"><p>Hei</p></div>',

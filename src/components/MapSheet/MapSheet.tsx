@@ -5,6 +5,7 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -32,6 +33,8 @@ interface Props {
   footer?: ReactNode;
   /** How much of the content shows while collapsed. */
   peek?: number;
+  /** The part of `peek` that takes precedence over `mapClearance`. */
+  minPeek?: number;
   /** How much map, below the status bar, stays uncovered while collapsed. */
   mapClearance?: number;
   /** The same while expanded. */
@@ -51,6 +54,7 @@ export function MapSheet({
   header,
   footer,
   peek = 200,
+  minPeek = 0,
   mapClearance = 200,
   topClearance = spacing.md,
   onHeightChange,
@@ -64,18 +68,21 @@ export function MapSheet({
   const [handle, measureHandle] = useHeight();
   const [content, measureContent] = useHeight();
   const [base, measureBase] = useHeight();
-  const [wantsMore, setWantsMore] = useState(false);
+  const [snapIndex, setSnapIndex] = useState(0);
+  const sheetRef = useRef<BottomSheet>(null);
 
   const [low, high] = sheetHeights({
     area,
     handle: Math.max(handle, MIN_TARGET),
     content,
     peek,
+    minPeek,
     mapClearance: top + mapClearance,
     topClearance: top + topClearance,
   });
-  const snapPoints = useMemo(() => (high ? [low, high] : [low]), [low, high]);
-  const expanded = wantsMore && high !== undefined;
+  // Always two distinct snap points, so that the current index stays valid when `high` changes.
+  const snapPoints = useMemo(() => [low, high ?? low + 1], [low, high]);
+  const expanded = snapIndex === 1 && high !== undefined;
   const covered = (expanded ? high : low) + base;
 
   const report = useEffectEvent(() => onHeightChange?.(covered, expanded));
@@ -90,6 +97,13 @@ export function MapSheet({
     [area, handle, position],
   );
 
+  // Changing the `index` prop would make BottomSheet write a shared value during render.
+  function toggleExpanded(): void {
+    const nextIndex = expanded ? 0 : 1;
+    setSnapIndex(nextIndex);
+    sheetRef.current?.snapToIndex(nextIndex);
+  }
+
   const pinned = (
     <View onLayout={measureHandle} style={styles.handle}>
       <View style={[styles.grip, !high && styles.invisible]} />
@@ -102,7 +116,7 @@ export function MapSheet({
                 icon={expanded ? 'chevron-down' : 'chevron-up'}
                 label={t(expanded ? 'showLess' : 'showMore')}
                 variant="outlined"
-                onPress={() => setWantsMore(!expanded)}
+                onPress={toggleExpanded}
               />
             )}
           </View>
@@ -117,9 +131,9 @@ export function MapSheet({
       <View onLayout={measureArea} style={styles.area}>
         <HandleContext value={pinned}>
           <BottomSheet
-            index={expanded ? 1 : 0}
+            ref={sheetRef}
             snapPoints={snapPoints}
-            onChange={index => high && setWantsMore(index === 1)}
+            onChange={setSnapIndex}
             animatedPosition={position}
             animateOnMount={false}
             enableDynamicSizing={false}

@@ -6,6 +6,7 @@ const phone = {
   handle: 100,
   content: 900,
   peek: 200,
+  minPeek: 0,
   mapClearance: 220,
   topClearance: 60,
 };
@@ -25,4 +26,8 @@ it('has one height when nearly everything shows already', () => {
 it('gives up the peek for the map, but never the handle', () => {
   expect(sheetHeights({ ...phone, area: 400 })).toEqual([180, 340]);
   expect(sheetHeights({ ...phone, area: 400, handle: 250 })).toEqual([250, 340]);
+});
+
+it('covers the map clearance to keep minPeek visible', () => {
+  expect(sheetHeights({ ...phone, area: 400, minPeek: 120 })).toEqual([220, 340]);
 });

@@ -7,6 +7,7 @@ interface Measures {
   handle: number;
   content: number;
   peek: number;
+  minPeek: number;
   mapClearance: number;
   topClearance: number;
 }
@@ -17,12 +18,16 @@ export function sheetHeights({
   handle,
   content,
   peek,
+  minPeek,
   mapClearance,
   topClearance,
 }: Measures): [number] | [number, number] {
   const showing = (wanted: number, clearance: number): number =>
     Math.max(handle, Math.min(handle + wanted, area - clearance));
-  const collapsed = showing(Math.min(peek, content), mapClearance);
+  const collapsed = Math.max(
+    showing(Math.min(peek, content), mapClearance),
+    showing(Math.min(minPeek, content), topClearance),
+  );
   const expanded = showing(content, topClearance);
   return expanded - collapsed < SMALLEST_STEP ? [expanded] : [collapsed, expanded];
 }

@@ -10,35 +10,36 @@ interface Props {
   title: string;
   besideTitle?: ReactNode;
   detail?: string;
+  /** Shown under `detail`. */
+  description?: string;
   /** Shown opposite the title, such as a price. */
   value?: string;
-  /** For screen readers, where `children` say more than the three texts above. */
+  /** For screen readers, where `besideTitle` adds to the texts above. */
   label?: string;
   /** A drawing or an icon. Without one, the card starts with a radio mark. */
   leading?: ReactNode;
   selected: boolean;
   disabled?: boolean;
   onPress: () => void;
-  children?: ReactNode;
 }
 
 export function OptionCard({
   title,
   besideTitle,
   detail,
+  description,
   value,
   label,
   leading,
   selected,
   disabled,
   onPress,
-  children,
 }: Props): ReactElement {
   const styles = useStyles();
 
   return (
     <Touchable
-      label={label ?? [title, value, detail].filter(Boolean).join(', ')}
+      label={label ?? [title, value, detail, description].filter(Boolean).join(', ')}
       role="radio"
       aria-checked={selected}
       disabled={disabled}
@@ -64,7 +65,7 @@ export function OptionCard({
             )}
           </Row>
           {!!detail && <Text tone="muted">{detail}</Text>}
-          {children}
+          {!!description && <Text tone="muted">{description}</Text>}
         </Fill>
       </Row>
       {!!leading && selected && (

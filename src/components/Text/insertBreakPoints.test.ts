@@ -26,3 +26,7 @@ it('breaks a price before its unit but not between its digits', () => {
 it('splits a name that the patterns cannot hyphenate in halves', () => {
   expect(insertBreakPoints('Ravnkloa', 5, 'nb')).toBe('Ravn\u00ADkloa');
 });
+
+it.each(['Strömstad', 'Kárášjohka'])('hyphenates %s across its accented letters', name => {
+  expect(insertBreakPoints(name, 5, 'en')).toContain('\u00AD');
+});

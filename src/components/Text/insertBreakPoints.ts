@@ -6,7 +6,8 @@ const SOFT_HYPHEN = '\u00AD';
 const ZERO_WIDTH_SPACE = '\u200B';
 /** A no-break space, unless it is a thousands separator between two digits. */
 const UNIT_SEPARATOR = /(\D)\u00A0|\u00A0(?=\D)/g;
-const LETTER_RUN = /[a-zæøå]+/gi;
+/** Latin letters, including the Nordic and Sámi ones. */
+const LETTER_RUN = /[a-zà-öø-ž]+/gi;
 /** `maxLength` is a low estimate, so a syllable may exceed it by this much and still fit. */
 const LENGTH_TOLERANCE = 2;
 

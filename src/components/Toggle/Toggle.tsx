@@ -23,8 +23,7 @@ export function Toggle({ label, detail, value, onChange, large, disabled }: Prop
 
   return (
     <Touchable
-      label={label}
-      accessibilityHint={detail}
+      label={detail ? `${label}, ${detail}` : label}
       role="switch"
       aria-checked={value}
       disabled={disabled}

@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import { getContrastRatio, isOnImage } from './contrast';
+import { hasIncompleteLabel } from './labels';
 import { findOverlappingPairs, isClipped, isMapMarker } from './layout';
 import { collectNodes, getTopLayer, type MeasuredNode } from './nodes';
 import { getHeight, getWidth } from './rects';
@@ -32,6 +33,7 @@ export function checkPage(includesToast: boolean): { violations: string[]; strin
     ...checkRule('small text', texts, text => getFontSize(text) < MIN_FONT_SIZE),
     ...checkRule('small target', controls, control => getTargetSize(control) < MIN_TARGET_SIZE),
     ...checkRule('unnamed control', controls, ({ name }) => name === ''),
+    ...checkRule('incomplete label', controls, hasIncompleteLabel),
     ...checkRule('low contrast', texts, text => getContrastRatio(text) < MIN_CONTRAST_RATIO),
     ...checkRule('text on image', staticTexts, isOnImage),
     ...checkRule('clipped', staticTexts, text => isClipped(text, getHeight(text.rects[0]))),
@@ -45,15 +47,14 @@ export function checkPage(includesToast: boolean): { violations: string[]; strin
 }
 
 export async function runAxe(): Promise<string[]> {
-  const layer = getTopLayer();
-  const { violations } = await axe.run(layer, {
+  const { violations } = await axe.run(getTopLayer(), {
     resultTypes: ['violations'],
     selectors: false,
     rules: {
       // `checkPage` enforces a higher ratio, in every config.
       'color-contrast': { enabled: false },
-      // axe treats a soft hyphen as a word boundary, so hyphenated text never matches its label.
-      'label-content-name-mismatch': { enabled: !layer.textContent.includes('\u00AD') },
+      // Fails on soft hyphens and on partly scrolled controls. `hasIncompleteLabel` replaces it.
+      'label-content-name-mismatch': { enabled: false },
     },
   });
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `axe ${id}: ${html}`));

@@ -13,7 +13,7 @@ import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '../../../.
 import { useFormat } from '../../../../helpers/format';
 import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
 import { useStacked } from '../../../../theme';
-import { ElectricBadge, useBadgeFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
+import { ElectricBadge, useVehicleFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
 import { styles } from './styles';
 
 interface Props {
@@ -36,7 +36,7 @@ export function VehicleCard({
   const format = useFormat();
   const align = useStacked() ? 'left' : 'right';
   const [vehicle] = vehicles;
-  const facts = useBadgeFacts(vehicle).map(({ label }) => label);
+  const facts = useVehicleFacts(vehicle).map(({ label }) => label);
 
   const closed = periodProblem(period, calendar.openingHours, calendar.now) !== null;
   const count = closed ? 0 : freeDuring(vehicles, spanOf(period)).length;
@@ -49,19 +49,26 @@ export function VehicleCard({
     freeAt !== null && t('vehicle.freeAt', { time: format.dayTime(freeAt, calendar.now) });
   const label = [
     listingName(vehicle),
+    status,
     describeVehicle(vehicle),
     price,
     duration,
     ...facts,
     nextAvailability,
-    status,
-    vehicle.electric && t('vehicle.electric'),
   ]
     .filter(Boolean)
     .join(', ');
 
   return (
-    <Card flush label={label} style={styles.card} onPress={onPress}>
+    <Card flush label={label} onPress={onPress}>
+      <VehiclePicture service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
+        <Badge
+          label={status}
+          status={count > 0 ? 'success' : 'warning'}
+          icon={count > 0 ? 'checkmark' : 'time-outline'}
+        />
+        <ElectricBadge vehicle={vehicle} />
+      </VehiclePicture>
       <Column style={styles.body}>
         <Row stacks>
           <Fill>
@@ -80,14 +87,6 @@ export function VehicleCard({
         <VehicleFacts vehicle={vehicle} />
         {nextAvailability && <Text variant="strong">{nextAvailability}</Text>}
       </Column>
-      <VehiclePicture service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
-        <Badge
-          label={status}
-          status={count > 0 ? 'success' : 'warning'}
-          icon={count > 0 ? 'checkmark' : 'time-outline'}
-        />
-        <ElectricBadge vehicle={vehicle} />
-      </VehiclePicture>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RentalVehicle } from '../../../../../domain/rental/availability';
 import { licenceFor } from '../../../../../domain/rental/licence';
-import { Badge, Row, Text, type IconName } from '../../../../components';
+import { Badge, Row, type IconName } from '../../../../components';
 import { useFormat } from '../../../../helpers/format';
 import type { Status } from '../../../../theme';
 
@@ -41,23 +41,15 @@ export function ElectricBadge({ vehicle }: { vehicle: RentalVehicle }): ReactEle
   return fact ? <Badge {...fact} /> : null;
 }
 
-/** The facts that VehicleFacts renders: all except the one in ElectricBadge. */
-export function useBadgeFacts(vehicle: RentalVehicle): Fact[] {
-  return useVehicleFacts(vehicle).filter(({ icon }) => icon !== ELECTRIC);
-}
-
 /** Goes under a picture that has the ElectricBadge. */
 export function VehicleFacts({ vehicle }: { vehicle: RentalVehicle }): ReactElement {
   return (
     <Row wrap>
-      {useBadgeFacts(vehicle).map(fact => (
-        <Badge key={fact.icon} {...fact} />
-      ))}
+      {useVehicleFacts(vehicle)
+        .filter(({ icon }) => icon !== ELECTRIC)
+        .map(fact => (
+          <Badge key={fact.icon} {...fact} />
+        ))}
     </Row>
   );
-}
-
-export function VehicleFactsLine({ vehicle }: { vehicle: RentalVehicle }): ReactElement {
-  const labels = useVehicleFacts(vehicle).map(({ label }) => label);
-  return <Text tone="muted">{labels.join(' · ')}</Text>;
 }

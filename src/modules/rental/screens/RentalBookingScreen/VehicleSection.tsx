@@ -7,7 +7,6 @@ import {
   Button,
   Column,
   Fill,
-  OptionCard,
   Row,
   Sheet,
   Text,
@@ -16,14 +15,11 @@ import {
 import { useFormat } from '../../../../helpers/format';
 import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
 import { refusalText } from '../../../../i18n/errors';
-import {
-  ElectricBadge,
-  VehicleFacts,
-  VehicleFactsLine,
-} from '../../components/VehicleFacts/VehicleFacts';
+import { ElectricBadge, VehicleFacts } from '../../components/VehicleFacts/VehicleFacts';
 import { Alternatives } from './Alternatives';
 import type { Choice } from './choice';
 import { Term } from './Term';
+import { VehicleOption } from './VehicleOption';
 
 interface Props {
   choice: Choice;
@@ -78,21 +74,16 @@ export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): R
       <Sheet visible={choosing} title={another} onClose={() => setChoosing(false)}>
         <Column gap="sm" role="radiogroup" aria-label={another}>
           {groups.map(each => (
-            <OptionCard
+            <VehicleOption
               key={each.key}
-              title={listingName(each.vehicles[0])}
-              detail={
-                freeGroups.includes(each) ? describeVehicle(each.vehicles[0]) : t('vehicle.taken')
-              }
+              vehicle={each.vehicles[0]}
               selected={each === group}
-              disabled={!freeGroups.includes(each)}
+              available={freeGroups.includes(each)}
               onPress={() => {
                 onChooseGroup(each.key);
                 setChoosing(false);
               }}
-            >
-              <VehicleFactsLine vehicle={each.vehicles[0]} />
-            </OptionCard>
+            />
           ))}
         </Column>
       </Sheet>

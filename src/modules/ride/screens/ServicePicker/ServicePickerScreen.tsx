@@ -30,6 +30,7 @@ import { useQuote } from './useQuote';
 import { NowOrSchedule, ScheduledTime } from './When';
 
 const FOUR_ROWS = 360;
+const MIN_LIST_HEIGHT = 120;
 
 export function ServicePickerScreen(): ReactElement | null {
   const pickup = useDraft(state => state.pickup);
@@ -107,6 +108,7 @@ function ServicePicker(trip: { pickup: ChosenPlace; dropoff: ChosenPlace }): Rea
       <MapSheet
         {...room.sheet}
         peek={FOUR_ROWS}
+        minPeek={MIN_LIST_HEIGHT}
         title={
           stacked ? (
             <Text variant="strong" role="heading">
