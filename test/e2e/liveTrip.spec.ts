@@ -39,7 +39,7 @@ test('check 5: a driver 2 km away accepts, and the rider follows the car to the 
   await wheel.getByRole('switch').click();
   await expect(shown(wheel, 'Waiting for offers')).toBeVisible();
 
-  const page = await openPicker(world, await world.rider());
+  const page = await openPicker(world, await world.rider(), { mapTiles: true });
   await expect(serviceRow(page, 'Taxi')).toContainText(/In \d+ min/);
   await confirmButton(page).click();
   await button(wheel, 'Accept').click();

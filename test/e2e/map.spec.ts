@@ -3,6 +3,8 @@ import { button } from './support/ride';
 
 const drawn = page => expect(page.locator('[data-map-drawn=true]').last()).toBeVisible();
 
+test.use({ mapTiles: true });
+
 test('the map draws from the pack, and can be dragged, recentred, held and tapped', async ({
   world,
 }) => {

@@ -3,7 +3,7 @@ import { expect, setOffline, test } from '../e2e/fixtures';
 import { button, shown, TRIP, TWO_KM_AWAY } from '../e2e/support/ride';
 import { createRiderWithFavourites } from './scenarios/steps';
 
-const LARGEST_TEXT = { fontScale: 3.6, mapTiles: false };
+const LARGEST_TEXT = { fontScale: 3.6 };
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },

@@ -11,6 +11,8 @@ const HIDDEN_TOAST_STYLE = '[data-testid=toasts] { visibility: hidden }';
 
 const configs = selectConfigs(['390-x1-en-light', '320-x1-nb-dark', '320-x3.6-nb-light']);
 
+test.use({ mapTiles: true });
+
 for (const [title, scenario] of Object.entries(SCENARIOS)) {
   test(title, async ({ world }) => {
     await runScenario(scenario, world, async ({ name, page, showToast }) => {

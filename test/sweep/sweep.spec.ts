@@ -1,5 +1,4 @@
 import { expect, test } from '../e2e/fixtures';
-import type { World } from '../e2e/support/world';
 import { applyConfig, COVERING_CONFIG_NAMES, getConfigName, selectConfigs } from './displayConfigs';
 import { runScenario, type ScreenState } from './runScenario';
 import { SCENARIOS } from './scenarios';
@@ -9,11 +8,6 @@ const configs = selectConfigs(COVERING_CONFIG_NAMES);
 
 /** Roles and names change only with the layout, so axe runs on the two extreme layouts. */
 const AXE_CONFIG_NAMES = ['390-x1-en-light', '320-x3.6-nb-dark'];
-
-/** Maps keep their markers and buttons. Rendering tiles in software would dominate the run time. */
-function disableMapTiles(world: World): World {
-  return { ...world, open: (user, options) => world.open(user, { ...options, mapTiles: false }) };
-}
 
 /** Lists each violation once, with the names of the configs in which it occurs. */
 async function checkAllConfigs({ page, showToast }: ScreenState): Promise<string[]> {
@@ -40,7 +34,7 @@ async function checkAllConfigs({ page, showToast }: ScreenState): Promise<string
 for (const [title, scenario] of Object.entries(SCENARIOS)) {
   test(`no violation in any state or display config: ${title}`, async ({ world }) => {
     test.slow();
-    await runScenario(scenario, disableMapTiles(world), async state => {
+    await runScenario(scenario, world, async state => {
       expect.soft(await checkAllConfigs(state), state.name).toEqual([]);
     });
   });

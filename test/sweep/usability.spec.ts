@@ -2,7 +2,7 @@ import { expect, test } from '../e2e/fixtures';
 import { bookingsOf, button, confirmButton, shown, TRIP, TWO_KM_AWAY } from '../e2e/support/ride';
 import { createRiderWithFavourites, getToast, sendLongNotice } from './scenarios/steps';
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 }, mapTiles: false };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 
 test('from a favourite chip, a ride is booked in two taps without scrolling', async ({ world }) => {
   const rider = await createRiderWithFavourites(world);

@@ -31,7 +31,10 @@ export interface World {
 }
 
 /** Resets the running stack. Closing the world closes every phone and session opened through it. */
-export async function openWorld(browser: Browser): Promise<World> {
+export async function openWorld(
+  browser: Browser,
+  phoneDefaults: PhoneOptions = {},
+): Promise<World> {
   await resetStack();
   const controls = connectControls();
   const db = adminDb();
@@ -47,7 +50,7 @@ export async function openWorld(browser: Browser): Promise<World> {
     driver: options => newDriver(options).then(closeLater),
     host: () => actAs(SAMPLE_PEOPLE.host).then(closeLater),
     async open(user, options) {
-      const page = await openPhone(browser, user, options);
+      const page = await openPhone(browser, user, { ...phoneDefaults, ...options });
       const phone = page.context();
       opened.push({
         close: () =>
