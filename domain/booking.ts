@@ -61,8 +61,8 @@ const sharedFields = {
   /** A code that the app translates. */
   cancelReason: z.string().nullable(),
   receiptStatus: z.enum(['queued', 'sent', 'failed']).nullable(),
-  /** The rider's rating, once given. */
-  stars: z.int().nullable(),
+  /** The stars are stored only in `ratings/{id}`, because the driver can read the booking. */
+  isRated: z.boolean(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
   endedAt: instantSchema.nullable(),

@@ -27,11 +27,11 @@ export type Rating = z.infer<typeof ratingSchema>;
 
 /** Why the rider cannot rate a booking now, or null if they can. */
 export function refusalOfRating(
-  booking: Pick<Booking, 'state' | 'stars' | 'endedAt'>,
+  booking: Pick<Booking, 'state' | 'isRated' | 'endedAt'>,
   now: number,
 ): ErrorCode | null {
   if (booking.state !== 'completed' || booking.endedAt === null) return 'wrong_state';
-  if (booking.stars !== null) return 'already_rated';
+  if (booking.isRated) return 'already_rated';
   return now > booking.endedAt + RATING_PERIOD ? 'rating_closed' : null;
 }
 

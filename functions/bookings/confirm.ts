@@ -26,7 +26,7 @@ const UNTOUCHED = {
   dueOre: 0,
   cancelReason: null,
   receiptStatus: null,
-  stars: null,
+  isRated: false,
   endedAt: null,
 } as const;
 

@@ -29,7 +29,7 @@ export async function rateTrip(
       driverId,
       createdAt: now,
     } satisfies Rating);
-    updateBooking(work, booking, { stars: given.stars });
+    updateBooking(work, booking, { isRated: true });
     if (!profile.exists) return;
     tx.set(window.ref, { stars });
     tx.update(profile.ref, { rating: shownRating(stars) });

@@ -53,6 +53,7 @@ export const trips = defineTexts(
       question: 'How was it with {{name}}?',
       invite: 'Rate this trip',
       given: 'Your rating',
+      submitted: 'Submitted',
       stars_one: '{{count}} star',
       stars_other: '{{count}} stars',
       verdict: {
@@ -123,6 +124,7 @@ export const trips = defineTexts(
       question: 'Hvordan var det med {{name}}?',
       invite: 'Vurder turen',
       given: 'Din vurdering',
+      submitted: 'Sendt',
       stars_one: '{{count}} stjerne',
       stars_other: '{{count}} stjerner',
       verdict: {

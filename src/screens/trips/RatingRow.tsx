@@ -1,9 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalOfRating } from '../../../domain/account/rating';
 import type { Booking } from '../../../domain/booking';
 import { MINUTE } from '../../../domain/time';
 import { ListGroup, ListRow } from '../../components';
+import { useServices } from '../../providers/services';
+import { fetchRating } from '../../services/ratings';
 import { useNow } from '../../services/useNow';
 
 interface Props {
@@ -14,18 +17,26 @@ interface Props {
 /** The rating given, or the way to give one while that is possible. */
 export function RatingRow({ booking, onRate }: Props): ReactElement | null {
   const { t } = useTranslation('trips');
+  const { firebase } = useServices();
   const canRate = refusalOfRating(booking, useNow(MINUTE)) === null;
-  if (booking.stars === null && !canRate) return null;
+  const { data: rating } = useQuery({
+    queryKey: ['rating', booking.id],
+    queryFn: () => fetchRating(firebase, booking.id),
+    enabled: booking.isRated,
+    staleTime: Infinity,
+  });
+
+  if (!booking.isRated && !canRate) return null;
   return (
     <ListGroup>
-      {booking.stars === null ? (
-        <ListRow icon="star-outline" title={t('rating.invite')} onPress={onRate} />
-      ) : (
+      {booking.isRated ? (
         <ListRow
           icon="star"
           title={t('rating.given')}
-          value={t('rating.stars', { count: booking.stars })}
+          value={rating ? t('rating.stars', { count: rating.stars }) : t('rating.submitted')}
         />
+      ) : (
+        <ListRow icon="star-outline" title={t('rating.invite')} onPress={onRate} />
       )}
     </ListGroup>
   );

@@ -32,7 +32,14 @@ it('saves a rating and refuses a second', async () => {
       createdAt: server.now,
     },
   ]);
-  expect((await server.booking('ride')).stars).toBe(4);
+});
+
+it('keeps the rating out of the booking, which the driver can read', async () => {
+  const server = await testServer();
+  await rideAt(server, 'completed');
+  const [unratedBooking] = await server.all('bookings');
+  await rate(server);
+  expect(await server.all('bookings')).toEqual([{ ...unratedBooking, isRated: true }]);
 });
 
 it('counts one of two ratings that are sent together', async () => {
