@@ -21,7 +21,7 @@ import { Footer } from '../Footer/Footer';
 import { IconButton } from '../IconButton/IconButton';
 import { ScrollArea } from '../ScrollArea/ScrollArea';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
-import { sheetHeights } from './sheetHeights';
+import { getSnapPoints, sheetHeights } from './sheetHeights';
 import { useStyles } from './styles';
 
 interface Props {
@@ -80,8 +80,7 @@ export function MapSheet({
     mapClearance: top + mapClearance,
     topClearance: top + topClearance,
   });
-  // Always two distinct snap points, so that the current index stays valid when `high` changes.
-  const snapPoints = useMemo(() => [low, high ?? low + 1], [low, high]);
+  const snapPoints = useMemo(() => getSnapPoints(area, low, high), [area, low, high]);
   const expanded = snapIndex === 1 && high !== undefined;
   const covered = (expanded ? high : low) + base;
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { sheetHeights } from './sheetHeights';
+import { getSnapPoints, sheetHeights } from './sheetHeights';
 
 const phone = {
   area: 700,
@@ -30,4 +30,12 @@ it('gives up the peek for the map, but never the handle', () => {
 
 it('covers the map clearance to keep minPeek visible', () => {
   expect(sheetHeights({ ...phone, area: 400, minPeek: 120 })).toEqual([220, 340]);
+});
+
+it('converts heights to percentages of the area', () => {
+  expect(getSnapPoints(400, 100, 300)).toEqual(['25%', '75%']);
+});
+
+it('returns two distinct snap points for a single height', () => {
+  expect(getSnapPoints(400, 100)).toEqual(['25%', '25.25%']);
 });

@@ -31,3 +31,12 @@ export function sheetHeights({
   const expanded = showing(content, topClearance);
   return expanded - collapsed < SMALLEST_STEP ? [expanded] : [collapsed, expanded];
 }
+
+/**
+ * Always two distinct snap points, since BottomSheet resets its index when they coincide.
+ * Percentages stay distinct when the container shrinks before `area` is measured again.
+ */
+export function getSnapPoints(area: number, low: number, high = low + 1): (number | string)[] {
+  if (area === 0) return [low, high];
+  return [Math.min(low, area - 1), high].map(height => `${(100 * height) / area}%`);
+}

@@ -24,8 +24,8 @@ export function ToastHost(): ReactElement {
   const top = Math.max(useSafeAreaInsets().top, useToastInset().top);
 
   return (
-    <View testID="toasts" style={styles.host}>
-      <Toast type="banner" config={config} topOffset={top + spacing.sm} swipeable={false} />
+    <View testID="toasts" style={[styles.host, { top }]}>
+      <Toast type="banner" config={config} topOffset={spacing.sm} swipeable={false} />
     </View>
   );
 }

@@ -12,13 +12,14 @@ export function useFleet(
   stationId: string | undefined,
   serviceCode: RentalCode | undefined,
   day: string,
+  { staleTime = 20 * SECOND }: { staleTime?: number } = {},
 ): UseQueryResult<Listing[]> {
   const { firebase } = useServices();
   return useQuery({
     queryKey: [RENTAL_QUERIES, 'availability', stationId, day],
     queryFn: stationId ? () => call(firebase, 'rentalAvailability', { stationId, day }) : skipToken,
     select: ({ vehicles }) => vehicles.filter(vehicle => vehicle.serviceCode === serviceCode),
-    staleTime: 20 * SECOND,
+    staleTime,
     refetchInterval: MINUTE,
     subscribed: useIsFocused(),
   });

@@ -25,7 +25,10 @@ export function ExtendSheet({ rental, onClose }: Props): ReactElement {
   const words = useRentalWords();
   const now = useNow(MINUTE);
   const catalogue = useCatalogue();
-  const fleet = useFleet(rental.stationId, rental.serviceCode, dayOf(rental.scheduledFor));
+  // Refetched on every open: a cached conflict would refuse an extension that is now possible.
+  const fleet = useFleet(rental.stationId, rental.serviceCode, dayOf(rental.scheduledFor), {
+    staleTime: 0,
+  });
   const extend = useRentalCommand('extendRental', { onSuccess: () => showToast(t('extend.done')) });
   const [step, setStep] = useState(0);
 
