@@ -54,6 +54,7 @@ export function ride({ state, riderId = UID, driverId = 'ola' }) {
     riderId,
     driverId,
     visibleToDriver: driverId,
+    isRated: false,
     rider: user,
     driver: { name: 'Ola Sample', phone: '+4740000001', photoUrl: '', rating: 4.8 },
     vehicle,
