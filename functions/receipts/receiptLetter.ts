@@ -2,6 +2,7 @@ import type { Receipt } from '../../domain/account/receipt';
 import type { Booking } from '../../domain/booking';
 import { formats } from '../../domain/format';
 import type { Language } from '../../domain/language';
+import { translateColour } from '../../domain/vehicleColours';
 import { fareChangeText, fareLineLabel, serviceName } from '../../domain/wording';
 import type { Letter, Row } from '../mail/letter';
 
@@ -73,6 +74,7 @@ function tripRows(booking: Booking, language: Language): Row[] {
     instant ? formats[language].dateTime(instant) : null;
   const isRide = booking.kind === 'ride';
   const crew = tariff.waterOnly ? 'skipper' : 'driver';
+  const colour = vehicle && translateColour(vehicle.colour, language);
   const route = isRide
     ? { from: pickup.label, to: booking.dropoff.label, start: when(booking.startedAt) }
     : { station: pickup.label, start: when(booking.scheduledFor) };
@@ -84,7 +86,7 @@ function tripRows(booking: Booking, language: Language): Row[] {
       [booking.state === 'completed' ? 'end' : 'cancelledAt']: when(booking.endedAt),
       [isRide ? crew : 'host']: driver?.name,
       [tariff.waterOnly ? 'vessel' : 'vehicle']:
-        vehicle && [vehicle.plateOrName, vehicle.model, vehicle.colour].filter(Boolean).join(', '),
+        vehicle && [vehicle.plateOrName, vehicle.model, colour].filter(Boolean).join(', '),
     },
     language,
   );

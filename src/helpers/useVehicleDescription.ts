@@ -1,5 +1,5 @@
 import { vehicleDescription } from '../../domain/rental/names';
-import { translateColour } from '../i18n/vehicleColours';
+import { translateColour } from '../../domain/vehicleColours';
 import { useLanguage } from './useLanguage';
 
 /** Returns `vehicleDescription` with the vehicle's colour in the user's language. */

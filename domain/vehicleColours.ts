@@ -1,4 +1,4 @@
-import type { Language } from '../../domain/language';
+import type { Language } from './language';
 
 const COLOUR_NAMES: Record<Language, string>[] = [
   { en: 'Black', nb: 'Svart' },
