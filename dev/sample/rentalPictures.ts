@@ -35,7 +35,10 @@ const WHARF = [
   fill('M0 0h320v160H0z', '#cfdff5'),
   fill('M0 106V52q50-34 110-8t110-10 100 14v58z', '#9dbfb4'),
   ...Array.from({ length: 15 }, (_, n) =>
-    fill(`M${n * 22 - 4} 104V${76 + (n % 3) * 3}l10-12 10 12V104z`, `${HOUSES[n % HOUSES.length]}88`),
+    fill(
+      `M${n * 22 - 4} 104V${76 + (n % 3) * 3}l10-12 10 12V104z`,
+      `${HOUSES[n % HOUSES.length]}88`,
+    ),
   ),
   fill('M0 103h320v57H0z', '#5b9cc0'),
 ];
@@ -48,7 +51,11 @@ const outboard = (x: number, y: number): string =>
 
 function bike(frame: string, extra: string): string[] {
   return [
-    line('M92 114h52m-26-26v52m-18-44l36 36m0-36l-36 36M178 114h52m-26-26v52m-18-44l36 36m0-36l-36 36', WHITE, 0.8),
+    line(
+      'M92 114h52m-26-26v52m-18-44l36 36m0-36l-36 36M178 114h52m-26-26v52m-18-44l36 36m0-36l-36 36',
+      WHITE,
+      0.8,
+    ),
     line(ring(118, 114, 27) + ring(204, 114, 27), DARK, 5),
     line('M143 76l-3-10M190 72l-4-16h-12', '#6c7a88', 3.5),
     line('M143 76l13 40h-38l28-30M156 116l36-36M190 72l14 42', frame, 5.5),
