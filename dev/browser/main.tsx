@@ -8,6 +8,7 @@ import { DevApp } from '../standIns/DevApp';
 import { startStandIns } from '../standIns/services';
 import { connectDeviceToPage } from './deviceRemote';
 import { connectDisplayToPage } from './displayRemote';
+import { lockClippedViews } from './lockClippedViews';
 import { BrowserMapView } from './mapView/BrowserMapView';
 import { Panel } from './panel/Panel';
 
@@ -17,6 +18,7 @@ function mount(id: string, element: ReactElement): void {
 
 connectDeviceToPage();
 connectDisplayToPage();
+lockClippedViews();
 const controls = connectControls();
 const services: AppServices = {
   ...startStandIns(controls),
