@@ -5,8 +5,9 @@ import { launchOptions } from './support/chromium';
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   projects: [
-    { name: 'flows', testDir: '.' },
-    { name: 'sweep', testDir: '../sweep' },
+    // `npm test` runs the two at the same time, and a run empties its output directory.
+    { name: 'flows', testDir: '.', outputDir: fromRoot('test-results/flows') },
+    { name: 'sweep', testDir: '../sweep', outputDir: fromRoot('test-results/sweep') },
   ],
   outputDir: fromRoot('test-results'),
   globalSetup: fromRoot('test/e2e/support/globalSetup.ts'),

@@ -20,5 +20,5 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${publishedAsModules.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/support/native.ts'],
   // The first test of a run also waits for React Native to be compiled.
-  testTimeout: 180_000,
+  testTimeout: 420_000,
 };
