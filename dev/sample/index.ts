@@ -1,7 +1,13 @@
 import { RIDE_CODES } from '../../domain/fleet';
 import accounts from '../accounts.json';
 import { writeDocuments, type Documents } from '../admin';
-import { cardDocument, createLogin, driverDocuments, userDocument, type Person } from './people';
+import {
+  cardDocument,
+  createLogin,
+  driverDocuments,
+  buildUserDocuments,
+  type Person,
+} from './people';
 import { sampleRentals } from './rentals';
 import { RIDE_TARIFFS } from './tariffs';
 import { sampleVehicle } from './vehicles';
@@ -24,7 +30,7 @@ export function sampleDocuments(): Documents {
   return {
     ...Object.fromEntries(RIDE_CODES.map(code => [`serviceTypes/${code}`, RIDE_TARIFFS[code]])),
     ...sampleRentals(host.uid),
-    ...userDocument(rider, ['rider']),
+    ...buildUserDocuments(rider, ['rider']),
     ...cardDocument(rider),
     ...driverDocuments(driver, vehicles),
     ...driverDocuments(host, [], 1),

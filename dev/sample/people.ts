@@ -21,7 +21,7 @@ export async function createLogin({ uid, email, password }: Person): Promise<voi
     await adminAuth().createUser({ uid, email, password, emailVerified: true });
 }
 
-export function userDocument(
+export function buildUserDocuments(
   person: Omit<Person, 'password'>,
   roles: User['roles'],
   createdAt: number = Date.now(),
@@ -66,7 +66,7 @@ export function driverDocuments(
     rating: (50 - fours) / 10,
   };
   return {
-    ...userDocument(person, ['rider', 'driver']),
+    ...buildUserDocuments(person, ['rider', 'driver']),
     [`driverProfiles/${person.uid}`]: profile,
     [`ratingWindows/${person.uid}`]: { stars },
     ...Object.fromEntries(vehicles.map(vehicle => [`vehicles/${vehicle.id}`, vehicle])),

@@ -21,7 +21,7 @@ export const FIELD_PROBLEMS = [
   'password_short',
 ] as const;
 
-export function problem(code: (typeof FIELD_PROBLEMS)[number]): string {
+function toErrorMessage(code: (typeof FIELD_PROBLEMS)[number]): string {
   return code;
 }
 
@@ -37,18 +37,18 @@ export function nameOfAtMost(length: number): z.ZodString {
   return z
     .string()
     .overwrite(singleLine)
-    .min(1, problem('name_missing'))
-    .max(length, problem('too_long'));
+    .min(1, toErrorMessage('name_missing'))
+    .max(length, toErrorMessage('too_long'));
 }
 
 /** Takes a number as people type it, Norwegian unless it has a country code, and gives E.164. */
 const phoneSchema = z
   .string()
-  .max(MAX_TYPED_PHONE_LENGTH, problem('phone_invalid'))
+  .max(MAX_TYPED_PHONE_LENGTH, toErrorMessage('phone_invalid'))
   .transform((typed, context) => {
     const number = parsePhoneNumberFromString(typed, 'NO');
     if (number?.isValid()) return String(number.number);
-    context.addIssue(problem('phone_invalid'));
+    context.addIssue(toErrorMessage('phone_invalid'));
     return z.NEVER;
   });
 
@@ -63,20 +63,20 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, { error: problem('email_invalid'), abort: true })
-  .regex(EMAIL, problem('email_invalid'));
+  .max(MAX_EMAIL_LENGTH, { error: toErrorMessage('email_invalid'), abort: true })
+  .regex(EMAIL, toErrorMessage('email_invalid'));
 
-const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, problem('too_long'));
+const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, toErrorMessage('too_long'));
 
 export const signInSchema = z.object({
   email: emailSchema,
-  password: passwordSchema.min(1, problem('password_missing')),
+  password: passwordSchema.min(1, toErrorMessage('password_missing')),
 });
 export type Credentials = z.infer<typeof signInSchema>;
 
 export const signUpSchema = z.object({
   email: emailSchema,
-  password: passwordSchema.min(MIN_PASSWORD_LENGTH, problem('password_short')),
+  password: passwordSchema.min(MIN_PASSWORD_LENGTH, toErrorMessage('password_short')),
 });
 
 /** What a rider gives at the first sign-in. */

@@ -12,6 +12,6 @@ export async function waiveFeeIfWithdrawn(
   return (await isDriverActive(reader, driverId)) ? feeOre : 0;
 }
 
-export function cancellationLines(feeOre: number): FareLine[] {
+export function buildCancellationLines(feeOre: number): FareLine[] {
   return feeOre > 0 ? [{ kind: 'cancellation_fee', amountOre: feeOre }] : [];
 }

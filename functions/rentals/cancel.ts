@@ -3,7 +3,7 @@ import type { CommandRequest } from '../../domain/commands';
 import type { Moved } from '../../domain/commands/ride';
 import { Refusal } from '../../domain/errors';
 import { noShowFrom, rentalCancelFeeOre } from '../../domain/rental/terms';
-import { cancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
+import { buildCancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
 import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
@@ -27,7 +27,7 @@ export function cancelRental(
     const rental = await ownBooking(work, caller, 'rider', bookingId, 'rental');
     const feeOre = await feeNow(work, rental);
     if (feeOre > seenFeeOre) throw new Refusal('fee_changed', feeOre);
-    const fareLines = cancellationLines(feeOre);
+    const fareLines = buildCancellationLines(feeOre);
     return { state: move(work, rental, 'cancelled_by_rider', 'rider', { fareLines }).state };
   });
 }
@@ -42,7 +42,7 @@ export function markNoShow(
     if (work.now < noShowFrom(rental)) throw new Refusal('too_early_for_no_show');
     const changes = {
       cancelReason: 'no_show',
-      fareLines: cancellationLines(await feeNow(work, rental)),
+      fareLines: buildCancellationLines(await feeNow(work, rental)),
     };
     return { state: move(work, rental, 'cancelled_by_rider', 'driver', changes).state };
   });

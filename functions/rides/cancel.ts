@@ -2,7 +2,7 @@ import { rideCancellation } from '../../domain/cancellation';
 import type { CommandRequest } from '../../domain/commands';
 import type { Moved } from '../../domain/commands/ride';
 import { Refusal } from '../../domain/errors';
-import { cancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
+import { buildCancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
 import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
@@ -25,7 +25,7 @@ export async function cancelRide(
     const feeOre = await waiveFeeIfWithdrawn(work, ride, terms.feeOre);
     if (feeOre > seenFeeOre) throw new Refusal('fee_changed', feeOre);
     return move(work, ride, 'cancelled_by_rider', 'rider', {
-      fareLines: cancellationLines(feeOre),
+      fareLines: buildCancellationLines(feeOre),
     });
   });
   return { state };

@@ -15,7 +15,7 @@ export class DataError extends InputError {
 }
 
 /** A number with a decimal point or comma. Spreadsheets may write the minus as U+2212. */
-export const decimalCell = z
+const decimalCell = z
   .string()
   .regex(/^[-+−]?(\d+|\d*[.,]\d+)(e[-+]?\d+)?$/i, 'must be a number such as 60.39 or 60,39')
   .transform(text => Number(text.replace(',', '.').replace('−', '-')));

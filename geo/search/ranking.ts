@@ -17,7 +17,7 @@ export function byRank(a: Match<unknown>, b: Match<unknown>): number {
 }
 
 /** Like gravity: size over the square of the distance. */
-export function pullOf(place: Place, near: Point | undefined): number {
+function getRankingWeight(place: Place, near: Point | undefined): number {
   return near ? place.size / (1 + distanceM(place, near) / NEARBY_M) ** 2 : place.size;
 }
 
@@ -33,7 +33,7 @@ export function createRanking<Row extends Place>(limit: number, near?: Point): R
   function offer(row: Row, cost: number) {
     const last = best[limit - 1];
     if (last && cost > last.cost) return;
-    const match = { row, cost, pull: pullOf(row, near) };
+    const match = { row, cost, pull: getRankingWeight(row, near) };
     if (last && byRank(match, last) >= 0) return;
 
     const earlier = best.find(other => other.row === row);

@@ -11,7 +11,6 @@ export { Column } from './Column/Column';
 export { ConfirmSheet } from './ConfirmSheet/ConfirmSheet';
 export { Divider } from './Divider/Divider';
 export { FieldError } from './FieldError/FieldError';
-export { FjordSkyline } from './FjordSkyline/FjordSkyline';
 export { FormField } from './FormField/FormField';
 export { HeroScreen } from './HeroScreen/HeroScreen';
 export { Icon, type IconName } from './Icon/Icon';

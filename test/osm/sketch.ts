@@ -7,7 +7,7 @@ import { encodePbf, type PbfOptions } from './pbf';
 export type Spot = [east: number, north: number];
 
 /** Dry land, far from any bundled place. */
-export const IN_THE_FOREST: Point = { lat: 60.75, lng: 12.1 };
+const DEFAULT_ORIGIN: Point = { lat: 60.75, lng: 12.1 };
 
 /** As in OpenStreetMap, ids need more than 32 bits. Sketches never share one. */
 let lastId = 2 ** 33;
@@ -17,7 +17,7 @@ export class Sketch {
   private readonly nodes = new Map<string, Element & { type: 'node' }>();
   private readonly others: Element[] = [];
 
-  constructor(private readonly origin: Point = IN_THE_FOREST) {}
+  constructor(private readonly origin: Point = DEFAULT_ORIGIN) {}
 
   at = ([east, north]: Spot): Point => shifted(this.origin, north, east);
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import type { Tags } from '../../geo/build/areas/pbf';
 import { Sketch, type Spot } from './sketch';
 
-export const BLOCK_M = 100;
+const BLOCK_M = 100;
 
 /** Spells a number in letters, since a street's name seldom has digits. */
 const nameOf = (number: number, ending: string) =>

@@ -3,7 +3,7 @@ import { getAuth } from 'firebase/auth';
 import { NativeModules } from 'react-native';
 import { sampleRentals } from '../../dev/sample/rentals';
 import { sampleVehicle } from '../../dev/sample/vehicles';
-import { install, press, renderedBy, settle, type } from './support/app';
+import { install, press, recordRerenders, settle, type } from './support/app';
 import { backend, EMAIL, fetchFromBackend, UID } from './support/backend';
 import { emitPosition, setLocationPermission } from './support/phone';
 import { pickup, ride, settings, taxiOption, user } from './support/samples';
@@ -101,16 +101,18 @@ describe('signed in', () => {
     const booking = ride({ state: 'driver_arriving' });
     const { driverId, vehicleId, serviceCode } = booking;
     const status = { driverId, vehicleId, serviceCode, online: true, geohash: 'u4x', heading: 180 };
-    const driveTo = lat =>
+    const setDriverLatitude = lat =>
       backend.put({
         [`driverStatus/${driverId}`]: { ...status, lat, lng: pickup.lng, updatedAt: Date.now() },
       });
     await settle(() => backend.put({ 'bookings/ride': booking }));
-    await settle(() => driveTo(pickup.lat + 0.02));
+    await settle(() => setDriverLatitude(pickup.lat + 0.02));
 
-    const rendered = await renderedBy(() => driveTo(pickup.lat + 0.01));
-    const parts = rendered.map(around => around.find(name => /^(Eta|VehicleMarker)$/.test(name)));
-    expect(new Set(parts)).toEqual(new Set(['Eta', 'VehicleMarker']));
+    const rerenders = await recordRerenders(() => setDriverLatitude(pickup.lat + 0.01));
+    const rootNames = rerenders.map(ancestorNames =>
+      ancestorNames.find(name => /^(Eta|VehicleMarker)$/.test(name)),
+    );
+    expect(new Set(rootNames)).toEqual(new Set(['Eta', 'VehicleMarker']));
   });
 
   it('lists a past trip and opens it', async () => {

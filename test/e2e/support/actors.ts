@@ -6,7 +6,7 @@ import {
   cardIdOf,
   createLogin,
   driverDocuments,
-  userDocument,
+  buildUserDocuments,
   type Person,
 } from '../../../dev/sample/people';
 import { sampleVehicle, type RideVehicle } from '../../../dev/sample/vehicles';
@@ -72,7 +72,7 @@ export async function newRider(options: RiderOptions = {}): Promise<Rider> {
   const { name = 'Kari Eksempel', language, card = true } = options;
   const person = newPerson('rider', { name, language });
   const actor = await enrol(person, {
-    ...userDocument(person, ['rider']),
+    ...buildUserDocuments(person, ['rider']),
     ...(card && cardDocument(person)),
   });
   const cardId = cardIdOf(person);

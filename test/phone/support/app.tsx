@@ -46,13 +46,19 @@ export function type(label, text) {
   return settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-/** Everything that `change` made React render anew, each as the names of the components around it. */
-export async function renderedBy(change) {
-  const everything = () => screen.UNSAFE_root.findAll(() => true);
-  const before = new Set(everything().map(node => node.props));
-  await act(async () => change());
-  const names = node => (node ? [node.type.name, ...names(node.parent)] : []);
-  return everything()
-    .filter(node => !before.has(node.props))
-    .map(node => names(node.parent));
+function listNodes() {
+  return screen.UNSAFE_root.findAll(() => true);
+}
+
+function listAncestorNames({ parent }) {
+  return parent ? [parent.type.name, ...listAncestorNames(parent)] : [];
+}
+
+/** Runs `update`, and returns the ancestor component names of each node that received new props. */
+export async function recordRerenders(update) {
+  const previousProps = new Set(listNodes().map(node => node.props));
+  await act(async () => update());
+  return listNodes()
+    .filter(node => !previousProps.has(node.props))
+    .map(listAncestorNames);
 }

@@ -2,7 +2,7 @@
 // and queries are right is for the tests against the emulators to say.
 
 const documents = new Map();
-/** Each with the path of its document or collection. */
+/** Maps each listener to its document or collection path. */
 const listeners = new Map();
 const replies = {};
 
@@ -13,8 +13,8 @@ export const backend = {
   /** Takes documents by path. */
   put(changes) {
     for (const [path, data] of Object.entries(changes)) documents.set(path, data);
-    for (const [listener, watched] of listeners) {
-      if (Object.keys(changes).some(path => path.startsWith(watched))) listener();
+    for (const [listener, targetPath] of listeners) {
+      if (Object.keys(changes).some(path => path.startsWith(targetPath))) listener();
     }
   },
   get: path => documents.get(path),

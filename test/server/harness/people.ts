@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { writeDocuments, type Documents } from '../../../dev/admin';
 import { devCardToken } from '../../../dev/functions/documents';
-import { userDocument } from '../../../dev/sample/people';
+import { buildUserDocuments } from '../../../dev/sample/people';
 import type { DriverStatus, RideCode } from '../../../domain/fleet';
 import type { Point } from '../../../domain/geometry';
 import type { PaymentMethod, User } from '../../../domain/user';
@@ -17,7 +17,11 @@ export function put({ db }: Pick<World, 'db'>, documents: Documents): Promise<vo
 }
 
 function buildUserDocument(uid: string, roles: User['roles'], createdAt: number): Documents {
-  return userDocument({ uid, name: `Test ${uid}`, email: `${uid}@example.com` }, roles, createdAt);
+  return buildUserDocuments(
+    { uid, name: `Test ${uid}`, email: `${uid}@example.com` },
+    roles,
+    createdAt,
+  );
 }
 
 export function addCard(world: World, userId: string, id: string, last4 = '4242'): Promise<void> {

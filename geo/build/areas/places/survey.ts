@@ -39,7 +39,8 @@ export class PlaceSurvey {
     const name = tidy(tags.name);
     if (!name) return;
     const role = roleOf(tags);
-    if (role) this.places.push({ name, ...otherNames(tags), ...role, ...this.middleOf(feature) });
+    if (role)
+      this.places.push({ name, ...getAlternativeNames(tags), ...role, ...this.middleOf(feature) });
     if (feature.type !== 'node' && isStreet(tags)) {
       const [run = []] = feature.runs;
       this.addresses.push({ street: name, ...this.nodes.point(run[run.length >> 1]!) });
@@ -74,7 +75,7 @@ function tidy(text: string | undefined): string | undefined {
   return name && name.length <= LONGEST.name && wordsOf(name).length > 0 ? name : undefined;
 }
 
-function otherNames(tags: Tags): Pick<Place, 'nameEn' | 'aliases' | 'keywords'> {
+function getAlternativeNames(tags: Tags): Pick<Place, 'nameEn' | 'aliases' | 'keywords'> {
   const aliases = ALIAS_KEYS.flatMap(key => tags[key]?.split(';') ?? []).flatMap(
     alias => tidy(alias) ?? [],
   );
