@@ -4,7 +4,7 @@ import { jobsIn } from '../../functions/jobs/job';
 import { sweepJobs } from './runDueJobs';
 import { storedClock } from './standIns';
 
-const POLL_MS = 300;
+const POLL_INTERVAL_MS = 1000;
 
 async function anyJobDue(db: Firestore): Promise<boolean> {
   const clock = await storedClock(db);
@@ -27,7 +27,7 @@ export function startJobPoller(db: Firestore): () => void {
         if (!stopped && !failing) console.warn(`Jobs are not being run: ${String(error)}`);
         failing = true;
       }
-      await pause(POLL_MS, undefined, { ref: false });
+      await pause(POLL_INTERVAL_MS, undefined, { ref: false });
     }
   }
   void poll();

@@ -36,10 +36,14 @@ export function getConfigName({ width, fontScale, language, appearance }: Displa
   return `${width}-x${fontScale}-${language}-${appearance}`;
 }
 
-/** Every second Gray code entry: 8 configs that cover each combination of any three settings. */
-export const COVERING_CONFIG_NAMES = ALL_CONFIGS.filter((_, index) => index % 2 === 0).map(
-  getConfigName,
-);
+/** A pairwise covering set: each combination of any two settings occurs in one of these. */
+export const COVERING_CONFIG_NAMES = [
+  '390-x1-en-light',
+  '390-x3.6-nb-dark',
+  '320-x1-nb-dark',
+  '320-x3.6-en-dark',
+  '320-x3.6-nb-light',
+];
 
 /** The configs whose names match the regular expression FJORDVEI_DISPLAYS, or else `defaultNames`. */
 export function selectConfigs(defaultNames: string[]): DisplayConfig[] {

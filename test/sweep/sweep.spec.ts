@@ -7,7 +7,7 @@ import { findViolations, getConsoleErrors } from './violations';
 const configs = selectConfigs(COVERING_CONFIG_NAMES);
 
 /** Roles and names change only with the layout, so axe runs on the two extreme layouts. */
-const AXE_CONFIG_NAMES = ['390-x1-en-light', '320-x3.6-nb-dark'];
+const AXE_CONFIG_NAMES = ['390-x1-en-light', '320-x3.6-en-dark'];
 
 /** Lists each violation once, with the names of the configs in which it occurs. */
 async function checkAllConfigs({ page, showToast }: ScreenState): Promise<string[]> {
