@@ -1,6 +1,6 @@
 import { expect, test } from '../e2e/fixtures';
 import { bookingsOf, button, confirmButton, shown, TRIP, TWO_KM_AWAY } from '../e2e/support/ride';
-import { createRiderWithFavourites, getToast, sendLongNotice } from './scenarios/steps';
+import { createRiderWithFavourites, getLongNoticeToast, sendLongNotice } from './scenarios/steps';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 
@@ -39,6 +39,6 @@ test('a toast appears below the status banner of Trip Live', async ({ world }) =
   await sendLongNotice(world, rider);
 
   await expect
-    .poll(async () => (await getToast(page).boundingBox())?.y)
+    .poll(async () => (await getLongNoticeToast(page).boundingBox())?.y)
     .toBeGreaterThan(etaRect.y + etaRect.height);
 });

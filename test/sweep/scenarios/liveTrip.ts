@@ -1,9 +1,17 @@
+import { runDueJobs } from '../../../dev/functions/runDueJobs';
 import { shifted } from '../../../domain/geometry';
 import { MINUTE } from '../../../domain/time';
 import { setOffline } from '../../e2e/support/phone';
 import { button, PICKUP, shown, TRIP, TWO_KM_AWAY } from '../../e2e/support/ride';
 import type { Scenario } from '../runScenario';
-import { closeSheet, getRadio, getSheet, getToast, sendLongNotice, tapButton } from './steps';
+import {
+  closeSheet,
+  getRadio,
+  getSheet,
+  getLongNoticeToast,
+  sendLongNotice,
+  tapButton,
+} from './steps';
 
 export const visitLiveTrip: Scenario = async (world, captureState) => {
   const rider = await world.rider();
@@ -28,7 +36,9 @@ export const visitLiveTrip: Scenario = async (world, captureState) => {
   const bookingId = await rider.book(TRIP);
   await driver.accept();
   await captureState('ride-arriving', shown(page, 'Your driver is on the way'));
-  await captureState('ride-toast', getToast(page), () => sendLongNotice(world, rider));
+  // Toasts are queued in order, so the earlier steps' notices must be sent before the long one.
+  await runDueJobs();
+  await captureState('ride-toast', getLongNoticeToast(page), () => sendLongNotice(world, rider));
   await tapButton(page, 'Back');
   await captureState('home-ride-under-way', button(page, /^Your ride is under way/));
   await tapButton(page, /^Your ride is under way/);

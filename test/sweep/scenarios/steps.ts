@@ -10,12 +10,15 @@ const FAVOURITES = [
   { id: 'home', label: 'Hjem', address: 'Grefsen', lat: 59.955, lng: 10.78 },
 ];
 
+const LONG_NOTICE_TITLE = 'Det du har leid, er ikke tilbake';
+
 export const getRadio = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true });
 export const getSheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
 export const getSpinner = (page: Page, name = 'Loading') =>
   page.getByRole('progressbar', { name }).first();
-export const getToast = (page: Page) => page.getByTestId('toasts').getByRole('status');
+export const getLongNoticeToast = (page: Page) =>
+  page.getByTestId('toasts').getByRole('status').filter({ hasText: LONG_NOTICE_TITLE });
 export const getOfflineBanner = (page: Page) => shown(page, 'You are offline');
 
 export const tapButton = (page: Page, name: string | RegExp) => button(page, name).first().click();
@@ -54,7 +57,7 @@ export async function sendLongNotice(world: World, rider: Rider) {
     id: notice.id,
     event: 'delayed',
     bookingId: randomUUID(),
-    title: 'Det du har leid, er ikke tilbake',
+    title: LONG_NOTICE_TITLE,
     body: 'Båtleie, Aker Brygge, 10. jan. 2027, 12:30. Forrige leietaker er sen. Under Turer kan du velge noe annet, eller avbestille gratis.',
     createdAt: await world.now(),
   });
