@@ -4,7 +4,7 @@ import type { Scenario } from '../runScenario';
 import {
   closeSheet,
   getSpinner,
-  getLongNoticeToast,
+  getToast,
   getOfflineBanner,
   getRadio,
   createRiderWithFavourites,
@@ -50,7 +50,7 @@ export const visitPlaceSearch: Scenario = async (world, captureState) => {
   await setDevice(page, { locationPermission: 'denied' });
   await page.reload();
   await captureState('home-no-location', button(page, /^Enter your pickup/));
-  await captureState('home-toast', getLongNoticeToast(page), () =>
+  await captureState('home-toast', getToast(page), () =>
     page.getByTestId('map').getByRole('button').last().dispatchEvent('click'),
   );
   await tapButton(page, /^Enter your pickup/);

@@ -17,8 +17,9 @@ export const getRadio = (page: Page, name: string | RegExp) =>
 export const getSheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
 export const getSpinner = (page: Page, name = 'Loading') =>
   page.getByRole('progressbar', { name }).first();
+export const getToast = (page: Page) => page.getByTestId('toasts').getByRole('status');
 export const getLongNoticeToast = (page: Page) =>
-  page.getByTestId('toasts').getByRole('status').filter({ hasText: LONG_NOTICE_TITLE });
+  getToast(page).filter({ hasText: LONG_NOTICE_TITLE });
 export const getOfflineBanner = (page: Page) => shown(page, 'You are offline');
 
 export const tapButton = (page: Page, name: string | RegExp) => button(page, name).first().click();
