@@ -68,7 +68,7 @@ export default defineConfig(
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/services/**', ...tests],
+    ignores: ['src/services/**', 'src/modules/*/*[qQ]ueries.ts', 'src/app/session.ts', ...tests],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',

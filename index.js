@@ -1,7 +1,7 @@
-import './src/phone/polyfills';
+import '@/phone/polyfills';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
-import { createRoot } from './src/phone/createRoot';
+import { createRoot } from '@/phone/createRoot';
 
 const Root = createRoot();
 

@@ -1,23 +1,34 @@
+import path from 'node:path';
 import { defineConfig } from 'vitest/config';
+
+// The same aliases as `paths` in tsconfig.json.
+const alias = {
+  '@': path.join(import.meta.dirname, 'src'),
+  '@domain': path.join(import.meta.dirname, 'domain'),
+  '@geo': path.join(import.meta.dirname, 'geo'),
+};
 
 // Without isolation, each worker imports the Firebase SDK once.
 const againstEmulator = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
 
 export default defineConfig({
   cacheDir: '.cache/vitest',
+  resolve: { alias },
   test: {
     teardownTimeout: 60_000,
     projects: [
       {
+        extends: true,
         test: {
           name: 'unit',
-          include: ['{domain,geo,functions,src,dev,scripts,bench,test/emulator}/**/*.test.ts'],
+          include: ['{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts'],
           globalSetup: ['test/setup/pack.ts'],
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },
       },
       {
+        extends: true,
         test: {
           name: 'rules',
           include: ['test/rules/**/*.test.ts'],
@@ -28,6 +39,7 @@ export default defineConfig({
         },
       },
       {
+        extends: true,
         test: {
           name: 'server',
           include: ['test/{server,simulation}/**/*.test.ts'],

@@ -1,8 +1,8 @@
 import { getApps, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
-import { ADMIN_ENV } from '../test/emulator/config';
-import { PROJECT_ID } from '../test/emulator/ports';
+import { ADMIN_ENV } from './emulator/config';
+import { PROJECT_ID } from './emulator/ports';
 
 /** Documents by their path. */
 export type Documents = Record<string, object>;

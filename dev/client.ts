@@ -1,8 +1,8 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { connectFirebase, type FirebaseClient, type FirebaseSetup } from '../src/services/firebase';
-import { FIREBASE_OPTIONS, HOST, PORTS, REGION } from '../test/emulator/ports';
+import { connectFirebase, type FirebaseClient, type FirebaseSetup } from '@/services/firebase';
+import { FIREBASE_OPTIONS, HOST, PORTS, REGION } from './emulator/ports';
 
 interface EmulatorSetup extends Pick<FirebaseSetup, 'persistence' | 'name'> {
   /** Where the emulators are, as this device sees them. */

@@ -15,7 +15,7 @@ import {
   type Firestore,
   type Unsubscribe,
 } from 'firebase/firestore';
-import { FIREBASE_OPTIONS, HOST, PORTS } from '../test/emulator/ports';
+import { FIREBASE_OPTIONS, HOST, PORTS } from './emulator/ports';
 import {
   DEV_CLOCK,
   DEV_PAYMENT_CALLS,

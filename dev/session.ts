@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
-import type { CommandInput, CommandName, CommandResult } from '../domain/commands';
-import { call } from '../src/services/commands';
-import type { FirebaseClient } from '../src/services/firebase';
+import type { CommandInput, CommandName, CommandResult } from '@domain/commands';
+import { call } from '@/services/commands';
+import type { FirebaseClient } from '@/services/firebase';
 import { connectToEmulators } from './client';
 
 /** A user at work from Node, through the same commands and rules as the app. */

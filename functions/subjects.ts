@@ -1,4 +1,4 @@
-import type { CommandName } from '../domain/commands';
+import type { CommandName } from '@domain/commands';
 import { accounts } from './accounts';
 import { bookings } from './bookings';
 import type { CommandHandler, Subject } from './core/subject';

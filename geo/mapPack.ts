@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, RADIANS, type Point } from '../domain/geometry';
+import { EARTH_RADIUS_M, RADIANS, type Point } from '@domain/shared/geometry';
 
 /** West, south, east and north, in degrees. */
 export type Bounds = [number, number, number, number];

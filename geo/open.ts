@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
-import { areaFiles } from './areaFiles';
-import { readArrays } from './arrayFiles';
-import { readJson } from './jsonFiles';
+import { areaFiles } from './storage/areaFiles';
+import { readArrays } from './storage/arrayFiles';
+import { readJson } from './storage/jsonFiles';
 import { lazy } from './lazy';
 import { openGazetteer, openLocalPlaces } from './places/gazetteer';
-import { roadRouter, type DrivingArrays } from './routing/road';
-import { openTerrain, routingDir } from './routing/terrain';
-import { waterRouter } from './routing/water';
-import type { StreetGraph } from './streets/graph';
-import { streetRouter } from './streets/router';
+import { roadRouter, type DrivingArrays } from './routing/mesh/road';
+import { openTerrain, routingDir } from './routing/mesh/terrain';
+import { waterRouter } from './routing/mesh/water';
+import type { StreetGraph } from './routing/street/graph';
+import { streetRouter } from './routing/street/router';
 import type { Geo } from './types';
 
 /** Reads nothing yet: each part of the pack is loaded when it is first used. */

@@ -1,6 +1,6 @@
-import type { Point } from '../domain/geometry';
-import type { Language } from '../domain/language';
-import type { FoundPlace, LocatedPoint, Stop } from '../domain/places';
+import type { Point } from '@domain/shared/geometry';
+import type { Language } from '@domain/shared/language';
+import type { FoundPlace, LocatedPoint, Stop } from '@domain/shared/places';
 
 export interface Route {
   distanceM: number;

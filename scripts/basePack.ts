@@ -1,7 +1,7 @@
 import { mkdirSync, readdirSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { areaFiles } from '../geo/areaFiles';
-import { DEFAULT_FOLDERS } from '../geo/build/folders';
+import { areaFiles } from '@geo/storage/areaFiles';
+import { DEFAULT_FOLDERS } from '@geo/build/folders';
 
 /** Makes `packDir` the server's part of the built pack, without the operator's areas. */
 export function linkBasePack(packDir: string): void {

@@ -1,4 +1,4 @@
-import { InputError } from '../geo/inputError';
+import { InputError } from '@geo/inputError';
 
 /** A problem for the person at the keyboard to fix. Its message says how, in one line. */
 export class SetupError extends Error {}

@@ -1,6 +1,6 @@
-import type { Language } from '../../domain/language';
-import { i18n } from '../../src/i18n';
-import { usePreferences } from '../../src/stores/preferences';
+import type { Language } from '@domain/shared/language';
+import { i18n } from '@/i18n';
+import { usePreferences } from '@/services/preferences';
 import { useDevice } from '../standIns/device';
 
 export interface DisplaySettings {

@@ -1,7 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import type { AppServices } from '../../src/providers/services';
+import type { AppServices } from '@/services/services';
 import { connectToEmulators } from '../client';
 import { connectControls } from '../controls';
 import { DevApp } from '../standIns/DevApp';

@@ -67,7 +67,11 @@ export default defineConfig(({ mode }) => {
       ...define,
       'process.env.FJORDVEI_PORT_OFFSET': JSON.stringify(process.env.FJORDVEI_PORT_OFFSET ?? '0'),
     },
-    resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+    resolve: {
+      extensions,
+      tsconfigPaths: true,
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    },
     optimizeDeps: {
       rolldownOptions: {
         plugins: [worklets()],

@@ -1,4 +1,4 @@
-import { noteServerTime } from '../../src/services/serverClock';
+import { noteServerTime } from '@/services/serverClock';
 import { adminAuth, writeDocuments } from '../admin';
 import { connectControls } from '../controls';
 import { FLEET } from '../sample/fleet';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { distanceM, shifted } from '../../domain/geometry';
+import { distanceM, shifted } from '@domain/shared/geometry';
 import { stepsAlong, stepsLeft } from './route';
 
 const start = { lat: 60, lng: 10 };

@@ -1,5 +1,5 @@
-import { bearing, between, distanceM, pathLengthM, type Point } from '../../domain/geometry';
-import { corners } from '../../domain/track';
+import { bearing, between, distanceM, pathLengthM, type Point } from '@domain/shared/geometry';
+import { corners } from '@domain/ride/track';
 
 export interface Pose extends Point {
   heading: number;

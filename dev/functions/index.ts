@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { onCall, onRequest } from 'firebase-functions/https';
-import { SECOND } from '../../domain/time';
+import { SECOND } from '@domain/shared/time';
 import type { Services } from '../../functions/core/services';
 import type { Trigger } from '../../functions/core/subject';
 import { defineFunctions } from '../../functions/firebase/define';
@@ -10,7 +10,7 @@ import { sweep } from '../../functions/jobs/runner';
 import { smtpMailer } from '../../functions/mail/mailer';
 import { validationTriggers } from '../../functions/operator';
 import { triggers } from '../../functions/subjects';
-import { HOST, PORTS, REGION } from '../../test/emulator/ports';
+import { HOST, PORTS, REGION } from '../emulator/ports';
 import { paymentStandIn } from './paymentStandIn';
 import { recordingPushSender, SAMPLE_SELLER, storedClock, storedPaymentBook } from './standIns';
 

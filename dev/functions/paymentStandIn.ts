@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/errors';
+import { CommandError } from '@domain/errors';
 import type { Card, PaymentService } from '../../functions/payments/paymentService';
 import {
   DECLINED_LAST4,
@@ -33,7 +33,7 @@ export function paymentStandIn(book: PaymentBook): PaymentService {
     const first = await book.record({ ...call, action, approved, at: Date.now() });
     if (first.amountOre !== call.amountOre) throw new Error(`${call.key} had another amount.`);
     if (outcome === 'timeout_after') throw new Error(`${action} timed out.`);
-    if (!first.approved) throw new Refusal('card_declined');
+    if (!first.approved) throw new CommandError('card_declined');
   }
 
   return {

@@ -1,4 +1,4 @@
-import { PROJECT_ID, REGION, urlOf } from '../../test/emulator/ports';
+import { PROJECT_ID, REGION, urlOf } from '../emulator/ports';
 
 async function post(name: string): Promise<void> {
   const url = `${urlOf('functions')}/${PROJECT_ID}/${REGION}/${name}`;

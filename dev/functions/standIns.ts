@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Seller } from '../../domain/account/receipt';
+import type { Seller } from '@domain/account/receipt';
 import { alreadyExists } from '../../functions/core/documents';
 import type { Clock } from '../../functions/core/services';
 import type { PushSender } from '../../functions/notifications/pushSender';

@@ -1,4 +1,4 @@
-import { urlOf } from '../../test/emulator/ports';
+import { urlOf } from '../emulator/ports';
 
 export interface ReceivedMail {
   id: string;

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { HOST, PORTS, urlOf } from '../../test/emulator/ports';
-import { requireFreePorts } from '../../test/emulator/prerequisites';
+import { HOST, PORTS, urlOf } from '../emulator/ports';
+import { requireFreePorts } from '../emulator/prerequisites';
 import type { ReceivedMail } from './inbox';
 import { CONTENT_POLICY, inboxPage } from './page';
 

@@ -1,9 +1,9 @@
-import '../../src/phone/polyfills';
+import '@/phone/polyfills';
 import { AppRegistry } from 'react-native';
 import { name } from '../../app.json';
-import { createDeviceServices } from '../../src/phone/device';
-import type { AppServices } from '../../src/providers/services';
-import { phonePersistence } from '../../src/services/phonePersistence';
+import { createDeviceServices } from '@/phone/device';
+import type { AppServices } from '@/services/services';
+import { phonePersistence } from '@/services/phonePersistence';
 import { connectToEmulators } from '../client';
 import { connectControls } from '../controls';
 import { DevApp } from '../standIns/DevApp';

@@ -1,5 +1,5 @@
 import { fromRoot } from '../../scripts/root';
-import { HOST, PORTS } from '../../test/emulator/ports';
+import { HOST, PORTS } from '../emulator/ports';
 
 /** `live` reloads on each edit. `built` is the optimised build, which loads faster. */
 export type AppMode = 'live' | 'built';

@@ -2,7 +2,7 @@ import { parseArgs, styleText } from 'node:util';
 import { setLogLevel } from 'firebase/firestore';
 import { runCommand, SetupError } from '../../scripts/command';
 import { fromRoot } from '../../scripts/root';
-import { PORTS } from '../../test/emulator/ports';
+import { PORTS } from '../emulator/ports';
 import accounts from '../accounts.json';
 import { APP_URL } from './app';
 import { startStack } from './stack';

@@ -1,11 +1,11 @@
-import { ensurePack } from '../../geo/build/ensurePack';
+import { ensurePack } from '@geo/build/ensurePack';
 import {
   checkEmulatorsCanStart,
   startEmulators,
   type EmulatorOptions,
   type Emulators,
-} from '../../test/emulator/launcher';
-import { requireFreePorts } from '../../test/emulator/prerequisites';
+} from '../emulator/launcher';
+import { requireFreePorts } from '../emulator/prerequisites';
 import { adminDb, stackMarker } from '../admin';
 import { startFleet } from '../fleet';
 import { startJobPoller } from '../functions/poller';

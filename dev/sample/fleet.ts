@@ -1,5 +1,5 @@
-import type { RideCode } from '../../domain/fleet';
-import type { Point } from '../../domain/geometry';
+import type { RideCode } from '@domain/booking/fleet';
+import type { Point } from '@domain/shared/geometry';
 import type { Person } from './people';
 import { sampleVehicle, type RideVehicle } from './vehicles';
 

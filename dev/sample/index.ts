@@ -1,4 +1,4 @@
-import { RIDE_CODES } from '../../domain/fleet';
+import { RIDE_CODES } from '@domain/booking/fleet';
 import accounts from '../accounts.json';
 import { writeDocuments, type Documents } from '../admin';
 import {

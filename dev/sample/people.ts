@@ -1,7 +1,7 @@
-import type { DriverProfile } from '../../domain/account/driverProfile';
-import type { Vehicle } from '../../domain/fleet';
-import type { Language } from '../../domain/language';
-import type { PaymentMethod, User } from '../../domain/user';
+import type { DriverProfile } from '@domain/account/driverProfile';
+import type { Vehicle } from '@domain/booking/fleet';
+import type { Language } from '@domain/shared/language';
+import type { PaymentMethod, User } from '@domain/account/user';
 import { adminAuth, type Documents } from '../admin';
 import { devCardToken } from '../functions/documents';
 import { portrait } from './portrait';

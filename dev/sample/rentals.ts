@@ -1,5 +1,5 @@
-import type { RentalCode, ServiceType, Vehicle } from '../../domain/fleet';
-import type { Station } from '../../domain/rental/station';
+import type { RentalCode, ServiceType, Vehicle } from '@domain/booking/fleet';
+import type { Station } from '@domain/rental/station';
 import { PICTURES } from './rentalPictures';
 
 // Sample data. The harbours and towns are real; prices, hours and vessels are made up.

@@ -1,4 +1,4 @@
-import type { RideCode, ServiceType } from '../../domain/fleet';
+import type { RideCode, ServiceType } from '@domain/booking/fleet';
 
 const ride = {
   kind: 'ride',

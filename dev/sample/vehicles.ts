@@ -1,4 +1,4 @@
-import type { RideCode, Vehicle } from '../../domain/fleet';
+import type { RideCode, Vehicle } from '@domain/booking/fleet';
 import { RIDE_TARIFFS } from './tariffs';
 
 export type RideVehicle = Vehicle & { serviceCode: RideCode };

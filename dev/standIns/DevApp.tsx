@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { App } from '../../src/App';
-import { ServicesContext, type AppServices } from '../../src/providers/services';
-import { ThemeProvider } from '../../src/theme';
+import { App } from '@/app/App';
+import { ServicesContext, type AppServices } from '@/services/services';
+import { ThemeProvider } from '@/theme';
 import { CardSheetHost } from './cardSheet';
 
 /** The app, with the stand-in card sheet beside it. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
-import { ListGroup, ListRow, Sheet, Text } from '../../src/components';
-import type { CardSheet } from '../../src/providers/ports';
+import { ListGroup, ListRow, Sheet, Text } from '@/components';
+import type { CardSheet } from '@/services/ports';
 import { DECLINED_LAST4, devCardToken } from '../functions/documents';
 
 const CARDS = [

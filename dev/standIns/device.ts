@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { bearing, type Point } from '../../domain/geometry';
-import type { LocationService } from '../../src/providers/ports';
-import type { AppServices } from '../../src/providers/services';
+import { bearing, type Point } from '@domain/shared/geometry';
+import type { LocationService } from '@/services/ports';
+import type { AppServices } from '@/services/services';
 import { DEFAULT_DEVICE, type DeviceState } from './deviceState';
 
 const FIX_INTERVAL_MS = 1000;

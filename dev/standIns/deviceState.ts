@@ -1,5 +1,5 @@
-import type { Point } from '../../domain/geometry';
-import type { Permission } from '../../src/providers/ports';
+import type { Point } from '@domain/shared/geometry';
+import type { Permission } from '@/services/ports';
 
 /** What a phone's sensors and settings would say. */
 export interface DeviceState {

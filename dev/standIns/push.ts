@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from 'nanoid/non-secure';
-import type { PushService } from '../../src/providers/ports';
+import type { PushService } from '@/services/ports';
 import type { Controls } from '../controls';
 import { useDevice } from './device';
 

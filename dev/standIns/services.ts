@@ -1,5 +1,5 @@
-import type { AppServices } from '../../src/providers/services';
-import { noteServerTime } from '../../src/services/serverClock';
+import type { AppServices } from '@/services/services';
+import { noteServerTime } from '@/services/serverClock';
 import type { Controls } from '../controls';
 import { cardSheet } from './cardSheet';
 import { fontScale, keepAwake, location } from './device';

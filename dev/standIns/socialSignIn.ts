@@ -1,4 +1,4 @@
-import type { SocialSignIn, SocialToken } from '../../src/providers/ports';
+import type { SocialSignIn, SocialToken } from '@/services/ports';
 import { useDevice } from './device';
 
 /** The Auth emulator takes a token's claims as plain JSON. */

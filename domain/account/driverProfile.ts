@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../fields';
+import { idSchema } from '../shared/fields';
 
 /** `driverProfiles/{uid}`, added by the operator. The server keeps `rating`; null shows as "New". */
 export const driverProfileSchema = z.object({

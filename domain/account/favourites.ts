@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ErrorCode } from '../errors';
-import { idSchema } from '../fields';
-import { distanceM, pointSchema, type Point } from '../geometry';
+import { idSchema } from '../shared/fields';
+import { distanceM, pointSchema, type Point } from '../shared/geometry';
 import { nameOfAtMost, singleLine } from './profile';
 
 export const MAX_FAVOURITES = 20;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../fields';
-import { instantSchema } from '../time';
+import { idSchema } from '../shared/fields';
+import { instantSchema } from '../shared/time';
 
 export const noticeEventSchema = z.enum([
   'accepted',

@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
-import type { User } from '../user';
+import type { User } from './user';
 
 export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;

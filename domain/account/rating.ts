@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { Booking } from '../booking';
+import type { Booking } from '../booking/booking';
 import type { ErrorCode } from '../errors';
-import { idSchema } from '../fields';
-import { DAY, instantSchema } from '../time';
+import { idSchema } from '../shared/fields';
+import { DAY, instantSchema } from '../shared/time';
 
 export const RATING_TAGS = ['clean', 'on_time', 'friendly', 'scenic'] as const;
 export const MAX_COMMENT_LENGTH = 500;

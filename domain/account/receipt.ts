@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { fareLineSchema } from '../fare';
-import { idSchema, oreSchema } from '../fields';
-import { serviceCodeSchema } from '../fleet';
-import { instantSchema } from '../time';
+import { fareLineSchema } from '../booking/fare';
+import { idSchema, oreSchema } from '../shared/fields';
+import { serviceCodeSchema } from '../booking/fleet';
+import { instantSchema } from '../shared/time';
 
 const sellerSchema = z.object({
   name: z.string().trim().min(1),

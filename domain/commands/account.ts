@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { favouriteEditSchema } from '../account/favourites';
 import { contactSchema, emailSchema } from '../account/profile';
 import { ratingSchema } from '../account/rating';
-import { idSchema } from '../fields';
-import { languageSchema } from '../language';
-import type { PaymentMethod } from '../user';
+import { idSchema } from '../shared/fields';
+import { languageSchema } from '../shared/language';
+import type { PaymentMethod } from '../account/user';
 import { command } from './define';
 
 const MAX_CARD_TOKEN_LENGTH = 4096;

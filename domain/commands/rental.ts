@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idSchema, oreSchema } from '../fields';
+import { idSchema, oreSchema } from '../shared/fields';
 import type { Listing } from '../rental/availability';
 import { depositKeptSchema, HOST_CANCEL_REASONS, typedCodeSchema } from '../rental/booking';
 import { declarationSchema } from '../rental/licence';
-import { daySchema, instantSchema } from '../time';
+import { daySchema, instantSchema } from '../shared/time';
 import { command } from './define';
 import type { Moved } from './ride';
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import type { BookingState } from '../booking';
-import { idSchema, oreSchema } from '../fields';
-import { rideCodeSchema } from '../fleet';
-import { pointSchema } from '../geometry';
-import { languageSchema } from '../language';
-import { stopSchema, type FoundPlace, type LocatedPoint } from '../places';
-import type { RideOption } from '../quote';
-import { instantSchema } from '../time';
+import type { BookingState } from '../booking/booking';
+import { idSchema, oreSchema } from '../shared/fields';
+import { rideCodeSchema } from '../booking/fleet';
+import { pointSchema } from '../shared/geometry';
+import { languageSchema } from '../shared/language';
+import { stopSchema, type FoundPlace, type LocatedPoint } from '../shared/places';
+import type { RideOption } from '../ride/quote';
+import { instantSchema } from '../shared/time';
 import { command } from './define';
 
 export const MAX_SEARCH_LENGTH = 120;

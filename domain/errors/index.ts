@@ -6,14 +6,14 @@ import type { RideErrorCode } from './ride';
 export type ErrorCode = CommonErrorCode | RideErrorCode | RentalErrorCode | AccountErrorCode;
 
 /** How a refusal travels: as the `details` of the callable's error. */
-export interface RefusalDetails {
+export interface CommandErrorDetails {
   code: ErrorCode;
   /** The true amount, with `price_changed` and `fee_changed`. */
   amountOre?: number;
 }
 
 /** A request turned down for a reason that the app can put in words. */
-export class Refusal extends Error implements RefusalDetails {
+export class CommandError extends Error implements CommandErrorDetails {
   constructor(
     readonly code: ErrorCode,
     readonly amountOre?: number,
@@ -23,5 +23,5 @@ export class Refusal extends Error implements RefusalDetails {
 }
 
 export function errorCodeOf(error: unknown): ErrorCode {
-  return error instanceof Refusal ? error.code : 'unexpected';
+  return error instanceof CommandError ? error.code : 'unexpected';
 }

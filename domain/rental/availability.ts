@@ -1,8 +1,8 @@
 import type { z } from 'zod';
-import type { Rental } from '../booking';
-import { idSchema } from '../fields';
-import { rentalCodeSchema, vehicleSchema } from '../fleet';
-import { addDays, halfHoursOn, HOUR, startOfDay } from '../time';
+import type { Rental } from '../booking/booking';
+import { idSchema } from '../shared/fields';
+import { rentalCodeSchema, vehicleSchema } from '../booking/fleet';
+import { addDays, halfHoursOn, HOUR, startOfDay } from '../shared/time';
 import { mayOperate } from './licence';
 import { MAX_HOURS, overlaps, periodProblem, spanOf, type Period, type Span } from './period';
 import type { OpeningHours } from './station';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema, oreSchema } from '../fields';
-import { instantSchema } from '../time';
+import { idSchema, oreSchema } from '../shared/fields';
+import { instantSchema } from '../shared/time';
 import { declarationSchema } from './licence';
 
 export const PICKUP_CODE_LENGTH = 4;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Vehicle } from '../fleet';
+import type { Vehicle } from '../booking/fleet';
 
 const LICENCE_ABOVE_M = 8;
 const LICENCE_ABOVE_HP = 25;

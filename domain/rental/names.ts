@@ -1,4 +1,4 @@
-import type { Vehicle } from '../fleet';
+import type { Vehicle } from '../booking/fleet';
 
 type Named = Pick<Vehicle, 'serviceCode' | 'model' | 'colour' | 'plateOrName'>;
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DAY, HALF_HOUR, MINUTE, norwegianClock } from '../time';
+import { DAY, HALF_HOUR, MINUTE, norwegianClock } from '../shared/time';
 import { endOf, periodProblem, soonestStart } from './period';
 import { stationSchema } from './station';
 

@@ -1,4 +1,4 @@
-import { DAY, HALF_HOUR, HOUR, stepsBetween } from '../time';
+import { DAY, HALF_HOUR, HOUR, stepsBetween } from '../shared/time';
 import { handsOutAt, takesBackAt, type OpeningHours } from './station';
 
 export const MIN_HOURS = 1;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema } from '../fields';
-import { serviceCodeSchema } from '../fleet';
-import { norwegianClock } from '../time';
+import { idSchema } from '../shared/fields';
+import { serviceCodeSchema } from '../booking/fleet';
+import { norwegianClock } from '../shared/time';
 
 const MINUTES_A_DAY = 24 * 60;
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { HOUR, MINUTE } from '../time';
+import { HOUR, MINUTE } from '../shared/time';
 import {
   chargeableLateHours,
   extensionProblem,

@@ -1,8 +1,8 @@
-import type { Rental } from '../booking';
-import { CANCEL_FEE_ORE } from '../cancellation';
-import { sumOfLines, type Fare, type FareLine } from '../fare';
-import type { ServiceType } from '../fleet';
-import { HOUR, MINUTE, stepsBetween } from '../time';
+import type { Rental } from '../booking/booking';
+import { CANCEL_FEE_ORE } from '../booking/cancellation';
+import { sumOfLines, type Fare, type FareLine } from '../booking/fare';
+import type { ServiceType } from '../booking/fleet';
+import { HOUR, MINUTE, stepsBetween } from '../shared/time';
 import { endOf, hoursProblem, MAX_HOURS, overlaps, type PeriodProblem, type Span } from './period';
 import { takesBackAt, type OpeningHours } from './station';
 

@@ -1,6 +1,6 @@
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
-import type { User } from '../../domain/user';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
+import type { User } from '@domain/account/user';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
 import { transact } from '../core/transact';
@@ -14,9 +14,9 @@ export async function createAccount(
   given: CommandRequest<'createAccount'>,
 ): Promise<null> {
   const login = await findLogin(services, { uid });
-  if (!login) throw new Refusal('signed_out');
+  if (!login) throw new CommandError('signed_out');
   const { email, emailVerified } = login;
-  if (!email || !emailVerified) throw new Refusal('email_unverified');
+  if (!email || !emailVerified) throw new CommandError('email_unverified');
 
   await transact(services, async work => {
     if (await findUser(work, uid)) return;

@@ -1,5 +1,5 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import { Refusal } from '../../domain/errors';
+import { CommandError } from '@domain/errors';
 import { queryOpenBookingsOfDriver } from '../bookings/store';
 import { cardsOf, forgetCardsAtVendor, UNSETTLED, unsettledBookings } from '../cards/cards';
 import type { Services } from '../core/services';
@@ -17,7 +17,7 @@ function ofRider(db: Firestore, collection: string, uid: string): Query {
 function closeForBusiness(services: Services, uid: string): Promise<void> {
   return transact(services, async ({ db, tx }) => {
     for (const open of [unsettledBookings(db, uid), queryOpenBookingsOfDriver(db, uid)]) {
-      if (!(await tx.get(open.limit(1))).empty) throw new Refusal('account_in_use');
+      if (!(await tx.get(open.limit(1))).empty) throw new CommandError('account_in_use');
     }
     for (const card of (await tx.get(cardsOf(db, uid))).docs) tx.delete(card.ref);
     for (const collection of ['driverProfiles', 'driverStatus', 'ratingWindows']) {
@@ -33,7 +33,7 @@ async function eraseHistory(services: Services, uid: string): Promise<void> {
     .get();
   // Another device may have added a card and booked. Deleting that booking would orphan its holds.
   if (bookings.docs.some(booking => UNSETTLED.includes(booking.get('paymentStatus')))) {
-    throw new Refusal('account_in_use');
+    throw new CommandError('account_in_use');
   }
   for (const booking of bookings.docs) {
     if (booking.get('receiptStatus') === 'queued')

@@ -1,4 +1,4 @@
-import type { accountCommands } from '../../domain/commands/account';
+import type { accountCommands } from '@domain/commands/account';
 import { addCard, removeCard, setDefaultCard } from '../cards/cards';
 import type { Subject } from '../core/subject';
 import { editFavourite } from '../favourites/editFavourite';

@@ -1,4 +1,4 @@
-import type { Language } from '../../domain/language';
+import type { Language } from '@domain/shared/language';
 import type { Letter } from '../mail/letter';
 
 const TEXTS = {

@@ -1,6 +1,6 @@
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
-import { HOUR } from '../../domain/time';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
+import { HOUR } from '@domain/shared/time';
 import { takeTurn, type Limit } from '../core/limits';
 import type { Services } from '../core/services';
 import type { Caller, Visitor } from '../core/subject';
@@ -20,7 +20,7 @@ export async function sendVerification(
   { language }: CommandRequest<'sendVerification'>,
 ): Promise<null> {
   const login = await findLogin(services, { uid });
-  if (!login?.email) throw new Refusal('signed_out');
+  if (!login?.email) throw new CommandError('signed_out');
   if (login.emailVerified) return null;
 
   await takeTurn(services, `verify:${login.email}`, LINKS_TO_ONE_EMAIL);
@@ -28,7 +28,7 @@ export async function sendVerification(
   const mail = compose({ name: '', address: login.email }, linkLetter('verify', link, language));
   await services.mailer.send(mail).catch((error: unknown) => {
     services.log.warn('A verification mail was not sent.', error);
-    throw new Refusal('mail_not_sent');
+    throw new CommandError('mail_not_sent');
   });
   return null;
 }

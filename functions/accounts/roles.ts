@@ -1,5 +1,5 @@
-import { driverProfileSchema } from '../../domain/account/driverProfile';
-import type { User } from '../../domain/user';
+import { driverProfileSchema } from '@domain/account/driverProfile';
+import type { User } from '@domain/account/user';
 import { queryOpenBookingsOfDriver } from '../bookings/store';
 import { checked } from '../core/documents';
 import type { Services } from '../core/services';

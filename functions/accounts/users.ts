@@ -1,6 +1,6 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { Refusal } from '../../domain/errors';
-import type { User } from '../../domain/user';
+import { CommandError } from '@domain/errors';
+import type { User } from '@domain/account/user';
 import type { Source } from '../bookings/store';
 
 export function userRef(db: Firestore, uid: string): DocumentReference {
@@ -14,5 +14,5 @@ export async function findUser({ db, tx }: Source, uid: string): Promise<User | 
 
 /** Refuses a sign-in that has no account yet, or has none any more. */
 export async function requireUser(source: Source, uid: string): Promise<void> {
-  if (!(await findUser(source, uid))) throw new Refusal('not_allowed');
+  if (!(await findUser(source, uid))) throw new CommandError('not_allowed');
 }

@@ -1,5 +1,5 @@
-import type { Booking } from '../../domain/booking';
-import type { FareLine } from '../../domain/fare';
+import type { Booking } from '@domain/booking/booking';
+import type { FareLine } from '@domain/booking/fare';
 import { isDriverActive, type Reader } from '../core/fleet';
 
 /** `feeOre`, or 0 when the driver or host is inactive and so cannot serve the booking. */

@@ -1,7 +1,7 @@
-import { bookingSchema, type Booking } from '../../domain/booking';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import type { User } from '../../domain/user';
+import { bookingSchema, type Booking } from '@domain/booking/booking';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import type { User } from '@domain/account/user';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
 import { transact, type Work } from '../core/transact';
@@ -68,8 +68,8 @@ async function checkedDraft<B extends Booking>(
 ): Promise<Draft<B>> {
   const reading = openOrUnpaid(services, uid);
   const [others, draft] = await Promise.all([reading, steps.draft(reading)]);
-  if (others.some(other => other.paymentStatus === 'due')) throw new Refusal('payment_due');
-  if (draft.quoteOre !== seenPriceOre) throw new Refusal('price_changed', draft.quoteOre);
+  if (others.some(other => other.paymentStatus === 'due')) throw new CommandError('payment_due');
+  if (draft.quoteOre !== seenPriceOre) throw new CommandError('price_changed', draft.quoteOre);
   return draft;
 }
 
@@ -101,7 +101,7 @@ export async function confirmBooking<B extends Booking>(
     const existing = bookingIn(bookingDocument);
     const ledger = ledgerIn(ledgerDocument, existing ?? { id, riderId });
     const user = userDocument?.data() as User | undefined;
-    if (!user || ledger.riderId !== riderId) throw new Refusal('not_allowed');
+    if (!user || ledger.riderId !== riderId) throw new CommandError('not_allowed');
     if (existing) return { booking: existing, ledger };
     if (draft.status === 'rejected') throw draft.reason;
 

@@ -1,8 +1,8 @@
-import { hasEnded, type Booking, type BookingState } from '../../domain/booking';
-import { Refusal } from '../../domain/errors';
-import { sumOfLines, type FareLine } from '../../domain/fare';
-import { HOUR } from '../../domain/time';
-import { mayMove, type Actor } from '../../domain/transitions';
+import { hasEnded, type Booking, type BookingState } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
+import { sumOfLines, type FareLine } from '@domain/booking/fare';
+import { HOUR } from '@domain/shared/time';
+import { canTransition, type Actor } from '@domain/booking/transitions';
 import type { Work } from '../core/transact';
 import { enqueue } from '../jobs/job';
 import { holdsJob } from '../payments/ledger';
@@ -29,7 +29,7 @@ export function move<B extends Booking>(
   changes: Partial<B> = {},
 ): B {
   if (booking.state === state) return booking;
-  if (!mayMove(booking, state, actor)) throw new Refusal('wrong_state');
+  if (!canTransition(booking, state, actor)) throw new CommandError('wrong_state');
   if (!hasEnded({ state })) return updateBooking(work, booking, { ...changes, state });
 
   enqueue(work, holdsJob(booking.id));

@@ -4,9 +4,9 @@ import type {
   Firestore,
   Query,
 } from 'firebase-admin/firestore';
-import { bookingSchema, OPEN_STATES, type Booking } from '../../domain/booking';
-import { Refusal } from '../../domain/errors';
-import type { User } from '../../domain/user';
+import { bookingSchema, OPEN_STATES, type Booking } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
+import type { User } from '@domain/account/user';
 import type { Caller } from '../core/subject';
 import type { Work } from '../core/transact';
 
@@ -60,8 +60,8 @@ export async function ownBooking<Kind extends Booking['kind']>(
     findBooking(source, id, kind),
     party === 'rider' || hasDriverRole(source, uid),
   ]);
-  if (!booking) throw new Refusal('not_found');
-  if (booking[`${party}Id`] !== uid || !hasRole) throw new Refusal('not_allowed');
+  if (!booking) throw new CommandError('not_found');
+  if (booking[`${party}Id`] !== uid || !hasRole) throw new CommandError('not_allowed');
   return booking;
 }
 

@@ -1,10 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import type { Booking } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
-import { HOUR } from '../../domain/time';
-import type { PaymentMethod } from '../../domain/user';
+import type { Booking } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
+import { HOUR } from '@domain/shared/time';
+import type { PaymentMethod } from '@domain/account/user';
 import { requireUser } from '../accounts/users';
 import { takeTurn, type Limit } from '../core/limits';
 import type { Services } from '../core/services';
@@ -41,7 +41,7 @@ async function readCards({ db, tx }: Work, uid: string): Promise<PaymentMethod[]
 
 function ownCard(cards: PaymentMethod[], id: string): PaymentMethod {
   const card = cards.find(each => each.id === id);
-  if (!card) throw new Refusal('not_found');
+  if (!card) throw new CommandError('not_found');
   return card;
 }
 
@@ -77,9 +77,9 @@ export async function addCard(
   const { providerId, brand, last4 } = await vendor
     .addMethod({ key, userId, token })
     .catch((error: unknown) => {
-      if (error instanceof Refusal) throw error;
+      if (error instanceof CommandError) throw error;
       services.log.warn('The card vendor did not answer addMethod.', error);
-      throw new Refusal('payment_timeout');
+      throw new CommandError('payment_timeout');
     });
 
   const card = await transact(services, async work => {
@@ -100,7 +100,7 @@ export async function addCard(
   });
   if (card) return card;
   await tellVendor(services, 'remove', { userId, providerId });
-  throw new Refusal('too_many_cards');
+  throw new CommandError('too_many_cards');
 }
 
 export async function setDefaultCard(
@@ -132,7 +132,7 @@ export async function removeCard(
       booking =>
         booking.get('paymentMethodId') === card.id && booking.get('paymentStatus') !== 'due',
     );
-    if (inUse) throw new Refusal('card_in_use');
+    if (inUse) throw new CommandError('card_in_use');
 
     work.tx.delete(work.db.doc(`paymentMethods/${card.id}`));
     const others = cards.filter(other => other !== card);

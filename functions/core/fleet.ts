@@ -1,9 +1,9 @@
-import { driverProfileSchema } from '../../domain/account/driverProfile';
-import type { Booking } from '../../domain/booking';
-import { Refusal } from '../../domain/errors';
-import type { ServiceCode, ServiceType, Vehicle } from '../../domain/fleet';
-import { strictTariffSchema } from '../../domain/tariff';
-import type { User } from '../../domain/user';
+import { driverProfileSchema } from '@domain/account/driverProfile';
+import type { Booking } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
+import type { ServiceCode, ServiceType, Vehicle } from '@domain/booking/fleet';
+import { strictTariffSchema } from '@domain/booking/tariff';
+import type { User } from '@domain/account/user';
 import { checked } from './documents';
 import type { Services } from './services';
 
@@ -24,7 +24,7 @@ export async function activeTariffs(
 
 export async function activeTariff(reader: Reader, code: ServiceCode): Promise<ServiceType> {
   const [tariff] = await activeTariffs(reader, [code]);
-  if (!tariff) throw new Refusal('service_inactive');
+  if (!tariff) throw new CommandError('service_inactive');
   return tariff;
 }
 

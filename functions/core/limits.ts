@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { Refusal } from '../../domain/errors';
-import { MINUTE } from '../../domain/time';
+import { CommandError } from '@domain/errors';
+import { MINUTE } from '@domain/shared/time';
 import type { Services } from './services';
 import { transact, type Work } from './transact';
 
@@ -23,7 +23,7 @@ export function burstLimiter(): (key: string, perMinute: number, now: number) =>
       countingSince = now;
     }
     const count = (calls.get(key) ?? 0) + 1;
-    if (count > perMinute) throw new Refusal('rate_limited');
+    if (count > perMinute) throw new CommandError('rate_limited');
     calls.set(key, count);
   };
 }
@@ -37,7 +37,7 @@ export function limitRef(db: Firestore, key: string): DocumentReference {
 export function countTurn({ tx, now }: Work, counter: DocumentSnapshot, limit: Limit): void {
   const earlier = (counter.get('turns') ?? []) as number[];
   const recent = earlier.filter(at => now - at < limit.windowMs);
-  if (recent.length >= limit.max) throw new Refusal('rate_limited');
+  if (recent.length >= limit.max) throw new CommandError('rate_limited');
   tx.set(counter.ref, { turns: [...recent, now], deleteAt: new Date(now + limit.windowMs) });
 }
 

@@ -4,8 +4,8 @@ import {
   type CommandRequest,
   type CommandResult,
   type Reply,
-} from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
+} from '@domain/commands';
+import { CommandError } from '@domain/errors';
 import { burstLimiter } from './limits';
 import type { Services } from './services';
 import type { Caller, CommandHandler, Visitor } from './subject';
@@ -25,7 +25,7 @@ export type Endpoint<Name extends CommandName> = (
   incoming: Incoming,
 ) => Promise<Reply<CommandResult<Name>>>;
 
-/** Puts the checks that every command shares before its handler. It rejects only with a `Refusal`. */
+/** Puts the checks that every command shares before its handler. It rejects only with a `CommandError`. */
 export function serve<Name extends CommandName>(
   name: Name,
   handler: CommandHandler<Name>,
@@ -35,7 +35,7 @@ export function serve<Name extends CommandName>(
   function admit(key: string, { data, bytes }: Incoming, now: number): CommandRequest<Name> {
     countCall(key, handler.perMinute ?? DEFAULT_PER_MINUTE, now);
     const parsed = bytes <= MAX_REQUEST_BYTES ? commands[name].input.safeParse(data) : null;
-    if (!parsed?.success) throw new Refusal('invalid_input');
+    if (!parsed?.success) throw new CommandError('invalid_input');
     return parsed.data as CommandRequest<Name>;
   }
 
@@ -43,7 +43,7 @@ export function serve<Name extends CommandName>(
     const { caller, ip } = incoming;
     const now = services.clock.now();
     if (handler.public) return handler.run(services, { ip }, admit(ip, incoming, now));
-    if (!caller) throw new Refusal('signed_out');
+    if (!caller) throw new CommandError('signed_out');
     return handler.run(services, caller, admit(caller.uid, incoming, now));
   }
 
@@ -51,9 +51,9 @@ export function serve<Name extends CommandName>(
     try {
       return { result: await run(services, incoming), now: services.clock.now() };
     } catch (error) {
-      if (error instanceof Refusal) throw error;
+      if (error instanceof CommandError) throw error;
       services.log.error(`${name} failed.`, error);
-      throw new Refusal('unexpected');
+      throw new CommandError('unexpected');
     }
   };
 }

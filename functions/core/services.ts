@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Seller } from '../../domain/account/receipt';
-import type { Geo } from '../../geo/types';
+import type { Seller } from '@domain/account/receipt';
+import type { Geo } from '@geo/types';
 import type { Mailer } from '../mail/mailer';
 import type { PushSender } from '../notifications/pushSender';
 import type { PaymentService } from '../payments/paymentService';

@@ -1,5 +1,5 @@
-import type { Booking } from '../../domain/booking';
-import type { CommandName, CommandRequest, CommandResult } from '../../domain/commands';
+import type { Booking } from '@domain/booking/booking';
+import type { CommandName, CommandRequest, CommandResult } from '@domain/commands';
 import type { JobHandler } from '../jobs/job';
 import type { Services } from './services';
 import type { Work } from './transact';

@@ -1,6 +1,6 @@
-import { refusalOfEdit, type FavouriteEdit } from '../../domain/account/favourites';
-import { Refusal } from '../../domain/errors';
-import type { Place } from '../../domain/user';
+import { refusalOfEdit, type FavouriteEdit } from '@domain/account/favourites';
+import { CommandError } from '@domain/errors';
+import type { Place } from '@domain/account/user';
 import { requireUser, userRef } from '../accounts/users';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
@@ -12,7 +12,7 @@ export async function editFavourite(
   edit: FavouriteEdit,
 ): Promise<null> {
   if (edit.action === 'add' && !services.geo().inNorway(edit)) {
-    throw new Refusal('outside_service_area');
+    throw new CommandError('outside_service_area');
   }
 
   await transact(services, async work => {
@@ -21,7 +21,7 @@ export async function editFavourite(
     const collection = userRef(db, uid).collection('places');
     const places = (await tx.get(collection)).docs.map(document => document.data() as Place);
     const refusal = refusalOfEdit(places, edit);
-    if (refusal) throw new Refusal(refusal);
+    if (refusal) throw new CommandError(refusal);
 
     const ref = collection.doc(edit.id);
     if (edit.action === 'delete') {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { commands } from '../../domain/commands';
-import { DAY, SECOND } from '../../domain/time';
+import { commands } from '@domain/commands';
+import { DAY, SECOND } from '@domain/shared/time';
 import { LEASE_MS } from '../jobs/runner';
 import { GIVE_UP_AFTER_MS } from '../payments/attempts';
 import { defineFunctions } from './define';

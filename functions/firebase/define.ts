@@ -6,7 +6,7 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
-import { Refusal, type ErrorCode, type RefusalDetails } from '../../domain/errors';
+import { CommandError, type ErrorCode, type CommandErrorDetails } from '@domain/errors';
 import { serve, type Incoming } from '../core/serve';
 import type { Services } from '../core/services';
 import type { Trigger } from '../core/subject';
@@ -47,9 +47,9 @@ function incoming({ auth, data, rawRequest }: CallableRequest<unknown>): Incomin
 }
 
 function rethrowForApp(error: unknown): never {
-  if (!(error instanceof Refusal)) throw error;
+  if (!(error instanceof CommandError)) throw error;
   const { code, amountOre } = error;
-  const details: RefusalDetails = amountOre === undefined ? { code } : { code, amountOre };
+  const details: CommandErrorDetails = amountOre === undefined ? { code } : { code, amountOre };
   throw new HttpsError(STATUSES[code] ?? 'failed-precondition', code, details);
 }
 

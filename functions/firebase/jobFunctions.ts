@@ -1,7 +1,7 @@
 import type { Functions } from 'firebase-admin/functions';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import { onTaskDispatched, type TaskQueueFunction } from 'firebase-functions/tasks';
-import { DAY } from '../../domain/time';
+import { DAY } from '@domain/shared/time';
 import type { Clock, JobWaker } from '../core/services';
 import { runJob, sweep } from '../jobs/runner';
 import { runOptions, type Host } from './define';

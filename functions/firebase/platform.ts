@@ -3,8 +3,8 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as log from 'firebase-functions/logger';
-import { lazy } from '../../geo/lazy';
-import { openGeo } from '../../geo/open';
+import { lazy } from '@geo/lazy';
+import { openGeo } from '@geo/open';
 import type { Services } from '../core/services';
 import { subjects } from '../subjects';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Seller } from '../../domain/account/receipt';
+import type { Seller } from '@domain/account/receipt';
 import type { SmtpSettings } from '../mail/mailer';
 
 const text = z.string('is missing').trim().min(1, { error: 'is missing', abort: true });

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';
 import { jobsIn, type StoredJob } from './job';

@@ -1,6 +1,6 @@
 import escape from 'escape-html';
-import { singleLine } from '../../domain/account/profile';
-import type { Language } from '../../domain/language';
+import { singleLine } from '@domain/account/profile';
+import type { Language } from '@domain/shared/language';
 import type { Mail } from './mailer';
 
 export interface Row {

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { SECOND } from '../../domain/time';
+import { SECOND } from '@domain/shared/time';
 
 export interface Mail {
   to: { name: string; address: string };

@@ -1,5 +1,5 @@
-import type { Notice, PushToken } from '../../domain/account/notice';
-import type { User } from '../../domain/user';
+import type { Notice, PushToken } from '@domain/account/notice';
+import type { User } from '@domain/account/user';
 import { findUser, userRef } from '../accounts/users';
 import { findBooking } from '../bookings/store';
 import type { Services } from '../core/services';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { noticeEventSchema, type NoticeEvent } from '../../domain/account/notice';
-import { hasEnded, type Booking } from '../../domain/booking';
-import { isOverdue } from '../../domain/rental/terms';
+import { noticeEventSchema, type NoticeEvent } from '@domain/account/notice';
+import { hasEnded, type Booking } from '@domain/booking/booking';
+import { isOverdue } from '@domain/rental/terms';
 import type { Work } from '../core/transact';
 import { enqueue, type Job } from '../jobs/job';
 

@@ -1,4 +1,4 @@
-import type { CommandRequest } from '../../domain/commands';
+import type { CommandRequest } from '@domain/commands';
 import { userRef } from '../accounts/users';
 import type { Services } from '../core/services';
 import type { Visitor } from '../core/subject';

@@ -1,8 +1,8 @@
-import type { NoticeEvent } from '../../domain/account/notice';
-import type { Booking } from '../../domain/booking';
-import { formats } from '../../domain/format';
-import type { Language } from '../../domain/language';
-import { serviceName } from '../../domain/wording';
+import type { NoticeEvent } from '@domain/account/notice';
+import type { Booking } from '@domain/booking/booking';
+import { formats } from '@domain/shared/format';
+import type { Language } from '@domain/shared/language';
+import { serviceName } from '@domain/booking/wording';
 import type { Party } from '../bookings/store';
 
 /** The rider's name is omitted, since a host's notice can outlive the rider's account. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { serviceTypeSchema, vehicleSchema } from '../../domain/fleet';
-import { stationSchema } from '../../domain/rental/station';
+import { serviceTypeSchema, vehicleSchema } from '@domain/booking/fleet';
+import { stationSchema } from '@domain/rental/station';
 import { normalizeFields } from './normalize';
 
 test.each([

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { AutomaticCancelReason } from '../../domain/cancellation';
-import { idSchema } from '../../domain/fields';
-import { mayMove } from '../../domain/transitions';
+import type { AutomaticCancelReason } from '@domain/booking/cancellation';
+import { idSchema } from '@domain/shared/fields';
+import { canTransition } from '@domain/booking/transitions';
 import { move } from '../bookings/move';
 import type { Services } from '../core/services';
 import { transact, type Work } from '../core/transact';
@@ -30,7 +30,7 @@ async function executeRequest(work: Work, request: z.infer<typeof requestSchema>
     return 'Done.';
   }
 
-  if (!mayMove(booking, 'cancelled_by_driver', 'operator')) {
+  if (!canTransition(booking, 'cancelled_by_driver', 'operator')) {
     return `The booking is ${booking.state}, and cannot be closed.`;
   }
   const cancelReason: AutomaticCancelReason = 'operator';

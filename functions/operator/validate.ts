@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { driverProfileSchema } from '../../domain/account/driverProfile';
-import { rentalCodeSchema, vehicleSchema } from '../../domain/fleet';
-import { rentalVehicleSchema } from '../../domain/rental/availability';
-import { stationSchema } from '../../domain/rental/station';
-import { strictTariffSchema } from '../../domain/tariff';
+import { driverProfileSchema } from '@domain/account/driverProfile';
+import { rentalCodeSchema, vehicleSchema } from '@domain/booking/fleet';
+import { rentalVehicleSchema } from '@domain/rental/availability';
+import { stationSchema } from '@domain/rental/station';
+import { strictTariffSchema } from '@domain/booking/tariff';
 import { findUser } from '../accounts/users';
 import { checked } from '../core/documents';
 import type { Reader } from '../core/fleet';

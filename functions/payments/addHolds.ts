@@ -1,5 +1,5 @@
-import type { Booking } from '../../domain/booking';
-import { Refusal } from '../../domain/errors';
+import type { Booking } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
 import type { Services } from '../core/services';
 import { transact, type Work } from '../core/transact';
 import { beginAttempt, finishAttempt, type Promote } from './attempts';
@@ -35,16 +35,16 @@ export async function addHolds<B extends Booking>(
   cardVendor(services);
   const ledger = await transact(services, async work => {
     const bill = await findBill(work, bookingId);
-    if (!bill) throw new Refusal('not_found');
+    if (!bill) throw new CommandError('not_found');
     const underWay = openAttempt(bill.ledger);
     if (underWay?.intent === intent) return bill.ledger;
-    if (underWay) throw new Refusal('payment_timeout');
+    if (underWay) throw new CommandError('payment_timeout');
 
     const wanted = await reserve(work, bill.booking as B, bill.ledger);
     if (!wanted) return null;
     const card =
       wanted.card ?? bill.ledger.attempts.filter(({ outcome }) => outcome === 'kept').pop();
-    if (!card) throw new Refusal('card_missing');
+    if (!card) throw new CommandError('card_missing');
     return beginAttempt(work, bill, intent, card, wanted.cover).ledger;
   });
   if (ledger) await finishAttempt(services, ledger, promote);

@@ -1,5 +1,5 @@
-import { hasEnded } from '../../domain/booking';
-import { errorCodeOf } from '../../domain/errors';
+import { hasEnded } from '@domain/booking/booking';
+import { errorCodeOf } from '@domain/errors';
 import { findBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';

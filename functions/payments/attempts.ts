@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { hasEnded, type Booking } from '../../domain/booking';
-import { errorCodeOf, Refusal } from '../../domain/errors';
-import { MINUTE } from '../../domain/time';
+import { hasEnded, type Booking } from '@domain/booking/booking';
+import { errorCodeOf, CommandError } from '@domain/errors';
+import { MINUTE } from '@domain/shared/time';
 import { bookingRef, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import { transact, type Work } from '../core/transact';
@@ -134,7 +134,7 @@ function keep<B extends Booking>(
   promote: Promote<B>,
 ): Promise<Booking | Failure> {
   return closeAttempt(services, asked, async (work, before, ledger) => {
-    if (!before) throw new Refusal('not_found');
+    if (!before) throw new CommandError('not_found');
     const kept: Attempt = { ...attempt, outcome: 'kept' };
     const booking: Booking = await promote(work, before as B);
     if (!REPLACING.includes(attempt.intent) || hasEnded(booking)) return [kept, booking];
@@ -189,5 +189,5 @@ export async function finishAttempt<B extends Booking>(
 
   // The price was held before the deposit was declined: free it before the rider tries again.
   if (result === 'deposit_declined') await runJob(services, jobId(holdsJob(ledger.bookingId)));
-  throw new Refusal(result);
+  throw new CommandError(result);
 }

@@ -1,5 +1,5 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { hasEnded, type Booking } from '../../domain/booking';
+import { hasEnded, type Booking } from '@domain/booking/booking';
 import { bookingIn, bookingRef, updateBooking, type Source } from '../bookings/store';
 import type { Work } from '../core/transact';
 import { ledgerSchema, type Bill, type Ledger } from './ledger';

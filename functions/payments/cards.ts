@@ -1,7 +1,7 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { Refusal } from '../../domain/errors';
-import { HOUR } from '../../domain/time';
-import type { PaymentMethod } from '../../domain/user';
+import { CommandError } from '@domain/errors';
+import { HOUR } from '@domain/shared/time';
+import type { PaymentMethod } from '@domain/account/user';
 import { countTurn, limitRef, type Limit } from '../core/limits';
 import type { Work } from '../core/transact';
 import type { Attempt } from './ledger';
@@ -23,7 +23,7 @@ export function presentCard(
   [method, counter]: DocumentSnapshot[],
 ): ChosenCard {
   const card = method?.data() as PaymentMethod | undefined;
-  if (card?.userId !== uid || !counter) throw new Refusal('card_missing');
+  if (card?.userId !== uid || !counter) throw new CommandError('card_missing');
   countTurn(work, counter, CARD_TRIES);
   return { paymentMethodId: card.id, providerId: card.providerId };
 }

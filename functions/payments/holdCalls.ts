@@ -1,4 +1,4 @@
-import { errorCodeOf } from '../../domain/errors';
+import { errorCodeOf } from '@domain/errors';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';
 import { authorise } from './attempts';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Booking } from '../../domain/booking';
-import { DAY } from '../../domain/time';
+import type { Booking } from '@domain/booking/booking';
+import { DAY } from '@domain/shared/time';
 import type { Job } from '../jobs/job';
 
 /** Card holds lapse after 5 to 7 days. */

@@ -1,6 +1,6 @@
-import { hasEnded, type Booking } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
+import { hasEnded, type Booking } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
@@ -13,7 +13,7 @@ import { fullCover, holdsJob, type Cover } from './ledger';
 function missingCover(booking: Booking): Cover[] | null {
   if (booking.paymentStatus === 'due') return [{ purpose: 'rest', amountOre: booking.dueOre }];
   if (booking.paymentStatus === 'needs_card') return fullCover(booking);
-  if (booking.finalOre === 0) throw new Refusal('wrong_state');
+  if (booking.finalOre === 0) throw new CommandError('wrong_state');
   return null;
 }
 
@@ -34,7 +34,7 @@ export async function payWithCard(
       return { cover, card: presentCard(work, caller.uid, documents) };
     },
     promote(_work, booking) {
-      if (!settling && hasEnded(booking)) throw new Refusal('wrong_state');
+      if (!settling && hasEnded(booking)) throw new CommandError('wrong_state');
       return booking;
     },
   });

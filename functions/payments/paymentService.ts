@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/errors';
+import { CommandError } from '@domain/errors';
 
 export interface Card {
   providerId: string;
@@ -17,7 +17,7 @@ interface CardCall extends Keyed {
 }
 
 /**
- * What a card vendor's adapter provides. A definite no is `Refusal('card_declined')`. Any other
+ * What a card vendor's adapter provides. A definite no is `CommandError('card_declined')`. Any other
  * rejection means that the outcome is unknown, and the call is repeated with the same key.
  * Each call gives up within 10 seconds.
  */
@@ -34,6 +34,6 @@ export interface PaymentService {
 }
 
 export function cardVendor({ payments }: { payments: PaymentService | null }): PaymentService {
-  if (!payments) throw new Refusal('payments_not_set_up');
+  if (!payments) throw new CommandError('payments_not_set_up');
   return payments;
 }

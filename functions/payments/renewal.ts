@@ -1,7 +1,7 @@
-import type { Booking } from '../../domain/booking';
-import type { AutomaticCancelReason } from '../../domain/cancellation';
-import { SEARCH_LEAD_MS } from '../../domain/schedule';
-import { mayMove } from '../../domain/transitions';
+import type { Booking } from '@domain/booking/booking';
+import type { AutomaticCancelReason } from '@domain/booking/cancellation';
+import { SEARCH_LEAD_MS } from '@domain/ride/schedule';
+import { canTransition } from '@domain/booking/transitions';
 import { move } from '../bookings/move';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
@@ -31,7 +31,7 @@ export function askForCard(services: Services, bookingId: string): Promise<void>
 export function cardDeadline(booking: Booking): number | null {
   const { paymentStatus, scheduledFor, kind } = booking;
   if (paymentStatus !== 'needs_card' || scheduledFor === null) return null;
-  if (!mayMove(booking, 'cancelled_by_rider', 'system')) return null;
+  if (!canTransition(booking, 'cancelled_by_rider', 'system')) return null;
   return kind === 'ride' ? scheduledFor - SEARCH_LEAD_MS : scheduledFor;
 }
 

@@ -1,5 +1,5 @@
-import type { Booking } from '../../domain/booking';
-import { sumOfLines } from '../../domain/fare';
+import type { Booking } from '@domain/booking/booking';
+import { sumOfLines } from '@domain/booking/fare';
 import { holdsIn, MAX_TRIES, worthTrying, type Bill, type Hold } from './ledger';
 
 /** The intent of the server's own charge for what the holds did not cover. */

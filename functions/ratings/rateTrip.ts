@@ -1,6 +1,6 @@
-import { refusalOfRating, shownRating, withStars, type Rating } from '../../domain/account/rating';
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
+import { refusalOfRating, shownRating, withStars, type Rating } from '@domain/account/rating';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
 import { ownBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
@@ -16,7 +16,7 @@ export async function rateTrip(
     const booking = await ownBooking(work, caller, 'rider', given.bookingId);
     const { riderId, driverId } = booking;
     const refusal = refusalOfRating(booking, now);
-    if (refusal || !driverId) throw new Refusal(refusal ?? 'wrong_state');
+    if (refusal || !driverId) throw new CommandError(refusal ?? 'wrong_state');
 
     // The stars that count are kept in one document, so the mean costs one read and not a hundred.
     const window = await tx.get(db.doc(`ratingWindows/${driverId}`));

@@ -1,9 +1,9 @@
-import type { Receipt } from '../../domain/account/receipt';
-import type { Booking } from '../../domain/booking';
-import { formats } from '../../domain/format';
-import type { Language } from '../../domain/language';
-import { translateColour } from '../../domain/vehicleColours';
-import { fareChangeText, fareLineLabel, serviceName } from '../../domain/wording';
+import type { Receipt } from '@domain/account/receipt';
+import type { Booking } from '@domain/booking/booking';
+import { formats } from '@domain/shared/format';
+import type { Language } from '@domain/shared/language';
+import { translateColour } from '@domain/booking/vehicleColours';
+import { fareChangeText, fareLineLabel, serviceName } from '@domain/booking/wording';
 import type { Letter, Row } from '../mail/letter';
 
 const en = {

@@ -1,9 +1,9 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { receiptSchema, vatIncluded, type Receipt } from '../../domain/account/receipt';
-import type { Booking } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import { errorCodeOf, Refusal } from '../../domain/errors';
-import { DAY } from '../../domain/time';
+import { receiptSchema, vatIncluded, type Receipt } from '@domain/account/receipt';
+import type { Booking } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import { errorCodeOf, CommandError } from '@domain/errors';
+import { DAY } from '@domain/shared/time';
 import { findUser } from '../accounts/users';
 import { findBooking, ownBooking, updateBooking } from '../bookings/store';
 import { countTurn, limitRef, type Limit } from '../core/limits';
@@ -100,13 +100,13 @@ export async function resendReceipt(
 ): Promise<null> {
   await transact(services, async work => {
     const booking = await ownBooking(work, caller, 'rider', bookingId);
-    if (booking.receiptStatus === null) throw new Refusal('wrong_state');
+    if (booking.receiptStatus === null) throw new CommandError('wrong_state');
     if (booking.receiptStatus === 'queued') return;
     countTurn(work, await work.tx.get(limitRef(work.db, `resend:${bookingId}`)), RESENDS);
     setStatus(work, booking, { status: 'queued' });
     enqueue(work, { kind: 'mailReceipt', bookingId });
   }).catch((error: unknown) => {
-    throw errorCodeOf(error) === 'rate_limited' ? new Refusal('resend_limit') : error;
+    throw errorCodeOf(error) === 'rate_limited' ? new CommandError('resend_limit') : error;
   });
   return null;
 }

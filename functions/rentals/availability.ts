@@ -1,13 +1,13 @@
-import type { Rental } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
+import type { Rental } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
 import {
   availabilityWindow,
   mergeSpans,
   rentalVehicleSchema,
   type Listing,
-} from '../../domain/rental/availability';
-import { nextHalfHour } from '../../domain/rental/period';
-import { HALF_HOUR } from '../../domain/time';
+} from '@domain/rental/availability';
+import { nextHalfHour } from '@domain/rental/period';
+import { HALF_HOUR } from '@domain/shared/time';
 import { allChecked } from '../core/documents';
 import { driverSummary } from '../core/fleet';
 import type { Services } from '../core/services';

@@ -1,8 +1,8 @@
-import type { Rental } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import { noShowFrom, rentalCancelFeeOre } from '../../domain/rental/terms';
+import type { Rental } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import { noShowFrom, rentalCancelFeeOre } from '@domain/rental/terms';
 import { buildCancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
 import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
@@ -26,7 +26,7 @@ export function cancelRental(
   return transact(services, async work => {
     const rental = await ownBooking(work, caller, 'rider', bookingId, 'rental');
     const feeOre = await feeNow(work, rental);
-    if (feeOre > seenFeeOre) throw new Refusal('fee_changed', feeOre);
+    if (feeOre > seenFeeOre) throw new CommandError('fee_changed', feeOre);
     const fareLines = buildCancellationLines(feeOre);
     return { state: move(work, rental, 'cancelled_by_rider', 'rider', { fareLines }).state };
   });
@@ -39,7 +39,7 @@ export function markNoShow(
 ): Promise<Moved> {
   return transact(services, async work => {
     const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
-    if (work.now < noShowFrom(rental)) throw new Refusal('too_early_for_no_show');
+    if (work.now < noShowFrom(rental)) throw new CommandError('too_early_for_no_show');
     const changes = {
       cancelReason: 'no_show',
       fareLines: buildCancellationLines(await feeNow(work, rental)),

@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
-import type { Rental } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import { PICKUP_CODE_LENGTH, type PickupCode } from '../../domain/rental/booking';
-import { licenceFor, mayOperate } from '../../domain/rental/licence';
-import { endOf, periodProblem } from '../../domain/rental/period';
-import { handOverFrom, rentalFare } from '../../domain/rental/terms';
-import { HOUR, SECOND } from '../../domain/time';
+import type { Rental } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import { PICKUP_CODE_LENGTH, type PickupCode } from '@domain/rental/booking';
+import { licenceFor, mayOperate } from '@domain/rental/licence';
+import { endOf, periodProblem } from '@domain/rental/period';
+import { handOverFrom, rentalFare } from '@domain/rental/terms';
+import { HOUR, SECOND } from '@domain/shared/time';
 import { confirmBooking, type Draft } from '../bookings/confirm';
 import { move } from '../bookings/move';
 import { activeTariff } from '../core/fleet';
@@ -27,15 +27,16 @@ async function draftRental(
 ): Promise<Draft<Rental>> {
   const { station, vehicle } = await vehicleAtStation(services, request);
   const problem = periodProblem(request, station.openingHours, services.clock.now());
-  if (problem) throw new Refusal(problem);
-  if (!mayOperate(vehicle, request.declaration)) throw new Refusal('licence_needed');
+  if (problem) throw new CommandError(problem);
+  if (!mayOperate(vehicle, request.declaration)) throw new CommandError('licence_needed');
 
   const [tariff, assignment] = await Promise.all([
     activeTariff(services, vehicle.serviceCode),
     assignmentOf(services, vehicle, uid),
   ]);
   const { totalOre, lines } = rentalFare(tariff, request.hours);
-  if (tariff.depositOre !== request.seenDepositOre) throw new Refusal('price_changed', totalOre);
+  if (tariff.depositOre !== request.seenDepositOre)
+    throw new CommandError('price_changed', totalOre);
   return {
     ...assignment,
     kind: 'rental',

@@ -1,8 +1,8 @@
-import { rentalSchema, type Rental } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
-import { canReplace } from '../../domain/rental/availability';
-import { isOverdue } from '../../domain/rental/terms';
+import { rentalSchema, type Rental } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
+import { canReplace } from '@domain/rental/availability';
+import { isOverdue } from '@domain/rental/terms';
 import { findBooking, ownBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
@@ -54,13 +54,13 @@ export async function swapRentalVehicle(
     const rental = await ownBooking(work, caller, 'rider', bookingId, 'rental');
     if (rental.vehicleId === vehicleId) return;
     if (rental.state !== 'confirmed' || rental.delay !== 'waiting')
-      throw new Refusal('wrong_state');
-    if (rental.extendingTo !== null) throw new Refusal('extension_pending');
-    if (!canReplace(vehicle, rental)) throw new Refusal('no_replacement');
+      throw new CommandError('wrong_state');
+    if (rental.extendingTo !== null) throw new CommandError('extension_pending');
+    if (!canReplace(vehicle, rental)) throw new CommandError('no_replacement');
 
     const swapped = { ...rental, ...assignment };
     const delay = await currentDelay(work, swapped);
-    if (delay === 'waiting') throw new Refusal('vehicle_out');
+    if (delay === 'waiting') throw new CommandError('vehicle_out');
     dropSlots(work, rental, heldSpan(rental));
     takeSlots(work, swapped, heldSpan(rental));
     updateBooking(work, rental, { ...assignment, delay });

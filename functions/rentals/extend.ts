@@ -1,9 +1,9 @@
-import { hasEnded, type Rental } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import { Refusal } from '../../domain/errors';
-import type { Span } from '../../domain/rental/period';
-import { extensionProblem, rentalFare } from '../../domain/rental/terms';
-import { HOUR, SECOND } from '../../domain/time';
+import { hasEnded, type Rental } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import { CommandError } from '@domain/errors';
+import type { Span } from '@domain/rental/period';
+import { extensionProblem, rentalFare } from '@domain/rental/terms';
+import { HOUR, SECOND } from '@domain/shared/time';
 import { ownBooking, updateBooking } from '../bookings/store';
 import { isDriverActive } from '../core/fleet';
 import type { Services } from '../core/services';
@@ -20,7 +20,7 @@ function addedSpan(rental: Rental): Span {
 
 function applyExtension(work: Work, rental: Rental): Rental {
   const hours = rental.extendingTo;
-  if (hours === null || hasEnded(rental)) throw new Refusal('wrong_state');
+  if (hours === null || hasEnded(rental)) throw new CommandError('wrong_state');
   const { totalOre, lines } = rentalFare(rental.tariff, hours);
   enqueue(work, { kind: 'watchRental', bookingId: rental.id });
   return updateBooking(work, rental, {
@@ -48,14 +48,15 @@ export async function extendRental(
 ): Promise<null> {
   const booking = await ownBooking(services, caller, 'rider', bookingId, 'rental');
   const { station } = await vehicleAtStation(services, booking);
-  if (!(await isDriverActive(services, booking.driverId))) throw new Refusal('vehicle_inactive');
+  if (!(await isDriverActive(services, booking.driverId)))
+    throw new CommandError('vehicle_inactive');
   await addHolds<Rental>(services, {
     bookingId,
     intent: `extend:${hours}`,
     reserve(work, rental) {
-      if (hasEnded(rental)) throw new Refusal('wrong_state');
+      if (hasEnded(rental)) throw new CommandError('wrong_state');
       const problem = extensionProblem(rental, hours, station.openingHours, work.now);
-      if (problem) throw new Refusal(problem);
+      if (problem) throw new CommandError(problem);
       if (hours <= rental.rentalHours) return null;
 
       takeSlots(work, rental, addedSpan(updateBooking(work, rental, { extendingTo: hours })));

@@ -1,7 +1,7 @@
-import type { Rental } from '../../domain/booking';
-import { Refusal } from '../../domain/errors';
-import { rentalVehicleSchema, type RentalVehicle } from '../../domain/rental/availability';
-import { stationSchema, type Station } from '../../domain/rental/station';
+import type { Rental } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
+import { rentalVehicleSchema, type RentalVehicle } from '@domain/rental/availability';
+import { stationSchema, type Station } from '@domain/rental/station';
 import { checked } from '../core/documents';
 import { driverSummary, vehicleSummary } from '../core/fleet';
 import type { Services } from '../core/services';
@@ -29,12 +29,12 @@ export async function vehicleAtStation(
     findStation(services, stationId),
     services.db.doc(`vehicles/${vehicleId}`).get(),
   ]);
-  if (!station) throw new Refusal('station_inactive');
+  if (!station) throw new CommandError('station_inactive');
   if (document.exists && document.get('stationId') !== stationId) {
-    throw new Refusal('vehicle_elsewhere');
+    throw new CommandError('vehicle_elsewhere');
   }
   const vehicle = checked(services, rentalVehicleSchema, document);
-  if (!vehicle || !isForRent(vehicle, station)) throw new Refusal('vehicle_inactive');
+  if (!vehicle || !isForRent(vehicle, station)) throw new CommandError('vehicle_inactive');
   return { station, vehicle };
 }
 
@@ -44,9 +44,9 @@ export async function assignmentOf(
   riderId: string,
 ): Promise<Assignment> {
   const { id: vehicleId, driverId } = vehicle;
-  if (driverId === riderId) throw new Refusal('own_vehicle');
+  if (driverId === riderId) throw new CommandError('own_vehicle');
   const driver = await driverSummary(services, driverId);
-  if (!driver) throw new Refusal('vehicle_inactive');
+  if (!driver) throw new CommandError('vehicle_inactive');
   return {
     vehicleId,
     vehicle: vehicleSummary(vehicle),

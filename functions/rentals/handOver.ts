@@ -1,10 +1,10 @@
-import type { Rental } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import { MAX_WRONG_CODES, pickupCodeSchema } from '../../domain/rental/booking';
-import { chargeableLateHours, handOverFrom, rentalFare } from '../../domain/rental/terms';
-import { HALF_HOUR } from '../../domain/time';
+import type { Rental } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import { MAX_WRONG_CODES, pickupCodeSchema } from '@domain/rental/booking';
+import { chargeableLateHours, handOverFrom, rentalFare } from '@domain/rental/terms';
+import { HALF_HOUR } from '@domain/shared/time';
 import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
@@ -15,13 +15,13 @@ import { isSlotTaken, pickupCodeRef } from './slots';
 
 async function checkReady(work: Work, rental: Rental): Promise<void> {
   const { vehicleId, scheduledFor, endsAt } = rental;
-  if (rental.state !== 'confirmed' || work.now >= endsAt) throw new Refusal('wrong_state');
-  if (work.now < handOverFrom(rental)) throw new Refusal('too_early_to_hand_over');
-  if (rental.paymentStatus === 'needs_card') throw new Refusal('renter_needs_card');
+  if (rental.state !== 'confirmed' || work.now >= endsAt) throw new CommandError('wrong_state');
+  if (work.now < handOverFrom(rental)) throw new CommandError('too_early_to_hand_over');
+  if (rental.paymentStatus === 'needs_card') throw new CommandError('renter_needs_card');
   const anothersTime =
     work.now < scheduledFor && (await isSlotTaken(work, vehicleId, scheduledFor - HALF_HOUR));
   if (anothersTime || (await rentalsOf(work, vehicleId, 'active')).length > 0) {
-    throw new Refusal('vehicle_out');
+    throw new CommandError('vehicle_out');
   }
 }
 
@@ -29,7 +29,7 @@ async function checkReady(work: Work, rental: Rental): Promise<void> {
 async function codeMatches({ db, tx }: Work, rental: Rental, typed: string): Promise<boolean> {
   const ref = pickupCodeRef(db, rental);
   const { code, wrongTries } = pickupCodeSchema.parse((await tx.get(ref)).data());
-  if (wrongTries >= MAX_WRONG_CODES) throw new Refusal('code_locked');
+  if (wrongTries >= MAX_WRONG_CODES) throw new CommandError('code_locked');
   if (typed !== code) tx.update(ref, { wrongTries: wrongTries + 1 });
   return typed === code;
 }
@@ -43,7 +43,7 @@ export async function handOverRental(
     const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
     if (rental.state === 'active') return rental;
     await checkReady(work, rental);
-    if (rental.declaration && !licenceChecked) throw new Refusal('licence_unchecked');
+    if (rental.declaration && !licenceChecked) throw new CommandError('licence_unchecked');
     // Refusing in here would roll back the count of wrong tries.
     if ('code' in proof && !(await codeMatches(work, rental, proof.code))) return null;
     const checked = 'code' in proof ? 'code' : 'id';
@@ -52,7 +52,7 @@ export async function handOverRental(
       delay: null,
     });
   });
-  if (!handedOver) throw new Refusal('wrong_code');
+  if (!handedOver) throw new CommandError('wrong_code');
   return { state: handedOver.state };
 }
 
@@ -64,8 +64,9 @@ export function takeBackRental(
   return transact(services, async work => {
     const rental = await ownBooking(work, caller, 'driver', bookingId, 'rental');
     const depositKeptOre = depositKept?.amountOre ?? 0;
-    if (lateHours > chargeableLateHours(rental, work.now)) throw new Refusal('late_hours_too_many');
-    if (depositKeptOre > rental.tariff.depositOre) throw new Refusal('deposit_exceeded');
+    if (lateHours > chargeableLateHours(rental, work.now))
+      throw new CommandError('late_hours_too_many');
+    if (depositKeptOre > rental.tariff.depositOre) throw new CommandError('deposit_exceeded');
     const { lines } = rentalFare(rental.tariff, rental.rentalHours, { lateHours, depositKeptOre });
     return {
       state: move(work, rental, 'completed', 'driver', { fareLines: lines, depositKept }).state,

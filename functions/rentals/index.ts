@@ -1,6 +1,6 @@
-import { hasEnded } from '../../domain/booking';
-import type { rentalCommands } from '../../domain/commands/rental';
-import { isOverdue } from '../../domain/rental/terms';
+import { hasEnded } from '@domain/booking/booking';
+import type { rentalCommands } from '@domain/commands/rental';
+import { isOverdue } from '@domain/rental/terms';
 import type { Subject } from '../core/subject';
 import { enqueue } from '../jobs/job';
 import { rentalAvailability } from './availability';

@@ -1,8 +1,8 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import type { Rental } from '../../domain/booking';
-import { Refusal } from '../../domain/errors';
-import { MAX_HOURS, overlaps, spanOf, type Span } from '../../domain/rental/period';
-import { HALF_HOUR, HOUR, stepsBetween } from '../../domain/time';
+import type { Rental } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
+import { MAX_HOURS, overlaps, spanOf, type Span } from '@domain/rental/period';
+import { HALF_HOUR, HOUR, stepsBetween } from '@domain/shared/time';
 import { alreadyExists } from '../core/documents';
 import type { Work } from '../core/transact';
 
@@ -55,7 +55,7 @@ export function freeSlots(work: Work, rental: Rental): void {
 
 /** For the `catch` of a transaction that takes slots. */
 export function refuseIfTaken(error: unknown): never {
-  throw alreadyExists(error) ? new Refusal('time_taken') : error;
+  throw alreadyExists(error) ? new CommandError('time_taken') : error;
 }
 
 export async function isSlotTaken(

@@ -1,6 +1,6 @@
-import { hasEnded, type Rental } from '../../domain/booking';
-import { handOverFrom } from '../../domain/rental/terms';
-import { DAY } from '../../domain/time';
+import { hasEnded, type Rental } from '@domain/booking/booking';
+import { handOverFrom } from '@domain/rental/terms';
+import { DAY } from '@domain/shared/time';
 import { move } from '../bookings/move';
 import { findBooking, updateBooking } from '../bookings/store';
 import { transact, type Work } from '../core/transact';

@@ -1,7 +1,7 @@
-import { rideCancellation } from '../../domain/cancellation';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
+import { rideCancellation } from '@domain/booking/cancellation';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
 import { buildCancellationLines, waiveFeeIfWithdrawn } from '../bookings/cancellationFee';
 import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
@@ -21,9 +21,9 @@ export async function cancelRide(
 
     const position = await lastPosition(services, ride.driverId);
     const terms = rideCancellation(ride, position?.updatedAt ?? null, work.now);
-    if (!terms.allowed) throw new Refusal('wrong_state');
+    if (!terms.allowed) throw new CommandError('wrong_state');
     const feeOre = await waiveFeeIfWithdrawn(work, ride, terms.feeOre);
-    if (feeOre > seenFeeOre) throw new Refusal('fee_changed', feeOre);
+    if (feeOre > seenFeeOre) throw new CommandError('fee_changed', feeOre);
     return move(work, ride, 'cancelled_by_rider', 'rider', {
       fareLines: buildCancellationLines(feeOre),
     });

@@ -1,8 +1,8 @@
-import { isLiveRide, type Ride } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import { scheduleProblem, SEARCH_LEAD_MS } from '../../domain/schedule';
+import { isLiveRide, type Ride } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import { scheduleProblem, SEARCH_LEAD_MS } from '@domain/ride/schedule';
 import { confirmBooking, type ConfirmSteps, type Draft } from '../bookings/confirm';
 import { move } from '../bookings/move';
 import { alreadyExists } from '../core/documents';
@@ -19,11 +19,11 @@ type Request = CommandRequest<'confirmRide'>;
 async function draftRide(services: Services, request: Request): Promise<Draft<Ride>> {
   const { serviceCode, scheduledFor, note } = request;
   const problem = scheduledFor !== null && scheduleProblem(scheduledFor, services.clock.now());
-  if (problem) throw new Refusal(problem);
+  if (problem) throw new CommandError(problem);
   const [row] = await priceTrip(services, request, [serviceCode]);
-  if (!row) throw new Refusal('service_inactive');
+  if (!row) throw new CommandError('service_inactive');
   const { tariff, option } = row;
-  if (!option.available) throw new Refusal(option.reason);
+  if (!option.available) throw new CommandError(option.reason);
 
   return {
     kind: 'ride',
@@ -66,7 +66,7 @@ export async function confirmRide(
     async draft(openBookings) {
       const draft = await draftRide(services, request);
       if (scheduledFor !== null) return draft;
-      if ((await openBookings).some(isLiveRide)) throw new Refusal('ride_in_progress');
+      if ((await openBookings).some(isLiveRide)) throw new CommandError('ride_in_progress');
       // Looked for while the bank is asked. If this fails, the search job looks again.
       firstDriver = nextDriver(services, draft, [caller.uid]).catch((error: unknown) => {
         services.log.warn(`No first driver was looked up for ${request.bookingId}.`, error);
@@ -92,7 +92,7 @@ export async function confirmRide(
   try {
     return await confirmBooking(services, caller, request, steps);
   } catch (error) {
-    throw alreadyExists(error) ? new Refusal('ride_in_progress') : error;
+    throw alreadyExists(error) ? new CommandError('ride_in_progress') : error;
   } finally {
     // A function is frozen once it has answered, so nothing may be left running.
     await firstDriver;

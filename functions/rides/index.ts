@@ -1,4 +1,4 @@
-import type { rideCommands } from '../../domain/commands/ride';
+import type { rideCommands } from '@domain/commands/ride';
 import type { Subject } from '../core/subject';
 import { cancelRide } from './cancel';
 import { confirmRide } from './confirm';

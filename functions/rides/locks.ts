@@ -1,5 +1,5 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { hasEnded, type Booking } from '../../domain/booking';
+import { hasEnded, type Booking } from '@domain/booking/booking';
 import type { Work } from '../core/transact';
 
 /** There while the driver has an offer or a job. The rules follow its `bookingId` to their rider. */

@@ -1,13 +1,13 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { driverProfileSchema } from '../../domain/account/driverProfile';
-import { MAX_APPROACH_M, MAX_DRIVER_DISTANCE_M } from '../../domain/dispatch';
+import { driverProfileSchema } from '@domain/account/driverProfile';
+import { MAX_APPROACH_M, MAX_DRIVER_DISTANCE_M } from '@domain/ride/dispatch';
 import {
   vehicleSchema,
   type DriverStatus,
   type ServiceType,
   type Vehicle,
-} from '../../domain/fleet';
-import { distanceM, type Point } from '../../domain/geometry';
+} from '@domain/booking/fleet';
+import { distanceM, type Point } from '@domain/shared/geometry';
 import { checked } from '../core/documents';
 import type { Services } from '../core/services';
 import { driverLockRef } from './locks';

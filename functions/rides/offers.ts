@@ -1,10 +1,10 @@
-import { hasEnded, type Ride } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import { encodePath } from '../../domain/geometry';
-import { offerSchema, type Offer } from '../../domain/offer';
-import { SECOND } from '../../domain/time';
+import { hasEnded, type Ride } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import { encodePath } from '@domain/shared/geometry';
+import { offerSchema, type Offer } from '@domain/ride/offer';
+import { SECOND } from '@domain/shared/time';
 import { move } from '../bookings/move';
 import { findBooking, updateBooking } from '../bookings/store';
 import { driverSummary, vehicleSummary } from '../core/fleet';
@@ -23,9 +23,9 @@ type Request = CommandRequest<'acceptOffer' | 'declineOffer'>;
 
 async function ownOffer({ db }: Services, { uid }: Caller, id: string): Promise<Offer> {
   const document = await offerRef(db, id).get();
-  if (!document.exists) throw new Refusal('offer_gone');
+  if (!document.exists) throw new CommandError('offer_gone');
   const offer = offerSchema.parse(document.data());
-  if (offer.driverId !== uid) throw new Refusal('not_allowed');
+  if (offer.driverId !== uid) throw new CommandError('not_allowed');
   return offer;
 }
 
@@ -54,8 +54,8 @@ export async function acceptOffer(
     const { db, tx, now } = work;
     const ride = await findBooking(work, bookingId, 'ride');
     if (ride?.driverId === driverId && !hasEnded(ride)) return ride;
-    if (!awaitsAnswer(ride, offer) || now >= offer.expiresAt) throw new Refusal('offer_gone');
-    if (!driver || !vehicle) throw new Refusal('not_allowed');
+    if (!awaitsAnswer(ride, offer) || now >= offer.expiresAt) throw new CommandError('offer_gone');
+    if (!driver || !vehicle) throw new CommandError('not_allowed');
 
     tx.update(offerRef(db, offerId), { result: 'accepted' });
     enqueue(work, watchJob(bookingId), now + ABANDONED_AFTER_MS);

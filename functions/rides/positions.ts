@@ -1,8 +1,8 @@
 import { Filter, type Query } from 'firebase-admin/firestore';
 import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
-import { POSITION_FRESH_MS } from '../../domain/dispatch';
-import { driverStatusSchema, type DriverStatus, type ServiceCode } from '../../domain/fleet';
-import type { Point } from '../../domain/geometry';
+import { POSITION_FRESH_MS } from '@domain/ride/dispatch';
+import { driverStatusSchema, type DriverStatus, type ServiceCode } from '@domain/booking/fleet';
+import type { Point } from '@domain/shared/geometry';
 import { allChecked, checked } from '../core/documents';
 import type { Services } from '../core/services';
 

@@ -1,10 +1,10 @@
-import { Refusal } from '../../domain/errors';
-import { rideFare } from '../../domain/fare';
-import type { RideCode, ServiceType } from '../../domain/fleet';
-import { distanceM, encodePath, type Point } from '../../domain/geometry';
-import type { Stop } from '../../domain/places';
-import type { NearbyQuay, RideOption } from '../../domain/quote';
-import type { Geo, RoadOptions, Route } from '../../geo/types';
+import { CommandError } from '@domain/errors';
+import { calculateRideFare } from '@domain/booking/fare';
+import type { RideCode, ServiceType } from '@domain/booking/fleet';
+import { distanceM, encodePath, type Point } from '@domain/shared/geometry';
+import type { Stop } from '@domain/shared/places';
+import type { NearbyQuay, RideOption } from '@domain/ride/quote';
+import type { Geo, RoadOptions, Route } from '@geo/types';
 import { activeTariffs } from '../core/fleet';
 import type { Services } from '../core/services';
 import { nearestQuay } from './quays';
@@ -47,7 +47,7 @@ function pricedOption(tariff: ServiceType, { pickup, dropoff }: Trip, route: Rou
     ...trip,
     ...way,
     available: true,
-    fare: rideFare(tariff, trip),
+    fare: calculateRideFare(tariff, trip),
     etaS: null,
   };
 }
@@ -82,8 +82,8 @@ export async function priceTrip(
 ): Promise<Priced[]> {
   const geo = services.geo();
   const ends = [trip.pickup, trip.dropoff] as const;
-  if (!ends.every(end => geo.inNorway(end))) throw new Refusal('outside_service_area');
-  if (distanceM(...ends) < SAME_PLACE_M) throw new Refusal('same_place');
+  if (!ends.every(end => geo.inNorway(end))) throw new CommandError('outside_service_area');
+  if (distanceM(...ends) < SAME_PLACE_M) throw new CommandError('same_place');
 
   const tariffs = await activeTariffs(services, codes);
   const quayEnds = tariffs.some(({ waterOnly }) => waterOnly) ? ends : [];

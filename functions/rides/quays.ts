@@ -1,7 +1,7 @@
-import { distanceM, shifted, type Point } from '../../domain/geometry';
-import type { Stop } from '../../domain/places';
-import type { NearbyQuay } from '../../domain/quote';
-import { stationSchema } from '../../domain/rental/station';
+import { distanceM, shifted, type Point } from '@domain/shared/geometry';
+import type { Stop } from '@domain/shared/places';
+import type { NearbyQuay } from '@domain/ride/quote';
+import { stationSchema } from '@domain/rental/station';
 import { allChecked } from '../core/documents';
 import type { Services } from '../core/services';
 

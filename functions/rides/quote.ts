@@ -1,5 +1,5 @@
-import type { CommandRequest, CommandResult } from '../../domain/commands';
-import { RIDE_CODES } from '../../domain/fleet';
+import type { CommandRequest, CommandResult } from '@domain/commands';
+import { RIDE_CODES } from '@domain/booking/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/subject';
 import { nearestDrivers, QUOTE_RINGS_M } from './nearest';

@@ -1,8 +1,8 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import type { Booking, Ride } from '../../domain/booking';
-import { LOOK_AGAIN_MS, MAX_OFFERS, OFFER_MS, SEARCH_MS } from '../../domain/dispatch';
-import type { Offer } from '../../domain/offer';
-import { SEARCH_LEAD_MS } from '../../domain/schedule';
+import type { Booking, Ride } from '@domain/booking/booking';
+import { LOOK_AGAIN_MS, MAX_OFFERS, OFFER_MS, SEARCH_MS } from '@domain/ride/dispatch';
+import type { Offer } from '@domain/ride/offer';
+import { SEARCH_LEAD_MS } from '@domain/ride/schedule';
 import { move } from '../bookings/move';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';

@@ -1,9 +1,9 @@
-import type { BookingState, Ride } from '../../domain/booking';
-import type { CommandRequest } from '../../domain/commands';
-import type { Moved } from '../../domain/commands/ride';
-import { Refusal } from '../../domain/errors';
-import { finalFare } from '../../domain/finalFare';
-import { mayMove } from '../../domain/transitions';
+import type { BookingState, Ride } from '@domain/booking/booking';
+import type { CommandRequest } from '@domain/commands';
+import type { Moved } from '@domain/commands/ride';
+import { CommandError } from '@domain/errors';
+import { finalFare } from '@domain/ride/finalFare';
+import { canTransition } from '@domain/booking/transitions';
 import { move } from '../bookings/move';
 import { ownBooking } from '../bookings/store';
 import type { Services } from '../core/services';
@@ -32,7 +32,7 @@ async function takeStep(
   const { state } = await transact(services, async work => {
     const ride = await ownBooking(work, caller, 'driver', bookingId, 'ride');
     if (hasReached(ride, step)) return ride;
-    if (!mayMove(ride, step, 'driver')) throw new Refusal('wrong_state');
+    if (!canTransition(ride, step, 'driver')) throw new CommandError('wrong_state');
     return move(work, ride, step, 'driver', changes(work, ride));
   });
   return { state };
@@ -44,7 +44,7 @@ function reachedPickupAt(
   request: CommandRequest<'markArrived'>,
 ): number | null {
   if (isAt(ride.pickup, request.position)) return ride.reachedPickupAt ?? work.now;
-  if (!request.confirmedFar) throw new Refusal('far_from_pickup');
+  if (!request.confirmedFar) throw new CommandError('far_from_pickup');
   enqueue(work, watchJob(ride.id));
   return ride.reachedPickupAt;
 }

@@ -1,8 +1,8 @@
-import { hasEnded } from '../../domain/booking';
-import { lastHeardAt, type AutomaticCancelReason } from '../../domain/cancellation';
-import { AT_PICKUP_M } from '../../domain/dispatch';
-import { distanceM, type Point } from '../../domain/geometry';
-import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import { hasEnded } from '@domain/booking/booking';
+import { lastHeardAt, type AutomaticCancelReason } from '@domain/booking/cancellation';
+import { AT_PICKUP_M } from '@domain/ride/dispatch';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import { move } from '../bookings/move';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';

@@ -1,4 +1,4 @@
-import { pointSchema, type Point } from '../../domain/geometry';
+import { pointSchema, type Point } from '@domain/shared/geometry';
 import type { Geo, Route } from '../types';
 
 export const REQUESTS = [

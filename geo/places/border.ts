@@ -1,6 +1,6 @@
 import type { Polygon } from 'geojson';
 import pointInPolygon from 'point-in-polygon-hao';
-import type { Point } from '../../domain/geometry';
+import type { Point } from '@domain/shared/geometry';
 
 /** Mainland Norway with its territorial waters. Svalbard and Jan Mayen lie outside it. */
 export type Border = Polygon;

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
-import { shifted } from '../../domain/geometry';
+import { shifted } from '@domain/shared/geometry';
 import { readBorder, readPlaces } from '../build/places';
 import { createDirectory } from './directory';
 

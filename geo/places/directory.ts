@@ -1,6 +1,6 @@
-import { distanceM, type Point } from '../../domain/geometry';
-import type { Language } from '../../domain/language';
-import type { FoundPlace, LocatedPoint, PlaceKind, Stop } from '../../domain/places';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import type { Language } from '@domain/shared/language';
+import type { FoundPlace, LocatedPoint, PlaceKind, Stop } from '@domain/shared/places';
 import { lazy } from '../lazy';
 import { searchAddressParts } from '../search/addressParts';
 import { mergeMatches } from '../search/merge';

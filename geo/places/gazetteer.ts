@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import { areaFiles } from '../areaFiles';
-import { readArrays } from '../arrayFiles';
-import { readJson } from '../jsonFiles';
+import { areaFiles } from '../storage/areaFiles';
+import { readArrays } from '../storage/arrayFiles';
+import { readJson } from '../storage/jsonFiles';
 import type { Gazetteer } from '../types';
 import { createDirectory } from './directory';
 import { createLocalPlaces, type HouseArrays, type LocalPlaces } from './local';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { distanceM } from '../../domain/geometry';
+import { distanceM } from '@domain/shared/geometry';
 import { packOf } from '../../test/osm/pack';
 import { Sketch } from '../../test/osm/sketch';
 

@@ -1,4 +1,4 @@
-import type { Point } from '../../domain/geometry';
+import type { Point } from '@domain/shared/geometry';
 import { lazy } from '../lazy';
 import { createAddressSearch } from '../search/addresses';
 import type { Search } from '../search/search';

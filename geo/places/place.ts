@@ -1,6 +1,6 @@
-import type { Point } from '../../domain/geometry';
-import type { Language } from '../../domain/language';
-import type { FoundPlace, PlaceKind } from '../../domain/places';
+import type { Point } from '@domain/shared/geometry';
+import type { Language } from '@domain/shared/language';
+import type { FoundPlace, PlaceKind } from '@domain/shared/places';
 
 /** A place as the pack stores it. */
 export interface Place extends Point {

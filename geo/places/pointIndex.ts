@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
-import type { Point } from '../../domain/geometry';
-import { toXy } from '../routing/plane';
+import type { Point } from '@domain/shared/geometry';
+import { toXy } from '../routing/mesh/plane';
 
 /** A Flatbush as bytes, which the pack can store. No points give no bytes. */
 export function indexPoints(points: readonly Point[]): Uint8Array {

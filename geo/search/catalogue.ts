@@ -1,4 +1,4 @@
-import type { PlaceKind } from '../../domain/places';
+import type { PlaceKind } from '@domain/shared/places';
 import type { Place } from '../places/place';
 import { createVocabulary, type Vocabulary } from './vocabulary';
 import { wordsOf } from './words';

@@ -1,4 +1,4 @@
-import { distanceM } from '../../domain/geometry';
+import { distanceM } from '@domain/shared/geometry';
 import type { Place } from '../places/place';
 import { COST } from './costs';
 import { byRank, type Match } from './ranking';

@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '../../domain/geometry';
+import { distanceM, type Point } from '@domain/shared/geometry';
 import type { Place } from '../places/place';
 
 /** Within about this distance, one place is as near as another. */

@@ -1,4 +1,4 @@
-import { ensurePack } from '../../geo/build/ensurePack';
+import { ensurePack } from '@geo/build/ensurePack';
 import { runCommand, SetupError } from '../command';
 import { buildFunctions } from '../functions/release';
 import { proveStandalone } from '../functions/standalone';

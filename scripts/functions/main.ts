@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { ensurePack } from '../../geo/build/ensurePack';
+import { ensurePack } from '@geo/build/ensurePack';
 import { runCommand } from '../command';
 import { buildFunctions } from './release';
 

@@ -3,7 +3,7 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { commands } from '../../domain/commands';
+import { commands } from '@domain/commands';
 
 const run = promisify(execFile);
 

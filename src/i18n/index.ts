@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import type { Language } from '../../domain/language';
+import type { Language } from '@domain/shared/language';
 import { account } from './account';
 import { booking } from './booking';
 import { common } from './common';

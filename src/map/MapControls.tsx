@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../components';
+import { IconButton } from '@/components';
 import type { ControlsLayout } from './controlsLayout';
 import { useStyles } from './styles';
 

@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
-import type { Point } from '../../domain/geometry';
-import { useServices } from '../providers/services';
-import { useTheme } from '../theme';
-import { mapColours } from '../theme/mapColours';
+import type { Point } from '@domain/shared/geometry';
+import { useServices } from '@/services/services';
+import { useTheme } from '@/theme';
+import { mapColours } from '@/theme/mapColours';
 import { Attribution } from './Attribution';
 import { UNOBSTRUCTED } from './camera';
 import { layOutControls } from './controlsLayout';
@@ -15,7 +15,8 @@ import { VehicleMarker } from './markers/VehicleMarker';
 import { Picker } from './Picker';
 import { mapStyle } from './style/mapStyle';
 import { useStyles } from './styles';
-import type { MapHandle, MapInsets, MapMarker, MapRoute, MapVehicle } from './types';
+import type { MapHandle } from '@/services/mapPort';
+import type { MapInsets, MapMarker, MapRoute, MapVehicle } from './types';
 import { useCamera } from './useCamera';
 import { useOverlay } from './useOverlay';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { distanceM, shifted } from '../../domain/geometry';
+import { distanceM, shifted } from '@domain/shared/geometry';
 import { frame, MIN_ZOOM, visibleCentre, zoomedBy, zoomLimits } from './camera';
 import { ATTRIBUTION_HEIGHT, layOutControls } from './controlsLayout';
 

@@ -1,13 +1,7 @@
-import { distanceM, RADIANS, type Point } from '../../domain/geometry';
-import {
-  BASE_TILES,
-  boundsOf,
-  contains,
-  TILE_SIZE,
-  zoomToSpan,
-  type Area,
-} from '../../geo/mapPack';
-import type { Camera, MapInsets } from './types';
+import { distanceM, RADIANS, type Point } from '@domain/shared/geometry';
+import { BASE_TILES, boundsOf, contains, TILE_SIZE, zoomToSpan, type Area } from '@geo/mapPack';
+import type { Camera } from '@/services/mapPort';
+import type { MapInsets } from './types';
 
 const MARKER_SIZE = 48;
 const SMALLEST_FRAME = 24;

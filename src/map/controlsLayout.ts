@@ -1,4 +1,4 @@
-import { MIN_TARGET, spacing } from '../theme/sizes';
+import { MIN_TARGET, spacing } from '@/theme/sizes';
 import { openHeight, type Obstruction, type Viewport } from './camera';
 
 export const ATTRIBUTION_HEIGHT = 20;

@@ -1,4 +1,4 @@
-import type { Point } from '../../domain/geometry';
+import type { Point } from '@domain/shared/geometry';
 
 /** MapLibre and GeoJSON put longitude first. */
 export function toLngLat({ lat, lng }: Point): [number, number] {

@@ -1,4 +1,4 @@
-import type { MapManifest } from '../../geo/mapPack';
+import type { MapManifest } from '@geo/mapPack';
 import manifest from '../../geo/pack/app/map.json';
 import directory from '../../geo/pack/app/places.json';
 import type { MapDetail } from './camera';

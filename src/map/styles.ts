@@ -1,5 +1,5 @@
-import { makeStyles, spacing, typeStyle } from '../theme';
-import { mapColours } from '../theme/mapColours';
+import { makeStyles, spacing, typeStyle } from '@/theme';
+import { mapColours } from '@/theme/mapColours';
 
 export const useStyles = makeStyles(({ colours, dark }) => ({
   map: {

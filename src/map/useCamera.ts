@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { distanceM, type Point } from '../../domain/geometry';
-import { boundsOf } from '../../geo/mapPack';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import { boundsOf } from '@geo/mapPack';
 import {
   centreOn,
   frame,
@@ -14,7 +14,7 @@ import {
   type Viewport,
 } from './camera';
 import { mapDetail } from './mapDetail';
-import type { Camera, MapHandle, MapViewProps } from './types';
+import type { Camera, MapHandle, MapViewProps } from '@/services/mapPort';
 
 const MOVE_MS = 400;
 /** How far an arrow button moves the map, in points. */

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { decodePath, encodePath } from '../../domain/geometry';
-import type { MapColours } from '../theme/mapColours';
+import { decodePath, encodePath } from '@domain/shared/geometry';
+import type { MapColours } from '@/theme/mapColours';
 import { tripOverlay } from './style/tripOverlay';
-import type { MapMarker, MapOverlay, MapRoute } from './types';
+import type { MapOverlay } from '@/services/mapPort';
+import type { MapMarker, MapRoute } from './types';
 
 /** Stays the same object until the route or a marker's position changes. */
 export function useOverlay(

@@ -8,9 +8,9 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { MIN_ZOOM } from '../map/camera';
-import { fromLngLat, toLngLat } from '../map/lngLat';
-import type { Camera as Position, MapPinProps, MapViewProps } from '../map/types';
+import { MIN_ZOOM } from '@/map/camera';
+import { fromLngLat, toLngLat } from '@/map/lngLat';
+import type { Camera as Position, MapPinProps, MapViewProps } from '@/services/mapPort';
 
 /** Both native projects copy the pack's tiles and glyphs into the app under this name. */
 const PACK_URL = 'asset://map/';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Banner, Screen, Text } from '../components';
+import { Banner, Screen, Text } from '@/components';
 import type { SettingFault } from './settings';
 
 /** Only whoever built the app sees this, so it is in English like the manual. */

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import Config from 'react-native-config';
-import { App } from '../App';
-import type { AppServices } from '../providers/services';
-import { connectFirebase } from '../services/firebase';
-import { phonePersistence } from '../services/phonePersistence';
+import { App } from '@/app/App';
+import type { AppServices } from '@/services/services';
+import { connectFirebase } from '@/services/firebase';
+import { phonePersistence } from '@/services/phonePersistence';
 import { createDeviceServices } from './device';
 import { readSettings, type Settings } from './settings';
 import { SettingsFaults } from './SettingsFaults';

@@ -1,6 +1,6 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Dimensions } from 'react-native';
-import type { AppServices } from '../providers/services';
+import type { AppServices } from '@/services/services';
 import { createLocation } from './location';
 import { PhoneMapView } from './PhoneMapView';
 import { sharedHold } from './sharedHold';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { requestNotifications } from 'react-native-permissions';
-import { brandColours } from '../theme';
+import { brandColours } from '@/theme';
 
 let lastStep = Promise.resolve();
 

@@ -3,7 +3,7 @@ import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { AppState, Platform } from 'react-native';
-import type { Fix, LocationService } from '../providers/ports';
+import type { Fix, LocationService } from '@/services/ports';
 import { startForegroundService, stopForegroundService } from './foregroundService';
 import { checkPermission, requestPermission } from './locationPermission';
 import { sharedHold } from './sharedHold';

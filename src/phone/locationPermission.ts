@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { checkMultiple, PERMISSIONS, requestMultiple } from 'react-native-permissions';
-import type { Permission } from '../providers/ports';
+import type { Permission } from '@/services/ports';
 
 // Android grants precise location only when it is asked for together with approximate.
 const WANTED =

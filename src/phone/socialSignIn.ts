@@ -1,7 +1,7 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
-import type { SocialSignIn, SocialToken } from '../providers/ports';
+import type { SocialSignIn, SocialToken } from '@/services/ports';
 import type { Settings } from './settings';
 
 /** A provider that is not set up for this phone is left out, and so gets no button. */

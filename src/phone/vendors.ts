@@ -1,4 +1,4 @@
-import type { AppServices } from '../providers/services';
+import type { AppServices } from '@/services/services';
 
 /**
  * The one place where the app's half of a card vendor and a push vendor plugs in. Without a card

@@ -1,19 +1,19 @@
 import { FirebaseError } from 'firebase/app';
 import { httpsCallable } from 'firebase/functions';
-import type { CommandInput, CommandName, CommandResult, Reply } from '../../domain/commands';
-import { Refusal, type RefusalDetails } from '../../domain/errors';
-import { SECOND } from '../../domain/time';
+import type { CommandInput, CommandName, CommandResult, Reply } from '@domain/commands';
+import { CommandError, type CommandErrorDetails } from '@domain/errors';
+import { SECOND } from '@domain/shared/time';
 import type { FirebaseClient } from './firebase';
 import { noteServerTime } from './serverClock';
 
 /** The server puts details on every error of its own, so one without them never got an answer. */
-function asRefusal(error: unknown): Refusal {
-  if (!(error instanceof FirebaseError)) return new Refusal('unexpected');
-  const { details } = error as { details?: RefusalDetails };
-  return new Refusal(details?.code ?? 'unreachable', details?.amountOre);
+function toCommandError(error: unknown): CommandError {
+  if (!(error instanceof FirebaseError)) return new CommandError('unexpected');
+  const { details } = error as { details?: CommandErrorDetails };
+  return new CommandError(details?.code ?? 'unreachable', details?.amountOre);
 }
 
-/** Runs a command on the server. It rejects with a `Refusal` and nothing else. */
+/** Runs a command on the server. It rejects with a `CommandError` and nothing else. */
 export async function call<Name extends CommandName>(
   firebase: FirebaseClient,
   name: Name,
@@ -31,6 +31,6 @@ export async function call<Name extends CommandName>(
     noteServerTime(data.now, sentAt);
     return data.result;
   } catch (error) {
-    throw asRefusal(error);
+    throw toCommandError(error);
   }
 }

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
-import { useConnection } from '../stores/connection';
+import { useConnection } from './connectionStore';
 import type { FirebaseClient } from './firebase';
 import type { Unsubscribe } from './listen';
 

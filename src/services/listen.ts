@@ -7,7 +7,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { SECOND } from '../../domain/time';
+import { SECOND } from '@domain/shared/time';
 
 export type Unsubscribe = () => void;
 

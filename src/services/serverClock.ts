@@ -1,4 +1,4 @@
-import { MINUTE } from '../../domain/time';
+import { MINUTE } from '@domain/shared/time';
 
 let best = { offsetMs: 0, uncertaintyMs: Infinity, at: 0 };
 const listeners = new Set<() => void>();

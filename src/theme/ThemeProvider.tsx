@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useColorScheme } from 'react-native';
-import { useServices } from '../providers/services';
+import { useServices } from '@/services/services';
 import { darkColours, lightColours, type Colours } from './colours';
 import { TextScaleContext } from './textScale';
 import { combineTextScales } from './typography';

@@ -1,4 +1,4 @@
-import { MINUTE } from '../../domain/time';
+import { MINUTE } from '@domain/shared/time';
 import { expect, test } from './fixtures';
 import { bookingsOf, button, confirmButton, openPicker, shown } from './support/ride';
 

@@ -1,5 +1,5 @@
-import { decodePath, shifted } from '../../domain/geometry';
-import { MINUTE, SECOND } from '../../domain/time';
+import { decodePath, shifted } from '@domain/shared/geometry';
+import { MINUTE, SECOND } from '@domain/shared/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
 import { button, PICKUP as pickup, TWO_KM_AWAY } from './support/ride';
 

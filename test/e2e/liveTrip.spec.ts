@@ -1,5 +1,5 @@
-import { shifted } from '../../domain/geometry';
-import { MINUTE } from '../../domain/time';
+import { shifted } from '@domain/shared/geometry';
+import { MINUTE } from '@domain/shared/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
 import {
   ACROSS_THE_FJORD,

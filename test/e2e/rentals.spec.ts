@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { RENTAL_TARIFFS } from '../../dev/sample/rentals';
-import { rentalSchema } from '../../domain/booking';
-import { formats } from '../../domain/format';
-import { addDays, dayOf, HOUR, MINUTE, norwegianClock, stepsOn } from '../../domain/time';
+import { rentalSchema } from '@domain/booking/booking';
+import { formats } from '@domain/shared/format';
+import { addDays, dayOf, HOUR, MINUTE, norwegianClock, stepsOn } from '@domain/shared/time';
 import { expect, setOffline, test } from './fixtures';
 import { button, shown } from './support/ride';
 import type { World } from './support/world';

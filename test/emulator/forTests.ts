@@ -1,6 +1,6 @@
 import { stackMarker } from '../../dev/admin';
 import { SetupError } from '../../scripts/command';
-import { requireListening } from './prerequisites';
+import { requireListening } from '../../dev/emulator/prerequisites';
 
 /**
  * A test run's global set-up, which returns its teardown. With FJORDVEI_REUSE=1 it starts nothing,

@@ -1,5 +1,5 @@
 import declared from '../../firestore.indexes.json';
-import { urlOf } from './ports';
+import { urlOf } from '../../dev/emulator/ports';
 
 interface Index {
   queryScope: string;

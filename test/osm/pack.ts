@@ -2,9 +2,9 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
-import { buildAreas } from '../../geo/build/areas';
-import { DEFAULT_FOLDERS } from '../../geo/build/folders';
-import { openGeo } from '../../geo/open';
+import { buildAreas } from '@geo/build/areas';
+import { DEFAULT_FOLDERS } from '@geo/build/folders';
+import { openGeo } from '@geo/open';
 import { linkBasePack } from '../../scripts/basePack';
 
 const root = mkdtempSync(join(tmpdir(), 'areas-'));

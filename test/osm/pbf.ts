@@ -1,7 +1,7 @@
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import type { Element } from '../../geo/build/areas/pbf';
-import type { Bounds } from '../../geo/mapPack';
+import type { Element } from '@geo/build/areas/pbf';
+import type { Bounds } from '@geo/mapPack';
 
 // The field numbers are those of fileformat.proto and osmformat.proto.
 

@@ -1,7 +1,7 @@
 import createGraph from 'ngraph.graph';
 import { nba } from 'ngraph.path';
-import { gapM, type Xy } from '../../geo/routing/plane';
-import { bendAt, fastestPace, lastBendOf, type StreetGraph } from '../../geo/streets/graph';
+import { gapM, type Xy } from '@geo/routing/mesh/plane';
+import { bendAt, fastestPace, lastBendOf, type StreetGraph } from '@geo/routing/street/graph';
 
 /** ngraph.path's quickest finder on our graph. It gives the states from one to another, or none. */
 export function peerRouter(graph: StreetGraph): (from: number, to: number) => number[] {

@@ -1,6 +1,6 @@
-import { shifted, type Point } from '../../domain/geometry';
-import type { Element, Member, Tags } from '../../geo/build/areas/pbf';
-import { contains, type Bounds } from '../../geo/mapPack';
+import { shifted, type Point } from '@domain/shared/geometry';
+import type { Element, Member, Tags } from '@geo/build/areas/pbf';
+import { contains, type Bounds } from '@geo/mapPack';
 import { encodePbf, type PbfOptions } from './pbf';
 
 /** Metres east and north of a sketch's origin. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type { Tags } from '../../geo/build/areas/pbf';
+import type { Tags } from '@geo/build/areas/pbf';
 import { Sketch, type Spot } from './sketch';
 
 const BLOCK_M = 100;

@@ -1,5 +1,5 @@
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
-import { createLocation } from '../../src/phone/location';
+import { createLocation } from '@/phone/location';
 import { emitPosition, setLocationPermission } from './support/phone';
 
 const { RNCGeolocation: gps, RNBackgroundActions: service } = NativeModules;

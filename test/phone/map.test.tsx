@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { distanceM, shifted } from '../../domain/geometry';
-import '../../src/i18n';
-import { fromLngLat } from '../../src/map/lngLat';
-import { TripMap } from '../../src/map/TripMap';
-import { PhoneMapView } from '../../src/phone/PhoneMapView';
-import { ServicesContext } from '../../src/providers/services';
+import { distanceM, shifted } from '@domain/shared/geometry';
+import '@/i18n';
+import { fromLngLat } from '@/map/lngLat';
+import { TripMap } from '@/map/TripMap';
+import { PhoneMapView } from '@/phone/PhoneMapView';
+import { ServicesContext } from '@/services/services';
 import { press, settle } from './support/app';
 
 jest.useFakeTimers();

@@ -1,5 +1,5 @@
 import { NativeModules, Platform } from 'react-native';
-import { createSocialSignIn } from '../../src/phone/socialSignIn';
+import { createSocialSignIn } from '@/phone/socialSignIn';
 
 const { RNGoogleSignin: google, RNAppleAuthModule: apple } = NativeModules;
 const webOnly = { GOOGLE_WEB_CLIENT_ID: '1-web.apps.googleusercontent.com' };

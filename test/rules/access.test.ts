@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { expect, test } from 'vitest';
-import { RENTAL_CODES } from '../../domain/fleet';
+import { RENTAL_CODES } from '@domain/booking/fleet';
 import { DOCUMENTS, PEOPLE, RULES, rulesWorld } from './world';
 
 const { store, whoMay } = rulesWorld();

@@ -1,6 +1,6 @@
 import { doc, getDoc, updateDoc } from 'firebase/firestore';
 import { expect, test } from 'vitest';
-import { ENDED_STATES, OPEN_STATES } from '../../domain/booking';
+import { ENDED_STATES, OPEN_STATES } from '@domain/booking/booking';
 import { DOCUMENTS, rulesWorld } from './world';
 
 const { store, may, whoMay } = rulesWorld();

@@ -1,7 +1,7 @@
 import { deleteField, doc, updateDoc } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { driverStatusSchema } from '../../domain/fleet';
-import { userSchema } from '../../domain/user';
+import { driverStatusSchema } from '@domain/booking/fleet';
+import { userSchema } from '@domain/account/user';
 import { rulesWorld } from './world';
 
 const { may, whoMay } = rulesWorld();

@@ -3,7 +3,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { fromRoot } from '../../scripts/root';
-import { HOST, PORTS } from '../emulator/ports';
+import { HOST, PORTS } from '../../dev/emulator/ports';
 
 export const RULES = readFileSync(fromRoot('firestore.rules'), 'utf8');
 

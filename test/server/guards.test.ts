@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { commands } from '../../domain/commands';
-import { MAX_TRACK_POINTS } from '../../domain/commands/ride';
-import { HOUR, MINUTE } from '../../domain/time';
+import { commands } from '@domain/commands';
+import { MAX_TRACK_POINTS } from '@domain/commands/ride';
+import { HOUR, MINUTE } from '@domain/shared/time';
 import { takeTurn } from '../../functions/core/limits';
 import { MAX_REQUEST_BYTES } from '../../functions/core/serve';
 import { CARD_TRIES } from '../../functions/payments/cards';

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import { transact } from '../../functions/core/transact';
 import { defineJobFunctions, taskQueueWaker } from '../../functions/firebase/jobFunctions';
 import { enqueue } from '../../functions/jobs/job';

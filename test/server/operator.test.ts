@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { sampleDocuments } from '../../dev/sample';
-import { DAY, MINUTE } from '../../domain/time';
+import { DAY, MINUTE } from '@domain/shared/time';
 import { fromRoot } from '../../scripts/root';
 import { addRider, bookRide, north, outcomeOf, put, rideAt, testServer } from './harness';
 import { rent } from './harness/rentals';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { sampleRentals } from '../../dev/sample/rentals';
-import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { DAY, HOUR, MINUTE } from '@domain/shared/time';
 import { addDriver, addRider, outcomeOf, put, testServer } from './harness';
 import { addQuay, at, DEPOSIT_ORE, HOUR_ORE, QUAY, rent, SKIFF } from './harness/rentals';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DAY, MINUTE } from '../../domain/time';
+import { DAY, MINUTE } from '@domain/shared/time';
 import { addDriver, outcomeOf, put, testServer, type TestServer } from './harness';
 import {
   addQuay,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { MAX_WRONG_CODES, type PickupCode } from '../../domain/rental/booking';
-import { DAY, MINUTE } from '../../domain/time';
+import { MAX_WRONG_CODES, type PickupCode } from '@domain/rental/booking';
+import { DAY, MINUTE } from '@domain/shared/time';
 import { outcomeOf, put, testServer, type TestServer } from './harness';
 import {
   addQuay,

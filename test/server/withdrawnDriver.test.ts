@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE } from '../../domain/time';
+import { MINUTE } from '@domain/shared/time';
 import { outcomeOf, rideAt, testServer } from './harness';
 import { addQuay, at, handOver, rent } from './harness/rentals';
 

@@ -1,4 +1,4 @@
-import { ensurePack } from '../../geo/build/ensurePack';
+import { ensurePack } from '@geo/build/ensurePack';
 
 export default async () => {
   await ensurePack();

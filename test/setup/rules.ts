@@ -1,4 +1,4 @@
 import { startForTests } from '../emulator/forTests';
-import { startEmulators } from '../emulator/launcher';
+import { startEmulators } from '../../dev/emulator/launcher';
 
 export default () => startForTests(() => startEmulators({ only: ['firestore'] }));

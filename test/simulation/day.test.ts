@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-import { MINUTE } from '../../domain/time';
+import { MINUTE } from '@domain/shared/time';
 import { simulateDay } from './day';
 import { judge } from './invariants';
 

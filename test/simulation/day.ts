@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '../../domain/time';
+import { DAY, MINUTE, SECOND } from '@domain/shared/time';
 import { START } from '../server/harness/server';
 import { chance, pick, roll, withDice } from './dice';
 import { gatherEvidence, type Evidence } from './invariants';

@@ -1,6 +1,6 @@
-import type { RideCode } from '../../domain/fleet';
-import { shifted, type Point } from '../../domain/geometry';
-import { SECOND } from '../../domain/time';
+import type { RideCode } from '@domain/booking/fleet';
+import { shifted, type Point } from '@domain/shared/geometry';
+import { SECOND } from '@domain/shared/time';
 import { AKER_BRYGGE } from '../server/harness/flatGeo';
 import { addDriver, onlineAt, put } from '../server/harness/people';
 import { roll } from './dice';

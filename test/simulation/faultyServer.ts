@@ -1,9 +1,9 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { PaymentOutcome } from '../../dev/functions/documents';
-import type { Booking } from '../../domain/booking';
-import { errorCodeOf, Refusal } from '../../domain/errors';
-import { overlaps, type Span } from '../../domain/rental/period';
-import { MINUTE, SECOND } from '../../domain/time';
+import type { Booking } from '@domain/booking/booking';
+import { errorCodeOf, CommandError } from '@domain/errors';
+import { overlaps, type Span } from '@domain/rental/period';
+import { MINUTE, SECOND } from '@domain/shared/time';
 import type { Services } from '../../functions/core/services';
 import type { Subject } from '../../functions/core/subject';
 import { jobsIn } from '../../functions/jobs/job';
@@ -45,7 +45,7 @@ export class FaultyServer extends TestServer {
 
   override run<Result>(work: (services: Services) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const step = this.mortalSteps(() => reject(new Refusal('unreachable')));
+      const step = this.mortalSteps(() => reject(new CommandError('unreachable')));
       super.run(sound => work(this.withFaults(sound, step))).then(resolve, reject);
     });
   }

@@ -1,8 +1,8 @@
-import type { Receipt } from '../../domain/account/receipt';
-import { hasEnded, type Booking } from '../../domain/booking';
-import { sumOfLines } from '../../domain/fare';
-import { overlaps, type Span } from '../../domain/rental/period';
-import { HALF_HOUR, stepsBetween } from '../../domain/time';
+import type { Receipt } from '@domain/account/receipt';
+import { hasEnded, type Booking } from '@domain/booking/booking';
+import { sumOfLines } from '@domain/booking/fare';
+import { overlaps, type Span } from '@domain/rental/period';
+import { HALF_HOUR, stepsBetween } from '@domain/shared/time';
 import type { Ledger } from '../../functions/payments/ledger';
 import type { Town } from './town';
 

@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
-import { formats } from '../../domain/format';
+import { formats } from '@domain/shared/format';
 import { runCommand, SetupError } from '../../scripts/command';
 import { startForTests } from '../emulator/forTests';
-import { startEmulators } from '../emulator/launcher';
+import { startEmulators } from '../../dev/emulator/launcher';
 import { simulateDay, type Day } from './day';
 import { judge, moneyOf } from './invariants';
 

@@ -1,9 +1,9 @@
-import { hasEnded, type Rental } from '../../domain/booking';
-import { CANCEL_FEE_ORE } from '../../domain/cancellation';
-import { freeDuring } from '../../domain/rental/availability';
-import { nextHalfHour, spanOf, type Span } from '../../domain/rental/period';
-import { chargeableLateHours, noShowFrom } from '../../domain/rental/terms';
-import { dayOf, HALF_HOUR, MINUTE } from '../../domain/time';
+import { hasEnded, type Rental } from '@domain/booking/booking';
+import { CANCEL_FEE_ORE } from '@domain/booking/cancellation';
+import { freeDuring } from '@domain/rental/availability';
+import { nextHalfHour, spanOf, type Span } from '@domain/rental/period';
+import { chargeableLateHours, noShowFrom } from '@domain/rental/terms';
+import { dayOf, HALF_HOUR, MINUTE } from '@domain/shared/time';
 import { pickupCodeRef } from '../../functions/rentals/slots';
 import { chance, pick, roll, weighted } from './dice';
 import { awaitTheDay, book, cancel, lookBack, mayBeCalledOff, NEXT_WEEK_MS } from './rider';

@@ -1,7 +1,7 @@
-import { hasEnded, type Ride } from '../../domain/booking';
-import { between, shifted } from '../../domain/geometry';
-import { SEARCH_LEAD_MS } from '../../domain/schedule';
-import { MINUTE, SECOND } from '../../domain/time';
+import { hasEnded, type Ride } from '@domain/booking/booking';
+import { between, shifted } from '@domain/shared/geometry';
+import { SEARCH_LEAD_MS } from '@domain/ride/schedule';
+import { MINUTE, SECOND } from '@domain/shared/time';
 import { drive } from '../server/harness/drive';
 import { AKER_BRYGGE, NESODDTANGEN } from '../server/harness/flatGeo';
 import { chance, pick, roll, weighted } from './dice';

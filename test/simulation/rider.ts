@@ -1,6 +1,6 @@
-import { hasEnded, type Booking } from '../../domain/booking';
-import type { CommandInput } from '../../domain/commands';
-import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { hasEnded, type Booking } from '@domain/booking/booking';
+import type { CommandInput } from '@domain/commands';
+import { DAY, HOUR, MINUTE } from '@domain/shared/time';
 import { chance, pick, roll, weighted } from './dice';
 import type { Town } from './town';
 

@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { SECOND } from '../../domain/time';
+import { SECOND } from '@domain/shared/time';
 import { random, withDice } from './dice';
 
 const TICK_MS = 15 * SECOND;

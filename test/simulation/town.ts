@@ -1,9 +1,9 @@
 import { RENTAL_TARIFFS } from '../../dev/sample/rentals';
 import { RIDE_TARIFFS } from '../../dev/sample/tariffs';
-import type { Booking } from '../../domain/booking';
-import type { CommandInput, CommandName, CommandResult } from '../../domain/commands';
-import { Refusal, type ErrorCode } from '../../domain/errors';
-import { RENTAL_CODES } from '../../domain/fleet';
+import type { Booking } from '@domain/booking/booking';
+import type { CommandInput, CommandName, CommandResult } from '@domain/commands';
+import { CommandError, type ErrorCode } from '@domain/errors';
+import { RENTAL_CODES } from '@domain/booking/fleet';
 import { addCard, addDriver, addRider, put } from '../server/harness/people';
 import { QUAY, SKIFF } from '../server/harness/rentals';
 import { chance, weighted } from './dice';
@@ -94,7 +94,7 @@ export class Town {
   async askOperator(action: 'close' | 'waive', bookingId: string): Promise<void> {
     const path = `operatorRequests/${action}-${bookingId}-${this.server.now}`;
     await this.server.operatorWrites(path, { action, bookingId }).catch(error => {
-      if (!(error instanceof Refusal) || error.code !== 'unreachable') throw error;
+      if (!(error instanceof CommandError) || error.code !== 'unreachable') throw error;
       return this.askOperator(action, bookingId);
     });
   }
@@ -107,7 +107,7 @@ export class Town {
     try {
       return { result: await this.server.call(uid, name, input) };
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof CommandError)) throw error;
       if (error.code !== 'unreachable') this.server.count(`refused: ${error.code}`);
       return { refusal: error.code, amountOre: error.amountOre };
     }

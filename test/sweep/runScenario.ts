@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEV_CLOCK } from '../../dev/functions/documents';
-import { addDays, dayOf, HOUR, MINUTE, norwegianClock, SECOND, stepsOn } from '../../domain/time';
+import { addDays, dayOf, HOUR, MINUTE, norwegianClock, SECOND, stepsOn } from '@domain/shared/time';
 import type { World } from '../e2e/support/world';
 import { applyConfig, DEFAULT_CONFIG } from './displayConfigs';
 import { injectChecks, waitForStableLayout } from './violations';

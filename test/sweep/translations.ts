@@ -1,5 +1,5 @@
-import type { Language } from '../../domain/language';
-import { i18n } from '../../src/i18n';
+import type { Language } from '@domain/shared/language';
+import { i18n } from '@/i18n';
 
 /** A raw translation key, or a placeholder that was not interpolated with a proper value. */
 const UNRESOLVED = /^[a-z]\w*([.:]\w+)+$|\{\{|\b(undefined|NaN)\b|\[object /;

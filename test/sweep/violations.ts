@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import type { Language } from '../../domain/language';
+import type { Language } from '@domain/shared/language';
 import { fromRoot } from '../../scripts/root';
 import type * as InPage from './inPage';
 import { findUntranslated } from './translations';

@@ -11,9 +11,9 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { MIN_ZOOM } from '../../../src/map/camera';
-import { fromLngLat, toLngLat } from '../../../src/map/lngLat';
-import type { MapOverlay, MapViewProps } from '../../../src/map/types';
+import { MIN_ZOOM } from '@/map/camera';
+import { fromLngLat, toLngLat } from '@/map/lngLat';
+import type { MapOverlay, MapViewProps } from '@/services/mapPort';
 import { useDevice } from '../../standIns/device';
 import { BrowserPin, MapContext } from './BrowserPin';
 import { onLongPress } from './longPress';

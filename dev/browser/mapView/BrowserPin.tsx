@@ -1,7 +1,7 @@
 import { Marker, type Map } from 'maplibre-gl';
 import { createContext, useContext, useLayoutEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import type { MapPinProps } from '../../../src/map/types';
+import type { MapPinProps } from '@/services/mapPort';
 
 export const MapContext = createContext<Map | null>(null);
 

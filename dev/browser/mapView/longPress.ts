@@ -1,6 +1,6 @@
 import type { Map, MapMouseEvent } from 'maplibre-gl';
-import type { Point } from '../../../domain/geometry';
-import { fromLngLat } from '../../../src/map/lngLat';
+import type { Point } from '@domain/shared/geometry';
+import { fromLngLat } from '@/map/lngLat';
 
 const HOLD_MS = 500;
 

@@ -1,5 +1,5 @@
 import type { KeyboardEvent, ReactElement } from 'react';
-import { pointSchema, shifted, type Point } from '../../../domain/geometry';
+import { pointSchema, shifted, type Point } from '@domain/shared/geometry';
 import { useDevice, useHolds } from '../../standIns/device';
 import { AKER_BRYGGE } from '../../standIns/deviceState';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { urlOf } from '../../../test/emulator/ports';
+import { urlOf } from '../../emulator/ports';
 import type { Controls } from '../../controls';
 import { DeviceControls } from './DeviceControls';
 import './panel.css';

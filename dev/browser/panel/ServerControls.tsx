@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { formats } from '../../../domain/format';
-import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time';
-import { useNow } from '../../../src/services/useNow';
+import { formats } from '@domain/shared/format';
+import { DAY, HOUR, MINUTE, SECOND } from '@domain/shared/time';
+import { useNow } from '@/services/useNow';
 import type { Controls } from '../../controls';
 import type { PaymentPlan } from '../../functions/documents';
 

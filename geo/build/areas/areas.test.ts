@@ -6,7 +6,7 @@ import { encodePbf } from '../../../test/osm/pbf';
 import { Sketch } from '../../../test/osm/sketch';
 import { gridTown } from '../../../test/osm/town';
 import { InputError } from '../../inputError';
-import { readJson } from '../../jsonFiles';
+import { readJson } from '../../storage/jsonFiles';
 import { openGeo } from '../../open';
 import { ensurePack } from '../ensurePack';
 import { readStamp, writeStamp } from '../fingerprint';

@@ -1,4 +1,4 @@
-import { between, type Point } from '../../../domain/geometry';
+import { between, type Point } from '@domain/shared/geometry';
 import type { Bounds } from '../../mapPack';
 
 /** Far below the centimetre that OpenStreetMap keeps, and far above rounding errors. */

@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import type { Point } from '../../../domain/geometry';
+import type { Point } from '@domain/shared/geometry';
 
 const UNITS_PER_DEGREE = 1e7;
 

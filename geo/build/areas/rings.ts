@@ -1,5 +1,5 @@
 import pointInPolygon from 'point-in-polygon-hao';
-import { distanceM } from '../../../domain/geometry';
+import { distanceM } from '@domain/shared/geometry';
 import { addTo } from './groups';
 import { isClosed, type NodeTable, type Run } from './nodes';
 

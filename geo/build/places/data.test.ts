@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { between, distanceM } from '../../../domain/geometry';
+import { between, distanceM } from '@domain/shared/geometry';
 import { isInside } from '../../places/border';
 import { readSea } from '../terrain';
 import { readBorder, readPlaces } from '.';

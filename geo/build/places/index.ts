@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import { distanceM } from '../../../domain/geometry';
-import { readJson, writeJson } from '../../jsonFiles';
+import { distanceM } from '@domain/shared/geometry';
+import { readJson, writeJson } from '../../storage/jsonFiles';
 import type { Border } from '../../places/border';
 import type { Place } from '../../places/place';
 import type { BuildContext } from '../../types';

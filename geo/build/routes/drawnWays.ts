@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection, LineString } from 'geojson';
-import { toPoint } from '../../routing/plane';
-import { openTerrain } from '../../routing/terrain';
-import { WAY_KINDS, type WayKind } from '../../routing/ways';
+import { toPoint } from '../../routing/mesh/plane';
+import { openTerrain } from '../../routing/mesh/terrain';
+import { WAY_KINDS, type WayKind } from '../../routing/mesh/ways';
 
 type Properties = { kind: WayKind };
 

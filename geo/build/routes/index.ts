@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import Flatbush from 'flatbush';
-import { writeArrays } from '../../arrayFiles';
+import { writeArrays } from '../../storage/arrayFiles';
 import type { Place } from '../../places/place';
-import { toXy } from '../../routing/plane';
-import type { DrivingArrays } from '../../routing/road';
-import { routingDir } from '../../routing/terrain';
+import { toXy } from '../../routing/mesh/plane';
+import type { DrivingArrays } from '../../routing/mesh/road';
+import { routingDir } from '../../routing/mesh/terrain';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
 import { readLakes, readSea } from '../terrain';

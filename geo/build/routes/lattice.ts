@@ -1,4 +1,4 @@
-import type { Xy } from '../../routing/plane';
+import type { Xy } from '../../routing/mesh/plane';
 
 const SPACING_M = 3500;
 const ROW_M = (SPACING_M * Math.sqrt(3)) / 2;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { isInside, type Border } from '../../places/border';
-import type { Mesh, Spot } from '../../routing/mesh';
-import { gapM, toXy } from '../../routing/plane';
-import type { Terrain } from '../../routing/terrain';
-import { sailingLine } from '../../routing/water';
-import { isOverland, OVERLAND } from '../../routing/ways';
+import type { Mesh, Spot } from '../../routing/mesh/mesh';
+import { gapM, toXy } from '../../routing/mesh/plane';
+import type { Terrain } from '../../routing/mesh/terrain';
+import { sailingLine } from '../../routing/mesh/water';
+import { isOverland, OVERLAND } from '../../routing/mesh/ways';
 import { choiceCell, DataError, latitudeCell, longitudeCell, readCsv } from '../csv';
 import { layRoad } from './overland';
 import type { Way } from './weave';

@@ -1,6 +1,6 @@
-import type { Spot } from '../../routing/mesh';
-import { gapM, lineLengthM, subdivided } from '../../routing/plane';
-import { lineRoundShore, type Terrain } from '../../routing/terrain';
+import type { Spot } from '../../routing/mesh/mesh';
+import { gapM, lineLengthM, subdivided } from '../../routing/mesh/plane';
+import { lineRoundShore, type Terrain } from '../../routing/mesh/terrain';
 
 /** How often a car can join or leave a road. */
 const JUNCTION_EVERY_M = 1500;

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
-import { between, distanceM } from '../../../domain/geometry';
-import { LONGEST_STRAIGHT_M, side, toXy, type Xy } from '../../routing/plane';
+import { between, distanceM } from '@domain/shared/geometry';
+import { LONGEST_STRAIGHT_M, side, toXy, type Xy } from '../../routing/mesh/plane';
 import type { Surfaces } from '../terrain';
 import type { Lattice } from './lattice';
 

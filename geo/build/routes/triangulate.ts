@@ -1,8 +1,8 @@
 import { createRequire } from 'node:module';
 import Delaunator from 'delaunator';
 import Flatbush from 'flatbush';
-import { Mesh, nextEdge, triangleOf } from '../../routing/mesh';
-import { towards, type Xy } from '../../routing/plane';
+import { Mesh, nextEdge, triangleOf } from '../../routing/mesh/mesh';
+import { towards, type Xy } from '../../routing/mesh/plane';
 
 /** The corners of a frame that holds every shore, so that the mesh's rim is dry. */
 const FRAME = [-3e6, 3e6].flatMap(x => [-3e6, 3e6].map(y => ({ x, y })));

@@ -1,7 +1,7 @@
-import { triangleOf, type Mesh, type Spot } from '../../routing/mesh';
-import { Network } from '../../routing/network';
-import { gapM, lineLengthM } from '../../routing/plane';
-import { DRIVING, FERRY_WAIT_COST, WAY_KINDS, type WayKind } from '../../routing/ways';
+import { triangleOf, type Mesh, type Spot } from '../../routing/mesh/mesh';
+import { Network } from '../../routing/mesh/network';
+import { gapM, lineLengthM } from '../../routing/mesh/plane';
+import { DRIVING, FERRY_WAIT_COST, WAY_KINDS, type WayKind } from '../../routing/mesh/ways';
 
 /** A road or link. A car can join or leave it at each of its spots that is on land. */
 export interface Way {

@@ -1,6 +1,6 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { distanceM } from '../../../domain/geometry';
-import type { PlaceKind } from '../../../domain/places';
+import { distanceM } from '@domain/shared/geometry';
+import type { PlaceKind } from '@domain/shared/places';
 import { TEXT_BLOCKS, zoomToSpan } from '../../mapPack';
 import type { Place } from '../../places/place';
 import { PLACE_ICONS } from './icons';

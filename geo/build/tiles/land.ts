@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import { distanceM } from '../../../domain/geometry';
+import { distanceM } from '@domain/shared/geometry';
 import { boundsOf, zoomToSpan, type Bounds } from '../../mapPack';
 import { TERRAIN_BOUNDS, type Surfaces } from '../terrain';
 

@@ -1,5 +1,5 @@
 import type { FeatureCollection, Geometry, Position } from 'geojson';
-import { distanceM } from '../../../domain/geometry';
+import { distanceM } from '@domain/shared/geometry';
 
 /**
  * Rounds the corners of angular outlines, for drawing only. No corner is cut further back than

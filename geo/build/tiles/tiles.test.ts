@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PbfReader } from 'pbf';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { distanceM, shifted } from '../../../domain/geometry';
+import { distanceM, shifted } from '@domain/shared/geometry';
 import { MAP_FONTS, TEXT_BLOCKS } from '../../mapPack';
 import { readSea } from '../terrain';
 import { PLACE_ICONS } from './icons';

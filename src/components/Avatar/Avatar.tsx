@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { initialsOf } from '../../helpers/initials';
+import { initialsOf } from './initials';
 import { Photo } from '../Photo/Photo';
 import { Text } from '../Text/Text';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';

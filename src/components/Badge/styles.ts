@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../theme';
+import { radii, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   // Keeps the badge as wide as its words, in a column as in a row.

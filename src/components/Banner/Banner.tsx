@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../helpers/useAnnouncement';
-import { STATUSES, useStacked, useTheme, type Status } from '../../theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { STATUSES, useStacked, useTheme, type Status } from '@/theme';
 import { Button } from '../Button/Button';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';

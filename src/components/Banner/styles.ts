@@ -1,4 +1,4 @@
-import { makeStyles, radii, spacing } from '../../theme';
+import { makeStyles, radii, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   banner: { gap: 12, paddingHorizontal: spacing.md, paddingVertical: 12, borderRadius: radii.card },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStacked } from '../../theme';
+import { useStacked } from '@/theme';
 import { Fill, Row } from '../Row/Row';
 import { Text } from '../Text/Text';
 import { styles } from './styles';

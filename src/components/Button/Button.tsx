@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { TONE_COLOURS, useStacked, useTheme, type Tone } from '../../theme';
+import { TONE_COLOURS, useStacked, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { spacing, type Space } from '../../theme';
+import { spacing, type Space } from '@/theme';
 
 interface Props extends ViewProps {
   gap?: Space;

@@ -1,4 +1,4 @@
-import { makeStyles } from '../../theme';
+import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   line: { height: 1, backgroundColor: colours.hairline },

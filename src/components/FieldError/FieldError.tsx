@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../helpers/useAnnouncement';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon/Icon';
 import { Row } from '../Row/Row';
 import { Text } from '../Text/Text';

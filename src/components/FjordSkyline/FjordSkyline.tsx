@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { useDrawingColours } from '../../theme';
+import { useDrawingColours } from '@/theme';
 import { styles } from './styles';
 
 /** Drawn for the hero's green. The lowest fifth is open water, which a sheet may cover. */

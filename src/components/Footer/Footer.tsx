@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useBottomInset } from '../../helpers/useBottomInset';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { PADDING, useStyles } from './styles';
 

@@ -1,4 +1,4 @@
-import { makeStyles, spacing } from '../../theme';
+import { makeStyles, spacing } from '@/theme';
 
 export const PADDING = 12;
 

@@ -1,6 +1,6 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
-import { TONE_COLOURS, useTextScale, useTheme, type Tone } from '../../theme';
+import { TONE_COLOURS, useTextScale, useTheme, type Tone } from '@/theme';
 
 const SIZES = { small: 20, medium: 24, large: 32, huge: 48 };
 const MAX_GROWTH = 1.4;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Tone } from '../../theme';
+import type { Tone } from '@/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';

@@ -1,4 +1,4 @@
-import { makeStyles, radii } from '../../theme';
+import { makeStyles, radii } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { STATUSES, useTheme, type Status } from '../../theme';
+import { STATUSES, useTheme, type Status } from '@/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { styles } from './styles';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Tone } from '../../theme';
+import type { Tone } from '@/theme';
 import { Row } from '../Row/Row';
 import { Text } from '../Text/Text';
 import { styles } from './styles';

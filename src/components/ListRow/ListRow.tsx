@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStacked } from '../../theme';
+import { useStacked } from '@/theme';
 import { Badge, type BadgeProps } from '../Badge/Badge';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconDisc } from '../IconDisc/IconDisc';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Status } from '../../theme';
+import type { Status } from '@/theme';
 import { Button } from '../Button/Button';
 import type { IconName } from '../Icon/Icon';
 import { IconDisc } from '../IconDisc/IconDisc';

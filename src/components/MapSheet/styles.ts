@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { makeStyles, MIN_TARGET, radii, spacing } from '../../theme';
+import { makeStyles, MIN_TARGET, radii, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },

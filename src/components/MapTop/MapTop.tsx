@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HEADER_TEXT_SCALE, spacing } from '../../theme';
+import { HEADER_TEXT_SCALE, spacing } from '@/theme';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { useToastInset } from '../Toast/useToastInset';
 import { styles } from './styles';

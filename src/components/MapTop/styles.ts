@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   top: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import { useStyles } from './styles';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { makeStyles, radii } from '../../theme';
+import { makeStyles, radii } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   track: { overflow: 'hidden', borderRadius: radii.round, backgroundColor: colours.hairline },

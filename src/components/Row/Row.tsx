@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { spacing, useStacked, type Space } from '../../theme';
+import { spacing, useStacked, type Space } from '@/theme';
 import { styles } from './styles';
 
 const StackedContext = createContext(false);

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '../../helpers/useBottomInset';
-import { spacing } from '../../theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { spacing } from '@/theme';
 import { Footer } from '../Footer/Footer';
 import { ScrollArea } from '../ScrollArea/ScrollArea';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

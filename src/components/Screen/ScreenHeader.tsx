@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HEADER_TEXT_SCALE } from '../../theme';
+import { HEADER_TEXT_SCALE } from '@/theme';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';

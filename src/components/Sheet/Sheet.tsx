@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HEADER_TEXT_SCALE, spacing } from '../../theme';
+import { HEADER_TEXT_SCALE, spacing } from '@/theme';
 import { Button } from '../Button/Button';
 import { Footer } from '../Footer/Footer';
 import { IconButton } from '../IconButton/IconButton';

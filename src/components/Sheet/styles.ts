@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { makeStyles, radii, spacing } from '../../theme';
+import { makeStyles, radii, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },

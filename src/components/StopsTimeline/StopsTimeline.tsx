@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { typeStyle, useTextScale } from '../../theme';
+import { typeStyle, useTextScale } from '@/theme';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';
 

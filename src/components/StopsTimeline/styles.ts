@@ -1,4 +1,4 @@
-import { makeStyles, radii, spacing } from '../../theme';
+import { makeStyles, radii, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   stop: { flexDirection: 'row', gap: 12 },

@@ -5,7 +5,7 @@ import {
 import { useContext, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { estimateCharactersPerLine, spacing, useTextScale } from '../../theme';
+import { estimateCharactersPerLine, spacing, useTextScale } from '@/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';

@@ -1,8 +1,8 @@
 import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useLanguage } from '../../helpers/useLanguage';
-import { estimateCharactersPerLine, useTextScale } from '../../theme';
+import { useLanguage } from '@/i18n/useLanguage';
+import { estimateCharactersPerLine, useTextScale } from '@/theme';
 import { insertBreakPoints } from './insertBreakPoints';
 
 /** The typical sum of page margins, card padding and a leading icon. */

@@ -7,7 +7,7 @@ import {
   useTheme,
   type TextVariant,
   type Tone,
-} from '../../theme';
+} from '@/theme';
 import { LargeText } from './LargeText';
 import { styles } from './styles';
 

@@ -1,6 +1,6 @@
 import { hyphenateSync as hyphenateEnglish } from 'hyphen/en-us';
 import { hyphenateSync as hyphenateNorwegian } from 'hyphen/nb';
-import type { Language } from '../../../domain/language';
+import type { Language } from '@domain/shared/language';
 
 const SOFT_HYPHEN = '\u00AD';
 const ZERO_WIDTH_SPACE = '\u200B';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { typeStyle, useTextScale, useTheme } from '../../theme';
+import { typeStyle, useTextScale, useTheme } from '@/theme';
 import { FieldError } from '../FieldError/FieldError';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';

@@ -1,4 +1,4 @@
-import { makeStyles, MIN_TARGET, radii, spacing } from '../../theme';
+import { makeStyles, MIN_TARGET, radii, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   field: { gap: spacing.sm },

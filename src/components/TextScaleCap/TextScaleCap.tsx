@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PINNED_TEXT_SCALE, TextScaleContext, useTextScale } from '../../theme';
+import { PINNED_TEXT_SCALE, TextScaleContext, useTextScale } from '@/theme';
 
 interface Props {
   max?: number;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { HEADER_TEXT_SCALE, spacing } from '../../theme';
+import { HEADER_TEXT_SCALE, spacing } from '@/theme';
 import { Banner } from '../Banner/Banner';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { styles } from './styles';

@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import type { Status } from '../../theme';
+import type { Status } from '@/theme';
 
 const SHOWN_MS = 3000;
 const READING_MS_PER_LETTER = 40;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },

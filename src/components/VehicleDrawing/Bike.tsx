@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { useDrawingColours } from '../../theme';
+import { useDrawingColours } from '@/theme';
 
 export function Bike(): ReactElement {
   const paint = useDrawingColours();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import type { ServiceCode } from '../../../domain/fleet';
+import type { ServiceCode } from '@domain/booking/fleet';
 import { Bike } from './Bike';
 import { Limo, Taxi } from './cars';
 import { Boat, Yacht } from './vessels';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { useDrawingColours } from '../../theme';
+import { useDrawingColours } from '@/theme';
 
 function Wheel({ x, radius, arch }: { x: number; radius: number; arch: string }): ReactElement {
   const paint = useDrawingColours();

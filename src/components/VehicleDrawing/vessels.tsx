@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { useDrawingColours } from '../../theme';
+import { useDrawingColours } from '@/theme';
 
 function Waves(): ReactElement {
   const paint = useDrawingColours();

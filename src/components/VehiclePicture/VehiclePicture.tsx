@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import type { ServiceCode } from '../../../domain/fleet';
-import { useDrawingColours } from '../../theme';
+import type { ServiceCode } from '@domain/booking/fleet';
+import { useDrawingColours } from '@/theme';
 import { Photo } from '../Photo/Photo';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { FIGURES } from '../VehicleDrawing/VehicleDrawing';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../theme';
+import { radii, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 2, overflow: 'hidden' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { brandColours } from '../../theme';
+import { brandColours } from '@/theme';
 import { Row } from '../Row/Row';
 import { Text } from '../Text/Text';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';

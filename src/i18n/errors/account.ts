@@ -1,4 +1,4 @@
-import type { AccountErrorCode } from '../../../domain/errors/account';
+import type { AccountErrorCode } from '@domain/errors/account';
 import type { Wording } from './wording';
 
 export const accountErrors: Wording<AccountErrorCode> = {

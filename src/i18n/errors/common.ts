@@ -1,4 +1,4 @@
-import type { CommonErrorCode } from '../../../domain/errors/common';
+import type { CommonErrorCode } from '@domain/errors/common';
 import type { Wording } from './wording';
 
 export const commonErrors: Wording<CommonErrorCode> = {

@@ -1,4 +1,4 @@
-import { errorCodeOf, type ErrorCode } from '../../../domain/errors';
+import { errorCodeOf, type ErrorCode } from '@domain/errors';
 import { i18n } from '..';
 import { accountErrors } from './account';
 import { commonErrors } from './common';

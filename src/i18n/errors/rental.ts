@@ -1,4 +1,4 @@
-import type { RentalErrorCode } from '../../../domain/errors/rental';
+import type { RentalErrorCode } from '@domain/errors/rental';
 import type { Wording } from './wording';
 
 export const rentalErrors: Wording<RentalErrorCode> = {

@@ -1,4 +1,4 @@
-import type { RideErrorCode } from '../../../domain/errors/ride';
+import type { RideErrorCode } from '@domain/errors/ride';
 import type { Wording } from './wording';
 
 export const rideErrors: Wording<RideErrorCode> = {

@@ -1,3 +1,3 @@
-import type { Language } from '../../../domain/language';
+import type { Language } from '@domain/shared/language';
 
 export type Wording<Code extends string> = Record<Code, Record<Language, string>>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
-import { useTheme } from '../../theme';
-import { mapColours } from '../../theme/mapColours';
+import { useTheme } from '@/theme';
+import { mapColours } from '@/theme/mapColours';
 
 /** Its tip is the middle of its box, so it is placed like every other marker. */
 export function DestinationPin(): ReactElement {

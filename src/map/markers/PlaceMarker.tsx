@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Touchable } from '../../components';
+import { Icon, Touchable } from '@/components';
 import type { MapMarker } from '../types';
 import { DestinationPin } from './DestinationPin';
 import { Pulse } from './Pulse';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../theme';
-import { mapColours } from '../../theme/mapColours';
+import { useTheme } from '@/theme';
+import { mapColours } from '@/theme/mapColours';
 import type { MapVehicle } from '../types';
 
 const SHAPES = {

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapPinProps, MapVehicle } from '../types';
+import type { MapPinProps } from '@/services/mapPort';
+import type { MapVehicle } from '../types';
 import { glideTo, poseAt, type Glide, type Pose } from './glide';
 import { useStyles } from './styles';
 import { VehicleFromAbove } from './VehicleFromAbove';

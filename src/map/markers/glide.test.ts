@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { distanceM, shifted } from '../../../domain/geometry';
+import { distanceM, shifted } from '@domain/shared/geometry';
 import { glideTo, poseAt } from './glide';
 
 const quay = { lat: 59.91, lng: 10.73 };

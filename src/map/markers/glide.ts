@@ -1,4 +1,4 @@
-import { between, distanceM, type Point } from '../../../domain/geometry';
+import { between, distanceM, type Point } from '@domain/shared/geometry';
 import type { VehiclePosition } from '../types';
 
 /** A little over the two seconds between a driver's positions, so that a late one leaves no halt. */

@@ -1,5 +1,5 @@
-import { makeStyles, MIN_TARGET, radii } from '../../theme';
-import { mapColours } from '../../theme/mapColours';
+import { makeStyles, MIN_TARGET, radii } from '@/theme';
+import { mapColours } from '@/theme/mapColours';
 
 const PULSE_SIZE = 160;
 

@@ -3,8 +3,8 @@ import type {
   LayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { BACKDROP_TILES, BASE_TILES } from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import { BACKDROP_TILES, BASE_TILES } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { byZoom, layersOf } from './layers';
 
 export function landColour(colours: MapColours): ExpressionSpecification {

@@ -2,8 +2,8 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { BASE_TILES, MAP_FONTS, type TileSet } from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import { BASE_TILES, MAP_FONTS, type TileSet } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { byZoom } from './layers';
 import { streetLabels } from './streetLabels';
 

@@ -3,7 +3,7 @@ import type {
   FillLayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { TileSet } from '../../../geo/mapPack';
+import type { TileSet } from '@geo/mapPack';
 
 interface LayerMakers<Layer> {
   fill: (layer: Layer, colour: string | ExpressionSpecification) => FillLayerSpecification;

@@ -1,6 +1,6 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { expect, it } from 'vitest';
-import { mapColours } from '../../theme/mapColours';
+import { mapColours } from '@/theme/mapColours';
 import { mapStyle } from './mapStyle';
 import { tripOverlay } from './tripOverlay';
 

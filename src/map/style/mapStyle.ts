@@ -2,14 +2,8 @@ import type {
   StyleSpecification,
   VectorSourceSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import {
-  BACKDROP_TILES,
-  BASE_TILES,
-  streetTiles,
-  type Area,
-  type TileSet,
-} from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import { BACKDROP_TILES, BASE_TILES, streetTiles, type Area, type TileSet } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { baseLayers } from './baseLayers';
 import { labelLayers } from './labelLayers';
 import { streetLayers } from './streetLayers';

@@ -2,8 +2,8 @@ import type {
   ExpressionSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { ROAD_CLASSES, type RoadClass, type StreetLayer, type TileSet } from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import { ROAD_CLASSES, type RoadClass, type StreetLayer, type TileSet } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { byZoom, layersOf } from './layers';
 
 type Level = 'tunnel' | 'ground' | 'bridge';

@@ -1,6 +1,6 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { MAP_FONTS, type StreetLayer, type TileSet } from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import { MAP_FONTS, type StreetLayer, type TileSet } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { byZoom } from './layers';
 
 /** One-way marks and street names. */

@@ -3,8 +3,8 @@ import type {
   FillLayerSpecification,
   LayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { StreetLayer, TileSet } from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import type { StreetLayer, TileSet } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { landColour, shoreLine } from './baseLayers';
 import { byZoom, layersOf } from './layers';
 import { roadLayers } from './roadLayers';

@@ -3,11 +3,12 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, Geometry } from 'geojson';
-import type { Point } from '../../../domain/geometry';
-import { MAP_FONTS } from '../../../geo/mapPack';
-import type { MapColours } from '../../theme/mapColours';
+import type { Point } from '@domain/shared/geometry';
+import { MAP_FONTS } from '@geo/mapPack';
+import type { MapColours } from '@/theme/mapColours';
 import { toLngLat } from '../lngLat';
-import type { MapOverlay, MapRoute } from '../types';
+import type { MapOverlay } from '@/services/mapPort';
+import type { MapRoute } from '../types';
 import { LABEL_LAYER } from './labelLayers';
 
 const SOURCE = 'trip';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { stationSchema } from '../../../domain/rental/station';
+import { stationSchema } from '@domain/rental/station';
 import { searchStations, sortStations } from './stations';
 
 const stations = [

@@ -1,6 +1,6 @@
-import { distanceM, type Point } from '../../../domain/geometry';
-import type { Station } from '../../../domain/rental/station';
-import { spellingsOf, wordsOf } from '../../../geo/search/words';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import type { Station } from '@domain/rental/station';
+import { spellingsOf, wordsOf } from '@geo/search/words';
 
 /** Nearest first, or by name when the rider's position is not known. */
 export function sortStations(stations: readonly Station[], from: Point | null): Station[] {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { rentalSchema } from '../../../domain/booking';
-import type { RentalCode } from '../../../domain/fleet';
-import { createUserStore } from '../../stores/userStore';
+import { rentalSchema } from '@domain/booking/booking';
+import type { RentalCode } from '@domain/booking/fleet';
+import { createUserStore } from '@/services/userStore';
 
 interface Search {
   serviceCode: RentalCode;

@@ -1,4 +1,4 @@
-import type { Ride } from '../../../domain/booking';
+import type { Ride } from '@domain/booking/booking';
 
 /** What to call the one at the wheel. */
 export function crewOf(ride: Ride): 'driver' | 'skipper' {

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '../../../domain/time';
+import { HOUR, MINUTE } from '@domain/shared/time';
 import { expect, setOffline, test } from '../fixtures';
 import {
   button,

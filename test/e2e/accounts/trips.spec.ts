@@ -1,5 +1,5 @@
-import { formats } from '../../../domain/format';
-import { HOUR } from '../../../domain/time';
+import { formats } from '@domain/shared/format';
+import { HOUR } from '@domain/shared/time';
 import { expect, setOffline, test } from '../fixtures';
 import { button, completeRide, field, mailTo, openTab, startRide, text, TRIP } from './steps';
 

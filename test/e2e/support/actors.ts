@@ -11,12 +11,12 @@ import {
 } from '../../../dev/sample/people';
 import { sampleVehicle, type RideVehicle } from '../../../dev/sample/vehicles';
 import { openSession, type Session } from '../../../dev/session';
-import type { CommandInput } from '../../../domain/commands';
-import type { RideCode } from '../../../domain/fleet';
-import type { Point } from '../../../domain/geometry';
-import type { Offer } from '../../../domain/offer';
-import type { Stop } from '../../../domain/places';
-import { listenToOffers, writeDriverStatus } from '../../../src/services/driver';
+import type { CommandInput } from '@domain/commands';
+import type { RideCode } from '@domain/booking/fleet';
+import type { Point } from '@domain/shared/geometry';
+import type { Offer } from '@domain/ride/offer';
+import type { Stop } from '@domain/shared/places';
+import { listenToOffers, writeDriverStatus } from '@/modules/driver/queries';
 
 export type Actor = Person & Session;
 type Trip = { pickup: Stop; dropoff: Stop } & Partial<CommandInput<'confirmRide'>>;

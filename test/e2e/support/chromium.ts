@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import type { LaunchOptions } from '@playwright/test';
 import { SetupError } from '../../../scripts/command';
-import { HOST } from '../../emulator/ports';
-import { findProgram } from '../../emulator/prerequisites';
+import { HOST } from '../../../dev/emulator/ports';
+import { findProgram } from '../../../dev/emulator/prerequisites';
 
 /** The system's Chromium, able to reach nothing but this machine. */
 export function launchOptions(): LaunchOptions {

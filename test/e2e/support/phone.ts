@@ -5,8 +5,8 @@ import {
   type DeviceRemote,
   type DeviceState,
 } from '../../../dev/standIns/deviceState';
-import type { Language } from '../../../domain/language';
-import { FIREBASE_OPTIONS } from '../../emulator/ports';
+import type { Language } from '@domain/shared/language';
+import { FIREBASE_OPTIONS } from '../../../dev/emulator/ports';
 import type { Actor } from './actors';
 
 declare const fjordveiDev: DeviceRemote;

@@ -1,7 +1,7 @@
 import { writeDocuments } from '../../../dev/admin';
 import { inbox } from '../../../dev/mail/inbox';
 import { sampleDocuments } from '../../../dev/sample';
-import { PROJECT_ID, urlOf } from '../../emulator/ports';
+import { PROJECT_ID, urlOf } from '../../../dev/emulator/ports';
 
 /** Back to the sample data, the real time and an empty inbox. */
 export async function resetStack(): Promise<void> {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { AKER_BRYGGE } from '../../../dev/standIns/deviceState';
-import { shifted } from '../../../domain/geometry';
+import { shifted } from '@domain/shared/geometry';
 import type { Rider } from './actors';
 import type { PhoneOptions } from './phone';
 import type { World } from './world';

@@ -1,8 +1,8 @@
 import { RIDE_TARIFFS } from '../../../dev/sample/tariffs';
 import { sampleVehicle } from '../../../dev/sample/vehicles';
-import { bookingSchema } from '../../../domain/booking';
-import { rideFare } from '../../../domain/fare';
-import { encodePath } from '../../../domain/geometry';
+import { bookingSchema } from '@domain/booking/booking';
+import { calculateRideFare } from '@domain/booking/fare';
+import { encodePath } from '@domain/shared/geometry';
 import { EMAIL, UID } from './backend';
 
 export const settings = {
@@ -36,7 +36,7 @@ const trip = {
   estimated: true,
 };
 const measures = { distanceM: 8_000, durationS: 780 };
-const fare = rideFare(RIDE_TARIFFS.taxi, measures);
+const fare = calculateRideFare(RIDE_TARIFFS.taxi, measures);
 
 export const taxiOption = { ...trip, ...measures, fare, available: true, capacity: 4, etaS: 180 };
 

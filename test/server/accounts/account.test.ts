@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { devCardToken } from '../../../dev/functions/documents';
-import { DAY, HOUR } from '../../../domain/time';
+import { DAY, HOUR } from '@domain/shared/time';
 import { answerResetRequest } from '../../../functions/accounts/links';
 import {
   addCard,

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { devCardToken } from '../../../dev/functions/documents';
-import type { PaymentMethod } from '../../../domain/user';
+import type { PaymentMethod } from '@domain/account/user';
 import { addCard, addRider, outcomeOf, rideAt, testServer, type TestServer } from '../harness';
 
 const FIRST = { paymentMethodId: 'rider-card' };

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import type { Place } from '../../../domain/user';
+import type { Place } from '@domain/account/user';
 import { addRider, GREFSEN, KARLSTAD, outcomeOf, testServer } from '../harness';
 
 async function riderWithFavourites() {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import type { Notice } from '../../../domain/account/notice';
-import { DAY, HOUR, MINUTE } from '../../../domain/time';
+import type { Notice } from '@domain/account/notice';
+import { DAY, HOUR, MINUTE } from '@domain/shared/time';
 import {
   addRider,
   AKER_BRYGGE,

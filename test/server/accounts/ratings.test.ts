@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { DAY } from '../../../domain/time';
+import { DAY } from '@domain/shared/time';
 import { addRider, outcomeOf, put, rideAt, testServer, type TestServer } from '../harness';
 
 const rate = (server: TestServer, changes = {}, uid = 'rider') =>

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import type { Receipt } from '../../../domain/account/receipt';
-import { DAY, MINUTE, SECOND } from '../../../domain/time';
+import type { Receipt } from '@domain/account/receipt';
+import { DAY, MINUTE, SECOND } from '@domain/shared/time';
 import { sweep } from '../../../functions/jobs/runner';
 import { issueReceipt, mailReceipt } from '../../../functions/receipts/receipts';
 import { addDriver, north, outcomeOf, put, rideAt, sendPosition, testServer } from '../harness';

@@ -1,5 +1,5 @@
-import { between, distanceM, type Point } from '../../../domain/geometry';
-import type { TrackPoint } from '../../../domain/track';
+import { between, distanceM, type Point } from '@domain/shared/geometry';
+import type { TrackPoint } from '@domain/ride/track';
 
 /** Drives through the points at 10 m/s, moving the clock, and gives the recorded track. */
 export function drive(clock: { now: number }, ...points: Point[]): TrackPoint[] {

@@ -1,5 +1,5 @@
-import { distanceM, type Point } from '../../../domain/geometry';
-import type { Geo, Route } from '../../../geo/types';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import type { Geo, Route } from '@geo/types';
 
 export const AKER_BRYGGE = { label: 'Aker Brygge', lat: 59.91, lng: 10.728 };
 export const NESODDTANGEN = { label: 'Nesoddtangen', lat: 59.871, lng: 10.657 };

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { RIDE_TARIFFS } from '../../../dev/sample/tariffs';
-import { Refusal, type ErrorCode } from '../../../domain/errors';
+import { CommandError, type ErrorCode } from '@domain/errors';
 import type { Providers } from '../../../functions/core/services';
 import { checkQueriesAreIndexed } from '../../emulator/indexes';
 import { put } from './people';
@@ -31,7 +31,7 @@ export async function outcomeOf(call: Promise<unknown>): Promise<ErrorCode | 'ok
     await call;
     return 'ok';
   } catch (error) {
-    if (error instanceof Refusal) return error.code;
+    if (error instanceof CommandError) return error.code;
     throw error;
   }
 }

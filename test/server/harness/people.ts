@@ -3,9 +3,9 @@ import { geohashForLocation } from 'geofire-common';
 import { writeDocuments, type Documents } from '../../../dev/admin';
 import { devCardToken } from '../../../dev/functions/documents';
 import { buildUserDocuments } from '../../../dev/sample/people';
-import type { DriverStatus, RideCode } from '../../../domain/fleet';
-import type { Point } from '../../../domain/geometry';
-import type { PaymentMethod, User } from '../../../domain/user';
+import type { DriverStatus, RideCode } from '@domain/booking/fleet';
+import type { Point } from '@domain/shared/geometry';
+import type { PaymentMethod, User } from '@domain/account/user';
 
 interface World {
   db: Firestore;

@@ -1,5 +1,5 @@
 import { RENTAL_TARIFFS } from '../../../dev/sample/rentals';
-import type { CommandInput } from '../../../domain/commands';
+import type { CommandInput } from '@domain/commands';
 import { addDriver, addRider, put } from './people';
 import type { TestServer } from './server';
 

@@ -1,7 +1,7 @@
-import type { BookingState, Ride } from '../../../domain/booking';
-import type { CommandInput } from '../../../domain/commands';
-import { shifted, type Point } from '../../../domain/geometry';
-import type { Offer } from '../../../domain/offer';
+import type { BookingState, Ride } from '@domain/booking/booking';
+import type { CommandInput } from '@domain/commands';
+import { shifted, type Point } from '@domain/shared/geometry';
+import type { Offer } from '@domain/ride/offer';
 import { AKER_BRYGGE, GREFSEN } from './flatGeo';
 import { addDriver, addRider } from './people';
 import type { TestServer } from './server';

@@ -3,9 +3,9 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { SAMPLE_SELLER } from '../../../dev/functions/standIns';
-import type { Booking } from '../../../domain/booking';
-import type { CommandInput, CommandName, CommandResult } from '../../../domain/commands';
-import { errorCodeOf, Refusal } from '../../../domain/errors';
+import type { Booking } from '@domain/booking/booking';
+import type { CommandInput, CommandName, CommandResult } from '@domain/commands';
+import { errorCodeOf, CommandError } from '@domain/errors';
 import { findBooking } from '../../../functions/bookings/store';
 import { serve } from '../../../functions/core/serve';
 import type { Providers, Services } from '../../../functions/core/services';
@@ -45,7 +45,7 @@ export class TestServer {
   /** One run of a function. If the bank has it crash, this rejects with `unreachable`. */
   run<Result>(work: (services: Services) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const die = () => new Promise<never>(() => reject(new Refusal('unreachable')));
+      const die = () => new Promise<never>(() => reject(new CommandError('unreachable')));
       work(this.services(die)).then(resolve, reject);
     });
   }

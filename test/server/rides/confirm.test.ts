@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY, MINUTE } from '../../../domain/time';
+import { DAY, MINUTE } from '@domain/shared/time';
 import {
   addCard,
   addDriver,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE, SECOND } from '../../../domain/time';
+import { MINUTE, SECOND } from '@domain/shared/time';
 import {
   addDriver,
   addRider,

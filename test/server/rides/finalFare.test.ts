@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodePath, shifted } from '../../../domain/geometry';
+import { decodePath, shifted } from '@domain/shared/geometry';
 import { packOf } from '../../osm/pack';
 import { gridTown } from '../../osm/town';
 import { AKER_BRYGGE, drive, GREFSEN, north, rideAt, sendPosition, testServer } from '../harness';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../../../domain/time';
+import { DAY, HOUR, MINUTE } from '@domain/shared/time';
 import {
   addCard,
   addRider,

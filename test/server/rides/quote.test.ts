@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { RIDE_TARIFFS } from '../../../dev/sample/tariffs';
-import { rideFare } from '../../../domain/fare';
-import { ensurePack } from '../../../geo/build/ensurePack';
-import { openBase } from '../../../geo/open';
+import { calculateRideFare } from '@domain/booking/fare';
+import { ensurePack } from '@geo/build/ensurePack';
+import { openBase } from '@geo/open';
 import {
   addDriver,
   addRider,
@@ -39,7 +39,8 @@ describe('a quote', () => {
       ['boat', 8, 60],
       ['yacht', 12, null],
     ]);
-    for (const row of rows) expect(row.fare).toEqual(rideFare(RIDE_TARIFFS[row.serviceCode], row));
+    for (const row of rows)
+      expect(row.fare).toEqual(calculateRideFare(RIDE_TARIFFS[row.serviceCode], row));
   });
 
   test('offers a boat within 200 m of a quay, and names a quay within 2 km', async () => {

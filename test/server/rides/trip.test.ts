@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { between } from '../../../domain/geometry';
-import { HOUR, MINUTE, SECOND } from '../../../domain/time';
+import { between } from '@domain/shared/geometry';
+import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import {
   AKER_BRYGGE,
   drive,

@@ -1,4 +1,4 @@
-import { HOUR } from '../../../domain/time';
+import { HOUR } from '@domain/shared/time';
 import { openTab } from '../../e2e/accounts/steps';
 import { setOffline } from '../../e2e/support/phone';
 import { button, shown } from '../../e2e/support/ride';

@@ -1,6 +1,6 @@
 import { runDueJobs } from '../../../dev/functions/runDueJobs';
-import { shifted } from '../../../domain/geometry';
-import { MINUTE } from '../../../domain/time';
+import { shifted } from '@domain/shared/geometry';
+import { MINUTE } from '@domain/shared/time';
 import { setOffline } from '../../e2e/support/phone';
 import { button, PICKUP, shown, TRIP, TWO_KM_AWAY } from '../../e2e/support/ride';
 import type { Scenario } from '../runScenario';

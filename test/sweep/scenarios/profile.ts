@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { field, openFromProfile, openTab } from '../../e2e/accounts/steps';
 import { setOffline } from '../../e2e/support/phone';
 import { ACROSS_THE_FJORD, button, shown } from '../../e2e/support/ride';
-import { urlOf } from '../../emulator/ports';
+import { urlOf } from '../../../dev/emulator/ports';
 import type { Scenario } from '../runScenario';
 import { closeSheet, getSheet, tapButton, tapSheetButton } from './steps';
 

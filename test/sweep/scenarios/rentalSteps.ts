@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RENTAL_TARIFFS } from '../../../dev/sample/rentals';
-import type { CommandInput } from '../../../domain/commands';
-import { HALF_HOUR } from '../../../domain/time';
+import type { CommandInput } from '@domain/commands';
+import { HALF_HOUR } from '@domain/shared/time';
 import type { Actor, Rider } from '../../e2e/support/actors';
 import type { World } from '../../e2e/support/world';
 

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '../../../domain/time';
+import { HOUR, MINUTE } from '@domain/shared/time';
 import { field, openTab } from '../../e2e/accounts/steps';
 import { setOffline } from '../../e2e/support/phone';
 import { button, shown } from '../../e2e/support/ride';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { HOUR, MINUTE } from '../../../domain/time';
+import { HOUR, MINUTE } from '@domain/shared/time';
 import { completeRide, openTab, startRide } from '../../e2e/accounts/steps';
 import { setOffline } from '../../e2e/support/phone';
 import { button, shown, TRIP } from '../../e2e/support/ride';

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
-import { between, distanceM, type Point } from '../../../../domain/geometry';
-import { boundsOf, contains, type Bounds } from '../../../mapPack';
+import { between, distanceM, type Point } from '@domain/shared/geometry';
+import { boundsOf, contains, type Bounds } from '@geo/mapPack';
 import { clipLeg, cornersOf, wayRound } from '../box';
 
 const isRing = (line: Point[]) => line[0] === line.at(-1);

@@ -1,5 +1,5 @@
-import { distanceM, type Point } from '../../../../domain/geometry';
-import { boundsOf, contains, type Area, type Bounds, type StreetLayer } from '../../../mapPack';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import { boundsOf, contains, type Area, type Bounds, type StreetLayer } from '@geo/mapPack';
 import { isClosed, type NodeTable, type Run } from '../nodes';
 import { joinRuns } from '../rings';
 import { cornersOf, grown, overlapOf, quartersOf } from '../box';

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import type { Feature, Geometry, Position } from 'geojson';
-import { distanceM, RADIANS } from '../../../../domain/geometry';
+import { distanceM, RADIANS } from '@domain/shared/geometry';
 import {
   boundsOf,
   streetTiles,
@@ -9,8 +9,8 @@ import {
   type Area,
   type Bounds,
   type StreetLayer,
-} from '../../../mapPack';
-import type { BuildContext } from '../../../types';
+} from '@geo/mapPack';
+import type { BuildContext } from '@geo/types';
 import { labelProperties } from '../../tiles/labels';
 import { writeTiles, type Branch, type TileCount } from '../../tiles/writeTiles';
 import { addTo } from '../groups';

@@ -1,4 +1,4 @@
-import type { RoadClass, StreetLayer } from '../../../mapPack';
+import type { RoadClass, StreetLayer } from '@geo/mapPack';
 import type { Tags } from '../pbf';
 import { isSet, isUnderground, onlyDirection } from '../roads/rules';
 

@@ -1,7 +1,7 @@
-import { distanceM, type Point } from '../../../../domain/geometry';
-import type { HouseArrays, Street } from '../../../places/local';
-import type { Place } from '../../../places/place';
-import { wordsOf } from '../../../search/words';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import type { HouseArrays, Street } from '@geo/places/local';
+import type { Place } from '@geo/places/place';
+import { wordsOf } from '@geo/search/words';
 import { addTo } from '../groups';
 import { municipalityFinder } from './municipalities';
 import { listStreets } from './streets';

@@ -1,4 +1,4 @@
-import type { PlaceKind } from '../../../../domain/places';
+import type { PlaceKind } from '@domain/shared/places';
 import type { Tags } from '../pbf';
 
 export interface Role {

@@ -1,6 +1,6 @@
-import { distanceM, type Point } from '../../../../domain/geometry';
-import type { Place } from '../../../places/place';
-import { indexPoints, nearestIn } from '../../../places/pointIndex';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import type { Place } from '@geo/places/place';
+import { indexPoints, nearestIn } from '@geo/places/pointIndex';
 import { addTo } from '../groups';
 import type { Address } from './survey';
 

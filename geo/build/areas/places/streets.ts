@@ -1,8 +1,8 @@
-import { distanceM, type Point } from '../../../../domain/geometry';
-import { boundsOf } from '../../../mapPack';
-import type { HouseArrays, Street } from '../../../places/local';
-import { indexPoints } from '../../../places/pointIndex';
-import { wordsOf } from '../../../search/words';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import { boundsOf } from '@geo/mapPack';
+import type { HouseArrays, Street } from '@geo/places/local';
+import { indexPoints } from '@geo/places/pointIndex';
+import { wordsOf } from '@geo/search/words';
 import { addTo } from '../groups';
 import type { MunicipalityFinder } from './municipalities';
 import type { Address } from './survey';

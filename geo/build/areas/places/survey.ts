@@ -1,7 +1,7 @@
-import type { Point } from '../../../../domain/geometry';
-import { boundsOf } from '../../../mapPack';
-import type { Place } from '../../../places/place';
-import { wordsOf } from '../../../search/words';
+import type { Point } from '@domain/shared/geometry';
+import { boundsOf } from '@geo/mapPack';
+import type { Place } from '@geo/places/place';
+import { wordsOf } from '@geo/search/words';
 import type { Feature, Restriction } from '../features';
 import type { NodeTable } from '../nodes';
 import type { Tags } from '../pbf';

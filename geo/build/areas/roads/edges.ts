@@ -1,5 +1,5 @@
-import { pathLengthM, type Point } from '../../../../domain/geometry';
-import { edgeOf, isBackward, reverseOf } from '../../../streets/graph';
+import { pathLengthM, type Point } from '@domain/shared/geometry';
+import { edgeOf, isBackward, reverseOf } from '@geo/routing/street/graph';
 import { addTo } from '../groups';
 import type { Passage } from './rules';
 import type { Road, RoadSurvey } from './survey';

@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
-import { shifted, type Point } from '../../../../domain/geometry';
-import { contains, type Area } from '../../../mapPack';
-import { toXy } from '../../../routing/plane';
-import { EDGE, type StreetGraph } from '../../../streets/graph';
+import { shifted, type Point } from '@domain/shared/geometry';
+import { contains, type Area } from '@geo/mapPack';
+import { toXy } from '@geo/routing/mesh/plane';
+import { EDGE, type StreetGraph } from '@geo/routing/street/graph';
 import type { NodeTable } from '../nodes';
 import { Layout, type Edge } from './edges';
 import { findNetworks } from './networks';

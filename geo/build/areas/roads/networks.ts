@@ -1,5 +1,5 @@
-import { contains, type Area } from '../../../mapPack';
-import { edgeOf, type Turns } from '../../../streets/graph';
+import { contains, type Area } from '@geo/mapPack';
+import { edgeOf, type Turns } from '@geo/routing/street/graph';
 import type { Layout } from './edges';
 
 /** With this much lane, streets that are cut off from the rest are a town of their own. */

@@ -1,5 +1,5 @@
-import { pathLengthM } from '../../../../domain/geometry';
-import { DRIVING } from '../../../routing/ways';
+import { pathLengthM } from '@domain/shared/geometry';
+import { DRIVING } from '@geo/routing/mesh/ways';
 import type { Feature, Restriction, Way } from '../features';
 import type { NodeTable, Run } from '../nodes';
 import {

@@ -1,6 +1,6 @@
-import { bearing } from '../../../../domain/geometry';
-import { FERRY_WAIT_S } from '../../../routing/ways';
-import type { Turns } from '../../../streets/graph';
+import { bearing } from '@domain/shared/geometry';
+import { FERRY_WAIT_S } from '@geo/routing/mesh/ways';
+import type { Turns } from '@geo/routing/street/graph';
 import type { Layout } from './edges';
 import { forbiddenManoeuvres, type Manoeuvre } from './restrictions';
 import type { RoadSurvey } from './survey';

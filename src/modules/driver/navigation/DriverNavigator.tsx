@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabBar } from '../../../components';
-import { useDriver } from '../../../stores/driver';
+import { TabBar } from '@/components';
+import { useDriver } from '../store';
 import { DriveScreen } from '../screens/DriveScreen';
 import { isHost, liveJob } from '../shift/choices';
 import { useShift } from '../shift/useShift';

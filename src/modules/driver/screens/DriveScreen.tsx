@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { Vibration } from 'react-native';
-import { useDriver } from '../../../stores/driver';
+import { useDriver } from '../store';
 import type { DriverTabParams } from '../navigation/routes';
 import { liveJob } from '../shift/choices';
 import { useOpenOffer } from '../shift/useOpenOffer';

@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  HeroScreen,
-  LoadingState,
-  OfflineState,
-  TextScaleCap,
-} from '../../../components';
-import { callNumber } from '../../../helpers/links';
-import { useServices } from '../../../providers/services';
-import { useOnline } from '../../../stores/connection';
-import { useDriver } from '../../../stores/driver';
-import { useSession } from '../../../stores/session';
+import { EmptyState, HeroScreen, LoadingState, OfflineState, TextScaleCap } from '@/components';
+import { callNumber } from '@/components/links';
+import { useServices } from '@/services/services';
+import { useOnline } from '@/services/connectionStore';
+import { useDriver } from '../store';
+import { useSession } from '@/modules/auth';
 import { JobOutcome } from '../components/JobOutcome/JobOutcome';
 import { OnlineToggle } from '../components/OnlineToggle/OnlineToggle';
 import { TroubleBanner } from '../components/TroubleBanner/TroubleBanner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BookingState, Ride } from '../../../../domain/booking';
+import type { BookingState, Ride } from '@domain/booking/booking';
 import {
   Avatar,
   Banner,
@@ -14,13 +14,13 @@ import {
   Row,
   StopsTimeline,
   Text,
-} from '../../../components';
-import { useFormat } from '../../../helpers/format';
-import { callNumber, openDirections } from '../../../helpers/links';
-import { useAnnouncement } from '../../../helpers/useAnnouncement';
-import { useMapRoom } from '../../../helpers/useMapRoom';
-import { useTrack } from '../../../stores/driver';
-import { useStacked } from '../../../theme';
+} from '@/components';
+import { useFormat } from '@/i18n/format';
+import { callNumber, openDirections } from '@/components/links';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useMapRoom } from '@/map/useMapRoom';
+import { useTrack } from '../store';
+import { useStacked } from '@/theme';
 import { CancelJob } from '../components/CancelJob/CancelJob';
 import { JobMap } from '../components/JobMap/JobMap';
 import { JobStep, type Leg } from '../components/JobStep/JobStep';

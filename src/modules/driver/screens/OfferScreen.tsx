@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Offer } from '../../../../domain/offer';
+import type { Offer } from '@domain/ride/offer';
 import {
   Badge,
   Button,
@@ -14,13 +14,13 @@ import {
   Text,
   TextScaleCap,
   VehicleDrawing,
-} from '../../../components';
-import { useFormat } from '../../../helpers/format';
-import { useAnnouncement } from '../../../helpers/useAnnouncement';
-import { i18n } from '../../../i18n';
-import { errorText } from '../../../i18n/errors';
-import { useCommand } from '../../../services/useCommand';
-import { useStacked } from '../../../theme';
+} from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { i18n } from '@/i18n';
+import { errorText } from '@/i18n/errors';
+import { useCommand } from '@/services/useCommand';
+import { useStacked } from '@/theme';
 import { Countdown } from '../components/Countdown/Countdown';
 
 export function OfferScreen({ offer }: { offer: Offer }): ReactElement {

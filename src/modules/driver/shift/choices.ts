@@ -1,5 +1,5 @@
-import { hasEnded, type Ride } from '../../../../domain/booking';
-import { RIDE_CODES, type RideCode, type Vehicle } from '../../../../domain/fleet';
+import { hasEnded, type Ride } from '@domain/booking/booking';
+import { RIDE_CODES, type RideCode, type Vehicle } from '@domain/booking/fleet';
 
 export type RideVehicle = Vehicle & { serviceCode: RideCode };
 

@@ -1,9 +1,9 @@
-import { showToast } from '../../../components';
-import { errorText } from '../../../i18n/errors';
-import { call } from '../../../services/commands';
-import type { FirebaseClient } from '../../../services/firebase';
-import { serverNow } from '../../../services/serverClock';
-import { useDriverSignals, useTrack } from '../../../stores/driver';
+import { showToast } from '@/components';
+import { errorText } from '@/i18n/errors';
+import { call } from '@/services/commands';
+import type { FirebaseClient } from '@/services/firebase';
+import { serverNow } from '@/services/serverClock';
+import { useDriverSignals, useTrack } from '../store';
 import { keepTrying } from './keepTrying';
 import { endedAt, inServerTime } from './track';
 

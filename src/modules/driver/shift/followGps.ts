@@ -1,6 +1,6 @@
-import { SECOND } from '../../../../domain/time';
-import type { Fix, LocationService } from '../../../providers/ports';
-import { useDriver, useDriverSignals, useTrack } from '../../../stores/driver';
+import { SECOND } from '@domain/shared/time';
+import type { Fix, LocationService } from '@/services/ports';
+import { useDriver, useDriverSignals, useTrack } from '../store';
 import { isWanted, withPoint } from './track';
 
 /** A parked phone can fall silent. A new watch makes it measure again. */

@@ -1,8 +1,8 @@
-import { listenToJobs, listenToOffers, listenToOwnVehicles } from '../../../services/driver';
-import type { FirebaseClient } from '../../../services/firebase';
-import type { Unsubscribe } from '../../../services/listen';
-import { useDriver, useDriverSignals, useTrack } from '../../../stores/driver';
-import type { Ride } from '../../../../domain/booking';
+import { listenToJobs, listenToOffers, listenToOwnVehicles } from '../queries';
+import type { FirebaseClient } from '@/services/firebase';
+import type { Unsubscribe } from '@/services/listen';
+import { useDriver, useDriverSignals, useTrack } from '../store';
+import type { Ride } from '@domain/booking/booking';
 import { jobToShow, liveJob } from './choices';
 
 function showJob(rides: Ride[]): void {

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { Refusal } from '../../../../domain/errors';
+import { CommandError } from '@domain/errors';
 import { keepTrying } from './keepTrying';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -8,8 +8,8 @@ afterEach(() => void vi.useRealTimers());
 it('tries until the command gets through', async () => {
   const attempt = vi
     .fn()
-    .mockRejectedValueOnce(new Refusal('unreachable'))
-    .mockRejectedValueOnce(new Refusal('unexpected'))
+    .mockRejectedValueOnce(new CommandError('unreachable'))
+    .mockRejectedValueOnce(new CommandError('unexpected'))
     .mockResolvedValue({});
   const onRefused = vi.fn();
   keepTrying(attempt, onRefused);
@@ -19,7 +19,7 @@ it('tries until the command gets through', async () => {
 });
 
 it('gives up on a refusal that will not pass', async () => {
-  const refusal = new Refusal('wrong_state');
+  const refusal = new CommandError('wrong_state');
   const onRefused = vi.fn();
   keepTrying(() => Promise.reject(refusal), onRefused);
   await vi.runAllTimersAsync();
@@ -27,7 +27,7 @@ it('gives up on a refusal that will not pass', async () => {
 });
 
 it('stops when told to, also in the middle of a try', async () => {
-  const attempt = vi.fn().mockRejectedValue(new Refusal('unreachable'));
+  const attempt = vi.fn().mockRejectedValue(new CommandError('unreachable'));
   keepTrying(attempt, vi.fn())();
   await vi.runAllTimersAsync();
   expect(attempt).toHaveBeenCalledTimes(1);

@@ -1,5 +1,5 @@
-import { errorCodeOf, type ErrorCode } from '../../../../domain/errors';
-import { SECOND } from '../../../../domain/time';
+import { errorCodeOf, type ErrorCode } from '@domain/errors';
+import { SECOND } from '@domain/shared/time';
 
 const PAUSE_MS = 3 * SECOND;
 const PASSING: readonly ErrorCode[] = ['unreachable', 'unexpected', 'rate_limited', 'signed_out'];

@@ -1,4 +1,4 @@
-import { SECOND } from '../../../../domain/time';
+import { SECOND } from '@domain/shared/time';
 
 export const SEND_EVERY_MS = { onJob: 2 * SECOND, idle: 10 * SECOND };
 

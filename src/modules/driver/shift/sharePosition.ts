@@ -1,9 +1,9 @@
-import type { DriverStatus } from '../../../../domain/fleet';
-import { call } from '../../../services/commands';
-import { writeDriverStatus } from '../../../services/driver';
-import type { FirebaseClient } from '../../../services/firebase';
-import { serverNow } from '../../../services/serverClock';
-import { useDriver, useDriverSignals } from '../../../stores/driver';
+import type { DriverStatus } from '@domain/booking/fleet';
+import { call } from '@/services/commands';
+import { writeDriverStatus } from '../queries';
+import type { FirebaseClient } from '@/services/firebase';
+import { serverNow } from '@/services/serverClock';
+import { useDriver, useDriverSignals } from '../store';
 import { sendPositions } from './positionSender';
 
 type Identity = Pick<DriverStatus, 'driverId' | 'vehicleId' | 'serviceCode'>;

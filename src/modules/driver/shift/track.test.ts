@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { MAX_TRACK_POINTS } from '../../../../domain/commands/ride';
+import { MAX_TRACK_POINTS } from '@domain/commands/ride';
 import { endedAt, inServerTime, isWanted, withPoint } from './track';
 
 const point = at => ({ lat: 60, lng: 10, at });

@@ -1,6 +1,6 @@
-import { MAX_TRACK_POINTS } from '../../../../domain/commands/ride';
-import { MINUTE, SECOND } from '../../../../domain/time';
-import type { TrackPoint } from '../../../../domain/track';
+import { MAX_TRACK_POINTS } from '@domain/commands/ride';
+import { MINUTE, SECOND } from '@domain/shared/time';
+import type { TrackPoint } from '@domain/ride/track';
 
 type Reading = TrackPoint & { accuracyM: number };
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import type { Offer } from '../../../../domain/offer';
-import { useServices } from '../../../providers/services';
-import { call } from '../../../services/commands';
-import { serverNow } from '../../../services/serverClock';
-import { useDriver, useDriverSignals } from '../../../stores/driver';
+import type { Offer } from '@domain/ride/offer';
+import { useServices } from '@/services/services';
+import { call } from '@/services/commands';
+import { serverNow } from '@/services/serverClock';
+import { useDriver, useDriverSignals } from '../store';
 
 /** The offer to show. It goes when its time is up, whether or not the server can be heard. */
 export function useOpenOffer(): Offer | undefined {

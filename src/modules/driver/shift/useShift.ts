@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { MINUTE, SECOND } from '../../../../domain/time';
-import { i18n } from '../../../i18n';
-import { useServices, type AppServices } from '../../../providers/services';
-import { call } from '../../../services/commands';
-import { writeDriverOffline, writeOfflineAtSignOut } from '../../../services/driver';
-import { useDriver, useDriverSignals, useTrack } from '../../../stores/driver';
+import { MINUTE, SECOND } from '@domain/shared/time';
+import { i18n } from '@/i18n';
+import { useServices, type AppServices } from '@/services/services';
+import { call } from '@/services/commands';
+import { writeDriverOffline, writeOfflineAtSignOut } from '../queries';
+import { useDriver, useDriverSignals, useTrack } from '../store';
 import { chosenVehicle, liveJob } from './choices';
 import { sendCompletion } from './completion';
 import { followGps } from './followGps';

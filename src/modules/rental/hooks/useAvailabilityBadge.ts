@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { RentalCode } from '../../../../domain/fleet';
-import { freeDuring } from '../../../../domain/rental/availability';
-import { periodProblem, spanOf, type Period } from '../../../../domain/rental/period';
-import type { Station } from '../../../../domain/rental/station';
-import { dayOf } from '../../../../domain/time';
-import type { BadgeProps } from '../../../components';
+import type { RentalCode } from '@domain/booking/fleet';
+import { freeDuring } from '@domain/rental/availability';
+import { periodProblem, spanOf, type Period } from '@domain/rental/period';
+import type { Station } from '@domain/rental/station';
+import { dayOf } from '@domain/shared/time';
+import type { BadgeProps } from '@/components';
 import { useFleet } from './useFleet';
 
 export interface AvailabilityQuery {

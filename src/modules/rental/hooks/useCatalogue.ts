@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { MINUTE } from '../../../../domain/time';
-import { useServices } from '../../../providers/services';
-import { readCatalogue, type Catalogue } from '../../../services/rentals';
+import { MINUTE } from '@domain/shared/time';
+import { useServices } from '@/services/services';
+import { readCatalogue, type Catalogue } from '../queries';
 
 /** The start of every rental query's key. */
 export const RENTAL_QUERIES = 'rentals';

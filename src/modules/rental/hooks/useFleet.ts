@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { RentalCode } from '../../../../domain/fleet';
-import type { Listing } from '../../../../domain/rental/availability';
-import { MINUTE, SECOND } from '../../../../domain/time';
-import { useServices } from '../../../providers/services';
-import { call } from '../../../services/commands';
+import type { RentalCode } from '@domain/booking/fleet';
+import type { Listing } from '@domain/rental/availability';
+import { MINUTE, SECOND } from '@domain/shared/time';
+import { useServices } from '@/services/services';
+import { call } from '@/services/commands';
 import { RENTAL_QUERIES } from './useCatalogue';
 
 /** A station's vehicles of one kind, with the times taken around `day`. One call serves all kinds. */

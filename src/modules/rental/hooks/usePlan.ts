@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { soonestStart, type Period } from '../../../../domain/rental/period';
-import type { Station } from '../../../../domain/rental/station';
-import { SECOND } from '../../../../domain/time';
-import type { Catalogue, RentalTariff } from '../../../services/rentals';
-import { useNow } from '../../../services/useNow';
-import { usePosition } from '../../../stores/position';
+import { soonestStart, type Period } from '@domain/rental/period';
+import type { Station } from '@domain/rental/station';
+import { SECOND } from '@domain/shared/time';
+import type { Catalogue, RentalTariff } from '../queries';
+import { useNow } from '@/services/useNow';
+import { usePosition } from '@/modules/booking';
 import { sortStations } from '../stations';
 import { useRentalSearch } from '../stores';
 import { useCatalogue } from './useCatalogue';

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCommand } from '../../../services/useCommand';
+import { useCommand } from '@/services/useCommand';
 import { RENTAL_QUERIES } from './useCatalogue';
 
 /** A command after which, done or refused, the free times and prices on screen may be old. */

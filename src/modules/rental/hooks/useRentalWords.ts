@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { ServiceType } from '../../../../domain/fleet';
-import { distanceM } from '../../../../domain/geometry';
-import { endOf, type Period } from '../../../../domain/rental/period';
-import type { Station } from '../../../../domain/rental/station';
-import { LATE_GRACE_MS } from '../../../../domain/rental/terms';
-import { MINUTE } from '../../../../domain/time';
-import { useFormat } from '../../../helpers/format';
-import { usePosition } from '../../../stores/position';
+import type { ServiceType } from '@domain/booking/fleet';
+import { distanceM } from '@domain/shared/geometry';
+import { endOf, type Period } from '@domain/rental/period';
+import type { Station } from '@domain/rental/station';
+import { LATE_GRACE_MS } from '@domain/rental/terms';
+import { MINUTE } from '@domain/shared/time';
+import { useFormat } from '@/i18n/format';
+import { usePosition } from '@/modules/booking';
 
 interface RentalWords {
   /** "3 hours" */

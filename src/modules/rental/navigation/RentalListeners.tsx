@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useServices } from '../../../providers/services';
-import { listenToPickupCodes } from '../../../services/rentals';
-import { useSignIn } from '../../../stores/session';
+import { useServices } from '@/services/services';
+import { listenToPickupCodes } from '../queries';
+import { useSignIn } from '@/modules/auth';
 import { usePickupCodes, useRentalSearch } from '../stores';
 
 /** Mounted for as long as someone is signed in. */

@@ -1,11 +1,11 @@
-import type { RentalCode } from '../../../../domain/fleet';
-import { Stack } from '../../../navigation/stack';
+import type { RentalCode } from '@domain/booking/fleet';
+import { Stack } from '@/navigation/stack';
 import { RentalBookingScreen } from '../screens/RentalBookingScreen/RentalBookingScreen';
 import { RentalScreen } from '../screens/RentalScreen/RentalScreen';
 import { RentalTimeScreen } from '../screens/RentalTimeScreen/RentalTimeScreen';
 import { StationsScreen } from '../screens/StationsScreen/StationsScreen';
 
-declare module '../../../navigation/stack' {
+declare module '@/navigation/stack' {
   interface RootRoutes {
     RentalStations: undefined;
     /** With a `groupKey`, only the times of that boat or kind of bike count. */

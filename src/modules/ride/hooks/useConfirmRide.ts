@@ -1,22 +1,22 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useEffectEvent } from 'react';
-import type { CommandInput } from '../../../../domain/commands';
-import type { Refusal } from '../../../../domain/errors';
-import { useCommand } from '../../../services/useCommand';
-import { useBookings } from '../../../stores/bookings';
+import type { CommandInput } from '@domain/commands';
+import type { CommandError } from '@domain/errors';
+import { useCommand } from '@/services/useCommand';
+import { useBookings } from '@/modules/booking';
 
 type Order = Omit<CommandInput<'confirmRide'>, 'bookingId'>;
 
 interface Outcomes {
   onBooked: (bookingId: string) => void;
-  onRefused: (refusal: Refusal) => void;
+  onRefused: (refusal: CommandError) => void;
 }
 
 interface ConfirmRide {
   confirm: () => void;
   busy: boolean;
   /** Why this very order was last turned down. */
-  refusal: Refusal | null;
+  refusal: CommandError | null;
 }
 
 function sameRide(a: Order, b: Order): boolean {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../domain/booking';
-import { useFormat } from '../../../helpers/format';
+import type { Ride } from '@domain/booking/booking';
+import { useFormat } from '@/i18n/format';
 import { crewOf } from '../crew';
 
 const EXPLAINED = [

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { decodePath } from '../../../../domain/geometry';
-import type { MapRoute } from '../../../map/types';
+import { decodePath } from '@domain/shared/geometry';
+import type { MapRoute } from '@/map/types';
 
 /** Decodes a route once, so that the map redraws it only when it changes. */
 export function useMapRoute(

@@ -1,12 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
-import type { Point } from '../../../../domain/geometry';
-import { locateOnDevice } from '../../../../geo/device';
-import { useLanguage } from '../../../helpers/useLanguage';
-import { useServices } from '../../../providers/services';
-import { call } from '../../../services/commands';
-import { usePosition } from '../../../stores/position';
+import type { Point } from '@domain/shared/geometry';
+import { locateOnDevice } from '@geo/device';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useServices } from '@/services/services';
+import { call } from '@/services/commands';
+import { usePosition } from '@/modules/booking';
 import type { ChosenPlace } from '../stores/draft';
 
 /** The device names the point at once. Once it has been still for `restMs`, the server adds the address. */

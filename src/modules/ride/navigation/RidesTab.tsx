@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
-import type { RidesParams } from '../../../navigation/stack';
+import type { RidesParams } from '@/navigation/stack';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { ServicePickerScreen } from '../screens/ServicePicker/ServicePickerScreen';
 import { clearDraft } from '../stores/draft';

@@ -1,4 +1,4 @@
-import { Stack } from '../../../navigation/stack';
+import { Stack } from '@/navigation/stack';
 import { LiveRideScreen } from '../screens/LiveRide/LiveRideScreen';
 import { PinPickerScreen } from '../screens/PinPicker/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/PlaceSearch/PlaceSearchScreen';

@@ -1,7 +1,7 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import type { End } from '../stores/draft';
 
-declare module '../../../navigation/stack' {
+declare module '@/navigation/stack' {
   interface RootRoutes {
     PlaceSearch: { end: End };
     PinPicker: { end: End };

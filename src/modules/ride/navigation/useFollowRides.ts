@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { isLiveRide, type Booking } from '../../../../domain/booking';
-import { useBookings } from '../../../stores/bookings';
+import { isLiveRide, type Booking } from '@domain/booking/booking';
+import { useBookings } from '@/modules/booking';
 
 function needsAttention(booking: Booking, before: Booking | undefined): boolean {
   const wasLive = before !== undefined && isLiveRide(before);

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { RideCode } from '../../../../domain/fleet';
-import type { LocatedPoint, Stop } from '../../../../domain/places';
+import type { RideCode } from '@domain/booking/fleet';
+import type { LocatedPoint, Stop } from '@domain/shared/places';
 
 export type End = 'pickup' | 'dropoff';
 export type ChosenPlace = Stop & Partial<LocatedPoint>;

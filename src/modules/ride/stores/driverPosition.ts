@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { pointSchema } from '../../../../domain/geometry';
-import type { VehiclePosition } from '../../../map/types';
-import { listenToDriverPosition } from '../../../services/bookings';
-import type { FirebaseClient } from '../../../services/firebase';
-import type { Unsubscribe } from '../../../services/listen';
-import { createUserStore } from '../../../stores/userStore';
+import { pointSchema } from '@domain/shared/geometry';
+import type { VehiclePosition } from '@/map/types';
+import { listenToDriverPosition } from '@/modules/booking';
+import type { FirebaseClient } from '@/services/firebase';
+import type { Unsubscribe } from '@/services/listen';
+import { createUserStore } from '@/services/userStore';
 
 const positionSchema = pointSchema.extend({ heading: z.number(), at: z.number() });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { PLACE_KINDS, stopSchema, type FoundPlace } from '../../../../domain/places';
-import { createUserStore } from '../../../stores/userStore';
+import { PLACE_KINDS, stopSchema, type FoundPlace } from '@domain/shared/places';
+import { createUserStore } from '@/services/userStore';
 
 const KEPT = 5;
 

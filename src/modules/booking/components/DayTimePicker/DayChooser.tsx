@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, dayOf, MINUTE, startOfDay } from '../../../../../domain/time';
+import { addDays, dayOf, MINUTE, startOfDay } from '@domain/shared/time';
 import {
   Column,
   Icon,
@@ -11,10 +11,10 @@ import {
   Text,
   TextScaleCap,
   Touchable,
-} from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useNow } from '../../../../services/useNow';
-import { HEADER_TEXT_SCALE, useStacked } from '../../../../theme';
+} from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useNow } from '@/services/useNow';
+import { HEADER_TEXT_SCALE, useStacked } from '@/theme';
 import { useStyles } from './styles';
 
 const DAYS_AHEAD = 30;

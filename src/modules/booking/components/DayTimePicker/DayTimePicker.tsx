@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { HALF_HOUR, halfHoursOn, MINUTE, norwegianClock } from '../../../../../domain/time';
-import { Chip, Column, EmptyState, Section } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useNow } from '../../../../services/useNow';
-import { useTextScale } from '../../../../theme';
+import { HALF_HOUR, halfHoursOn, MINUTE, norwegianClock } from '@domain/shared/time';
+import { Chip, Column, EmptyState, Section } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useNow } from '@/services/useNow';
+import { useTextScale } from '@/theme';
 import { DayChooser, type DayChooserProps } from './DayChooser';
 import { useStyles } from './styles';
 

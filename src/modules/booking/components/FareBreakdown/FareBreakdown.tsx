@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumOfLines, type FareLine } from '../../../../../domain/fare';
-import { fareLineLabel } from '../../../../../domain/wording';
-import { Column, Divider, LabelValue } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useLanguage } from '../../../../helpers/useLanguage';
+import { sumOfLines, type FareLine } from '@domain/booking/fare';
+import { fareLineLabel } from '@domain/booking/wording';
+import { Column, Divider, LabelValue } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useLanguage } from '@/i18n/useLanguage';
 
 export function FareBreakdown({ lines }: { lines: readonly FareLine[] }): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Point } from '../../../../../domain/geometry';
-import { locateOnDevice } from '../../../../../geo/device';
-import { Button, Card, Column, Sheet, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { callNumber, shareText } from '../../../../helpers/links';
-import { useLanguage } from '../../../../helpers/useLanguage';
-import { usePosition } from '../../../../stores/position';
+import type { Point } from '@domain/shared/geometry';
+import { locateOnDevice } from '@geo/device';
+import { Button, Card, Column, Sheet, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { callNumber, shareText } from '@/components/links';
+import { useLanguage } from '@/i18n/useLanguage';
+import { usePosition } from '../../position';
 import { degreesAndMinutes } from './degreesAndMinutes';
 
 interface ContentProps {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DRIVER_CANCEL_REASONS } from '../../../../../domain/commands/ride';
-import { Button, Column, ConfirmSheet, OptionCard } from '../../../../components';
-import { errorText } from '../../../../i18n/errors';
-import { useCommand } from '../../../../services/useCommand';
+import { DRIVER_CANCEL_REASONS } from '@domain/commands/ride';
+import { Button, Column, ConfirmSheet, OptionCard } from '@/components';
+import { errorText } from '@/i18n/errors';
+import { useCommand } from '@/services/useCommand';
 
 export function CancelJob({ bookingId }: { bookingId: string }): ReactElement {
   const { t } = useTranslation('driver');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OFFER_MS } from '../../../../../domain/dispatch';
-import { SECOND } from '../../../../../domain/time';
-import { Fill, ProgressBar, Row, Text } from '../../../../components';
-import { useNow } from '../../../../services/useNow';
+import { OFFER_MS } from '@domain/ride/dispatch';
+import { SECOND } from '@domain/shared/time';
+import { Fill, ProgressBar, Row, Text } from '@/components';
+import { useNow } from '@/services/useNow';
 
 const HURRY_MS = 10 * SECOND;
 

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { decodePath } from '../../../../../domain/geometry';
-import { TripMap } from '../../../../map/TripMap';
-import type { MapInsets, MapMarker, MapVehicle } from '../../../../map/types';
-import { useDriverSignals } from '../../../../stores/driver';
+import type { Ride } from '@domain/booking/booking';
+import { decodePath } from '@domain/shared/geometry';
+import { TripMap } from '@/map/TripMap';
+import type { MapInsets, MapMarker, MapVehicle } from '@/map/types';
+import { useDriverSignals } from '../../store';
 
 const followOwnPosition: MapVehicle['subscribe'] = listener => {
   const { position } = useDriverSignals.getState();

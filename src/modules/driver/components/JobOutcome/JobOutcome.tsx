@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { Banner, Button, Card, LabelValue, StopsTimeline } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
+import type { Ride } from '@domain/booking/booking';
+import { Banner, Button, Card, LabelValue, StopsTimeline } from '@/components';
+import { useFormat } from '@/i18n/format';
 
 interface Props {
   job: Ride;

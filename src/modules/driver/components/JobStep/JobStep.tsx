@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { distanceM } from '../../../../../domain/geometry';
-import { Button, ConfirmSheet, showToast } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { errorText } from '../../../../i18n/errors';
-import { useCommand } from '../../../../services/useCommand';
-import { useDriverSignals, useTrack } from '../../../../stores/driver';
+import type { Ride } from '@domain/booking/booking';
+import { distanceM } from '@domain/shared/geometry';
+import { Button, ConfirmSheet, showToast } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { errorText } from '@/i18n/errors';
+import { useCommand } from '@/services/useCommand';
+import { useDriverSignals, useTrack } from '../../store';
 import { finishTrip } from '../../shift/completion';
 
 export type Leg = 'toPickup' | 'atPickup' | 'onTrip';

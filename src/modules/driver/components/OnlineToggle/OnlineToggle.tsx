@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toggle } from '../../../../components';
-import { useServices } from '../../../../providers/services';
-import { useOnline } from '../../../../stores/connection';
-import { useDriver, useDriverSignals } from '../../../../stores/driver';
+import { Toggle } from '@/components';
+import { useServices } from '@/services/services';
+import { useOnline } from '@/services/connectionStore';
+import { useDriver, useDriverSignals } from '../../store';
 
 export function OnlineToggle({ vehicleId }: { vehicleId: string }): ReactElement {
   const { t } = useTranslation('driver');

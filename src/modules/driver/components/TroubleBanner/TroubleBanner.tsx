@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../../components';
-import { openAppSettings } from '../../../../helpers/links';
-import { useOnline } from '../../../../stores/connection';
-import { useDriver, useDriverSignals } from '../../../../stores/driver';
+import { Banner } from '@/components';
+import { openAppSettings } from '@/components/links';
+import { useOnline } from '@/services/connectionStore';
+import { useDriver, useDriverSignals } from '../../store';
 
 /** The worst thing that stands between the driver and the riders. Over a map it is kept short. */
 export function TroubleBanner({ floating }: { floating?: boolean }): ReactElement | null {

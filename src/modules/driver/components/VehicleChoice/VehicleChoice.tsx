@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Column,
-  Fill,
-  OptionCard,
-  Row,
-  Section,
-  Text,
-  VehicleDrawing,
-} from '../../../../components';
-import { useDriver } from '../../../../stores/driver';
+import { Card, Column, Fill, OptionCard, Row, Section, Text, VehicleDrawing } from '@/components';
+import { useDriver } from '../../store';
 import type { RideVehicle } from '../../shift/choices';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Listing } from '../../../../../domain/rental/availability';
-import { Avatar, Fill, Icon, Row, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
+import type { Listing } from '@domain/rental/availability';
+import { Avatar, Fill, Icon, Row, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
 
 export function HostRow({
   host: { name, photoUrl, rating },

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ErrorState, LoadingState, OfflineState } from '../../../../components';
-import { useOnline } from '../../../../stores/connection';
+import { ErrorState, LoadingState, OfflineState } from '@/components';
+import { useOnline } from '@/services/connectionStore';
 
 /** Stands in for what a query has not delivered, and says why. */
 export function QueryState({ query }: { query: UseQueryResult }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Stop } from '../../../../../domain/places';
-import { Card, Column, Text } from '../../../../components';
-import { TripMap } from '../../../../map/TripMap';
+import type { Stop } from '@domain/shared/places';
+import { Card, Column, Text } from '@/components';
+import { TripMap } from '@/map/TripMap';
 import { styles } from './styles';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Station } from '../../../../../domain/rental/station';
-import { ListRow } from '../../../../components';
+import type { Station } from '@domain/rental/station';
+import { ListRow } from '@/components';
 import { useAvailabilityBadge, type AvailabilityQuery } from '../../hooks/useAvailabilityBadge';
 import { useRentalWords } from '../../hooks/useRentalWords';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Vehicle } from '../../../../../domain/fleet';
-import { VehiclePicture } from '../../../../components';
+import type { Vehicle } from '@domain/booking/fleet';
+import { VehiclePicture } from '@/components';
 import { styles } from './styles';
 
 export function Thumbnail({

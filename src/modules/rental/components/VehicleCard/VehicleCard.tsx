@@ -6,13 +6,13 @@ import {
   nearestFreeStart,
   type Calendar,
   type Group,
-} from '../../../../../domain/rental/availability';
-import { listingName } from '../../../../../domain/rental/names';
-import { periodProblem, spanOf, type Period } from '../../../../../domain/rental/period';
-import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
-import { useStacked } from '../../../../theme';
+} from '@domain/rental/availability';
+import { listingName } from '@domain/rental/names';
+import { periodProblem, spanOf, type Period } from '@domain/rental/period';
+import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useVehicleDescription } from '@/modules/booking';
+import { useStacked } from '@/theme';
 import { ElectricBadge, useVehicleFacts, VehicleFacts } from '../VehicleFacts/VehicleFacts';
 import { styles } from './styles';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RentalVehicle } from '../../../../../domain/rental/availability';
-import { licenceFor } from '../../../../../domain/rental/licence';
-import { Badge, Row, type IconName } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import type { Status } from '../../../../theme';
+import type { RentalVehicle } from '@domain/rental/availability';
+import { licenceFor } from '@domain/rental/licence';
+import { Badge, Row, type IconName } from '@/components';
+import { useFormat } from '@/i18n/format';
+import type { Status } from '@/theme';
 
 const ELECTRIC = 'flash-outline';
 

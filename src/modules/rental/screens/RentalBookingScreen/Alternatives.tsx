@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nearestFreeStart } from '../../../../../domain/rental/availability';
-import { licenceFor } from '../../../../../domain/rental/licence';
-import { listingName } from '../../../../../domain/rental/names';
-import { Button } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
+import { nearestFreeStart } from '@domain/rental/availability';
+import { licenceFor } from '@domain/rental/licence';
+import { listingName } from '@domain/rental/names';
+import { Button } from '@/components';
+import { useFormat } from '@/i18n/format';
 import { useRentalSearch } from '../../stores';
 import type { Choice } from './choice';
 

@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RentalVehicle } from '../../../../../domain/rental/availability';
-import {
-  declarationsFor,
-  licenceFor,
-  mayOperate,
-  type Declaration,
-} from '../../../../../domain/rental/licence';
-import { Column, FieldError, OptionCard, Section, Text } from '../../../../components';
-import { refusalText } from '../../../../i18n/errors';
+import type { RentalVehicle } from '@domain/rental/availability';
+import { declarationsFor, licenceFor, mayOperate, type Declaration } from '@domain/rental/licence';
+import { Column, FieldError, OptionCard, Section, Text } from '@/components';
+import { refusalText } from '@/i18n/errors';
 
 interface Props {
   vehicle: RentalVehicle;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Fare } from '../../../../../domain/fare';
-import { Card, Column, LabelValue, Section } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import type { RentalTariff } from '../../../../services/rentals';
-import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
+import type { Fare } from '@domain/booking/fare';
+import { Card, Column, LabelValue, Section } from '@/components';
+import { useFormat } from '@/i18n/format';
+import type { RentalTariff } from '../../queries';
+import { FareBreakdown } from '@/modules/booking';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { Term } from './Term';
 

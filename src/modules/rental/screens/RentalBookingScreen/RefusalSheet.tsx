@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ErrorCode } from '../../../../../domain/errors';
-import { listingName } from '../../../../../domain/rental/names';
-import { Banner, Button, Sheet } from '../../../../components';
-import { refusalText } from '../../../../i18n/errors';
-import { CardOptions } from '../../../../screens/payment/CardOptions';
-import type { CardChoice } from '../../../../screens/payment/cards';
-import { PaymentNotice } from '../../../../screens/payment/PaymentNotice';
-import { useBookings } from '../../../../stores/bookings';
+import type { ErrorCode } from '@domain/errors';
+import { listingName } from '@domain/rental/names';
+import { Banner, Button, Sheet } from '@/components';
+import { refusalText } from '@/i18n/errors';
+import { CardOptions, type CardChoice, PaymentNotice } from '@/modules/payment';
+import { useBookings } from '@/modules/booking';
 import { Alternatives } from './Alternatives';
 import type { Choice } from './choice';
 

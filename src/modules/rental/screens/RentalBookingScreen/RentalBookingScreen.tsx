@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Declaration } from '../../../../../domain/rental/licence';
-import { dayOf, SECOND } from '../../../../../domain/time';
-import { EmptyState, Screen } from '../../../../components';
-import type { ScreenProps } from '../../../../navigation/stack';
-import { useCardChoice } from '../../../../screens/payment/cards';
-import { useNow } from '../../../../services/useNow';
+import type { Declaration } from '@domain/rental/licence';
+import { dayOf, SECOND } from '@domain/shared/time';
+import { EmptyState, Screen } from '@/components';
+import type { ScreenProps } from '@/navigation/stack';
+import { useCardChoice } from '@/modules/payment';
+import { useNow } from '@/services/useNow';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFleet } from '../../hooks/useFleet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Fill, Icon, Row, Text, type IconName } from '../../../../components';
-import { useStacked } from '../../../../theme';
+import { Fill, Icon, Row, Text, type IconName } from '@/components';
+import { useStacked } from '@/theme';
 import { styles } from './styles';
 
 export function Term({ icon, text }: { icon: IconName; text: string }): ReactElement {

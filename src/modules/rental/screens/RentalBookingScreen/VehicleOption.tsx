@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RentalVehicle } from '../../../../../domain/rental/availability';
-import { listingName } from '../../../../../domain/rental/names';
-import { OptionCard } from '../../../../components';
-import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
+import type { RentalVehicle } from '@domain/rental/availability';
+import { listingName } from '@domain/rental/names';
+import { OptionCard } from '@/components';
+import { useVehicleDescription } from '@/modules/booking';
 import { useVehicleFacts } from '../../components/VehicleFacts/VehicleFacts';
 
 interface Props {

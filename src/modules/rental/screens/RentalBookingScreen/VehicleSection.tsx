@@ -1,20 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CANCEL_FEE_ORE } from '../../../../../domain/cancellation';
-import { listingName } from '../../../../../domain/rental/names';
-import {
-  Banner,
-  Button,
-  Column,
-  Fill,
-  Row,
-  Sheet,
-  Text,
-  VehiclePicture,
-} from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
-import { refusalText } from '../../../../i18n/errors';
+import { CANCEL_FEE_ORE } from '@domain/booking/cancellation';
+import { listingName } from '@domain/rental/names';
+import { Banner, Button, Column, Fill, Row, Sheet, Text, VehiclePicture } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useVehicleDescription } from '@/modules/booking';
+import { refusalText } from '@/i18n/errors';
 import { ElectricBadge, VehicleFacts } from '../../components/VehicleFacts/VehicleFacts';
 import { Alternatives } from './Alternatives';
 import type { Choice } from './choice';

@@ -1,17 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isBookable } from '../../../../../domain/rental/availability';
-import { endOf, MAX_HOURS, MIN_HOURS, periodProblem } from '../../../../../domain/rental/period';
-import {
-  Column,
-  LabelValue,
-  ListGroup,
-  ListRow,
-  Section,
-  Stepper,
-  Text,
-} from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
+import { isBookable } from '@domain/rental/availability';
+import { endOf, MAX_HOURS, MIN_HOURS, periodProblem } from '@domain/rental/period';
+import { Column, LabelValue, ListGroup, ListRow, Section, Stepper, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { useRentalSearch } from '../../stores';
 import type { Choice } from './choice';

@@ -4,13 +4,8 @@ import {
   type Calendar,
   type Group,
   type Listing,
-} from '../../../../../domain/rental/availability';
-import {
-  periodProblem,
-  spanOf,
-  type Period,
-  type PeriodProblem,
-} from '../../../../../domain/rental/period';
+} from '@domain/rental/availability';
+import { periodProblem, spanOf, type Period, type PeriodProblem } from '@domain/rental/period';
 
 /** What Confirm would book. */
 export interface Choice {

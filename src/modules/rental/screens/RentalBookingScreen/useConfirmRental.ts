@@ -1,8 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { CommandInput } from '../../../../../domain/commands';
-import type { ErrorCode } from '../../../../../domain/errors';
-import { useBookings } from '../../../../stores/bookings';
+import type { CommandInput } from '@domain/commands';
+import type { ErrorCode } from '@domain/errors';
+import { useBookings } from '@/modules/booking';
 import { useRentalCommand } from '../../hooks/useRentalCommand';
 import type { Choice } from './choice';
 

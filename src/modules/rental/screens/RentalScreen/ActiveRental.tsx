@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Rental } from '../../../../../domain/booking';
-import { bookedName } from '../../../../../domain/rental/names';
-import { isOverdue } from '../../../../../domain/rental/terms';
-import { SECOND } from '../../../../../domain/time';
-import { Banner, Button, Card, Column, Fill, ProgressBar, Row, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
-import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
-import { useNow } from '../../../../services/useNow';
-import { SafetySheet } from '../../../booking/components/SafetySheet/SafetySheet';
+import type { Rental } from '@domain/booking/booking';
+import { bookedName } from '@domain/rental/names';
+import { isOverdue } from '@domain/rental/terms';
+import { SECOND } from '@domain/shared/time';
+import { Banner, Button, Card, Column, Fill, ProgressBar, Row, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useVehicleDescription, SafetySheet } from '@/modules/booking';
+import { useNow } from '@/services/useNow';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { OpenSections, VehicleRow } from './sections';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Rental } from '../../../../../domain/booking';
-import { rentalCancelFeeOre } from '../../../../../domain/rental/terms';
-import { Button, ConfirmSheet } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { errorText } from '../../../../i18n/errors';
-import { serverNow } from '../../../../services/serverClock';
+import type { Rental } from '@domain/booking/booking';
+import { rentalCancelFeeOre } from '@domain/rental/terms';
+import { Button, ConfirmSheet } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { errorText } from '@/i18n/errors';
+import { serverNow } from '@/services/serverClock';
 import { useRentalCommand } from '../../hooks/useRentalCommand';
 
 export function CancelRental({ rental }: { rental: Rental }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Rental } from '../../../../../domain/booking';
-import { Banner, Button, Card, Column, Text, TextScaleCap } from '../../../../components';
+import type { Rental } from '@domain/booking/booking';
+import { Banner, Button, Card, Column, Text, TextScaleCap } from '@/components';
 import { usePickupCodes } from '../../stores';
 import { CancelRental } from './CancelRental';
 import { DelayNotice } from './DelayNotice';

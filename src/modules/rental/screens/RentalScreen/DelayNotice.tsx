@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Rental } from '../../../../../domain/booking';
-import {
-  canReplace,
-  freeDuring,
-  groupIdentical,
-  type Listing,
-} from '../../../../../domain/rental/availability';
-import { bookedName } from '../../../../../domain/rental/names';
-import { dayOf } from '../../../../../domain/time';
-import { Button, Column, showToast, Text } from '../../../../components';
-import { errorText } from '../../../../i18n/errors';
+import type { Rental } from '@domain/booking/booking';
+import { canReplace, freeDuring, groupIdentical, type Listing } from '@domain/rental/availability';
+import { bookedName } from '@domain/rental/names';
+import { dayOf } from '@domain/shared/time';
+import { Button, Column, showToast, Text } from '@/components';
+import { errorText } from '@/i18n/errors';
 import { useFleet } from '../../hooks/useFleet';
 import { useRentalCommand } from '../../hooks/useRentalCommand';
 import { CancelRental } from './CancelRental';

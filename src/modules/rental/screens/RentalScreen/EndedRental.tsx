@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Rental } from '../../../../../domain/booking';
-import { HOST_CANCEL_REASONS } from '../../../../../domain/rental/booking';
-import { Banner, Button, Column, LabelValue, Section, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { RatingRow } from '../../../../screens/trips/RatingRow';
-import { ReceiptRow } from '../../../../screens/trips/ReceiptRow';
-import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
+import type { Rental } from '@domain/booking/booking';
+import { HOST_CANCEL_REASONS } from '@domain/rental/booking';
+import { Banner, Button, Column, LabelValue, Section, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { RatingRow, ReceiptRow } from '@/modules/trips';
+import { FareBreakdown } from '@/modules/booking';
 import { Headline, VehicleRow } from './sections';
 
 const REASONS = [

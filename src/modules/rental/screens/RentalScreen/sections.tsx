@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Rental } from '../../../../../domain/booking';
-import { bookedName } from '../../../../../domain/rental/names';
-import { MINUTE } from '../../../../../domain/time';
+import type { Rental } from '@domain/booking/booking';
+import { bookedName } from '@domain/rental/names';
+import { MINUTE } from '@domain/shared/time';
 import {
   Button,
   Column,
@@ -14,14 +14,13 @@ import {
   Section,
   Text,
   type IconName,
-} from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { callNumber, openDirections } from '../../../../helpers/links';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
-import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
-import { useNow } from '../../../../services/useNow';
-import type { Status } from '../../../../theme';
-import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
+} from '@/components';
+import { useFormat } from '@/i18n/format';
+import { callNumber, openDirections } from '@/components/links';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useVehicleDescription, FareBreakdown } from '@/modules/booking';
+import { useNow } from '@/services/useNow';
+import type { Status } from '@/theme';
 import { HostRow } from '../../components/HostRow/HostRow';
 import { StationCard } from '../../components/StationCard/StationCard';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';

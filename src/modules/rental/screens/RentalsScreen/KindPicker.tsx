@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import type { RentalCode } from '../../../../../domain/fleet';
-import { OptionCard, Text, Touchable, VehicleDrawing } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import type { RentalTariff } from '../../../../services/rentals';
-import { useTextScale } from '../../../../theme';
+import type { RentalCode } from '@domain/booking/fleet';
+import { OptionCard, Text, Touchable, VehicleDrawing } from '@/components';
+import { useFormat } from '@/i18n/format';
+import type { RentalTariff } from '../../queries';
+import { useTextScale } from '@/theme';
 import { useStyles } from './styles';
 
 /** The narrowest screen, in unscaled points, that holds three prices side by side. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasEnded } from '../../../../../domain/booking';
-import { bookedName } from '../../../../../domain/rental/names';
-import { Card, ListRow } from '../../../../components';
-import { useBookings } from '../../../../stores/bookings';
+import { hasEnded } from '@domain/booking/booking';
+import { bookedName } from '@domain/rental/names';
+import { Card, ListRow } from '@/components';
+import { useBookings } from '@/modules/booking';
 import { useRentalWords } from '../../hooks/useRentalWords';
 
 interface Props {

@@ -2,15 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import type { RentalCode } from '../../../../../domain/fleet';
-import {
-  Button,
-  EmptyState,
-  HeroScreen,
-  ListGroup,
-  ListRow,
-  Section,
-} from '../../../../components';
+import type { RentalCode } from '@domain/booking/fleet';
+import { Button, EmptyState, HeroScreen, ListGroup, ListRow, Section } from '@/components';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { StationRow } from '../../components/StationRow/StationRow';
 import { usePlan } from '../../hooks/usePlan';

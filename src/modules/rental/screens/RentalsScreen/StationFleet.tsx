@@ -5,15 +5,15 @@ import {
   groupIdentical,
   nearestFreeStart,
   type Group,
-} from '../../../../../domain/rental/availability';
-import { periodProblem, spanOf, type Period } from '../../../../../domain/rental/period';
-import type { Station } from '../../../../../domain/rental/station';
-import { rentalFare } from '../../../../../domain/rental/terms';
-import { dayOf } from '../../../../../domain/time';
-import { Banner, Section } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { refusalText } from '../../../../i18n/errors';
-import type { RentalTariff } from '../../../../services/rentals';
+} from '@domain/rental/availability';
+import { periodProblem, spanOf, type Period } from '@domain/rental/period';
+import type { Station } from '@domain/rental/station';
+import { rentalFare } from '@domain/rental/terms';
+import { dayOf } from '@domain/shared/time';
+import { Banner, Section } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { refusalText } from '@/i18n/errors';
+import type { RentalTariff } from '../../queries';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { VehicleCard } from '../../components/VehicleCard/VehicleCard';
 import { useFleet } from '../../hooks/useFleet';

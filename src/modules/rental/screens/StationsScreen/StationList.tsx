@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Station } from '../../../../../domain/rental/station';
-import { Button, EmptyState, ListGroup, ScrollArea, Text, TextField } from '../../../../components';
+import type { Station } from '@domain/rental/station';
+import { Button, EmptyState, ListGroup, ScrollArea, Text, TextField } from '@/components';
 import type { AvailabilityQuery } from '../../hooks/useAvailabilityBadge';
 import { StationRow } from '../../components/StationRow/StationRow';
 import { useRentalWords } from '../../hooks/useRentalWords';

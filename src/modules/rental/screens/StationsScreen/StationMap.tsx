@@ -1,20 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Station } from '../../../../../domain/rental/station';
-import {
-  Badge,
-  Button,
-  Column,
-  Fill,
-  IconButton,
-  Row,
-  Text,
-  TextScaleCap,
-} from '../../../../components';
-import { TripMap } from '../../../../map/TripMap';
-import type { MapMarker } from '../../../../map/types';
-import { HEADER_TEXT_SCALE } from '../../../../theme';
+import type { Station } from '@domain/rental/station';
+import { Badge, Button, Column, Fill, IconButton, Row, Text, TextScaleCap } from '@/components';
+import { TripMap } from '@/map/TripMap';
+import type { MapMarker } from '@/map/types';
+import { HEADER_TEXT_SCALE } from '@/theme';
 import { useAvailabilityBadge, type AvailabilityQuery } from '../../hooks/useAvailabilityBadge';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import type { StationsProps } from './StationList';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen, Segmented, TextScaleCap } from '../../../../components';
-import type { ScreenProps } from '../../../../navigation/stack';
-import { HEADER_TEXT_SCALE } from '../../../../theme';
+import { Screen, Segmented, TextScaleCap } from '@/components';
+import type { ScreenProps } from '@/navigation/stack';
+import { HEADER_TEXT_SCALE } from '@/theme';
 import { usePlan } from '../../hooks/usePlan';
 import { useRentalSearch } from '../../stores';
 import { StationList } from './StationList';

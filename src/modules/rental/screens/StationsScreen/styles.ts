@@ -1,4 +1,4 @@
-import { makeStyles, spacing } from '../../../../theme';
+import { makeStyles, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
   views: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { scheduleProblem } from '../../../../../domain/schedule';
-import { MINUTE } from '../../../../../domain/time';
-import { Button, showToast } from '../../../../components';
-import { errorText } from '../../../../i18n/errors';
-import { useNow } from '../../../../services/useNow';
+import type { Ride } from '@domain/booking/booking';
+import { scheduleProblem } from '@domain/ride/schedule';
+import { MINUTE } from '@domain/shared/time';
+import { Button, showToast } from '@/components';
+import { errorText } from '@/i18n/errors';
+import { useNow } from '@/services/useNow';
 import { useConfirmRide } from '../../hooks/useConfirmRide';
 import { useDraft } from '../../stores/draft';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { rideCancellation } from '../../../../../domain/cancellation';
-import { SECOND } from '../../../../../domain/time';
-import { ConfirmSheet, showToast } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { errorText, refusalText } from '../../../../i18n/errors';
-import { useCommand } from '../../../../services/useCommand';
-import { useNow } from '../../../../services/useNow';
+import type { Ride } from '@domain/booking/booking';
+import { rideCancellation } from '@domain/booking/cancellation';
+import { SECOND } from '@domain/shared/time';
+import { ConfirmSheet, showToast } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { errorText, refusalText } from '@/i18n/errors';
+import { useCommand } from '@/services/useCommand';
+import { useNow } from '@/services/useNow';
 import { driverPosition } from '../../stores/driverPosition';
 
 /** Shows the fee before anything is cancelled. Mount it to open it. */

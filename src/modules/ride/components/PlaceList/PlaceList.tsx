@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { distanceM, type Point } from '../../../../../domain/geometry';
-import type { FoundPlace, PlaceKind } from '../../../../../domain/places';
-import { IconButton, ListGroup, ListRow, type IconName } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { refusalText } from '../../../../i18n/errors';
-import { useFavourites } from '../../../../screens/favourites/useFavourites';
+import { distanceM, type Point } from '@domain/shared/geometry';
+import type { FoundPlace, PlaceKind } from '@domain/shared/places';
+import { IconButton, ListGroup, ListRow, type IconName } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { refusalText } from '@/i18n/errors';
+import { useFavourites } from '@/modules/favourites';
 import { placeKey } from '../../stores/recentPlaces';
 
 const ICONS: Record<PlaceKind, IconName> = {

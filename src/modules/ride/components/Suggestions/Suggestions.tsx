@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Point } from '../../../../../domain/geometry';
-import { sightsNear } from '../../../../../geo/device';
-import { Chip, ChipRow, Section, TextScaleCap } from '../../../../components';
-import { useLanguage } from '../../../../helpers/useLanguage';
-import { useFavourites } from '../../../../screens/favourites/useFavourites';
+import type { Point } from '@domain/shared/geometry';
+import { sightsNear } from '@geo/device';
+import { Chip, ChipRow, Section, TextScaleCap } from '@/components';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useFavourites } from '@/modules/favourites';
 import type { ChosenPlace } from '../../stores/draft';
 import { useRecentPlaces } from '../../stores/recentPlaces';
 import { PlaceList } from '../PlaceList/PlaceList';

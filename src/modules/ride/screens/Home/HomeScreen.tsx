@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Point } from '../../../../../domain/geometry';
-import { Banner, MapSheet, MapTop, showToast, Text } from '../../../../components';
-import { useMapRoom } from '../../../../helpers/useMapRoom';
-import { TripMap } from '../../../../map/TripMap';
-import type { MapMarker } from '../../../../map/types';
-import { SavePlaceSheet } from '../../../../screens/favourites/SavePlaceSheet';
-import { useOnline } from '../../../../stores/connection';
-import { useSession } from '../../../../stores/session';
-import { useStacked } from '../../../../theme';
+import type { Point } from '@domain/shared/geometry';
+import { Banner, MapSheet, MapTop, showToast, Text } from '@/components';
+import { useMapRoom } from '@/map/useMapRoom';
+import { TripMap } from '@/map/TripMap';
+import type { MapMarker } from '@/map/types';
+import { SavePlaceSheet } from '@/modules/favourites';
+import { useOnline } from '@/services/connectionStore';
+import { useSession } from '@/modules/auth';
+import { useStacked } from '@/theme';
 import {
   FavouriteChips,
   RecentPlaces,

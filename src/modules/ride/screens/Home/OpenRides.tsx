@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasEnded, type Ride } from '../../../../../domain/booking';
-import { MINUTE } from '../../../../../domain/time';
-import { ListGroup, ListRow } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { PaymentNotice } from '../../../../screens/payment/PaymentNotice';
-import { useNow } from '../../../../services/useNow';
-import { useBookings } from '../../../../stores/bookings';
+import { hasEnded, type Ride } from '@domain/booking/booking';
+import { MINUTE } from '@domain/shared/time';
+import { ListGroup, ListRow } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { PaymentNotice } from '@/modules/payment';
+import { useNow } from '@/services/useNow';
+import { useBookings } from '@/modules/booking';
 
 const RIDES_SHOWN = 2;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Text, Touchable } from '../../../../components';
-import { refusalText } from '../../../../i18n/errors';
-import { usePosition } from '../../../../stores/position';
-import { useStacked } from '../../../../theme';
+import { Icon, Text, Touchable } from '@/components';
+import { refusalText } from '@/i18n/errors';
+import { usePosition } from '@/modules/booking';
+import { useStacked } from '@/theme';
 import type { ChosenPlace } from '../../stores/draft';
 import { useStyles } from './styles';
 

@@ -1,20 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Ride } from '../../../../../domain/booking';
-import {
-  Avatar,
-  Badge,
-  Column,
-  Fill,
-  Row,
-  Text,
-  TextScaleCap,
-  VehicleDrawing,
-} from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useVehicleDescription } from '../../../../helpers/useVehicleDescription';
-import { HEADER_TEXT_SCALE, useStacked } from '../../../../theme';
+import type { Ride } from '@domain/booking/booking';
+import { Avatar, Badge, Column, Fill, Row, Text, TextScaleCap, VehicleDrawing } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useVehicleDescription } from '@/modules/booking';
+import { HEADER_TEXT_SCALE, useStacked } from '@/theme';
 import { useStyles } from './styles';
 
 type Vehicle = NonNullable<Ride['vehicle']>;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { secondsLeft } from '../../../../../domain/eta';
-import { SECOND } from '../../../../../domain/time';
-import { Badge, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
-import { useNow } from '../../../../services/useNow';
-import { useConnection } from '../../../../stores/connection';
-import { useStacked } from '../../../../theme';
+import type { Ride } from '@domain/booking/booking';
+import { secondsLeft } from '@domain/ride/eta';
+import { SECOND } from '@domain/shared/time';
+import { Badge, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useNow } from '@/services/useNow';
+import { useConnection } from '@/services/connectionStore';
+import { useStacked } from '@/theme';
 import { useMapRoute } from '../../hooks/useMapRoute';
 import { useDriverPosition } from '../../stores/driverPosition';
 

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { hasEnded } from '../../../../../domain/booking';
-import { LoadingState, Screen } from '../../../../components';
-import type { ScreenProps } from '../../../../navigation/stack';
-import { useBooking } from '../../../../stores/bookings';
+import { hasEnded } from '@domain/booking/booking';
+import { LoadingState, Screen } from '@/components';
+import type { ScreenProps } from '@/navigation/stack';
+import { useBooking } from '@/modules/booking';
 import { BookAgainButton } from '../../components/BookAgainButton/BookAgainButton';
 import { toServicePicker } from '../../navigation/routes';
 import { RideBooked } from './RideBooked';

@@ -1,23 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../../../../domain/account/profile';
-import type { Ride } from '../../../../../domain/booking';
-import { rideCancellation } from '../../../../../domain/cancellation';
-import { SECOND } from '../../../../../domain/time';
-import {
-  Button,
-  ConfirmSheet,
-  Icon,
-  Row,
-  Text,
-  Touchable,
-  type IconName,
-} from '../../../../components';
-import { callNumber } from '../../../../helpers/links';
-import { useServices } from '../../../../providers/services';
-import { useNow } from '../../../../services/useNow';
-import { useStacked } from '../../../../theme';
-import { SafetySheet } from '../../../booking/components/SafetySheet/SafetySheet';
+import { formatPhone } from '@domain/account/profile';
+import type { Ride } from '@domain/booking/booking';
+import { rideCancellation } from '@domain/booking/cancellation';
+import { SECOND } from '@domain/shared/time';
+import { Button, ConfirmSheet, Icon, Row, Text, Touchable, type IconName } from '@/components';
+import { callNumber } from '@/components/links';
+import { useServices } from '@/services/services';
+import { useNow } from '@/services/useNow';
+import { useStacked } from '@/theme';
+import { SafetySheet } from '@/modules/booking';
 import { CancelRideSheet } from '../../components/CancelRideSheet/CancelRideSheet';
 import { driverPosition } from '../../stores/driverPosition';
 import { useStyles } from './styles';

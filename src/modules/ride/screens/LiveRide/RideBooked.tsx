@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { Button, EmptyState, Screen } from '../../../../components';
-import { PaymentNotice } from '../../../../screens/payment/PaymentNotice';
+import type { Ride } from '@domain/booking/booking';
+import { Button, EmptyState, Screen } from '@/components';
+import { PaymentNotice } from '@/modules/payment';
 import { CancelRideSheet } from '../../components/CancelRideSheet/CancelRideSheet';
 import { crewOf } from '../../crew';
 import { RideSummary } from './RideSummary';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { Button, EmptyState, Screen } from '../../../../components';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import type { Ride } from '@domain/booking/booking';
+import { Button, EmptyState, Screen } from '@/components';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useEndingWords } from '../../hooks/useEndingWords';
 import { RideSummary } from './RideSummary';
 

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { TripMap } from '../../../../map/TripMap';
-import type { MapInsets, MapMarker, MapVehicle } from '../../../../map/types';
+import type { Ride } from '@domain/booking/booking';
+import { TripMap } from '@/map/TripMap';
+import type { MapInsets, MapMarker, MapVehicle } from '@/map/types';
 import { useMapRoute } from '../../hooks/useMapRoute';
 import { onDriverPosition } from '../../stores/driverPosition';
 

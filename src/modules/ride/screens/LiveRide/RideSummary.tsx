@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ride } from '../../../../../domain/booking';
-import { MINUTE } from '../../../../../domain/time';
-import { Card, Divider, LabelValue, StopsTimeline, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useNow } from '../../../../services/useNow';
+import type { Ride } from '@domain/booking/booking';
+import { MINUTE } from '@domain/shared/time';
+import { Card, Divider, LabelValue, StopsTimeline, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useNow } from '@/services/useNow';
 
 export function RideSummary({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation(['ride', 'common']);

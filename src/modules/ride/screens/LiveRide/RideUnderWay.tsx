@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Ride } from '../../../../../domain/booking';
-import { IconButton, MapSheet, MapTop, Row } from '../../../../components';
-import { useMapRoom } from '../../../../helpers/useMapRoom';
-import { useServices } from '../../../../providers/services';
+import type { Ride } from '@domain/booking/booking';
+import { IconButton, MapSheet, MapTop, Row } from '@/components';
+import { useMapRoom } from '@/map/useMapRoom';
+import { useServices } from '@/services/services';
 import { followDriver } from '../../stores/driverPosition';
 import { mapScreen } from '../styles';
 import { DriverCard, Plate } from './DriverCard';

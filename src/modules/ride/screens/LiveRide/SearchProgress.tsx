@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SEARCH_MS } from '../../../../../domain/dispatch';
-import { SECOND } from '../../../../../domain/time';
-import { Column, ProgressBar, Text } from '../../../../components';
-import { useNow } from '../../../../services/useNow';
+import { SEARCH_MS } from '@domain/ride/dispatch';
+import { SECOND } from '@domain/shared/time';
+import { Column, ProgressBar, Text } from '@/components';
+import { useNow } from '@/services/useNow';
 
 export function SearchProgress({ startedAt }: { startedAt: number }): ReactElement {
   const { t } = useTranslation('ride');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Ride } from '../../../../../domain/booking';
-import { Text } from '../../../../components';
-import { useAnnouncement } from '../../../../helpers/useAnnouncement';
+import type { Ride } from '@domain/booking/booking';
+import { Text } from '@/components';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { crewOf } from '../../crew';
 import { Eta } from './Eta';
 import { useStyles } from './styles';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Point } from '../../../../../domain/geometry';
-import { Button, IconButton, Screen, Text } from '../../../../components';
-import { refusalText } from '../../../../i18n/errors';
-import { TripMap } from '../../../../map/TripMap';
-import type { ScreenProps } from '../../../../navigation/stack';
-import { SavePlaceSheet } from '../../../../screens/favourites/SavePlaceSheet';
+import type { Point } from '@domain/shared/geometry';
+import { Button, IconButton, Screen, Text } from '@/components';
+import { refusalText } from '@/i18n/errors';
+import { TripMap } from '@/map/TripMap';
+import type { ScreenProps } from '@/navigation/stack';
+import { SavePlaceSheet } from '@/modules/favourites';
 import { useChoosePlace } from '../../hooks/useChoosePlace';
 import { useHere, useNamedPoint } from '../../hooks/useNamedPoint';
 import { useDraft } from '../../stores/draft';

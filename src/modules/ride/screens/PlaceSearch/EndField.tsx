@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_SEARCH_LENGTH } from '../../../../../domain/commands/ride';
-import { IconButton, TextField, type TextFieldHandle } from '../../../../components';
-import { refusalText } from '../../../../i18n/errors';
+import { MAX_SEARCH_LENGTH } from '@domain/commands/ride';
+import { IconButton, TextField, type TextFieldHandle } from '@/components';
+import { refusalText } from '@/i18n/errors';
 import type { ChosenPlace, End } from '../../stores/draft';
 
 interface Props {

@@ -1,16 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FoundPlace } from '../../../../../domain/places';
-import {
-  Column,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Screen,
-  TextScaleCap,
-} from '../../../../components';
-import type { ScreenProps } from '../../../../navigation/stack';
-import { HEADER_TEXT_SCALE } from '../../../../theme';
+import type { FoundPlace } from '@domain/shared/places';
+import { Column, IconButton, ListGroup, ListRow, Screen, TextScaleCap } from '@/components';
+import type { ScreenProps } from '@/navigation/stack';
+import { HEADER_TEXT_SCALE } from '@/theme';
 import {
   FavouriteChips,
   RecentPlaces,

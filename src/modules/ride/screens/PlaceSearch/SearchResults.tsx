@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Point } from '../../../../../domain/geometry';
-import type { FoundPlace } from '../../../../../domain/places';
-import { Banner, EmptyState, LoadingState } from '../../../../components';
+import type { Point } from '@domain/shared/geometry';
+import type { FoundPlace } from '@domain/shared/places';
+import { Banner, EmptyState, LoadingState } from '@/components';
 import { PlaceList } from '../../components/PlaceList/PlaceList';
 import type { PlaceSearch } from './usePlaceSearch';
 

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
-import type { Point } from '../../../../../domain/geometry';
-import type { FoundPlace } from '../../../../../domain/places';
-import { SECOND } from '../../../../../domain/time';
-import { searchOnDevice } from '../../../../../geo/device';
-import { useLanguage } from '../../../../helpers/useLanguage';
-import { useServices } from '../../../../providers/services';
-import { call } from '../../../../services/commands';
+import type { Point } from '@domain/shared/geometry';
+import type { FoundPlace } from '@domain/shared/places';
+import { SECOND } from '@domain/shared/time';
+import { searchOnDevice } from '@geo/device';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useServices } from '@/services/services';
+import { call } from '@/services/commands';
 
 const DEBOUNCE_MS = 300;
 const PATIENCE_MS = 6 * SECOND;

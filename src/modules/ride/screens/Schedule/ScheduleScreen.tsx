@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MIN_AHEAD_MS, scheduleProblem } from '../../../../../domain/schedule';
+import { MIN_AHEAD_MS, scheduleProblem } from '@domain/ride/schedule';
 import {
   dayOf,
   HALF_HOUR,
@@ -9,7 +9,7 @@ import {
   SECOND,
   startOfDay,
   stepsOn,
-} from '../../../../../domain/time';
+} from '@domain/shared/time';
 import {
   Button,
   FieldError,
@@ -19,13 +19,13 @@ import {
   Screen,
   Text,
   TextScaleCap,
-} from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { refusalText } from '../../../../i18n/errors';
-import type { ScreenProps } from '../../../../navigation/stack';
-import { useNow } from '../../../../services/useNow';
-import { HEADER_TEXT_SCALE } from '../../../../theme';
-import { DayTimePicker } from '../../../booking/components/DayTimePicker/DayTimePicker';
+} from '@/components';
+import { useFormat } from '@/i18n/format';
+import { refusalText } from '@/i18n/errors';
+import type { ScreenProps } from '@/navigation/stack';
+import { useNow } from '@/services/useNow';
+import { HEADER_TEXT_SCALE } from '@/theme';
+import { DayTimePicker } from '@/modules/booking';
 import { useDraft } from '../../stores/draft';
 
 const STEP = 5 * MINUTE;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_NOTE_LENGTH } from '../../../../../domain/commands/ride';
-import { Button, Sheet, TextField } from '../../../../components';
+import { MAX_NOTE_LENGTH } from '@domain/commands/ride';
+import { Button, Sheet, TextField } from '@/components';
 import { useDraft } from '../../stores/draft';
 
 export function NoteSheet({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UnreachableOption } from '../../../../../domain/quote';
-import { ListGroup, ListRow } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
+import type { UnreachableOption } from '@domain/ride/quote';
+import { ListGroup, ListRow } from '@/components';
+import { useFormat } from '@/i18n/format';
 import { useDraft } from '../../stores/draft';
 
 /** Moves the trip's ends to the quays nearby, which brings it within reach of a vessel. */

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CANCEL_FEE_ORE } from '../../../../../domain/cancellation';
-import type { PricedOption } from '../../../../../domain/quote';
-import { ListGroup, ListRow, Sheet, StopsTimeline, Text } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { FareBreakdown } from '../../../booking/components/FareBreakdown/FareBreakdown';
+import { CANCEL_FEE_ORE } from '@domain/booking/cancellation';
+import type { PricedOption } from '@domain/ride/quote';
+import { ListGroup, ListRow, Sheet, StopsTimeline, Text } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { FareBreakdown } from '@/modules/booking';
 import { useDraft } from '../../stores/draft';
 import { NoteSheet } from './NoteSheet';
 

@@ -2,23 +2,12 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Card,
-  IconButton,
-  ListGroup,
-  ListRow,
-  MapSheet,
-  MapTop,
-  Row,
-  Text,
-} from '../../../../components';
-import { useMapRoom } from '../../../../helpers/useMapRoom';
-import { TripMap } from '../../../../map/TripMap';
-import { CardRow } from '../../../../screens/payment/CardRow';
-import { useCardChoice } from '../../../../screens/payment/cards';
-import { PaymentNotice } from '../../../../screens/payment/PaymentNotice';
-import { useBookings } from '../../../../stores/bookings';
-import { useStacked } from '../../../../theme';
+import { Card, IconButton, ListGroup, ListRow, MapSheet, MapTop, Row, Text } from '@/components';
+import { useMapRoom } from '@/map/useMapRoom';
+import { TripMap } from '@/map/TripMap';
+import { CardRow, useCardChoice, PaymentNotice } from '@/modules/payment';
+import { useBookings } from '@/modules/booking';
+import { useStacked } from '@/theme';
 import { useMapRoute } from '../../hooks/useMapRoute';
 import { clearDraft, useDraft, type ChosenPlace } from '../../stores/draft';
 import { mapScreen } from '../styles';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PricedOption, RideOption } from '../../../../../domain/quote';
-import { Icon, OptionCard, Row, Text, VehicleDrawing } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { refusalText } from '../../../../i18n/errors';
+import type { PricedOption, RideOption } from '@domain/ride/quote';
+import { Icon, OptionCard, Row, Text, VehicleDrawing } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { refusalText } from '@/i18n/errors';
 
 interface Props {
   option: RideOption;

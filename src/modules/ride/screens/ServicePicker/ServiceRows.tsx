@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ErrorCode } from '../../../../../domain/errors';
-import type { RideCode } from '../../../../../domain/fleet';
-import { Banner, LoadingState } from '../../../../components';
-import { errorText } from '../../../../i18n/errors';
-import { useOnline } from '../../../../stores/connection';
+import type { ErrorCode } from '@domain/errors';
+import type { RideCode } from '@domain/booking/fleet';
+import { Banner, LoadingState } from '@/components';
+import { errorText } from '@/i18n/errors';
+import { useOnline } from '@/services/connectionStore';
 import { useDraft } from '../../stores/draft';
 import { QuayOffer } from './QuayOffer';
 import { styles } from './styles';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MINUTE } from '../../../../../domain/time';
-import { ListGroup, ListRow, Segmented } from '../../../../components';
-import { useFormat } from '../../../../helpers/format';
-import { useNow } from '../../../../services/useNow';
+import { MINUTE } from '@domain/shared/time';
+import { ListGroup, ListRow, Segmented } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useNow } from '@/services/useNow';
 import { useDraft } from '../../stores/draft';
 
 interface Props {

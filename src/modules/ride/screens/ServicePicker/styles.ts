@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../../../theme';
+import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   trip: { flex: 1, justifyContent: 'center', gap: 0, paddingVertical: spacing.xs },

@@ -1,16 +1,16 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Refusal } from '../../../../../domain/errors';
-import type { Stop } from '../../../../../domain/places';
-import type { RideOption } from '../../../../../domain/quote';
-import { SECOND } from '../../../../../domain/time';
-import { useServices } from '../../../../providers/services';
-import { call } from '../../../../services/commands';
+import type { CommandError } from '@domain/errors';
+import type { Stop } from '@domain/shared/places';
+import type { RideOption } from '@domain/ride/quote';
+import { SECOND } from '@domain/shared/time';
+import { useServices } from '@/services/services';
+import { call } from '@/services/commands';
 
 const PATIENCE_MS = 15 * SECOND;
 /** Drivers move, so their ETAs are asked for again. */
 const REFRESH_MS = 30 * SECOND;
 
-export type Quote = UseQueryResult<RideOption[], Refusal>;
+export type Quote = UseQueryResult<RideOption[], CommandError>;
 
 export function useQuote(pickup: Stop, dropoff: Stop, inView: boolean): Quote {
   const { firebase } = useServices();

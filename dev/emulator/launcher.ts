@@ -1,0 +1,138 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
+import { SetupError } from '../../scripts/command';
+import { buildDevFunctions } from '../../scripts/functions/dev';
+import { fromRoot } from '../../scripts/root';
+import { ADMIN_ENV, configureCli, FUNCTIONS_FOLDER, portsFor, type EmulatorName } from './config';
+import { PORTS, PROJECT_ID, urlOf } from './ports';
+import { requireFreePorts, requireProgram } from './prerequisites';
+
+export interface EmulatorOptions {
+  only: readonly EmulatorName[];
+  /** Accounts and documents are read from this folder at the start, and saved to it at the end. */
+  dataDir?: string;
+  /**
+   * Runs calls side by side, at the price of a cold start and a process for every function.
+   * Without it, all functions take turns in one process, which a debugger can attach to.
+   */
+  parallel?: boolean;
+  /** Rebuilds and reloads the functions when their source changes. */
+  watch?: boolean;
+  /** Hides the operator's extracts from the functions, so that tests get the same answers anywhere. */
+  withoutAreas?: boolean;
+  /** Gets the functions' logs and the emulators' warnings. */
+  onOutput?(line: string): void;
+}
+
+export interface Emulators {
+  /** Settles when they have ended, for whatever reason. */
+  ended: Promise<unknown>;
+  stop(): Promise<void>;
+}
+
+const READY_LINE = 'All emulators ready';
+/** The functions' own logs start with `>`, and the emulators' warnings with `⚠`. */
+const NOTEWORTHY_LINE = /^(>|⚠|Error)/;
+const ROUTINE_LINE =
+  /verification passed|Debugger|inspector|drop support for Java|"node" version|signal: SIGINT/;
+
+export async function checkEmulatorsCanStart(only: readonly EmulatorName[]): Promise<void> {
+  requireProgram('firebase', 'Install it with `npm install -g firebase-tools@14`.');
+  requireProgram('java', 'Install Java 17 or later, which the Firestore emulator runs on.');
+  await requireFreePorts(portsFor(only));
+}
+
+/** Starts the emulators and points this process's firebase-admin at them. They end when it does. */
+export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
+  await checkEmulatorsCanStart(options.only);
+
+  const workDir = mkdtempSync(path.join(tmpdir(), 'fjordvei-'));
+  const stopWatching = await buildFunctions(workDir, options);
+  const supervisor = fork(
+    fromRoot('dev/emulator/supervisor.cjs'),
+    [workDir, ...startArguments(options)],
+    {
+      env: configureCli(workDir),
+      execArgv: [],
+      detached: true,
+      stdio: ['ignore', 'pipe', 'ignore', 'ipc'],
+    },
+  );
+  const ended = once(supervisor, 'exit').finally(stopWatching);
+
+  await untilReady(supervisor.stdout!, options.onOutput);
+  supervisor.send({
+    processIds: await emulatorProcessIds(),
+    saveArguments: saveArguments(options),
+  });
+  Object.assign(process.env, ADMIN_ENV);
+  return {
+    ended,
+    async stop() {
+      if (supervisor.connected) supervisor.disconnect();
+      await ended;
+    },
+  };
+}
+
+async function buildFunctions(
+  workDir: string,
+  { only, watch, withoutAreas }: EmulatorOptions,
+): Promise<(() => Promise<void>) | undefined> {
+  if (!only.includes('functions')) return undefined;
+  try {
+    return await buildDevFunctions(path.join(workDir, FUNCTIONS_FOLDER), { watch, withoutAreas });
+  } catch (error) {
+    rmSync(workDir, { recursive: true });
+    throw error;
+  }
+}
+
+function startArguments({ only, dataDir, parallel }: EmulatorOptions): string[] {
+  const args = ['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')];
+  if (!parallel) args.push('--inspect-functions', String(PORTS.inspector));
+  if (dataDir && existsSync(path.join(dataDir, 'firebase-export-metadata.json'))) {
+    args.push('--import', dataDir);
+  }
+  return args;
+}
+
+function saveArguments({ dataDir }: EmulatorOptions): string[] | undefined {
+  return dataDir ? ['emulators:export', dataDir, '--project', PROJECT_ID, '--force'] : undefined;
+}
+
+function untilReady(
+  output: NodeJS.ReadableStream,
+  onOutput: EmulatorOptions['onOutput'],
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const startUp: string[] = [];
+    let ready = false;
+    createInterface({ input: output })
+      .on('line', coloured => {
+        const line = stripVTControlCharacters(coloured);
+        if (ready) {
+          if (NOTEWORTHY_LINE.test(line) && !ROUTINE_LINE.test(line)) onOutput?.(line);
+          return;
+        }
+        startUp.push(line);
+        ready = line.includes(READY_LINE);
+        if (ready) resolve();
+      })
+      .on('close', () => {
+        const cause = startUp.find(line => line.startsWith('Error:')) ?? startUp.join('\n');
+        reject(new SetupError(`The Firebase emulators did not start. ${cause}`));
+      });
+  });
+}
+
+async function emulatorProcessIds(): Promise<number[]> {
+  const response = await fetch(`${urlOf('hub')}/emulators`);
+  const running = (await response.json()) as Record<string, { pid?: number }>;
+  return Object.values(running).flatMap(({ pid }) => (pid ? [pid] : []));
+}

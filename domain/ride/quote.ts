@@ -1,0 +1,37 @@
+import type { Fare } from '../booking/fare';
+import type { RideCode } from '../booking/fleet';
+import type { Stop } from '../shared/places';
+
+interface OptionBase {
+  serviceCode: RideCode;
+  capacity: number;
+}
+
+export interface PricedOption extends OptionBase {
+  available: true;
+  fare: Fare;
+  /** For a vessel, the named quays. */
+  pickup: Stop;
+  dropoff: Stop;
+  distanceM: number;
+  durationS: number;
+  /** Encoded. */
+  path: string;
+  estimated: boolean;
+  /** The nearest free driver's time to the pickup, or null with none near. */
+  etaS: number | null;
+}
+
+export interface NearbyQuay {
+  quay: Stop;
+  distanceM: number;
+}
+
+export interface UnreachableOption extends OptionBase {
+  available: false;
+  reason: 'not_by_water' | 'not_by_road';
+  /** Quays within 2 km that would make the trip possible, for the ends that need one. */
+  instead: { pickup: NearbyQuay | null; dropoff: NearbyQuay | null } | null;
+}
+
+export type RideOption = PricedOption | UnreachableOption;

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { ErrorState, LoadingState, OfflineState } from '..';
+import { useOnline } from '@/services/connectionStore';
+import { retryLists, useLists, type ListName } from '@/services/lists';
+
+/** Stands in for a list that has never reached this device. */
+export function UnloadedList({ list }: { list: ListName }): ReactElement {
+  const online = useOnline();
+  const unheard = useLists(state => state.unheard[list]);
+  if (!online) return <OfflineState />;
+  return unheard ? <ErrorState onRetry={retryLists} /> : <LoadingState />;
+}

@@ -1,6 +1,0 @@
-import { formats, type Format } from '../../domain/format';
-import { useLanguage } from './useLanguage';
-
-export function useFormat(): Format {
-  return formats[useLanguage()];
-}

@@ -1,0 +1,3 @@
+export { AuthFlow } from './navigation/AuthFlow';
+export { signOut } from './queries';
+export { useSession, useSignIn } from './store';

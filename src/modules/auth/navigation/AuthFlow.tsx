@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useSignIn } from '../store';
+import { NewcomerScreen } from '../screens/NewcomerScreen';
+import { OpeningScreen } from '../screens/OpeningScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
+import { AuthStack } from './authStack';
+
+/** Every screen before Home. The sign-in's status decides which of them exist. */
+export function AuthFlow(): ReactElement {
+  const status = useSignIn(state => state.status);
+  return (
+    <AuthStack.Navigator screenOptions={{ headerShown: false }}>
+      {status === 'signedOut' ? (
+        <>
+          <AuthStack.Screen name="SignIn" component={SignInScreen} />
+          <AuthStack.Screen name="SignUp" component={SignUpScreen} />
+          <AuthStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </>
+      ) : status === 'unverified' ? (
+        <AuthStack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+      ) : status === 'newcomer' ? (
+        <AuthStack.Screen name="Newcomer" component={NewcomerScreen} />
+      ) : (
+        <AuthStack.Screen name="Opening" component={OpeningScreen} />
+      )}
+    </AuthStack.Navigator>
+  );
+}

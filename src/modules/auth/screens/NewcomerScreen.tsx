@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { contactSchema } from '@domain/account/profile';
+import { Button, Column, HeroScreen, Wordmark } from '@/components';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useServices } from '@/services/services';
+import { nameFromProvider } from '../queries';
+import { useCommand } from '@/services/useCommand';
+import { Failure } from '@/components/Failure/Failure';
+import { NameField, PhoneField } from '@/components/FormField/fields';
+import { OtherAccountButton } from './OtherAccountButton';
+
+export function NewcomerScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const { firebase } = useServices();
+  const language = useLanguage();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(contactSchema),
+    defaultValues: { name: nameFromProvider(firebase), phone: '' },
+  });
+  const create = useCommand('createAccount');
+  const submit = handleSubmit(contact => create.mutate({ ...contact, language }));
+
+  return (
+    <HeroScreen
+      top={<Wordmark onHero />}
+      title={t('newcomer.title')}
+      subtitle={t('newcomer.subtitle')}
+    >
+      <NameField control={control} name="name" onSubmitEditing={() => setFocus('phone')} />
+      <PhoneField control={control} name="phone" onSubmitEditing={() => submit()} />
+      <Column gap="sm">
+        <Failure error={create.error} />
+        <Button
+          label={t('newcomer.submit')}
+          busy={create.isPending || create.isSuccess}
+          onPress={submit}
+        />
+        <OtherAccountButton />
+      </Column>
+    </HeroScreen>
+  );
+}

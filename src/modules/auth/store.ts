@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { userSchema } from '@domain/account/user';
+import { createUserStore } from '@/services/userStore';
+
+interface SignIn {
+  /**
+   * Between `signedOut` and `signedIn` lie `unverified` (the emailed link has not been opened),
+   * `opening` (the User has not arrived yet) and `newcomer` (no name and phone number given yet).
+   */
+  status: 'starting' | 'signedOut' | 'unverified' | 'opening' | 'newcomer' | 'signedIn';
+  uid: string | null;
+}
+
+export const useSignIn = create<SignIn>(() => ({ status: 'starting', uid: null }));
+
+export const useSession = createUserStore(
+  'session',
+  {
+    version: 1,
+    schema: z.object({
+      user: userSchema.nullable(),
+      /** Profile edits that `user` already shows, and that the server has not confirmed. */
+      unsent: userSchema.partial().nullable(),
+      mode: z.enum(['rider', 'driver']),
+    }),
+  },
+  { user: null, unsent: null, mode: 'rider' },
+);
+
+/** Kept on the device, so that a restart sends no second link. */
+export const useVerificationMail = createUserStore(
+  'verification',
+  { version: 1, schema: z.object({ sent: z.boolean() }) },
+  { sent: false },
+);

@@ -1,0 +1,2 @@
+export { followPushes, keepWithdrawingTokens } from './push';
+export { followNotices, keepShowingNotices, type Message } from './store';

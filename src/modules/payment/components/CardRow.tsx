@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Fill, Icon, Row, Sheet, Text, Touchable } from '@/components';
+import { useStacked } from '@/theme';
+import { Failure } from '@/components/Failure/Failure';
+import { CardOptions } from './CardOptions';
+import { cardName, useAddCard, type CardChoice } from '../hooks/cards';
+import { useStyles } from './styles';
+
+/** Shows the card that a booking will use, and changes or adds one without leaving the screen. */
+export function CardRow({ card, onChoose }: CardChoice): ReactElement {
+  const { t } = useTranslation('payment');
+  const styles = useStyles();
+  const tight = useStacked();
+  const [choosing, setChoosing] = useState(false);
+  const add = useAddCard(onChoose);
+
+  if (!card) {
+    return (
+      <>
+        <Failure error={add.error} />
+        <Button
+          variant="outlined"
+          icon="card-outline"
+          label={t('add')}
+          busy={add.isPending}
+          onPress={add.mutate}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Touchable
+        label={t('changeNamed', { card: cardName(card) })}
+        onPress={() => setChoosing(true)}
+        style={styles.cardRow}
+      >
+        <Row>
+          {!tight && <Icon name="card-outline" />}
+          <Fill>
+            <Row wrap spread>
+              <Text variant="strong">{cardName(card)}</Text>
+              <Text variant="strong" tone="primary">
+                {t('change')}
+              </Text>
+            </Row>
+          </Fill>
+        </Row>
+      </Touchable>
+      <Sheet visible={choosing} title={t('choose')} onClose={() => setChoosing(false)}>
+        <CardOptions
+          card={card}
+          onChoose={chosen => {
+            onChoose(chosen);
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

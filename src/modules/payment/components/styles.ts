@@ -1,0 +1,11 @@
+import { makeStyles, radii, spacing } from '@/theme';
+
+export const useStyles = makeStyles(({ colours }) => ({
+  cardRow: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colours.well,
+  },
+}));

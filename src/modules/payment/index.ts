@@ -1,0 +1,6 @@
+export { CardOptions } from './components/CardOptions';
+export { CardRow } from './components/CardRow';
+export { PaymentNotice } from './components/PaymentNotice';
+export { type CardChoice, useCardChoice } from './hooks/cards';
+export { paymentScreens } from './navigation/paymentScreens';
+export { followCards } from './store';

@@ -1,0 +1,3 @@
+export { profileScreens } from './navigation/profileScreens';
+export { ProfileScreen } from './screens/ProfileScreen';
+export { sendProfileEdits } from './store';

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ConfirmSheet } from '@/components';
+import { useServices } from '@/services/services';
+import { signOut, useSession } from '@/modules/auth';
+import { useFavouriteStore } from '@/modules/favourites';
+
+interface Props {
+  onJob: boolean;
+  onClose: () => void;
+}
+
+export function SignOutSheet({ onJob, onClose }: Props): ReactElement {
+  const { t } = useTranslation('profile');
+  const { firebase } = useServices();
+  const unsentFavourites = useFavouriteStore(state => state.outbox.length > 0);
+  const unsentProfile = useSession(state => state.unsent !== null);
+  const leaving = useMutation({ mutationFn: () => signOut(firebase) });
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('signOut.title')}
+      message={t(onJob ? 'onJob' : 'signOut.message')}
+      confirmLabel={t('signOut.action')}
+      disabled={onJob}
+      busy={leaving.isPending}
+      onConfirm={leaving.mutate}
+      onClose={onClose}
+    >
+      {(unsentFavourites || unsentProfile) && (
+        <Banner status="warning" title={t('signOut.unsent')} />
+      )}
+    </ConfirmSheet>
+  );
+}

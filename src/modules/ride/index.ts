@@ -1,0 +1,9 @@
+export { BookAgainButton } from './components/BookAgainButton/BookAgainButton';
+export { CancelRideSheet } from './components/CancelRideSheet/CancelRideSheet';
+export { crewOf } from './crew';
+export { useEndingWords } from './hooks/useEndingWords';
+export { useMapRoute } from './hooks/useMapRoute';
+export { RidesTab } from './navigation/RidesTab';
+export { rideScreens } from './navigation/rideScreens';
+export { toServicePicker } from './navigation/routes';
+export { useFollowRides } from './navigation/useFollowRides';

@@ -1,0 +1,5 @@
+export { tripScreens } from './navigation/tripScreens';
+export { RatingRow } from './screens/RatingRow';
+export { ReceiptRow } from './screens/ReceiptRow';
+export { TripsScreen } from './screens/TripsScreen';
+export { followRecentTrips } from './store';

@@ -1,8 +1,0 @@
-import { doc, getDocFromServer } from 'firebase/firestore';
-import { ratingSchema, type Rating } from '../../domain/account/rating';
-import type { FirebaseClient } from './firebase';
-
-export async function fetchRating({ db }: FirebaseClient, bookingId: string): Promise<Rating> {
-  const snapshot = await getDocFromServer(doc(db, 'ratings', bookingId));
-  return ratingSchema.parse(snapshot.data());
-}
