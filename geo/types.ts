@@ -27,7 +27,14 @@ export interface Gazetteer {
   harboursNear(point: Point, withinM: number): Stop[];
 }
 
+export const ROAD_SERVICES = ['taxi', 'limo'] as const;
+export type RoadService = (typeof ROAD_SERVICES)[number];
+
 export interface RoadOptions {
+  /** A taxi may also use what is open only to taxis. A limo is an ordinary car, the default. */
+  service?: RoadService;
+  /** Epoch milliseconds, now by default. Roads closed for the season on that day are avoided. */
+  departureTime?: number;
   /** The points are a moving car's positions, which may be on a motorway or in a tunnel. */
   underWay?: boolean;
 }

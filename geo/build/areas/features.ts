@@ -23,7 +23,15 @@ export interface Restriction {
   members: Member[];
 }
 
+/** A municipality. `runs` are its member ways, unjoined, as far as the extracts have them. */
+export interface Boundary {
+  type: 'boundary';
+  tags: Tags;
+  runs: Run[];
+}
+
 export type Feature =
+  | Boundary
   | { type: 'node'; tags: Tags; node: number }
   | { type: 'multipolygon'; tags: Tags; runs: Run[]; holes: Run[] }
   | Way
@@ -81,13 +89,19 @@ export function* readFeatures(
         .filter(({ type, role }) => type === 'way' && roles.includes(role))
         .flatMap(({ ref }) => memberRuns.get(ref)!);
     const runs = runsOf('outer', '');
-    if (tags.type !== 'multipolygon') yield { type: 'restriction', tags, members };
+    if (isMunicipality(tags)) yield { type: 'boundary', tags, runs: runs.concat(runsOf('inner')) };
+    else if (tags.type !== 'multipolygon') yield { type: 'restriction', tags, members };
     else if (runs.length > 0) yield { type: 'multipolygon', tags, runs, holes: runsOf('inner') };
   }
 }
 
-function isWanted({ type = '' }: Tags): boolean {
-  return ['multipolygon', 'restriction', 'restriction:motorcar'].includes(type);
+function isWanted(tags: Tags): boolean {
+  const types = ['multipolygon', 'restriction', 'restriction:motorcar'];
+  return types.includes(tags.type ?? '') || isMunicipality(tags);
+}
+
+function isMunicipality(tags: Tags): boolean {
+  return tags.boundary === 'administrative' && tags.admin_level === '7';
 }
 
 /** Some tools shorten a way where they cut it. Two such copies differ, and both are needed. */

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import type { Point } from '@domain/shared/geometry';
 import { areaFiles } from '../../storage/areaFiles';
 import { writeArrays } from '../../storage/arrayFiles';
+import { measureDirectoryBytes } from '../../storage/directorySize';
 import { writeJson } from '../../storage/jsonFiles';
 import { lazy } from '../../lazy';
 import type { Area, MapManifest } from '../../mapPack';
@@ -12,7 +13,7 @@ import { openTerrain } from '../../routing/mesh/terrain';
 import { afloat } from '../../routing/mesh/water';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
-import { bytesIn, megabytes } from '../size';
+import { megabytes } from '../size';
 import { Coverage } from './coverage';
 import { openExtracts, type Extract } from './extracts';
 import { readFeatures } from './features';
@@ -80,7 +81,7 @@ function addAreas(extracts: Extract[], border: Border, context: BuildContext): A
   const { tiles, bytes } = drawAreas(map, places, areas, context);
   report(`  Map: ${tiles} tiles`);
   report(
-    `  They add ${megabytes(bytes)} to the app and ${megabytes(bytesIn(files.dir))} to the functions`,
+    `  They add ${megabytes(bytes)} to the app and ${megabytes(measureDirectoryBytes(files.dir))} to the functions`,
   );
   return areas;
 }
