@@ -12,4 +12,5 @@ export const {
   search: searchOnDevice,
   locate: locateOnDevice,
   sightsNear,
+  translatePlace,
 } = createDirectory({ border: () => border, places: () => places });

@@ -1,10 +1,18 @@
 import { distanceM, type Point } from '@domain/shared/geometry';
 import type { Language } from '@domain/shared/language';
-import type { FoundPlace, LocatedPoint, PlaceKind, Stop } from '@domain/shared/places';
+import {
+  isLabelOf,
+  type FoundPlace,
+  type ListedPlace,
+  type LocatedPoint,
+  type PlaceKind,
+  type Stop,
+} from '@domain/shared/places';
 import { lazy } from '../lazy';
 import { searchAddressParts } from '../search/addressParts';
 import { mergeMatches } from '../search/merge';
 import type { Match } from '../search/ranking';
+import { toSearchResults } from '../search/results';
 import { createSearch } from '../search/search';
 import type { Gazetteer, SearchOptions } from '../types';
 import { isInside, type Border } from './border';
@@ -23,6 +31,9 @@ const AT_PLACE_M: Partial<Record<PlaceKind, number>> = {
 const NEAR_ADDRESS_M = 500;
 /** Further than this from every place, a point is called by its coordinates. */
 const NEAR_PLACE_M = 40_000;
+/** Up to this distance, a point is taken to be in the municipality of the place it is named after. */
+const SAME_MUNICIPALITY_M = 5000;
+const DISTRICT_KINDS: PlaceKind[] = ['district', 'village', 'town', 'airport'];
 const NEAR: Record<Language, string> = { nb: 'Nær', en: 'Near' };
 /** A sight closer than this is a walk, and no trip. */
 const WALK_M = 500;
@@ -31,7 +42,12 @@ export interface Sight extends FoundPlace {
   line: string;
 }
 
+type StoredPlace = Stop & Pick<ListedPlace, 'labels'>;
+
 export interface Directory extends Gazetteer {
+  nameDistrict(point: Point): string;
+  /** `stored` with its label in `language`. An address or a typed label stays as it is. */
+  translatePlace<Stored extends StoredPlace>(stored: Stored, language: Language): Stored;
   /** The sights that have a line, nearest first. */
   sightsNear(point: Point, language: Language, limit: number): Sight[];
 }
@@ -62,7 +78,7 @@ export function createDirectory(sources: Sources): Directory {
     let matches = searchAllSources(text, options);
     if (local && matches.length === 0)
       matches = searchAddressParts(searchAllSources, text, options);
-    return matches.map(({ row }) => toFoundPlace(row, options.language));
+    return toSearchResults(searchAllSources, text, matches, options);
   }
 
   function locate(point: Point, language: Language = 'en'): LocatedPoint {
@@ -76,8 +92,32 @@ export function createDirectory(sources: Sources): Directory {
     const named = at ?? around[0];
     if (!named)
       return { label: `${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`, inNorway: inside };
-    const { label } = toFoundPlace(named.place, language);
-    return { label: at ? label : `${NEAR[language]} ${label}`, inNorway: inside };
+    const { label, municipality } = toFoundPlace(named.place, language);
+    return {
+      label: at ? label : `${NEAR[language]} ${label}`,
+      ...(named.awayM <= SAME_MUNICIPALITY_M ? { municipality } : {}),
+      inNorway: inside,
+    };
+  }
+
+  function translatePlace<Stored extends StoredPlace>(stored: Stored, language: Language): Stored {
+    if (stored.labels) return { ...stored, label: stored.labels[language] };
+    for (const { name, nameEn, lat, lng } of places()) {
+      if (!nameEn || lat !== stored.lat || lng !== stored.lng) continue;
+      const [source, target] = language === 'en' ? [name, nameEn] : [nameEn, name];
+      if (isLabelOf(stored.label, source)) {
+        return { ...stored, label: target + stored.label.slice(source.length) };
+      }
+    }
+    return stored;
+  }
+
+  function nameDistrict(point: Point): string {
+    const districts = places().filter(
+      ({ kind, foreign }) => !foreign && DISTRICT_KINDS.includes(kind),
+    );
+    const { name, kind, municipality } = nearestFirst(districts, point, Infinity)[0]!.place;
+    return kind === 'district' ? `${name}, ${municipality}` : name;
   }
 
   function harboursNear(point: Point, withinM: number): Stop[] {
@@ -97,7 +137,7 @@ export function createDirectory(sources: Sources): Directory {
       .map(({ place }) => ({ ...toFoundPlace(place, language), line: place.line![language] }));
   }
 
-  return { search, locate, inNorway, harboursNear, sightsNear };
+  return { search, locate, inNorway, nameDistrict, harboursNear, sightsNear, translatePlace };
 }
 
 function nearestFirst(places: Place[], point: Point, withinM: number) {

@@ -2,12 +2,11 @@ import { join } from 'node:path';
 import { areaFiles } from '../storage/areaFiles';
 import { readArrays } from '../storage/arrayFiles';
 import { readJson } from '../storage/jsonFiles';
-import type { Gazetteer } from '../types';
-import { createDirectory } from './directory';
+import { createDirectory, type Directory } from './directory';
 import { createLocalPlaces, type HouseArrays, type LocalPlaces } from './local';
 
 /** Reads nothing until it is asked, and for `inNorway` only the border. */
-export function openGazetteer(packDir: string, local?: LocalPlaces): Gazetteer {
+export function openGazetteer(packDir: string, local?: LocalPlaces): Directory {
   return createDirectory({
     border: () => readJson(join(packDir, 'server/border.json')),
     places: () => readJson(join(packDir, 'server/places.json')),

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { distanceM } from '@domain/shared/geometry';
+import { summarizeSearch } from '@domain/shared/places';
 import { packOf } from '../../test/osm/pack';
 import { Sketch } from '../../test/osm/sketch';
 
@@ -45,7 +46,7 @@ inland.node([0, 500], { leisure: 'marina', name: 'Tjernet marina' });
 
 const { geo } = packOf(oslo.toPbf(), inland.toPbf());
 const near = oslo.at([0, 0]);
-const labels = text => geo.search(text, { near }).map(({ label }) => label);
+const labels = text => summarizeSearch(geo.search(text, { near })).places.map(({ label }) => label);
 
 describe('search', () => {
   it.each([

@@ -30,5 +30,6 @@ export function toFoundPlace(place: Place, language: Language = 'en'): FoundPlac
     lat: place.lat,
     lng: place.lng,
     inNorway: !place.foreign,
+    ...(place.nameEn ? { labels: { nb: place.name, en: place.nameEn } } : {}),
   };
 }

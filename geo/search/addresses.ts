@@ -33,18 +33,27 @@ export function createAddressSearch<Street extends Numbered>(
     if (searchedWords(text).length === 0) return [];
     const ranking = createRanking<Place>(limit, near);
     for (const search of [searchNamed, searchStreets]) {
-      for (const { row, cost } of search(text, { near, limit })) ranking.offer(row, cost);
+      for (const { row, cost, type } of search(text, { near, limit }))
+        ranking.offer(row, cost, type);
     }
 
     for (const reading of houseReadings(text).slice(0, MOST_READINGS)) {
-      for (const { row, cost } of searchStreets(reading.street, { near, limit: STREETS_TRIED })) {
+      for (const { row, cost, type } of searchStreets(reading.street, {
+        near,
+        limit: STREETS_TRIED,
+      })) {
         const costs = row.numbers.split(' ').map(number => houseCost(reading.number, number));
         costs.forEach((extra, position) => {
           if (extra === Infinity) return;
           const inOrder = (position - costs.indexOf(extra)) * NEXT_HOUSE;
-          ranking.offer(addressOn(row, position), cost + extra + inOrder);
+          ranking.offer(
+            addressOn(row, position),
+            cost + extra + inOrder,
+            extra === COST.exact ? type : 'partial',
+          );
         });
-        if (Math.min(...costs) > COST.otherEntrance) ranking.offer(row, cost + COST.noSuchHouse);
+        if (Math.min(...costs) > COST.otherEntrance)
+          ranking.offer(row, cost + COST.noSuchHouse, 'street');
       }
     }
     return ranking.best;

@@ -1,4 +1,5 @@
 import { distanceM, type Point } from '@domain/shared/geometry';
+import type { MatchType } from '@domain/shared/places';
 import type { Place } from '../places/place';
 
 /** Within about this distance, one place is as near as another. */
@@ -8,6 +9,7 @@ export interface Match<Row> {
   row: Row;
   /** How far the typed text is from the name: see `COST`. */
   cost: number;
+  type: MatchType;
   pull: number;
 }
 
@@ -23,22 +25,22 @@ function getRankingWeight(place: Place, near: Point | undefined): number {
 
 export interface Ranking<Row> {
   best: Match<Row>[];
-  offer(row: Row, cost: number): void;
+  offer(row: Row, cost: number, type: MatchType): void;
 }
 
 /** Keeps the best few of the rows offered, each at its lowest cost. */
 export function createRanking<Row extends Place>(limit: number, near?: Point): Ranking<Row> {
   const best: Match<Row>[] = [];
 
-  function offer(row: Row, cost: number) {
+  function offer(row: Row, cost: number, type: MatchType) {
     const last = best[limit - 1];
     if (last && cost > last.cost) return;
-    const match = { row, cost, pull: getRankingWeight(row, near) };
+    const match = { row, cost, type, pull: getRankingWeight(row, near) };
     if (last && byRank(match, last) >= 0) return;
 
     const earlier = best.find(other => other.row === row);
-    if (earlier) earlier.cost = Math.min(earlier.cost, cost);
-    else best.push(match);
+    if (!earlier) best.push(match);
+    else if (cost < earlier.cost) Object.assign(earlier, match);
     best.sort(byRank).splice(limit);
   }
 

@@ -70,8 +70,10 @@ function collect<Row extends Place>(
 
   for (const id of rarestMeanings(typed, entriesWith)) {
     for (const entry of entriesWith[id]!) {
-      const cost = costOf(entry, typed);
-      if (cost < Infinity) ranking.offer(entry.row, cost + extraCost);
+      const score = scoreEntry(entry, typed);
+      if (!score) continue;
+      const isExact = score.isExact && extraCost < COST.typo;
+      ranking.offer(entry.row, score.cost + extraCost, isExact ? 'exact' : 'partial');
     }
   }
 }
@@ -91,8 +93,12 @@ function cheapest(ids: number[], costs: Uint8Array): number {
   return least;
 }
 
-/** Infinity unless every typed word fits, and one is in the name or spells out a context word. */
-function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord[]): number {
+/** Null unless every typed word fits, and one is in the name or spells out a context word. */
+function scoreEntry(
+  { row, words, context, isAlias }: Entry<Place>,
+  typed: TypedWord[],
+): { cost: number; isExact: boolean } | null {
+  let hasInexactWord = false;
   let total = 0;
   let takenBits = 0;
   let takenCount = 0;
@@ -110,11 +116,13 @@ function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord
       inName = costs[words[at]!]!;
       position = at;
     }
-    if (Math.min(inName, outsideName) >= COST.none) return Infinity;
+    if (Math.min(inName, outsideName) >= COST.none) return null;
+    hasInexactWord ||= Math.min(inName, outsideName) >= COST.halfTyped;
 
     // "troms" is the start of Tromsø before it is the county.
     if (inName <= outsideName || (takenCount === 0 && inName === COST.halfTyped)) {
       total += inName;
+      hasInexactWord ||= inName >= COST.halfTyped;
       takenBits |= 1 << position;
       takenCount++;
     } else {
@@ -122,10 +130,12 @@ function costOf({ row, words, context, isAlias }: Entry<Place>, typed: TypedWord
     }
   }
 
-  if (takenCount === 0) total += namesContext ? COST.unnamed : Infinity;
+  if (takenCount === 0 && !namesContext) return null;
+  if (takenCount === 0) total += COST.unnamed;
   else if (takenCount < words.length) total += COST.wordsLeft;
   // While a name is being typed, size alone decides: "gard" is Gardermoen.
   const isBeingTyped = total >= COST.halfTyped && total < COST.typo;
   if (isAlias && !isBeingTyped) total += COST.alias;
-  return row.foreign ? total + COST.foreign : total;
+  if (row.foreign) total += COST.foreign;
+  return { cost: total, isExact: !hasInexactWord && takenCount === words.length };
 }
