@@ -1,3 +1,26 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { FileStore } = require('metro-cache');
 
-module.exports = getDefaultConfig(__dirname);
+// React Native's transformer leaves the project's Babel config and plugins out of the cache key.
+const cacheVersion = createHash('sha1')
+  .update(readFileSync(path.join(__dirname, 'babel.config.js')))
+  .update(require('react-native-worklets/package.json').version)
+  .digest('hex');
+
+const escapedRoot = __dirname.replace(/[^\w/]/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  cacheStores: [new FileStore({ root: path.join(__dirname, '.cache/metro') })],
+  cacheVersion,
+  resolver: {
+    // Generated output, which Metro would otherwise crawl and watch.
+    blockList: [new RegExp(`^${escapedRoot}/(\\.cache|\\.dev-data|dist|test-results)/`)],
+  },
+  transformer: {
+    // The default is an absolute path, which would tie the cache to one checkout.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
+});

@@ -6,7 +6,7 @@ export const HOST = '127.0.0.1';
 /** The emulators accept any key. */
 export const FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'emulator' };
 
-// Bundlers replace this expression with its value, so it has to stay spelled out.
+// In the browser, the page supplies `process.env`.
 const offset = Number(process.env.FJORDVEI_PORT_OFFSET ?? 0);
 if (!Number.isInteger(offset) || offset < 0 || offset > 20_000) {
   throw new Error('FJORDVEI_PORT_OFFSET must be a whole number from 0 to 20000, such as 100.');

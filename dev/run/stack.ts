@@ -58,8 +58,8 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
       running.push(await startFleet());
     }
     if (app) {
-      onProgress?.('Starting the app');
-      running.push(await serveApp(app));
+      onProgress?.('Compiling the app, which takes a few minutes the first time');
+      running.push(await serveApp(app, onProgress));
     }
     return { ended: emulators.ended, stop };
   } catch (error) {

@@ -1,7 +1,4 @@
-/// <reference types="vite/client" />
-import { Map, setWorkerCount, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
-import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
-import 'maplibre-gl/dist/maplibre-gl.css';
+import type { Map, StyleSpecification } from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
@@ -17,9 +14,9 @@ import type { MapOverlay, MapViewProps } from '@/services/mapPort';
 import { useDevice } from '../../standIns/device';
 import { BrowserPin, MapContext } from './BrowserPin';
 import { onLongPress } from './longPress';
+import { maplibre } from './maplibre';
 
-setWorkerUrl(workerUrl);
-setWorkerCount(1);
+maplibre.setWorkerCount(1);
 
 export function BrowserMapView({
   ref,
@@ -37,7 +34,7 @@ export function BrowserMapView({
 
   useLayoutEffect(() => {
     if (!container.current) return;
-    const created = new Map({
+    const created = new maplibre.Map({
       container: container.current,
       center: toLngLat(start.centre),
       zoom: start.zoom,

@@ -1,7 +1,8 @@
-import { Marker, type Map } from 'maplibre-gl';
+import type { Map } from 'maplibre-gl';
 import { createContext, useContext, useLayoutEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapPinProps } from '@/services/mapPort';
+import { maplibre } from './maplibre';
 
 export const MapContext = createContext<Map | null>(null);
 
@@ -11,7 +12,7 @@ export function BrowserPin({ point: { lat, lng }, onPress, children }: MapPinPro
   const [marker] = useState(() => {
     const element = document.createElement('div');
     element.style.pointerEvents = 'none';
-    return new Marker({ element, subpixelPositioning: true });
+    return new maplibre.Marker({ element, subpixelPositioning: true });
   });
 
   useLayoutEffect(() => {

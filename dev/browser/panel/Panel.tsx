@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 import { urlOf } from '../../emulator/ports';
 import type { Controls } from '../../controls';
 import { DeviceControls } from './DeviceControls';
-import './panel.css';
 import { ServerControls } from './ServerControls';
 
 /** page.css has the same width. */

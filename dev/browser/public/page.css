@@ -1,18 +1,18 @@
 @font-face {
   font-family: Inter-Regular;
-  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+  src: url('/fonts/Inter-Regular.ttf');
 }
 @font-face {
   font-family: Inter-SemiBold;
-  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+  src: url('/fonts/Inter-SemiBold.ttf');
 }
 @font-face {
   font-family: Inter-Bold;
-  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+  src: url('/fonts/Inter-Bold.ttf');
 }
 @font-face {
   font-family: Ionicons;
-  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+  src: url('/fonts/Ionicons.ttf');
 }
 
 body {
