@@ -2,14 +2,14 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { SECOND } from '@domain/shared/time';
 import type { Services } from '../../functions/core/services';
-import type { Trigger } from '../../functions/core/subject';
+import type { Trigger } from '../../functions/core/module';
 import { defineFunctions } from '../../functions/firebase/define';
-import { platformServices } from '../../functions/firebase/platform';
-import { jobsIn } from '../../functions/jobs/job';
+import { createPlatformServices } from '../../functions/firebase/platform';
+import { getJobCollection } from '../../functions/jobs/job';
 import { sweep } from '../../functions/jobs/runner';
-import { smtpMailer } from '../../functions/mail/mailer';
+import { createSmtpMailer } from '../../functions/mail/smtp';
 import { validationTriggers } from '../../functions/operator';
-import { triggers } from '../../functions/subjects';
+import { registry } from '../../functions/registry';
 import { HOST, PORTS, REGION } from '../emulator/ports';
 import { paymentStandIn } from './paymentStandIn';
 import { recordingPushSender, SAMPLE_SELLER, storedClock, storedPaymentBook } from './standIns';
@@ -20,26 +20,27 @@ const JOB_WAIT_TIMEOUT_MS = 20 * SECOND;
 // With this set, Google's libraries believe that they are in the cloud and call its metadata server.
 delete process.env.K_SERVICE;
 
-const platform = platformServices();
+const platform = createPlatformServices();
 const { db } = platform;
 const standIns = {
   push: recordingPushSender(db),
-  mailer: smtpMailer({
+  mailer: createSmtpMailer({
     url: `smtp://${HOST}:${PORTS.smtp}`,
     from: 'Fjordvei <post@fjordvei.example>',
   }),
   seller: SAMPLE_SELLER,
+  operatorEmail: 'operator@example.com',
   // The poller finds due jobs by itself.
-  waker: { wake: async () => {} },
+  scheduler: { wake: async () => {} },
 };
 
 async function services(): Promise<Services> {
   const [clock, book] = await Promise.all([storedClock(db), storedPaymentBook(db)]);
-  return { ...platform, ...standIns, clock, payments: paymentStandIn(book) };
+  return { ...platform, ...standIns, registry, clock, payments: paymentStandIn(book) };
 }
 
 async function anyJobRunning({ clock }: Services): Promise<boolean> {
-  return !(await jobsIn(db).where('leasedUntil', '>', clock.now()).limit(1).get()).empty;
+  return !(await getJobCollection(db).where('leasedUntil', '>', clock.now()).limit(1).get()).empty;
 }
 
 /** Production retries a failed trigger. The emulator kills the worker, with its calls in flight. */
@@ -54,13 +55,13 @@ function addRetry({ collection, run }: Trigger): Trigger {
 }
 
 // validationListener.ts replaces the validation triggers.
-const emulatedTriggers = triggers
+const emulatedTriggers = Object.entries(registry.triggers)
   .filter(([name]) => !(name in validationTriggers))
   .map(([name, trigger]): [string, Trigger] => [name, addRetry(trigger)]);
 
 const region = REGION;
 module.exports = {
-  ...defineFunctions({ region, services }, emulatedTriggers),
+  ...defineFunctions({ region, services }, Object.fromEntries(emulatedTriggers)),
 
   sweepJobs: onRequest({ region }, async (_request, response) => {
     await sweep(await services());

@@ -1,5 +1,5 @@
 import { CommandError } from '@domain/errors';
-import type { Card, PaymentService } from '../../functions/payments/paymentService';
+import type { Card, PaymentService } from '../../functions/core/paymentService';
 import {
   DECLINED_LAST4,
   type PaymentAction,

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Firestore } from 'firebase-admin/firestore';
-import { jobsIn } from '../../functions/jobs/job';
+import { getJobCollection } from '../../functions/jobs/job';
 import { sweepJobs } from './runDueJobs';
 import { storedClock } from './standIns';
 
@@ -8,7 +8,8 @@ const POLL_INTERVAL_MS = 1000;
 
 async function anyJobDue(db: Firestore): Promise<boolean> {
   const clock = await storedClock(db);
-  return !(await jobsIn(db).where('dueAt', '<=', clock.now()).limit(1).select().get()).empty;
+  return !(await getJobCollection(db).where('dueAt', '<=', clock.now()).limit(1).select().get())
+    .empty;
 }
 
 /**

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Seller } from '@domain/account/receipt';
 import { alreadyExists } from '../../functions/core/documents';
 import type { Clock } from '../../functions/core/services';
-import type { PushSender } from '../../functions/notifications/pushSender';
+import type { PushSender } from '../../functions/core/pushSender';
 import {
   DEV_CLOCK,
   DEV_PAYMENT_CALLS,

@@ -1,24 +1,22 @@
 import { z } from 'zod';
-import { idSchema } from '../shared/fields';
+import { RENTAL_NOTICE_EVENTS } from '../rental/booking';
+import { RIDE_NOTICE_EVENTS } from '../ride/booking';
+import { createOpenEnum, idSchema } from '../shared/fields';
 import { instantSchema } from '../shared/time';
 
+export const BOOKING_NOTICE_EVENTS = ['cancelled', 'needs_card', 'receipt_sent'] as const;
+
 export const noticeEventSchema = z.enum([
-  'accepted',
-  'arrived',
-  'cancelled',
-  'no_driver',
-  'needs_card',
-  'receipt_sent',
-  'new_rental',
-  'delayed',
-  'overdue',
+  ...BOOKING_NOTICE_EVENTS,
+  ...RIDE_NOTICE_EVENTS,
+  ...RENTAL_NOTICE_EVENTS,
 ]);
 export type NoticeEvent = z.infer<typeof noticeEventSchema>;
 
 /** `users/{uid}/notices/{id}`: an event that waits to be shown. The app deletes it once it has been. */
 export const noticeSchema = z.object({
   id: z.string(),
-  event: noticeEventSchema,
+  event: createOpenEnum(noticeEventSchema.options),
   bookingId: idSchema,
   title: z.string(),
   body: z.string(),
@@ -27,7 +25,5 @@ export const noticeSchema = z.object({
 export type Notice = z.infer<typeof noticeSchema>;
 
 /** `users/{uid}/pushTokens/{the token, URI-encoded}` */
-export interface PushToken {
-  token: string;
-  updatedAt: number;
-}
+export const pushTokenSchema = z.object({ token: z.string(), updatedAt: z.number() });
+export type PushToken = z.infer<typeof pushTokenSchema>;

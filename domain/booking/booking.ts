@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { fareLineSchema } from './fare';
 import { idSchema, oreSchema } from '../shared/fields';
 import { rentalCodeSchema, rideCodeSchema, serviceTypeSchema, vehicleSchema } from './fleet';
-import { offerSchema } from '../ride/offer';
+import { cancelReasonSchema } from './cancellation';
+import { rideFields } from '../ride/booking';
 import { stopSchema } from '../shared/places';
 import { rentalFields } from '../rental/booking';
 import { instantSchema } from '../shared/time';
@@ -27,8 +28,17 @@ export const ENDED_STATES = [
 const stateSchema = z.enum([...OPEN_STATES, ...ENDED_STATES]);
 export type BookingState = z.infer<typeof stateSchema>;
 
+/** A rental's host counts as its driver. */
+export const PARTIES = ['rider', 'driver'] as const;
+export type Party = (typeof PARTIES)[number];
+
 /** Rider and driver see each other only through these. The phone goes an hour after the end. */
 const partySchema = z.object({ name: z.string(), phone: z.string().nullable() });
+
+export const cardSummarySchema = z.object({ brand: z.string(), last4: z.string() });
+
+/** Rides and rentals together, for one rider. */
+export const MAX_OPEN_BOOKINGS = 20;
 
 const sharedFields = {
   id: idSchema,
@@ -45,6 +55,8 @@ const sharedFields = {
   /** They add up to `finalOre` once that is set, and to `quoteOre` before. */
   fareLines: z.array(fareLineSchema),
   paymentMethodId: idSchema,
+  /** The card last authorised, or null where that was not recorded. */
+  card: cardSummarySchema.nullable().default(null),
   /** The vendor's id of the hold for the price. Empty while `requested`. */
   paymentIntentId: z.string(),
   /** `needs_card`: a hold could not be renewed. `due`: the rider must settle `dueOre`. */
@@ -57,9 +69,10 @@ const sharedFields = {
   rider: partySchema,
   /** A null rating shows as "New". */
   driver: partySchema.extend({ photoUrl: z.string(), rating: z.number().nullable() }).nullable(),
-  vehicle: vehicleSchema.omit({ id: true, driverId: true, active: true }).nullable(),
-  /** A code that the app translates. */
-  cancelReason: z.string().nullable(),
+  vehicle: vehicleSchema
+    .omit({ id: true, driverId: true, active: true, features: true })
+    .nullable(),
+  cancelReason: cancelReasonSchema.nullable(),
   receiptStatus: z.enum(['queued', 'sent', 'failed']).nullable(),
   /** The stars are stored only in `ratings/{id}`, because the driver can read the booking. */
   isRated: z.boolean(),
@@ -68,42 +81,11 @@ const sharedFields = {
   endedAt: instantSchema.nullable(),
 };
 
-const rideSchema = z.object({
+export const rideSchema = z.object({
   ...sharedFields,
+  ...rideFields,
   kind: z.literal('ride'),
   serviceCode: rideCodeSchema,
-  dropoff: stopSchema,
-  scheduledFor: instantSchema.nullable(),
-  rentalHours: z.null(),
-  stationId: z.null(),
-  note: z.string(),
-  /** The quoted route, as an encoded path. */
-  path: z.string(),
-  estimated: z.boolean(),
-  search: z
-    .object({
-      startedAt: instantSchema,
-      askedDriverIds: z.array(idSchema),
-      /** The offer that awaits an answer. */
-      offer: offerSchema.pick({ id: true, driverId: true, expiresAt: true }).nullish(),
-    })
-    .nullable(),
-  /** The driver's way to the pickup, frozen at acceptance. */
-  approach: z
-    .object({
-      acceptedAt: instantSchema,
-      etaAt: instantSchema,
-      path: z.string(),
-      estimated: z.boolean(),
-    })
-    .nullable(),
-  /** When the driver was first seen at the pickup. */
-  reachedPickupAt: instantSchema.nullable(),
-  startedAt: instantSchema.nullable(),
-  /** Why the final fare is not the quote. */
-  fareChange: z
-    .object({ reason: z.enum(['longer', 'shorter', 'lowest_price']), distanceM: z.int() })
-    .nullable(),
 });
 
 export const rentalSchema = z.object({
@@ -123,6 +105,10 @@ export type Rental = z.infer<typeof rentalSchema>;
 
 export function hasEnded({ state }: Pick<Booking, 'state'>): boolean {
   return ENDED_STATES.some(ended => ended === state);
+}
+
+export function hasJustEnded(before: Booking, after: Booking): boolean {
+  return hasEnded(after) && !hasEnded(before);
 }
 
 /** A ride from the start of its search until it ends. */

@@ -1,68 +1,14 @@
-import { hasEnded, type Ride } from './booking';
-import { MINUTE } from '../shared/time';
+import type { z } from 'zod';
+import { RENTAL_CANCEL_REASONS } from '../rental/booking';
+import { RIDE_CANCEL_REASONS } from '../ride/booking';
+import { createOpenEnum } from '../shared/fields';
 
 export const CANCEL_FEE_ORE = 5000;
-const FREE_AFTER_ACCEPT_MS = 2 * MINUTE;
-const LATE_MS = 5 * MINUTE;
-const SILENT_BEFORE_PICKUP_MS = 10 * MINUTE;
-const SILENT_IN_PROGRESS_MS = 30 * MINUTE;
 
-/** The `cancelReason` of a booking that neither rider nor driver cancelled. */
-export type AutomaticCancelReason = 'card_failed' | 'driver_silent' | 'operator';
-
-export type CancelGround =
-  | 'not_accepted'
-  | 'just_accepted'
-  | 'driver_late'
-  | 'driver_silent'
-  | 'driver_not_at_pickup'
-  /** The only ground with a fee. */
-  | 'driver_committed';
-
-export type Cancellation =
-  { allowed: false } | { allowed: true; feeOre: number; ground: CancelGround };
-
-type RideSoFar = Pick<
-  Ride,
-  'state' | 'approach' | 'scheduledFor' | 'reachedPickupAt' | 'startedAt'
->;
-
-/** The driver's last sign of life: a position, or a step of the ride. */
-export function lastHeardAt(ride: RideSoFar, positionAt: number | null, now: number): number {
-  // The driver's app dates its own positions, so one from the future proves nothing.
-  const credible = positionAt !== null && positionAt <= now + MINUTE;
-  return Math.max(
-    credible ? positionAt : 0,
-    ride.approach?.acceptedAt ?? 0,
-    ride.reachedPickupAt ?? 0,
-    ride.startedAt ?? 0,
-  );
-}
-
-function groundFor(ride: RideSoFar, positionAt: number | null, now: number): CancelGround | null {
-  const { state, approach, reachedPickupAt } = ride;
-  if (hasEnded(ride) || state === 'requested') return null;
-  if (!approach) return 'not_accepted';
-
-  const claimsArrival = state === 'arrived' || state === 'in_progress';
-  if (claimsArrival && reachedPickupAt === null) return 'driver_not_at_pickup';
-
-  const silence = now - lastHeardAt(ride, positionAt, now);
-  if (state === 'in_progress') return silence >= SILENT_IN_PROGRESS_MS ? 'driver_silent' : null;
-  if (silence >= SILENT_BEFORE_PICKUP_MS) return 'driver_silent';
-  if (now - approach.acceptedAt <= FREE_AFTER_ACCEPT_MS) return 'just_accepted';
-
-  const promisedAt = Math.max(approach.etaAt, ride.scheduledFor ?? 0);
-  return (reachedPickupAt ?? now) - promisedAt > LATE_MS ? 'driver_late' : 'driver_committed';
-}
-
-/** Whether the rider can cancel now. `positionAt` is the time of the driver's last position. */
-export function rideCancellation(
-  ride: RideSoFar,
-  positionAt: number | null,
-  now: number,
-): Cancellation {
-  const ground = groundFor(ride, positionAt, now);
-  if (!ground) return { allowed: false };
-  return { allowed: true, ground, feeOre: ground === 'driver_committed' ? CANCEL_FEE_ORE : 0 };
-}
+export const cancelReasonSchema = createOpenEnum([
+  ...RIDE_CANCEL_REASONS,
+  ...RENTAL_CANCEL_REASONS,
+  'card_failed',
+  'operator',
+]);
+export type CancelReason = z.infer<typeof cancelReasonSchema>;

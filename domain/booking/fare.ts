@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { createOpenEnum } from '../shared/fields';
 import type { ServiceType } from './fleet';
 
 export const fareLineSchema = z.object({
-  kind: z.enum([
+  kind: createOpenEnum([
     'base',
     'distance',
     'time',

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 import { idSchema, oreSchema } from '../shared/fields';
-import { pointSchema } from '../shared/geometry';
-import { instantSchema } from '../shared/time';
 
 export const RIDE_CODES = ['taxi', 'limo', 'boat', 'yacht'] as const;
 export const RENTAL_CODES = ['boat_rental', 'yacht_rental', 'bike_rental'] as const;
@@ -11,6 +9,12 @@ export const serviceCodeSchema = z.enum([...RIDE_CODES, ...RENTAL_CODES]);
 export type RideCode = z.infer<typeof rideCodeSchema>;
 export type RentalCode = z.infer<typeof rentalCodeSchema>;
 export type ServiceCode = z.infer<typeof serviceCodeSchema>;
+
+const WATER_CODES: readonly ServiceCode[] = ['boat', 'yacht', 'boat_rental', 'yacht_rental'];
+
+export function isOnWater(serviceCode: ServiceCode): boolean {
+  return WATER_CODES.includes(serviceCode);
+}
 
 /** `serviceTypes/{code}`, typed by the operator. Prices include VAT. */
 export const serviceTypeSchema = z.object({
@@ -30,6 +34,10 @@ export const serviceTypeSchema = z.object({
 });
 export type ServiceType = z.infer<typeof serviceTypeSchema>;
 
+export const VEHICLE_FEATURES = ['child_seat', 'wheelchair', 'pet'] as const;
+export const vehicleFeatureSchema = z.enum(VEHICLE_FEATURES);
+export type VehicleFeature = z.infer<typeof vehicleFeatureSchema>;
+
 /** `vehicles/{id}`, typed by the operator. A rental vehicle's `driverId` is its host. */
 export const vehicleSchema = z.object({
   id: idSchema,
@@ -40,6 +48,7 @@ export const vehicleSchema = z.object({
   plateOrName: z.string().trim().min(1),
   seats: z.int().min(1),
   photoUrl: z.string().trim().default(''),
+  features: z.array(vehicleFeatureSchema).default([]),
   electric: z.boolean().default(false),
   active: z.boolean().default(true),
   stationId: idSchema.nullable().default(null),
@@ -47,15 +56,3 @@ export const vehicleSchema = z.object({
   horsepower: z.number().min(0).nullable().default(null),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
-
-/** `driverStatus/{uid}`, written by the driver. `updatedAt` is when the position was measured. */
-export const driverStatusSchema = pointSchema.extend({
-  driverId: idSchema,
-  online: z.boolean(),
-  vehicleId: idSchema,
-  serviceCode: rideCodeSchema,
-  geohash: z.string(),
-  heading: z.number().min(0).max(360),
-  updatedAt: instantSchema,
-});
-export type DriverStatus = z.infer<typeof driverStatusSchema>;

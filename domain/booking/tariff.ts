@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calculateRideFare } from './fare';
-import { rideCodeSchema, serviceTypeSchema } from './fleet';
+import { isOnWater, rideCodeSchema, serviceTypeSchema } from './fleet';
 
 const REFERENCE_RIDE = { distanceM: 10_000, durationS: 900 };
 /** A lower price for the reference ride, or for one rental hour, was typed in kroner or left at 0. */
@@ -13,18 +13,18 @@ export const tariffSchema = serviceTypeSchema
     const addIssue = (field: string, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
     const isRide = rideCodeSchema.safeParse(tariff.code).success;
-    const isOnWater = /^(boat|yacht)/.test(tariff.code);
+    const onWater = isOnWater(tariff.code);
     const expectedKind = isRide ? 'ride' : 'rental';
 
     if (tariff.code !== tariff.id) return addIssue('code', "must equal the document's id");
     if (tariff.kind !== expectedKind) addIssue('kind', `must be ${expectedKind}`);
-    if (isRide && tariff.waterOnly !== isOnWater) addIssue('waterOnly', `must be ${isOnWater}`);
+    if (isRide && tariff.waterOnly !== onWater) addIssue('waterOnly', `must be ${onWater}`);
     if (tariff.vatPercent > 0 && tariff.vatPercent < 1) addIssue('vatPercent', 'write 12% as 12');
 
     const priceOre = isRide
       ? calculateRideFare(tariff, REFERENCE_RIDE).totalOre
       : tariff.perHourOre;
-    if (priceOre < MIN_PRICE_ORE[isOnWater ? 'water' : 'land']) {
+    if (priceOre < MIN_PRICE_ORE[onWater ? 'water' : 'land']) {
       addIssue(isRide ? 'perKmOre' : 'perHourOre', 'too low. Amounts are in øre, so 58 kr is 5800');
     }
   });

@@ -26,6 +26,7 @@ const FARE_LINES: Record<FareLine['kind'], Record<Language, string>> = {
   hours: { en: 'Rental', nb: 'Leie' },
   late_hours: { en: 'Late return', nb: 'Sen levering' },
   deposit_kept: { en: 'Kept from deposit', nb: 'Trukket fra depositum' },
+  unknown: { en: 'Other', nb: 'Annet' },
 };
 
 export function serviceName(code: ServiceCode, language: Language): string {
@@ -35,7 +36,7 @@ export function serviceName(code: ServiceCode, language: Language): string {
 export function fareLineLabel({ kind, quantity }: FareLine, language: Language): string {
   const label = FARE_LINES[kind][language];
   const format = formats[language];
-  if (quantity === undefined) return label;
+  if (quantity === undefined || kind === 'unknown') return label;
   if (kind === 'distance') return `${label}, ${format.distance(quantity)}`;
   return `${label}, ${format.duration(kind === 'time' ? quantity : quantity * 3600)}`;
 }

@@ -1,9 +1,15 @@
 import type { z } from 'zod';
 import { accountCommands } from './account';
+import { bookingCommands } from './booking';
 import { rentalCommands } from './rental';
 import { rideCommands } from './ride';
 
-export const commands = { ...rideCommands, ...rentalCommands, ...accountCommands };
+export const commands = {
+  ...bookingCommands,
+  ...rideCommands,
+  ...rentalCommands,
+  ...accountCommands,
+};
 
 type Commands = typeof commands;
 export type CommandName = keyof Commands;
@@ -12,6 +18,12 @@ export type CommandInput<Name extends CommandName> = z.input<Commands[Name]['inp
 /** What the server's handler gets. */
 export type CommandRequest<Name extends CommandName> = z.output<Commands[Name]['input']>;
 export type CommandResult<Name extends CommandName> = Exclude<Commands[Name]['result'], undefined>;
+
+/** The payload of the `api` callable. */
+export interface ApiRequest<Name extends CommandName> {
+  name: Name;
+  input: CommandInput<Name>;
+}
 
 /** Every reply carries the server's time, by which the app corrects a wrong device clock. */
 export interface Reply<Result> {

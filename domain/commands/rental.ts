@@ -5,7 +5,7 @@ import { depositKeptSchema, HOST_CANCEL_REASONS, typedCodeSchema } from '../rent
 import { declarationSchema } from '../rental/licence';
 import { daySchema, instantSchema } from '../shared/time';
 import { command } from './define';
-import type { Moved } from './ride';
+import type { TransitionResult } from './booking';
 
 const booking = z.object({ bookingId: idSchema });
 /** Any number passes here, so that the rental rules can say what is wrong with it. */
@@ -15,7 +15,7 @@ export const rentalCommands = {
   rentalAvailability: command<{ vehicles: Listing[] }>()(
     z.object({ stationId: idSchema, day: daySchema }),
   ),
-  confirmRental: command<Moved>()(
+  confirmRental: command<TransitionResult>()(
     booking.extend({
       stationId: idSchema,
       vehicleId: idSchema,
@@ -27,13 +27,13 @@ export const rentalCommands = {
       seenDepositOre: oreSchema,
     }),
   ),
-  cancelRental: command<Moved>()(booking.extend({ seenFeeOre: oreSchema })),
+  cancelRental: command<TransitionResult>()(booking.extend({ seenFeeOre: oreSchema })),
   /** `hours` is the new length in all, so a repeat adds nothing. The booked tariff applies. */
   extendRental: command()(booking.extend({ hours })),
   /** For a rider whose vehicle is overdue with the previous renter. */
   swapRentalVehicle: command()(booking.extend({ vehicleId: idSchema })),
 
-  handOverRental: command<Moved>()(
+  handOverRental: command<TransitionResult>()(
     booking.extend({
       proof: z.union([
         z.object({ code: typedCodeSchema }),
@@ -42,9 +42,11 @@ export const rentalCommands = {
       licenceChecked: z.boolean(),
     }),
   ),
-  takeBackRental: command<Moved>()(
+  takeBackRental: command<TransitionResult>()(
     booking.extend({ lateHours: z.int().min(0), depositKept: depositKeptSchema.nullable() }),
   ),
-  markNoShow: command<Moved>()(booking),
-  cancelHosting: command<Moved>()(booking.extend({ reason: z.enum(HOST_CANCEL_REASONS) })),
+  markNoShow: command<TransitionResult>()(booking),
+  cancelHosting: command<TransitionResult>()(
+    booking.extend({ reason: z.enum(HOST_CANCEL_REASONS) }),
+  ),
 };

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { BookingState } from '../booking/booking';
 import { idSchema, oreSchema } from '../shared/fields';
 import { rideCodeSchema } from '../booking/fleet';
 import { pointSchema } from '../shared/geometry';
@@ -7,17 +6,13 @@ import { languageSchema } from '../shared/language';
 import { stopSchema, type FoundPlace, type LocatedPoint } from '../shared/places';
 import type { RideOption } from '../ride/quote';
 import { instantSchema } from '../shared/time';
+import { DRIVER_CANCEL_REASONS } from '../ride/booking';
+import type { TransitionResult } from './booking';
 import { command } from './define';
 
 export const MAX_SEARCH_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_TRACK_POINTS = 10_000;
-export const DRIVER_CANCEL_REASONS = [
-  'rider_absent',
-  'vehicle_problem',
-  'conditions',
-  'other',
-] as const;
 
 const booking = z.object({ bookingId: idSchema });
 const trip = z.object({ pickup: stopSchema, dropoff: stopSchema });
@@ -27,13 +22,7 @@ const atPickup = booking.extend({
   confirmedFar: z.boolean().default(false),
 });
 
-export interface Moved {
-  state: BookingState;
-}
-
 export const rideCommands = {
-  /** Does nothing. Its reply, like every other, carries the server's time. */
-  ping: command()(z.object({})),
   searchPlaces: command<{ places: FoundPlace[] }>()(
     z.object({
       text: z.string().max(MAX_SEARCH_LENGTH),
@@ -43,7 +32,7 @@ export const rideCommands = {
   ),
   locatePoint: command<LocatedPoint>()(z.object({ point: pointSchema, language: languageSchema })),
   quoteRide: command<{ options: RideOption[] }>()(trip),
-  confirmRide: command<Moved>()(
+  confirmRide: command<TransitionResult>()(
     trip.extend({
       bookingId: idSchema,
       serviceCode: rideCodeSchema,
@@ -53,19 +42,17 @@ export const rideCommands = {
       seenPriceOre: oreSchema,
     }),
   ),
-  cancelRide: command<Moved>()(booking.extend({ seenFeeOre: oreSchema })),
-  /** Settles a payment due, or replaces a card whose hold could not be renewed. */
-  payWithCard: command()(booking.extend({ paymentMethodId: idSchema })),
+  cancelRide: command<TransitionResult>()(booking.extend({ seenFeeOre: oreSchema })),
 
-  acceptOffer: command<Moved>()(z.object({ offerId: idSchema })),
+  acceptOffer: command<TransitionResult>()(z.object({ offerId: idSchema })),
   declineOffer: command()(z.object({ offerId: idSchema })),
-  markOnTheWay: command<Moved>()(booking),
-  markArrived: command<Moved>()(atPickup),
-  startTrip: command<Moved>()(atPickup),
-  completeTrip: command<Moved>()(
+  markOnTheWay: command<TransitionResult>()(booking),
+  markArrived: command<TransitionResult>()(atPickup),
+  startTrip: command<TransitionResult>()(atPickup),
+  completeTrip: command<TransitionResult>()(
     booking.extend({
       track: z.array(pointSchema.extend({ at: instantSchema })).max(MAX_TRACK_POINTS),
     }),
   ),
-  cancelJob: command<Moved>()(booking.extend({ reason: z.enum(DRIVER_CANCEL_REASONS) })),
+  cancelJob: command<TransitionResult>()(booking.extend({ reason: z.enum(DRIVER_CANCEL_REASONS) })),
 };

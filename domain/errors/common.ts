@@ -7,6 +7,8 @@ export type CommonErrorCode =
   | 'invalid_input'
   | 'rate_limited'
   | 'wrong_state'
+  | 'request_conflict'
+  | 'too_many_bookings'
   | 'service_inactive'
   | 'price_changed'
   | 'fee_changed'

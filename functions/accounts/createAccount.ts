@@ -2,11 +2,11 @@ import type { CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
 import type { User } from '@domain/account/user';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
-import { findLogin } from './logins';
+import { findLogin } from '../core/logins';
 import { rolesOf } from './roles';
-import { findUser, userRef } from './users';
+import { findUser, userRef } from '../users/users';
 
 export async function createAccount(
   services: Services,
@@ -18,19 +18,19 @@ export async function createAccount(
   const { email, emailVerified } = login;
   if (!email || !emailVerified) throw new CommandError('email_unverified');
 
-  await transact(services, async work => {
-    if (await findUser(work, uid)) return;
+  await transact(services, async context => {
+    if (await findUser(context, uid)) return;
     const user: User = {
       ...given,
       id: uid,
       authSubject: uid,
       email,
       receiptEmail: email,
-      roles: await rolesOf(work, uid),
+      roles: await rolesOf(context, uid),
       textScale: 1,
-      createdAt: work.now,
+      createdAt: context.now,
     };
-    work.tx.create(userRef(work.db, uid), user);
+    context.tx.create(userRef(context.db, uid), user);
   });
   return null;
 }

@@ -3,11 +3,11 @@ import { CommandError } from '@domain/errors';
 import { queryOpenBookingsOfDriver } from '../bookings/store';
 import { cardsOf, forgetCardsAtVendor, UNSETTLED, unsettledBookings } from '../cards/cards';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
 import { issueReceipt } from '../receipts/receipts';
-import { findLogin } from './logins';
-import { userRef } from './users';
+import { findLogin } from '../core/logins';
+import { userRef } from '../users/users';
 
 function ofRider(db: Firestore, collection: string, uid: string): Query {
   return db.collection(collection).where('riderId', '==', uid).select();

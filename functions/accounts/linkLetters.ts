@@ -1,5 +1,5 @@
 import type { Language } from '@domain/shared/language';
-import type { Letter } from '../mail/letter';
+import type { EmailContent } from '../mail/compose';
 
 const TEXTS = {
   verify: {
@@ -36,7 +36,11 @@ const SMALL_PRINT = {
 /** Firebase's names for the languages of the page that a link opens. */
 const PAGE_LANGUAGES = { en: 'en', nb: 'no' };
 
-export function linkLetter(purpose: keyof typeof TEXTS, link: string, language: Language): Letter {
+export function linkLetter(
+  purpose: keyof typeof TEXTS,
+  link: string,
+  language: Language,
+): EmailContent {
   const { heading, intro, action } = TEXTS[purpose][language];
   const url = new URL(link);
   url.searchParams.set('lang', PAGE_LANGUAGES[language]);

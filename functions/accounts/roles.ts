@@ -1,14 +1,16 @@
 import { driverProfileSchema } from '@domain/account/driverProfile';
 import type { User } from '@domain/account/user';
 import { queryOpenBookingsOfDriver } from '../bookings/store';
-import { checked } from '../core/documents';
+import { parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
-import { transact, type Work } from '../core/transact';
-import { findUser, userRef } from './users';
+import { transact, type TransactionContext } from '../core/transact';
+import { findUser, userRef } from '../users/users';
 
-export async function rolesOf(work: Work, uid: string): Promise<User['roles']> {
-  const document = await work.tx.get(work.db.doc(`driverProfiles/${uid}`));
-  return checked(work, driverProfileSchema, document)?.active ? ['rider', 'driver'] : ['rider'];
+export async function rolesOf(context: TransactionContext, uid: string): Promise<User['roles']> {
+  const document = await context.tx.get(context.db.doc(`driverProfiles/${uid}`));
+  return parseDocument(context, driverProfileSchema, document)?.active
+    ? ['rider', 'driver']
+    : ['rider'];
 }
 
 /** They are not cancelled automatically, since a typing error in the profile also removes the role. */
@@ -23,13 +25,13 @@ async function logOpenBookings({ db, log }: Services, uid: string): Promise<void
 
 /** Makes the driver role follow the operator's `driverProfiles`. A former driver goes offline. */
 export async function syncDriverRole(services: Services, uid: string): Promise<void> {
-  const lostRole = await transact(services, async work => {
-    const user = await findUser(work, uid);
-    const roles = await rolesOf(work, uid);
+  const lostRole = await transact(services, async context => {
+    const user = await findUser(context, uid);
+    const roles = await rolesOf(context, uid);
     if (!user || user.roles.join() === roles.join()) return false;
-    work.tx.update(userRef(work.db, uid), { roles });
+    context.tx.update(userRef(context.db, uid), { roles });
     if (roles.includes('driver')) return false;
-    work.tx.delete(work.db.doc(`driverStatus/${uid}`));
+    context.tx.delete(context.db.doc(`driverStatus/${uid}`));
     return true;
   });
   if (lostRole) await logOpenBookings(services, uid);

@@ -1,6 +1,6 @@
 import type { Booking } from '@domain/booking/booking';
 import type { FareLine } from '@domain/booking/fare';
-import { isDriverActive, type Reader } from '../core/fleet';
+import { isDriverActive, type Reader } from '../fleet/fleet';
 
 /** `feeOre`, or 0 when the driver or host is inactive and so cannot serve the booking. */
 export async function waiveFeeIfWithdrawn(

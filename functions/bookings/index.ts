@@ -1,13 +1,9 @@
-import type { Subject } from '../core/subject';
-import { alignHolds } from '../payments/alignHolds';
-import { payWithCard } from '../payments/payWithCard';
-import { redact } from './redact';
+import type { ServerModule } from '../core/module';
+import { enqueueRedaction, redact } from './redact';
 
 /** What rides and rentals have in common. */
-export const bookings: Subject<'ping' | 'payWithCard'> = {
-  commands: {
-    ping: { run: async () => null, perMinute: 300 },
-    payWithCard: { run: payWithCard },
-  },
-  jobs: { holds: alignHolds, redact },
+export const bookings: ServerModule = {
+  commands: { ping: { run: async () => null, perMinute: 300 } },
+  jobs: { redact: { run: redact } },
+  effects: [enqueueRedaction],
 };

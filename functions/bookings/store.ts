@@ -4,15 +4,11 @@ import type {
   Firestore,
   Query,
 } from 'firebase-admin/firestore';
-import { bookingSchema, OPEN_STATES, type Booking } from '@domain/booking/booking';
+import { bookingSchema, OPEN_STATES, type Booking, type Party } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
-import type { User } from '@domain/account/user';
-import type { Caller } from '../core/subject';
-import type { Work } from '../core/transact';
-
-/** The services, or a `Work` to read inside its transaction. */
-export type Source = Pick<Work, 'db'> & Partial<Pick<Work, 'tx'>>;
-export type Party = 'rider' | 'driver';
+import type { Caller } from '../core/module';
+import type { Source, WriteContext } from '../core/transact';
+import { findUser } from '../users/users';
 
 type BookingOf<Kind extends Booking['kind']> = Extract<Booking, { kind: Kind }>;
 
@@ -27,7 +23,7 @@ export function queryOpenBookingsOfDriver(db: Firestore, driverId: string): Quer
     .where('state', 'in', OPEN_STATES);
 }
 
-export function bookingIn(document: DocumentSnapshot | undefined): Booking | null {
+export function parseBooking(document: DocumentSnapshot | undefined): Booking | null {
   return document?.exists ? bookingSchema.parse(document.data()) : null;
 }
 
@@ -38,18 +34,18 @@ export async function findBooking<Kind extends Booking['kind']>(
   kind?: Kind,
 ): Promise<BookingOf<Kind> | null> {
   const [document] = await (tx ?? db).getAll(bookingRef(db, id));
-  const booking = bookingIn(document);
+  const booking = parseBooking(document);
   return kind && booking?.kind !== kind ? null : (booking as BookingOf<Kind> | null);
 }
 
 /** Read outside any transaction, so that a driver's commands do not lock their User. */
 async function hasDriverRole({ db }: Source, uid: string): Promise<boolean> {
-  const user = (await db.doc(`users/${uid}`).get()).data() as User | undefined;
+  const user = await findUser({ db }, uid);
   return user?.roles.includes('driver') ?? false;
 }
 
 /** The booking, if the caller is that party to it. A driver or host must still have the role. */
-export async function ownBooking<Kind extends Booking['kind']>(
+export async function requireOwnedBooking<Kind extends Booking['kind']>(
   source: Source,
   { uid }: Caller,
   party: Party,
@@ -65,11 +61,15 @@ export async function ownBooking<Kind extends Booking['kind']>(
   return booking;
 }
 
-/** Every change to a booking goes through here. For a change of state, see `move`. */
-export function updateBooking<B extends Booking>(work: Work, booking: B, changes: Partial<B>): B {
-  const written = { ...changes, updatedAt: work.now };
+/** Every change to a booking goes through here. For a change of state, see `transitionBooking`. */
+export function updateBooking<B extends Booking>(
+  context: WriteContext,
+  booking: B,
+  changes: Partial<B>,
+): B {
+  const written = { ...changes, updatedAt: context.now };
   const after = { ...booking, ...written };
-  work.tx.update(bookingRef(work.db, booking.id), written);
-  for (const subject of work.subjects) subject.afterChange?.(work, booking, after);
+  context.tx.update(bookingRef(context.db, booking.id), written);
+  for (const applyEffect of context.registry.effects) applyEffect(context, booking, after);
   return after;
 }

@@ -4,16 +4,16 @@ import type { Booking } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
 import { HOUR } from '@domain/shared/time';
-import type { PaymentMethod } from '@domain/account/user';
-import { requireUser } from '../accounts/users';
-import { takeTurn, type Limit } from '../core/limits';
+import { paymentMethodSchema, type PaymentMethod } from '@domain/account/user';
+import { requireUser } from '../users/users';
+import { consumeRateLimit, type RateLimit } from '../core/limits';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
-import { transact, type Work } from '../core/transact';
-import { cardVendor } from '../payments/paymentService';
+import type { Caller } from '../core/module';
+import { transact, type TransactionContext } from '../core/transact';
+import { cardVendor } from '../core/paymentService';
 
 const MAX_CARDS = 10;
-const CARDS_ADDED: Limit = { max: 20, windowMs: HOUR };
+const CARDS_ADDED: RateLimit = { max: 20, windowMs: HOUR };
 export const UNSETTLED: Booking['paymentStatus'][] = [
   'pending',
   'held',
@@ -34,9 +34,9 @@ export function unsettledBookings(db: Firestore, uid: string): Query {
     .where('paymentStatus', 'in', UNSETTLED);
 }
 
-async function readCards({ db, tx }: Work, uid: string): Promise<PaymentMethod[]> {
+async function readCards({ db, tx }: TransactionContext, uid: string): Promise<PaymentMethod[]> {
   const { docs } = await tx.get(cardsOf(db, uid));
-  return docs.map(document => document.data() as PaymentMethod);
+  return docs.map(document => paymentMethodSchema.parse(document.data()));
 }
 
 function ownCard(cards: PaymentMethod[], id: string): PaymentMethod {
@@ -45,7 +45,11 @@ function ownCard(cards: PaymentMethod[], id: string): PaymentMethod {
   return card;
 }
 
-function markDefault({ db, tx }: Work, cards: PaymentMethod[], chosen: PaymentMethod): void {
+function markDefault(
+  { db, tx }: TransactionContext,
+  cards: PaymentMethod[],
+  chosen: PaymentMethod,
+): void {
   for (const { id } of cards)
     tx.update(db.doc(`paymentMethods/${id}`), { isDefault: id === chosen.id });
 }
@@ -71,7 +75,7 @@ export async function addCard(
 ): Promise<PaymentMethod> {
   const vendor = cardVendor(services);
   await requireUser(services, userId);
-  await takeTurn(services, `addCard:${userId}`, CARDS_ADDED);
+  await consumeRateLimit(services, `addCard:${userId}`, CARDS_ADDED);
   // The same token makes the same key, so a repeated call adds no second card.
   const key = createHash('sha256').update(`${userId}:${token}`).digest('hex');
   const { providerId, brand, last4 } = await vendor
@@ -82,11 +86,11 @@ export async function addCard(
       throw new CommandError('payment_timeout');
     });
 
-  const card = await transact(services, async work => {
-    const cards = await readCards(work, userId);
+  const card = await transact(services, async context => {
+    const cards = await readCards(context, userId);
     const known = cards.find(each => each.providerId === providerId);
     if (known || cards.length >= MAX_CARDS) return known;
-    const ref = work.db.collection('paymentMethods').doc();
+    const ref = context.db.collection('paymentMethods').doc();
     const added: PaymentMethod = {
       id: ref.id,
       userId,
@@ -95,7 +99,7 @@ export async function addCard(
       last4,
       isDefault: cards.length === 0,
     };
-    work.tx.create(ref, added);
+    context.tx.create(ref, added);
     return added;
   });
   if (card) return card;
@@ -108,10 +112,10 @@ export async function setDefaultCard(
   { uid }: Caller,
   { paymentMethodId }: CommandRequest<'setDefaultCard'>,
 ): Promise<null> {
-  const card = await transact(services, async work => {
-    const cards = await readCards(work, uid);
+  const card = await transact(services, async context => {
+    const cards = await readCards(context, uid);
     const chosen = ownCard(cards, paymentMethodId);
-    markDefault(work, cards, chosen);
+    markDefault(context, cards, chosen);
     return chosen;
   });
   await tellVendor(services, 'setDefault', card);
@@ -123,10 +127,10 @@ export async function removeCard(
   { uid }: Caller,
   { paymentMethodId }: CommandRequest<'removeCard'>,
 ): Promise<null> {
-  const { card, heir } = await transact(services, async work => {
-    const cards = await readCards(work, uid);
+  const { card, heir } = await transact(services, async context => {
+    const cards = await readCards(context, uid);
     const card = ownCard(cards, paymentMethodId);
-    const { docs } = await work.tx.get(unsettledBookings(work.db, uid));
+    const { docs } = await context.tx.get(unsettledBookings(context.db, uid));
     // A payment due is settled with any card, so it holds on to none.
     const inUse = docs.some(
       booking =>
@@ -134,10 +138,10 @@ export async function removeCard(
     );
     if (inUse) throw new CommandError('card_in_use');
 
-    work.tx.delete(work.db.doc(`paymentMethods/${card.id}`));
+    context.tx.delete(context.db.doc(`paymentMethods/${card.id}`));
     const others = cards.filter(other => other !== card);
     const heir = card.isDefault ? others[0] : undefined;
-    if (heir) markDefault(work, others, heir);
+    if (heir) markDefault(context, others, heir);
     return { card, heir };
   });
   await tellVendor(services, 'remove', card);

@@ -5,7 +5,7 @@ import type { Services } from './services';
 type Logging = Pick<Services, 'log'>;
 
 /** A document that the operator typed, with its `id`. A bad one is logged and counts as missing. */
-export function checked<Schema extends z.ZodType>(
+export function parseDocument<Schema extends z.ZodType>(
   { log }: Logging,
   schema: Schema,
   document: DocumentSnapshot | undefined,
@@ -20,12 +20,14 @@ export function checked<Schema extends z.ZodType>(
   return null;
 }
 
-export function allChecked<Schema extends z.ZodType>(
+export function parseDocuments<Schema extends z.ZodType>(
   logging: Logging,
   schema: Schema,
   { docs }: QuerySnapshot,
 ): z.output<Schema>[] {
-  return docs.map(document => checked(logging, schema, document)).filter(data => data !== null);
+  return docs
+    .map(document => parseDocument(logging, schema, document))
+    .filter(data => data !== null);
 }
 
 /** True when a write failed because it would have created a document that is there already. */

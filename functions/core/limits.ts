@@ -1,11 +1,15 @@
 import { createHash } from 'node:crypto';
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { CommandError } from '@domain/errors';
 import { MINUTE } from '@domain/shared/time';
 import type { Services } from './services';
-import { transact, type Work } from './transact';
+import { transact, type WriteContext } from './transact';
 
-export interface Limit {
+/** `limits/{key}`: the time of each recent use. */
+const counterSchema = z.object({ turns: z.array(z.number()).default([]) });
+
+export interface RateLimit {
   max: number;
   windowMs: number;
 }
@@ -14,7 +18,7 @@ export interface Limit {
  * Counts calls by the minute in this instance's memory, so that a flood is refused without a read.
  * What costs money or sends mail also has a stored limit, which all instances share.
  */
-export function burstLimiter(): (key: string, perMinute: number, now: number) => void {
+export function createBurstLimiter(): (key: string, perMinute: number, now: number) => void {
   const calls = new Map<string, number>();
   let countingSince = 0;
   return (key, perMinute, now) => {
@@ -34,16 +38,20 @@ export function limitRef(db: Firestore, key: string): DocumentReference {
 }
 
 /** Counts one use against a stored limit, whose document the transaction has read. */
-export function countTurn({ tx, now }: Work, counter: DocumentSnapshot, limit: Limit): void {
-  const earlier = (counter.get('turns') ?? []) as number[];
+export function recordRateLimitUse(
+  { tx, now }: WriteContext,
+  counter: DocumentSnapshot,
+  limit: RateLimit,
+): void {
+  const earlier = counterSchema.parse(counter.data() ?? {}).turns;
   const recent = earlier.filter(at => now - at < limit.windowMs);
   if (recent.length >= limit.max) throw new CommandError('rate_limited');
   tx.set(counter.ref, { turns: [...recent, now], deleteAt: new Date(now + limit.windowMs) });
 }
 
 /** Counts one use against a stored limit, or refuses with `rate_limited`. */
-export function takeTurn(services: Services, key: string, limit: Limit): Promise<void> {
-  return transact(services, async work =>
-    countTurn(work, await work.tx.get(limitRef(work.db, key)), limit),
+export function consumeRateLimit(services: Services, key: string, limit: RateLimit): Promise<void> {
+  return transact(services, async context =>
+    recordRateLimitUse(context, await context.tx.get(limitRef(context.db, key)), limit),
   );
 }

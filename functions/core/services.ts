@@ -2,21 +2,22 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Seller } from '@domain/account/receipt';
 import type { Geo } from '@geo/types';
-import type { Mailer } from '../mail/mailer';
-import type { PushSender } from '../notifications/pushSender';
-import type { PaymentService } from '../payments/paymentService';
-import type { Subject } from './subject';
+import type { Mailer } from './mailer';
+import type { PushSender } from './pushSender';
+import type { PaymentService } from './paymentService';
+import type { Registry } from './module';
 
 export interface Clock {
   now(): number;
 }
 
-export interface JobWaker {
+export interface JobScheduler {
   /** Has the job run at its due time. A wake-up may be lost, early or repeated. */
   wake(jobId: string, dueAt: number): Promise<void>;
 }
 
 export interface Log {
+  info(message: string, ...details: unknown[]): void;
   warn(message: string, ...details: unknown[]): void;
   error(message: string, ...details: unknown[]): void;
 }
@@ -29,15 +30,17 @@ export interface Providers {
   payments: PaymentService | null;
   mailer: Mailer;
   push: PushSender | null;
-  waker: JobWaker;
+  scheduler: JobScheduler;
   /** Loads the geodata on first use. */
   geo(): Geo;
   seller: Seller;
+  /** Where reports and alerts go. Null when the operator has named no address. */
+  operatorEmail: string | null;
   log: Log;
 }
 
 /** What every handler is given. */
 export interface Services extends Providers {
-  /** Lets shared code reach each subject's jobs and hooks without importing them. */
-  subjects: readonly Subject[];
+  /** Lets shared code reach each feature's handlers and effects without importing them. */
+  registry: Registry;
 }

@@ -1,9 +1,9 @@
 import { refusalOfEdit, type FavouriteEdit } from '@domain/account/favourites';
 import { CommandError } from '@domain/errors';
-import type { Place } from '@domain/account/user';
-import { requireUser, userRef } from '../accounts/users';
+import { placeSchema, type Place } from '@domain/account/user';
+import { requireUser, userRef } from '../users/users';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
 
 export async function editFavourite(
@@ -15,11 +15,13 @@ export async function editFavourite(
     throw new CommandError('outside_service_area');
   }
 
-  await transact(services, async work => {
-    const { db, tx, now } = work;
-    await requireUser(work, uid);
+  await transact(services, async context => {
+    const { db, tx, now } = context;
+    await requireUser(context, uid);
     const collection = userRef(db, uid).collection('places');
-    const places = (await tx.get(collection)).docs.map(document => document.data() as Place);
+    const places = (await tx.get(collection)).docs.map(document =>
+      placeSchema.parse(document.data()),
+    );
     const refusal = refusalOfEdit(places, edit);
     if (refusal) throw new CommandError(refusal);
 

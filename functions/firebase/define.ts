@@ -7,10 +7,11 @@ import {
 } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { CommandError, type ErrorCode, type CommandErrorDetails } from '@domain/errors';
-import { serve, type Incoming } from '../core/serve';
+import { SECOND } from '@domain/shared/time';
+import { createCommandRouter, type IncomingRequest } from '../core/commandRouter';
+import { isSessionRevoked } from '../core/logins';
+import type { Trigger } from '../core/module';
 import type { Services } from '../core/services';
-import type { Trigger } from '../core/subject';
-import { commandHandlers, triggers } from '../subjects';
 
 const TIMEOUT_SECONDS = 60;
 
@@ -23,27 +24,38 @@ const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unexpected: 'internal',
 };
 
-export interface Host {
-  region: GlobalOptions['region'];
+export interface Deployment extends Pick<GlobalOptions, 'region'> {
+  /** The instance limits of `api`. */
+  scaling?: Pick<GlobalOptions, 'minInstances' | 'maxInstances'>;
   /** Asked for at each run of a function. */
   services(): Services | Promise<Services>;
 }
 
 type RunOptions = Pick<GlobalOptions, 'region' | 'memory' | 'timeoutSeconds'>;
 
-export function runOptions({ region }: Host, needs: { geo?: boolean }): RunOptions {
+export function getRunOptions({ region }: Deployment, needs: { geo?: boolean }): RunOptions {
   return { region, memory: needs.geo ? '1GiB' : '512MiB', timeoutSeconds: TIMEOUT_SECONDS };
 }
 
-function incoming({ auth, data, rawRequest }: CallableRequest<unknown>): Incoming {
+function toIncomingRequest(
+  services: Services,
+  { auth, data, rawRequest }: CallableRequest<unknown>,
+): IncomingRequest {
   const caller = auth && {
     uid: auth.uid,
     email: auth.token.email ?? null,
     emailVerified: auth.token.email_verified ?? false,
+    signedInAt: auth.token.auth_time * SECOND,
   };
   // A client can put anything first in this header. Google's front end adds the true address last.
   const ip = rawRequest.get('x-forwarded-for')?.split(',').pop()?.trim() ?? rawRequest.ip ?? '';
-  return { caller: caller ?? null, ip, data, bytes: rawRequest.rawBody.length };
+  return {
+    caller: caller ?? null,
+    isSessionRevoked: async () => !caller || isSessionRevoked(services, caller),
+    ip,
+    data,
+    bytes: rawRequest.rawBody.length,
+  };
 }
 
 function rethrowForApp(error: unknown): never {
@@ -53,24 +65,27 @@ function rethrowForApp(error: unknown): never {
   throw new HttpsError(STATUSES[code] ?? 'failed-precondition', code, details);
 }
 
-/** Every command and trigger as a Cloud Function, by name. */
+/** The callable `api`, which serves every command, and a Cloud Function for each trigger. */
 export function defineFunctions(
-  host: Host,
-  namedTriggers: [string, Trigger][] = triggers,
+  deployment: Deployment,
+  triggers: Record<string, Trigger>,
 ): Record<string, unknown> {
-  const callables = commandHandlers.map(([name, handler]) => {
-    const endpoint = serve(name, handler);
-    const callable = onCall(runOptions(host, handler), async request =>
-      endpoint(await host.services(), incoming(request)).catch(rethrowForApp),
-    );
-    return [name, callable];
+  const routeCommand = createCommandRouter();
+  const apiOptions = { ...getRunOptions(deployment, { geo: true }), ...deployment.scaling };
+  const api = onCall(apiOptions, async request => {
+    const services = await deployment.services();
+    return routeCommand(services, toIncomingRequest(services, request)).catch(rethrowForApp);
   });
-  const watchers = namedTriggers.map(([name, { collection, run }]) => {
-    const options = { ...runOptions(host, {}), document: `${collection}/{id}`, retry: true };
-    const watcher = onDocumentWritten(options, async ({ data }) => {
-      if (data) await run(await host.services(), data.after.id);
+  const listeners = Object.entries(triggers).map(([name, { collection, run }]) => {
+    const options = {
+      ...getRunOptions(deployment, {}),
+      document: `${collection}/{id}`,
+      retry: true,
+    };
+    const listener = onDocumentWritten(options, async ({ data }) => {
+      if (data) await run(await deployment.services(), data.after.id);
     });
-    return [name, watcher];
+    return [name, listener];
   });
-  return Object.fromEntries([...callables, ...watchers]);
+  return { api, ...Object.fromEntries(listeners) };
 }

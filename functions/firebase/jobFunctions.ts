@@ -2,9 +2,9 @@ import type { Functions } from 'firebase-admin/functions';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import { onTaskDispatched, type TaskQueueFunction } from 'firebase-functions/tasks';
 import { DAY } from '@domain/shared/time';
-import type { Clock, JobWaker } from '../core/services';
+import type { Clock, JobScheduler } from '../core/services';
 import { runJob, sweep } from '../jobs/runner';
-import { runOptions, type Host } from './define';
+import { getRunOptions, type Deployment } from './define';
 
 /** Cloud Tasks refuses a task more than 30 days ahead. A job that far off is left to the sweep. */
 const TASK_HORIZON_MS = 29 * DAY;
@@ -13,11 +13,11 @@ interface WakeUp {
   jobId: string;
 }
 
-export function taskQueueWaker(
+export function createTaskScheduler(
   functions: Pick<Functions, 'taskQueue'>,
   region: string,
   clock: Clock,
-): JobWaker {
+): JobScheduler {
   // A bare function name would mean us-central1.
   const queue = functions.taskQueue<WakeUp>(`locations/${region}/functions/wakeJob`);
   return {
@@ -30,17 +30,17 @@ export function taskQueueWaker(
   };
 }
 
-export function defineJobFunctions(host: Host): {
+export function defineJobFunctions(deployment: Deployment): {
   wakeJob: TaskQueueFunction<WakeUp>;
   sweepJobs: ScheduleFunction;
 } {
-  const options = runOptions(host, { geo: true });
+  const options = getRunOptions(deployment, { geo: true });
   return {
     wakeJob: onTaskDispatched<WakeUp>(options, async ({ data }) => {
-      await runJob(await host.services(), data.jobId);
+      await runJob(await deployment.services(), data.jobId);
     }),
     sweepJobs: onSchedule({ ...options, schedule: 'every 1 minutes' }, async () => {
-      await sweep(await host.services());
+      await sweep(await deployment.services());
     }),
   };
 }

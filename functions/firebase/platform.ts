@@ -6,16 +6,14 @@ import * as log from 'firebase-functions/logger';
 import { lazy } from '@geo/lazy';
 import { openGeo } from '@geo/open';
 import type { Services } from '../core/services';
-import { subjects } from '../subjects';
 
 /** The services that are the same wherever the functions run. Call it once in a process. */
-export function platformServices(): Pick<Services, 'db' | 'auth' | 'log' | 'geo' | 'subjects'> {
+export function createPlatformServices(): Pick<Services, 'db' | 'auth' | 'log' | 'geo'> {
   const app = initializeApp();
   return {
     db: getFirestore(app),
     auth: getAuth(app),
     log,
-    subjects,
     // The build puts the pack beside the bundled entry.
     geo: lazy(() => openGeo(path.join(__dirname, 'pack'))),
   };

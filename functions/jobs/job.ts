@@ -1,46 +1,39 @@
 import { randomUUID } from 'node:crypto';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
-import type { Services } from '../core/services';
-import type { Work } from '../core/transact';
+import { z } from 'zod';
+import { jobSchema, type Job } from '@domain/jobs';
+import type { WriteContext } from '../core/transact';
 
-export interface Job {
-  /** A key of some subject's `jobs`. */
-  kind: string;
-  bookingId: string;
-  /** Tells apart jobs of one kind for one booking. */
-  detail?: string;
-}
-
-/** `jobs/{id}` */
-export interface StoredJob extends Job {
-  dueAt: number;
+/** The runner's fields of `jobs/{id}`, stored beside the job's kind and payload. */
+export const jobStateSchema = z.object({
+  dueAt: z.number(),
   /** Runs begun since it last succeeded or was enqueued. */
-  tries: number;
+  tries: z.int(),
   /** New at each enqueue, so that a runner can tell that more was asked of it meanwhile. */
-  stamp: string;
-  leasedUntil?: number;
-}
+  stamp: z.string(),
+  leasedUntil: z.number().default(0),
+});
+export type JobState = z.infer<typeof jobStateSchema>;
 
-/**
- * May run twice, early or late, so it acts on what it reads. It resolves to the time at which it
- * wants to run again, if any, and rejects to be retried. `tries` is 1 on the first try.
- */
-export type JobHandler = (
-  services: Services,
-  job: Job & { tries: number },
-) => Promise<number | void>;
-
-export function jobsIn(db: Firestore): CollectionReference {
+export function getJobCollection(db: Firestore): CollectionReference {
   return db.collection('jobs');
 }
 
-export function jobId({ kind, bookingId, detail }: Job): string {
-  return `${kind}:${detail ?? ''}:${bookingId}`;
+/** Equal for jobs of the same kind and payload, so that enqueueing one twice stores it once. */
+export function getJobId(job: Job): string {
+  // Parsing puts the payload's fields in the schema's order.
+  const { kind, bookingId = '', ...payload }: Record<string, unknown> = jobSchema.parse(job);
+  return `${kind}:${encodeURIComponent(Object.values(payload).join('-'))}:${bookingId}`;
 }
 
-/** Writes a job, or moves it if it is there already. A run in progress keeps its lease. */
-export function enqueue(work: Work, job: Job, dueAt: number = work.now): void {
-  const stored: StoredJob = { ...job, dueAt, tries: 0, stamp: randomUUID() };
-  work.tx.set(jobsIn(work.db).doc(jobId(job)), stored, { merge: true });
-  work.wakeUps.set(jobId(job), dueAt);
+/** Writes a job with no wake-up. The sweep runs it within a minute of `dueAt`. */
+export function enqueueForSweep({ db, tx }: WriteContext, job: Job, dueAt: number): void {
+  const fields = { ...job, dueAt, tries: 0, stamp: randomUUID() };
+  tx.set(getJobCollection(db).doc(getJobId(job)), fields, { merge: true });
+}
+
+/** Writes a job, or reschedules it if it is there already. A run in progress keeps its lease. */
+export function enqueue(context: WriteContext, job: Job, dueAt: number = context.now): void {
+  enqueueForSweep(context, job, dueAt);
+  context.wakeUps.set(getJobId(job), dueAt);
 }

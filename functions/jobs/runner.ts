@@ -1,59 +1,73 @@
-import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
+import { parseJob, type Job, type JobKind } from '@domain/jobs';
+import { HOUR, SECOND } from '@domain/shared/time';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';
-import { jobsIn, type StoredJob } from './job';
+import { getJobCollection, jobStateSchema, type JobState } from './job';
 
-/** Longer than a function may run, so a lease that has run out belongs to a runner that is gone. */
-export const LEASE_MS = 1.5 * MINUTE;
+/** Longer than the timeouts of the vendor and mail calls that one run makes. */
+export const DEFAULT_LEASE_MS = 90 * SECOND;
+/** Cloud Run does not stop a function at its timeout, so the sweep starts no job after this. */
+export const SWEEP_DEADLINE_MS = 40 * SECOND;
 const SWEEP_SIZE = 500;
 const SWEEP_WORKERS = 20;
 
-type Lease = StoredJob & { leasedUntil: number };
-type Outcome = { failed: true } | { failed: false; againAt: number | null };
+type Lease = JobState & { job: Job };
+type Outcome = { failed: true } | { failed: false; nextRunAt: number | null };
 
 /** 10 s, 40 s, 160 s and so on, up to an hour. */
-function retryPause(tries: number): number {
+function getRetryDelay(tries: number): number {
   return Math.min(10 * SECOND * 4 ** (tries - 1), HOUR);
 }
 
-function takeLease(services: Services, id: string): Promise<Lease | null> {
+function acquireLease(services: Services, id: string): Promise<Lease | null> {
   return transact(services, async ({ db, tx, now, wakeUps }) => {
-    const document = await tx.get(jobsIn(db).doc(id));
-    const job = document.data() as StoredJob | undefined;
-    if (!job || (job.leasedUntil ?? 0) > now) return null;
-    if (job.dueAt > now) {
-      // The waker's clock may be a little ahead of ours.
-      if (job.dueAt - now < SECOND) wakeUps.set(id, job.dueAt);
+    const document = await tx.get(getJobCollection(db).doc(id));
+    const fields = document.data();
+    if (!fields) return null;
+    const state = jobStateSchema.parse(fields);
+    if (state.leasedUntil > now) {
+      // The lease's holder may have crashed, and this wake-up may be the only retry of its task.
+      wakeUps.set(id, state.leasedUntil);
       return null;
     }
-    const leasedUntil = now + LEASE_MS;
-    const lease = { ...job, tries: job.tries + 1, dueAt: leasedUntil, leasedUntil };
-    tx.set(document.ref, lease);
-    return lease;
+    if (state.dueAt > now) {
+      // The scheduler's clock may be a little ahead of ours.
+      if (state.dueAt - now < SECOND) wakeUps.set(id, state.dueAt);
+      return null;
+    }
+    const job = parseJob(fields);
+    const leasedUntil = now + (services.registry.jobs[job.kind]?.leaseMs ?? DEFAULT_LEASE_MS);
+    const leased = { tries: state.tries + 1, dueAt: leasedUntil, leasedUntil };
+    tx.update(document.ref, leased);
+    return { ...state, ...leased, job };
   });
 }
 
-async function perform(services: Services, id: string, lease: Lease): Promise<Outcome> {
-  try {
-    const handler = services.subjects.map(({ jobs }) => jobs[lease.kind]).find(Boolean);
-    if (!handler) throw new Error(`No subject handles ${lease.kind} jobs.`);
-    return { failed: false, againAt: (await handler(services, lease)) ?? null };
-  } catch (error) {
-    services.log.warn(`Job ${id} failed on try ${lease.tries}.`, error);
-    return { failed: true };
-  }
+async function runHandler<Kind extends JobKind>(
+  services: Services,
+  kind: Kind,
+  job: Job<Kind> & { tries: number },
+): Promise<Outcome> {
+  const definition = services.registry.jobs[kind];
+  if (!definition) throw new Error(`No module handles ${kind} jobs.`);
+  return { failed: false, nextRunAt: (await definition.run(services, job)) ?? null };
 }
 
-function endLease(services: Services, id: string, lease: Lease, outcome: Outcome): Promise<void> {
+function releaseLease(
+  services: Services,
+  id: string,
+  lease: Lease,
+  outcome: Outcome,
+): Promise<void> {
   return transact(services, async ({ db, tx, now, wakeUps }) => {
-    const document = await tx.get(jobsIn(db).doc(id));
-    const job = document.data() as StoredJob | undefined;
-    if (job?.leasedUntil !== lease.leasedUntil) return;
+    const document = await tx.get(getJobCollection(db).doc(id));
+    const state = document.exists ? jobStateSchema.parse(document.data()) : null;
+    if (state?.leasedUntil !== lease.leasedUntil) return;
 
-    const askedFor = job.stamp === lease.stamp ? Infinity : job.dueAt;
+    const enqueuedFor = state.stamp === lease.stamp ? Infinity : state.dueAt;
     const dueAt = outcome.failed
-      ? now + retryPause(lease.tries)
-      : Math.min(askedFor, outcome.againAt ?? Infinity);
+      ? now + getRetryDelay(lease.tries)
+      : Math.min(enqueuedFor, outcome.nextRunAt ?? Infinity);
     if (dueAt === Infinity) {
       tx.delete(document.ref);
     } else {
@@ -63,33 +77,43 @@ function endLease(services: Services, id: string, lease: Lease, outcome: Outcome
   });
 }
 
-/** Runs a job if it is due and nobody else is running it, and says whether it did. */
+/** Runs a job if it is due and not leased. Resolves to whether it ran. */
 export async function runJob(services: Services, id: string): Promise<boolean> {
-  const lease = await takeLease(services, id);
+  const lease = await acquireLease(services, id);
   if (!lease) return false;
-  await endLease(services, id, lease, await perform(services, id, lease));
+  const { job, tries } = lease;
+  const outcome = await runHandler(services, job.kind, { ...job, tries }).catch(
+    (error: unknown): Outcome => {
+      services.log.warn(`Job ${id} failed on try ${tries}.`, error);
+      return { failed: true };
+    },
+  );
+  await releaseLease(services, id, lease, outcome);
   return true;
 }
 
-/** Runs the jobs that are due, oldest first, and says how many. */
+/** Runs the jobs that are due, oldest first. Resolves to how many ran. */
 export async function sweep(services: Services): Promise<number> {
-  const { docs } = await jobsIn(services.db)
-    .where('dueAt', '<=', services.clock.now())
+  const { db, clock, log } = services;
+  const deadline = clock.now() + SWEEP_DEADLINE_MS;
+  const { docs } = await getJobCollection(db)
+    .where('dueAt', '<=', clock.now())
     .orderBy('dueAt')
     .limit(SWEEP_SIZE)
     .select()
     .get();
-  const waiting = docs.values();
-  let ran = 0;
-  async function runWaiting(): Promise<void> {
-    for (const { id } of waiting) {
+  const queue = docs.values();
+  let runCount = 0;
+  async function drainQueue(): Promise<void> {
+    for (const { id } of queue) {
+      if (clock.now() >= deadline) return;
       try {
-        if (await runJob(services, id)) ran += 1;
+        if (await runJob(services, id)) runCount += 1;
       } catch (error) {
-        services.log.warn(`Job ${id} is left to the next sweep.`, error);
+        log.warn(`Job ${id} is left to the next sweep.`, error);
       }
     }
   }
-  await Promise.all(Array.from({ length: SWEEP_WORKERS }, runWaiting));
-  return ran;
+  await Promise.all(Array.from({ length: SWEEP_WORKERS }, drainQueue));
+  return runCount;
 }

@@ -1,33 +1,33 @@
-import type { Notice, PushToken } from '@domain/account/notice';
+import { pushTokenSchema, type Notice } from '@domain/account/notice';
 import type { User } from '@domain/account/user';
-import { findUser, userRef } from '../accounts/users';
+import type { Booking } from '@domain/booking/booking';
+import type { Job } from '@domain/jobs';
+import { findUser, userRef } from '../users/users';
 import { findBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import type { Job, JobHandler } from '../jobs/job';
-import { compose } from '../mail/letter';
-import { sendOrGiveUp } from '../mail/tries';
-import { isOvertaken, newsIn } from './events';
-import { noticeText } from './texts';
+import type { JobHandler } from '../core/module';
+import { composeMail } from '../mail/compose';
+import { sendWithRetries } from '../jobs/retries';
+import { buildCalendarFile } from './calendar';
+import { buildFacts } from './definition';
+import { NOTICES } from './events';
 
 const MAX_DEVICES = 10;
 
-async function prepare(
+async function prepareNotice(
   services: Services,
-  job: Job,
-): Promise<{ user: User; notice: Notice } | null> {
+  { bookingId, party, event, userId, occurrence }: Job<'sendNotice' | 'mailNotice'>,
+): Promise<{ user: User; booking: Booking; notice: Notice } | null> {
   const now = services.clock.now();
-  const [party, event] = newsIn(job);
-  const booking = await findBooking(services, job.bookingId);
-  const uid = booking?.[`${party}Id`];
+  const definition = NOTICES[event];
+  const booking = await findBooking(services, bookingId);
+  const uid = userId ?? booking?.[`${party}Id`];
   const user = uid && (await findUser(services, uid));
-  if (!booking || !user || isOvertaken(event, booking, now)) return null;
+  if (!booking || !user || !definition.isCurrent(booking, now)) return null;
 
-  const text = noticeText(event, booking, party, user.language);
-  const id = `${event}:${booking.id}`;
-  return {
-    user,
-    notice: { id, event, bookingId: booking.id, ...text, createdAt: now },
-  };
+  const [title, body] = definition.text[user.language](buildFacts(booking, party, user.language));
+  const id = [event, bookingId, occurrence].filter(part => part !== undefined).join(':');
+  return { user, booking, notice: { id, event, bookingId, title, body, createdAt: now } };
 }
 
 async function pushToDevices(
@@ -43,7 +43,9 @@ async function pushToDevices(
     .get();
   if (docs.length === 0) return;
 
-  const refs = new Map(docs.map(document => [(document.data() as PushToken).token, document.ref]));
+  const refs = new Map(
+    docs.map(document => [pushTokenSchema.parse(document.data()).token, document.ref]),
+  );
   const { id: noticeId, event, bookingId, title, body } = notice;
   const { expiredTokens } = await push.send([...refs.keys()], {
     title,
@@ -54,22 +56,25 @@ async function pushToDevices(
 }
 
 /** Leaves the notice for the app to show, then pushes it to the user's devices. */
-export const sendNotice: JobHandler = async (services, job) => {
-  const prepared = await prepare(services, job);
+export const sendNotice: JobHandler<'sendNotice'> = async (services, job) => {
+  const prepared = await prepareNotice(services, job);
   if (!prepared) return;
   const { user, notice } = prepared;
   await userRef(services.db, user.id).collection('notices').doc(notice.id).set(notice);
-  await sendOrGiveUp(services, job, () => pushToDevices(services, user.id, notice));
+  await sendWithRetries(services, job, () => pushToDevices(services, user.id, notice));
 };
 
-export const mailNotice: JobHandler = async (services, job) => {
-  const prepared = await prepare(services, job);
+export const mailNotice: JobHandler<'mailNotice'> = async (services, job) => {
+  const prepared = await prepareNotice(services, job);
   if (!prepared) return;
   const { name, email, language } = prepared.user;
   const { title, body } = prepared.notice;
-  const mail = compose(
+  const attachments = NOTICES[job.event].calendar
+    ? [buildCalendarFile(prepared.booking, language)]
+    : [];
+  const mail = composeMail(
     { name, address: email },
-    { language, subject: title, heading: title, blocks: [body] },
+    { language, subject: title, heading: title, blocks: [body], attachments },
   );
-  await sendOrGiveUp(services, job, () => services.mailer.send(mail));
+  await sendWithRetries(services, job, () => services.mailer.send(mail));
 };

@@ -1,7 +1,7 @@
 import type { CommandRequest } from '@domain/commands';
-import { userRef } from '../accounts/users';
+import { userRef } from '../users/users';
 import type { Services } from '../core/services';
-import type { Visitor } from '../core/subject';
+import type { Visitor } from '../core/module';
 
 /** The device has signed out by now. Its proof is the token, which only it and the user know. */
 export async function forgetPushToken(

@@ -1,4 +1,4 @@
-import type { Subject, Trigger } from '../core/subject';
+import type { ServerModule, Trigger } from '../core/module';
 import { answerOperatorRequest } from './requests';
 import { CONSOLE_COLLECTIONS, validateDocument } from './validate';
 
@@ -10,9 +10,7 @@ export const validationTriggers: Record<string, Trigger> = Object.fromEntries(
 );
 
 /** Triggers on the documents that the operator writes in the console. */
-export const operator: Subject = {
-  commands: {},
-  jobs: {},
+export const operator: ServerModule = {
   triggers: {
     ...validationTriggers,
     onOperatorRequest: { collection: 'operatorRequests', run: answerOperatorRequest },

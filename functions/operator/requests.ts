@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import type { AutomaticCancelReason } from '@domain/booking/cancellation';
 import { idSchema } from '@domain/shared/fields';
 import { canTransition } from '@domain/booking/transitions';
-import { move } from '../bookings/move';
+import { transitionBooking } from '../bookings/transition';
 import type { Services } from '../core/services';
-import { transact, type Work } from '../core/transact';
+import { transact, type TransactionContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
 import { findBill, saveLedger } from '../payments/bills';
 import { holdsJob } from '../payments/ledger';
@@ -14,8 +13,11 @@ import { normalizeFields } from './normalize';
 const requestSchema = z.object({ action: z.enum(['close', 'waive']), bookingId: idSchema });
 
 /** Returns the `result` text, which the operator reads in the console. */
-async function executeRequest(work: Work, request: z.infer<typeof requestSchema>): Promise<string> {
-  const bill = await findBill(work, request.bookingId);
+async function executeRequest(
+  context: TransactionContext,
+  request: z.infer<typeof requestSchema>,
+): Promise<string> {
+  const bill = await findBill(context, request.bookingId);
   if (!bill) return 'No booking has that id.';
   const { booking, ledger } = bill;
 
@@ -25,29 +27,30 @@ async function executeRequest(work: Work, request: z.infer<typeof requestSchema>
     if (shares(bill).some(({ amountOre }) => amountOre > 0)) {
       return 'The card vendor has not yet said whether it took the money. Ask again in an hour.';
     }
-    saveLedger(work, { booking, ledger: { ...ledger, waived: true } });
-    enqueue(work, holdsJob(booking.id));
+    saveLedger(context, { booking, ledger: { ...ledger, waived: true } });
+    enqueue(context, holdsJob(booking.id));
     return 'Done.';
   }
 
   if (!canTransition(booking, 'cancelled_by_driver', 'operator')) {
     return `The booking is ${booking.state}, and cannot be closed.`;
   }
-  const cancelReason: AutomaticCancelReason = 'operator';
-  move(work, booking, 'cancelled_by_driver', 'operator', { cancelReason });
+  transitionBooking(context, booking, 'cancelled_by_driver', 'operator', {
+    cancelReason: 'operator',
+  });
   return 'Done.';
 }
 
 /** Acts once on `operatorRequests/{id}`, and writes its `result`. */
 export function answerOperatorRequest(services: Services, id: string): Promise<void> {
-  return transact(services, async work => {
-    const document = await work.tx.get(work.db.doc(`operatorRequests/${id}`));
+  return transact(services, async context => {
+    const document = await context.tx.get(context.db.doc(`operatorRequests/${id}`));
     if (!document.exists || document.get('result')) return;
     const fields = normalizeFields(requestSchema, document.data() ?? {});
     const { data: request } = requestSchema.safeParse(fields);
     const result = request
-      ? await executeRequest(work, request)
+      ? await executeRequest(context, request)
       : 'A request needs an action (close or waive) and a bookingId.';
-    work.tx.update(document.ref, { result, answeredAt: new Date(work.now) });
+    context.tx.update(document.ref, { result, answeredAt: new Date(context.now) });
   });
 }

@@ -5,9 +5,9 @@ import { rentalCodeSchema, vehicleSchema } from '@domain/booking/fleet';
 import { rentalVehicleSchema } from '@domain/rental/availability';
 import { stationSchema } from '@domain/rental/station';
 import { strictTariffSchema } from '@domain/booking/tariff';
-import { findUser } from '../accounts/users';
-import { checked } from '../core/documents';
-import type { Reader } from '../core/fleet';
+import { findUser } from '../users/users';
+import { parseDocument } from '../core/documents';
+import type { Reader } from '../fleet/fleet';
 import { normalizeFields } from './normalize';
 
 const SCHEMAS = {
@@ -27,11 +27,11 @@ async function checkVehicleReferences(reader: Reader, document: DocumentSnapshot
   if (!profile.exists) log.error(`${path} is left out. driverId: there is no ${profile.ref.path}`);
 
   const isRental = rentalCodeSchema.safeParse(document.get('serviceCode')).success;
-  const vehicle = isRental && checked(reader, rentalVehicleSchema, document);
+  const vehicle = isRental && parseDocument(reader, rentalVehicleSchema, document);
   if (!vehicle) return;
   const { stationId, serviceCode } = vehicle;
   const station = await db.doc(`rentalStations/${stationId}`).get();
-  if (!checked(reader, stationSchema, station)?.serviceCodes.includes(serviceCode)) {
+  if (!parseDocument(reader, stationSchema, station)?.serviceCodes.includes(serviceCode)) {
     log.error(
       `${path} is left out. stationId: there is no ${station.ref.path} that offers ${serviceCode}`,
     );
@@ -55,7 +55,7 @@ export async function validateDocument(
   });
 
   const document = await ref.get();
-  if (!checked(reader, schema, document)) return;
+  if (!parseDocument(reader, schema, document)) return;
   for (const name of Object.keys(document.data() ?? {})) {
     if (!(name in schema.shape)) log.error(`${ref.path} has an unknown field: ${name}`);
   }

@@ -1,14 +1,16 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Booking } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import type { Services } from '../core/services';
-import { transact, type Work } from '../core/transact';
+import { transact, type TransactionContext } from '../core/transact';
 import { beginAttempt, finishAttempt, type Promote } from './attempts';
 import { findBill } from './bills';
 import type { ChosenCard } from './cards';
+import type { PaymentIntent } from './intent';
 import { openAttempt, type Cover, type Ledger } from './ledger';
-import { cardVendor } from './paymentService';
+import { cardVendor } from '../core/paymentService';
 
-interface Wanted {
+interface HoldRequest {
   cover: Cover[];
   /** By default, the card that the booking last used. */
   card?: ChosenCard;
@@ -17,12 +19,16 @@ interface Wanted {
 export interface FurtherHolds<B extends Booking> {
   bookingId: string;
   /** Names what they are for. A second call with the same intent joins one that is under way. */
-  intent: string;
+  intent: PaymentIntent;
   /**
    * Checks the booking, takes any locks, and says what to hold, or null when nothing is needed.
-   * The subject's `afterAbandon` gives the locks up.
+   * The module's rollback gives the locks up.
    */
-  reserve(work: Work, booking: B, ledger: Ledger): Wanted | null | Promise<Wanted | null>;
+  reserve(
+    context: TransactionContext,
+    booking: B,
+    ledger: Ledger,
+  ): HoldRequest | null | Promise<HoldRequest | null>;
   /** Applies the change once the card has agreed. If it refuses, the holds are released. */
   promote?: Promote<B>;
 }
@@ -30,22 +36,22 @@ export interface FurtherHolds<B extends Booking> {
 /** Takes further holds for a booking, in Confirm's three steps. Check first whose booking it is. */
 export async function addHolds<B extends Booking>(
   services: Services,
-  { bookingId, intent, reserve, promote = (_work, booking) => booking }: FurtherHolds<B>,
+  { bookingId, intent, reserve, promote = (_context, booking) => booking }: FurtherHolds<B>,
 ): Promise<void> {
   cardVendor(services);
-  const ledger = await transact(services, async work => {
-    const bill = await findBill(work, bookingId);
+  const ledger = await transact(services, async context => {
+    const bill = await findBill(context, bookingId);
     if (!bill) throw new CommandError('not_found');
     const underWay = openAttempt(bill.ledger);
-    if (underWay?.intent === intent) return bill.ledger;
+    if (isDeepStrictEqual(underWay?.intent, intent)) return bill.ledger;
     if (underWay) throw new CommandError('payment_timeout');
 
-    const wanted = await reserve(work, bill.booking as B, bill.ledger);
-    if (!wanted) return null;
+    const request = await reserve(context, bill.booking as B, bill.ledger);
+    if (!request) return null;
     const card =
-      wanted.card ?? bill.ledger.attempts.filter(({ outcome }) => outcome === 'kept').pop();
+      request.card ?? bill.ledger.attempts.filter(({ outcome }) => outcome === 'kept').pop();
     if (!card) throw new CommandError('card_missing');
-    return beginAttempt(work, bill, intent, card, wanted.cover).ledger;
+    return beginAttempt(context, bill, intent, card, request.cover).ledger;
   });
   if (ledger) await finishAttempt(services, ledger, promote);
 }

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { hasEnded, type Booking } from '@domain/booking/booking';
 import { errorCodeOf, CommandError } from '@domain/errors';
-import { MINUTE } from '@domain/shared/time';
 import { bookingRef, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import { transact, type Work } from '../core/transact';
-import { enqueue, jobId } from '../jobs/job';
+import { transact, type TransactionContext } from '../core/transact';
+import { enqueue, enqueueForSweep, getJobId } from '../jobs/job';
 import { runJob } from '../jobs/runner';
 import { readRecords, saveLedger } from './bills';
 import type { ChosenCard } from './cards';
+import type { PaymentIntent } from './intent';
 import {
+  getRenewalTime,
+  GIVE_UP_AFTER_MS,
   holdsIn,
   holdsJob,
   openAttempt,
@@ -20,39 +22,38 @@ import {
   type Hold,
   type Ledger,
 } from './ledger';
-import { cardVendor } from './paymentService';
-
-/** As long as a function may run. An attempt still open after this has lost its caller. */
-export const GIVE_UP_AFTER_MS = MINUTE;
+import { cardVendor } from '../core/paymentService';
 
 /** With these intents the new holds take the place of all earlier ones. */
-const REPLACING = ['confirm', 'renew', 'new_card'];
+const REPLACING: PaymentIntent['kind'][] = ['confirm', 'renew', 'new_card', 'rebook'];
 
-export type Promote<B extends Booking> = (work: Work, booking: B) => B | Promise<B>;
+export type Promote<B extends Booking> = (
+  context: TransactionContext,
+  booking: B,
+) => B | Promise<B>;
 
 /** Step one: notes the holds that are about to be asked for, and when to give up on them. */
 export function beginAttempt(
-  work: Work,
+  context: TransactionContext,
   bill: Bill,
-  intent: string,
-  { paymentMethodId, providerId }: ChosenCard,
+  intent: PaymentIntent,
+  card: ChosenCard,
   cover: Cover[],
 ): Bill {
   const unused = { holdId: '', capturedOre: 0, failedCaptures: 0, declinedCaptures: 0 };
   const holds = cover
     .filter(({ amountOre }) => amountOre > 0)
     .map((part): Hold => ({ ...part, ...unused, key: randomUUID(), status: 'asked' }));
-  const giveUpAt = work.now + GIVE_UP_AFTER_MS;
+  const giveUpAt = context.now + GIVE_UP_AFTER_MS;
   bill.ledger.attempts.push({
     intent,
-    paymentMethodId,
-    providerId,
+    ...card,
     holds,
     giveUpAt,
     outcome: 'open',
   });
-  saveLedger(work, bill);
-  enqueue(work, holdsJob(bill.booking.id), giveUpAt);
+  saveLedger(context, bill);
+  enqueueForSweep(context, holdsJob(bill.booking.id), giveUpAt);
   return bill;
 }
 
@@ -105,23 +106,24 @@ function closeAttempt(
   services: Services,
   { bookingId, attempts }: Ledger,
   decide: (
-    work: Work,
+    context: TransactionContext,
     booking: Booking | null,
     ledger: Ledger,
   ) => Promise<[Attempt, Booking | null]>,
 ): Promise<Booking | Failure> {
   const index = attempts.length - 1;
-  return transact(services, async work => {
-    const { booking: before, ledger } = await readRecords(work, bookingId);
+  return transact(services, async context => {
+    const { booking: before, ledger } = await readRecords(context, bookingId);
     const stored = ledger.attempts[index];
     if (!stored) return 'payment_timeout';
     if (stored.outcome !== 'open') return resultOf(stored, before);
 
-    const [attempt, booking] = await decide(work, before, ledger);
+    const [attempt, booking] = await decide(context, before, ledger);
     ledger.attempts[index] = attempt;
-    saveLedger(work, { booking, ledger });
+    if (booking && attempt.outcome === 'kept') ledger.renewAt = getRenewalTime({ booking, ledger });
+    saveLedger(context, { booking, ledger });
     // After a first Confirm that went well there is nothing to capture or release.
-    if (attempt.outcome !== 'kept' || index > 0) enqueue(work, holdsJob(bookingId));
+    if (attempt.outcome !== 'kept' || index > 0) enqueue(context, holdsJob(bookingId));
     return resultOf(attempt, booking);
   });
 }
@@ -133,19 +135,23 @@ function keep<B extends Booking>(
   attempt: Attempt,
   promote: Promote<B>,
 ): Promise<Booking | Failure> {
-  return closeAttempt(services, asked, async (work, before, ledger) => {
+  return closeAttempt(services, asked, async (context, before, ledger) => {
     if (!before) throw new CommandError('not_found');
     const kept: Attempt = { ...attempt, outcome: 'kept' };
-    const booking: Booking = await promote(work, before as B);
-    if (!REPLACING.includes(attempt.intent) || hasEnded(booking)) return [kept, booking];
+    const booking: Booking = await promote(context, before as B);
+    if (!REPLACING.includes(attempt.intent.kind) || hasEnded(booking)) return [kept, booking];
 
     for (const replaced of holdsIn(ledger, 'held')) replaced.status = 'spare';
-    if (attempt.intent !== 'confirm') ledger.renewAt = null;
-    const { paymentMethodId, holds } = attempt;
+    const { paymentMethodId, card, holds } = attempt;
     const paymentIntentId = holds[0]?.holdId ?? '';
     return [
       kept,
-      updateBooking(work, booking, { paymentStatus: 'held', paymentMethodId, paymentIntentId }),
+      updateBooking(context, booking, {
+        paymentStatus: 'held',
+        paymentMethodId,
+        card,
+        paymentIntentId,
+      }),
     ];
   });
 }
@@ -160,11 +166,11 @@ export function abandon(
   const holds = attempt.holds.map((hold): Hold =>
     hold.status === 'held' ? { ...hold, status: 'spare' } : hold,
   );
-  return closeAttempt(services, asked, async (work, booking) => {
+  return closeAttempt(services, asked, async (context, booking) => {
     const abandoned = { ...attempt, holds, outcome };
     if (!booking) return [abandoned, null];
-    for (const subject of work.subjects) subject.afterAbandon?.(work, booking);
-    if (booking.state === 'requested') work.tx.delete(bookingRef(work.db, booking.id));
+    for (const rollBack of context.registry.rollbacks) rollBack(context, booking);
+    if (booking.state === 'requested') context.tx.delete(bookingRef(context.db, booking.id));
     return [abandoned, booking];
   });
 }
@@ -188,6 +194,6 @@ export async function finishAttempt<B extends Booking>(
   if (typeof result !== 'string') return result;
 
   // The price was held before the deposit was declined: free it before the rider tries again.
-  if (result === 'deposit_declined') await runJob(services, jobId(holdsJob(ledger.bookingId)));
+  if (result === 'deposit_declined') await runJob(services, getJobId(holdsJob(ledger.bookingId)));
   throw new CommandError(result);
 }

@@ -1,9 +1,9 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { hasEnded, type Booking } from '@domain/booking/booking';
-import { bookingIn, bookingRef, updateBooking, type Source } from '../bookings/store';
-import type { Work } from '../core/transact';
+import { parseBooking, bookingRef, updateBooking } from '../bookings/store';
+import type { Source, WriteContext } from '../core/transact';
 import { ledgerSchema, type Bill, type Ledger } from './ledger';
-import { standing } from './settlement';
+import { getPaymentStatus } from './settlement';
 
 /** A bill whose booking may have been abandoned or deleted. */
 export interface Records {
@@ -21,7 +21,7 @@ export function ledgerIn(
   { id, riderId }: Pick<Booking, 'id' | 'riderId'>,
 ): Ledger {
   if (document?.exists) return ledgerSchema.parse(document.data());
-  return { bookingId: id, riderId, attempts: [], renewAt: null, waived: false };
+  return { bookingId: id, riderId, requestHash: null, attempts: [], renewAt: null, waived: false };
 }
 
 export async function readRecords({ db, tx }: Source, id: string): Promise<Records> {
@@ -29,7 +29,7 @@ export async function readRecords({ db, tx }: Source, id: string): Promise<Recor
     bookingRef(db, id),
     ledgerRef(db, id),
   );
-  const booking = bookingIn(bookingDocument);
+  const booking = parseBooking(bookingDocument);
   return { booking, ledger: ledgerIn(ledgerDocument, booking ?? { id, riderId: '' }) };
 }
 
@@ -39,11 +39,11 @@ export async function findBill(source: Source, id: string): Promise<Bill | null>
 }
 
 /** Writes the ledger, and shows on an ended booking where its payment now stands. */
-export function saveLedger(work: Work, { booking, ledger }: Records): void {
-  work.tx.set(ledgerRef(work.db, ledger.bookingId), ledger);
+export function saveLedger(context: WriteContext, { booking, ledger }: Records): void {
+  context.tx.set(ledgerRef(context.db, ledger.bookingId), ledger);
   if (!booking || !hasEnded(booking)) return;
-  const { paymentStatus, dueOre } = standing({ booking, ledger });
+  const { paymentStatus, dueOre } = getPaymentStatus({ booking, ledger });
   if (paymentStatus !== booking.paymentStatus || dueOre !== booking.dueOre) {
-    updateBooking(work, booking, { paymentStatus, dueOre });
+    updateBooking(context, booking, { paymentStatus, dueOre });
   }
 }

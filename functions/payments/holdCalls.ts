@@ -4,7 +4,7 @@ import { transact } from '../core/transact';
 import { authorise } from './attempts';
 import { readRecords, saveLedger } from './bills';
 import { holdsIn, MAX_TRIES, type Attempt, type Hold, type Ledger } from './ledger';
-import { cardVendor } from './paymentService';
+import { cardVendor } from '../core/paymentService';
 import type { Share } from './settlement';
 
 function note(
@@ -13,12 +13,12 @@ function note(
   hold: Hold,
   changes: Partial<Hold>,
 ): Promise<void> {
-  return transact(services, async work => {
-    const records = await readRecords(work, ledger.bookingId);
+  return transact(services, async context => {
+    const records = await readRecords(context, ledger.bookingId);
     const stored = holdsIn(records.ledger, hold.status).find(({ key }) => key === hold.key);
     if (!stored) return;
     Object.assign(stored, changes);
-    saveLedger(work, records);
+    saveLedger(context, records);
   });
 }
 

@@ -1,12 +1,16 @@
 import { z } from 'zod';
-import type { Booking } from '@domain/booking/booking';
-import { DAY } from '@domain/shared/time';
-import type { Job } from '../jobs/job';
+import { cardSummarySchema, type Booking } from '@domain/booking/booking';
+import type { Job } from '@domain/jobs';
+import { calculateDepositOre } from '@domain/rental/deposit';
+import { DAY, MINUTE } from '@domain/shared/time';
+import { paymentIntentSchema, type PaymentIntent } from './intent';
 
 /** Card holds lapse after 5 to 7 days. */
 const HOLD_LASTS_MS = 4 * DAY;
 /** How often the server tries one charge or renewal before it turns to the rider. */
 export const MAX_TRIES = 4;
+/** An attempt still open after this is abandoned. A caller that outlives it gets that result. */
+export const GIVE_UP_AFTER_MS = MINUTE;
 
 const holdSchema = z.object({
   /** The idempotency key of its authorisation. */
@@ -28,9 +32,10 @@ export type Cover = Pick<Hold, 'purpose' | 'amountOre'>;
 /** Holds asked of one card together: all are kept, or none. */
 const attemptSchema = z.object({
   /** What they are for. A call with the intent of the open attempt joins it. */
-  intent: z.string(),
+  intent: paymentIntentSchema,
   paymentMethodId: z.string(),
   providerId: z.string(),
+  card: cardSummarySchema.nullable().default(null),
   holds: z.array(holdSchema),
   giveUpAt: z.int(),
   outcome: z.enum(['open', 'kept', 'card_declined', 'deposit_declined', 'payment_timeout']),
@@ -45,6 +50,8 @@ export type Failure = Exclude<Attempt['outcome'], 'open' | 'kept'>;
 export const ledgerSchema = z.object({
   bookingId: z.string(),
   riderId: z.string(),
+  /** Of the Confirm that made the booking, or null where that was not recorded. */
+  requestHash: z.string().nullable().default(null),
   attempts: z.array(attemptSchema),
   renewAt: z.int().nullable(),
   /** The operator has let off whatever is not captured. */
@@ -70,20 +77,28 @@ export function openAttempt({ attempts }: Ledger): Attempt | undefined {
 }
 
 /** Whether the server should ask the card for this by itself, for the first time or once more. */
-export function worthTrying({ attempts }: Ledger, intent: string): boolean {
-  const over = attempts.filter(attempt => attempt.intent === intent && attempt.outcome !== 'open');
+export function shouldRetry({ attempts }: Ledger, kind: PaymentIntent['kind']): boolean {
+  // A booking that is moved to a later time can need a second renewal.
+  const lastKeptIndex = attempts.map(({ outcome }) => outcome).lastIndexOf('kept');
+  const counted = kind === 'renew' ? attempts.slice(lastKeptIndex + 1) : attempts;
+  const over = counted.filter(
+    attempt => attempt.intent.kind === kind && attempt.outcome !== 'open',
+  );
   return over.length < MAX_TRIES && over.every(({ outcome }) => outcome === 'payment_timeout');
 }
 
 /** The holds that an open booking needs. */
-export function fullCover({ kind, quoteOre, tariff }: Booking): Cover[] {
+export function fullCover(booking: Booking): Cover[] {
   return [
-    { purpose: 'price', amountOre: quoteOre },
-    { purpose: 'deposit', amountOre: kind === 'rental' ? tariff.depositOre : 0 },
+    { purpose: 'price', amountOre: booking.quoteOre },
+    { purpose: 'deposit', amountOre: booking.kind === 'rental' ? calculateDepositOre(booking) : 0 },
   ];
 }
 
-/** When holds taken now must be taken again, or null if they will last. */
-export function renewalTime({ scheduledFor }: Booking, now: number): number | null {
-  return scheduledFor !== null && scheduledFor - now > HOLD_LASTS_MS ? scheduledFor - DAY : null;
+/** When the booking's holds must be taken again, or null if the oldest lasts until its start. */
+export function getRenewalTime({ booking: { scheduledFor }, ledger }: Bill): number | null {
+  const oldest = ledger.attempts.find(({ holds }) => holds.some(({ status }) => status === 'held'));
+  if (!oldest || scheduledFor === null) return null;
+  const takenAt = oldest.giveUpAt - GIVE_UP_AFTER_MS;
+  return scheduledFor - takenAt > HOLD_LASTS_MS ? scheduledFor - DAY : null;
 }

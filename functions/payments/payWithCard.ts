@@ -1,10 +1,10 @@
 import { hasEnded, type Booking } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
-import { ownBooking } from '../bookings/store';
+import { requireOwnedBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
-import { jobId } from '../jobs/job';
+import type { Caller } from '../core/module';
+import { getJobId } from '../jobs/job';
 import { runJob } from '../jobs/runner';
 import { addHolds } from './addHolds';
 import { cardRefs, presentCard } from './cards';
@@ -23,21 +23,23 @@ export async function payWithCard(
   caller: Caller,
   { bookingId, paymentMethodId }: CommandRequest<'payWithCard'>,
 ): Promise<null> {
-  const settling = hasEnded(await ownBooking(services, caller, 'rider', bookingId));
+  const settling = hasEnded(await requireOwnedBooking(services, caller, 'rider', bookingId));
   await addHolds(services, {
     bookingId,
-    intent: settling ? 'settle' : 'new_card',
-    async reserve(work, booking) {
+    intent: { kind: settling ? 'settle' : 'new_card' },
+    async reserve(context, booking) {
       const cover = missingCover(booking);
       if (!cover) return null;
-      const documents = await work.tx.getAll(...cardRefs(work.db, caller.uid, paymentMethodId));
-      return { cover, card: presentCard(work, caller.uid, documents) };
+      const documents = await context.tx.getAll(
+        ...cardRefs(context.db, caller.uid, paymentMethodId),
+      );
+      return { cover, card: presentCard(context, caller.uid, documents) };
     },
-    promote(_work, booking) {
+    promote(_context, booking) {
       if (!settling && hasEnded(booking)) throw new CommandError('wrong_state');
       return booking;
     },
   });
-  await runJob(services, jobId(holdsJob(bookingId)));
+  await runJob(services, getJobId(holdsJob(bookingId)));
   return null;
 }

@@ -1,28 +1,27 @@
 import type { Booking } from '@domain/booking/booking';
-import type { AutomaticCancelReason } from '@domain/booking/cancellation';
 import { SEARCH_LEAD_MS } from '@domain/ride/schedule';
 import { canTransition } from '@domain/booking/transitions';
-import { move } from '../bookings/move';
+import { transitionBooking } from '../bookings/transition';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import { transact, type Work } from '../core/transact';
+import { transact, type TransactionContext } from '../core/transact';
 import { addHolds } from './addHolds';
 import { fullCover } from './ledger';
 
 export function renewHolds(services: Services, bookingId: string): Promise<void> {
   return addHolds(services, {
     bookingId,
-    intent: 'renew',
-    reserve: (_work, booking, { renewAt }) =>
+    intent: { kind: 'renew' },
+    reserve: (_context, booking, { renewAt }) =>
       booking.paymentStatus === 'held' && renewAt !== null ? { cover: fullCover(booking) } : null,
   });
 }
 
 export function askForCard(services: Services, bookingId: string): Promise<void> {
-  return transact(services, async work => {
-    const booking = await findBooking(work, bookingId);
+  return transact(services, async context => {
+    const booking = await findBooking(context, bookingId);
     if (booking?.paymentStatus === 'held') {
-      updateBooking(work, booking, { paymentStatus: 'needs_card' });
+      updateBooking(context, booking, { paymentStatus: 'needs_card' });
     }
   });
 }
@@ -35,8 +34,9 @@ export function cardDeadline(booking: Booking): number | null {
   return kind === 'ride' ? scheduledFor - SEARCH_LEAD_MS : scheduledFor;
 }
 
-export function cancelIfCardless<B extends Booking>(work: Work, booking: B): B {
-  if (work.now < (cardDeadline(booking) ?? Infinity)) return booking;
-  const cancelReason: AutomaticCancelReason = 'card_failed';
-  return move<Booking>(work, booking, 'cancelled_by_rider', 'system', { cancelReason }) as B;
+export function cancelIfCardless<B extends Booking>(context: TransactionContext, booking: B): B {
+  if (context.now < (cardDeadline(booking) ?? Infinity)) return booking;
+  return transitionBooking<Booking>(context, booking, 'cancelled_by_rider', 'system', {
+    cancelReason: 'card_failed',
+  }) as B;
 }

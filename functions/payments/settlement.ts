@@ -1,9 +1,6 @@
 import type { Booking } from '@domain/booking/booking';
-import { sumOfLines } from '@domain/booking/fare';
-import { holdsIn, MAX_TRIES, worthTrying, type Bill, type Hold } from './ledger';
-
-/** The intent of the server's own charge for what the holds did not cover. */
-export const REST = 'rest';
+import { calculateChargeLimitOre, getDepositKeptOre } from '@domain/booking/chargeLimit';
+import { holdsIn, MAX_TRIES, shouldRetry, type Bill, type Hold } from './ledger';
 
 export interface Share {
   hold: Hold;
@@ -15,17 +12,13 @@ function captured(holds: Hold[]): number {
   return holds.reduce((sum, hold) => sum + hold.capturedOre, 0);
 }
 
-function depositKeptOre({ fareLines }: Booking): number {
-  return sumOfLines(fareLines.filter(line => line.kind === 'deposit_kept'));
-}
-
 function unpaidOre({ booking, ledger }: Bill): number {
   return ledger.waived ? 0 : (booking.finalOre ?? 0) - captured(holdsIn(ledger, 'captured'));
 }
 
 /** How what an ended booking still owes would fall on those holds, oldest first. */
 function spread(bill: Bill, holds: Hold[]): Share[] {
-  const deposit = depositKeptOre(bill.booking);
+  const deposit = getDepositKeptOre(bill.booking);
   const owed = { price: (bill.booking.finalOre ?? 0) - deposit, deposit, rest: Infinity };
   for (const hold of holdsIn(bill.ledger, 'captured')) owed[hold.purpose] -= hold.capturedOre;
 
@@ -43,19 +36,19 @@ export function shares(bill: Bill): Share[] {
   return holdsIn(bill.ledger, 'held').flatMap(hold => spread(bill, [hold]));
 }
 
-/** What may still be charged without asking the rider: up to twice the quote in all. */
+/** What may still be charged without asking the rider. */
 export function chargeableOre(bill: Bill): number {
   const { booking, ledger } = bill;
   const cardRefuses = ledger.attempts.some(({ holds }) =>
     holds.some(hold => hold.declinedCaptures >= MAX_TRIES),
   );
-  if (cardRefuses || !worthTrying(ledger, REST)) return 0;
-  const ceiling = 2 * booking.quoteOre + depositKeptOre(booking);
-  return Math.max(0, Math.min(unpaidOre(bill), ceiling - captured(holdsIn(ledger, 'captured'))));
+  if (cardRefuses || !shouldRetry(ledger, 'rest')) return 0;
+  const limitOre = calculateChargeLimitOre(booking);
+  return Math.max(0, Math.min(unpaidOre(bill), limitOre - captured(holdsIn(ledger, 'captured'))));
 }
 
 /** Where the payment of an ended booking stands. */
-export function standing(bill: Bill): Pick<Booking, 'paymentStatus' | 'dueOre'> {
+export function getPaymentStatus(bill: Bill): Pick<Booking, 'paymentStatus' | 'dueOre'> {
   const pending = shares(bill);
   const hopeful = holdsIn(bill.ledger, 'held').filter(hold => hold.failedCaptures < MAX_TRIES);
   const coveredOre = spread(bill, hopeful).reduce((sum, share) => sum + share.amountOre, 0);

@@ -1,9 +1,9 @@
 import { refusalOfRating, shownRating, withStars, type Rating } from '@domain/account/rating';
 import type { CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
-import { ownBooking, updateBooking } from '../bookings/store';
+import { requireOwnedBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
 
 export async function rateTrip(
@@ -11,9 +11,9 @@ export async function rateTrip(
   caller: Caller,
   given: CommandRequest<'rateTrip'>,
 ): Promise<null> {
-  await transact(services, async work => {
-    const { db, tx, now } = work;
-    const booking = await ownBooking(work, caller, 'rider', given.bookingId);
+  await transact(services, async context => {
+    const { db, tx, now } = context;
+    const booking = await requireOwnedBooking(context, caller, 'rider', given.bookingId);
     const { riderId, driverId } = booking;
     const refusal = refusalOfRating(booking, now);
     if (refusal || !driverId) throw new CommandError(refusal ?? 'wrong_state');
@@ -29,7 +29,7 @@ export async function rateTrip(
       driverId,
       createdAt: now,
     } satisfies Rating);
-    updateBooking(work, booking, { isRated: true });
+    updateBooking(context, booking, { isRated: true });
     if (!profile.exists) return;
     tx.set(window.ref, { stars });
     tx.update(profile.ref, { rating: shownRating(stars) });

@@ -1,10 +1,11 @@
+import { isOnWater } from '@domain/booking/fleet';
 import type { Receipt } from '@domain/account/receipt';
 import type { Booking } from '@domain/booking/booking';
 import { formats } from '@domain/shared/format';
 import type { Language } from '@domain/shared/language';
 import { translateColour } from '@domain/booking/vehicleColours';
 import { fareChangeText, fareLineLabel, serviceName } from '@domain/booking/wording';
-import type { Letter, Row } from '../mail/letter';
+import type { EmailContent, Row } from '../mail/compose';
 
 const en = {
   receipt: 'Receipt',
@@ -73,7 +74,7 @@ function tripRows(booking: Booking, language: Language): Row[] {
   const when = (instant?: number | null): string | null =>
     instant ? formats[language].dateTime(instant) : null;
   const isRide = booking.kind === 'ride';
-  const crew = tariff.waterOnly ? 'skipper' : 'driver';
+  const crew = isOnWater(tariff.code) ? 'skipper' : 'driver';
   const colour = vehicle && translateColour(vehicle.colour, language);
   const route = isRide
     ? { from: pickup.label, to: booking.dropoff.label, start: when(booking.startedAt) }
@@ -85,7 +86,7 @@ function tripRows(booking: Booking, language: Language): Row[] {
       ...route,
       [booking.state === 'completed' ? 'end' : 'cancelledAt']: when(booking.endedAt),
       [isRide ? crew : 'host']: driver?.name,
-      [tariff.waterOnly ? 'vessel' : 'vehicle']:
+      [isOnWater(tariff.code) ? 'vessel' : 'vehicle']:
         vehicle && [vehicle.plateOrName, vehicle.model, colour].filter(Boolean).join(', '),
     },
     language,
@@ -108,7 +109,11 @@ function explanation(booking: Booking, language: Language): string | null {
   return booking.depositKept && `${WORDS[language].depositKept}: ${booking.depositKept.reason}`;
 }
 
-export function receiptLetter(receipt: Receipt, booking: Booking, language: Language): Letter {
+export function receiptLetter(
+  receipt: Receipt,
+  booking: Booking,
+  language: Language,
+): EmailContent {
   const words = WORDS[language];
   const heading = `${words.receipt} ${receipt.number}`;
   const issued = formats[language].date(receipt.issuedAt);

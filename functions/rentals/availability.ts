@@ -1,4 +1,4 @@
-import type { Rental } from '@domain/booking/booking';
+import { rentalSchema } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import {
   availabilityWindow,
@@ -8,12 +8,14 @@ import {
 } from '@domain/rental/availability';
 import { nextHalfHour } from '@domain/rental/period';
 import { HALF_HOUR } from '@domain/shared/time';
-import { allChecked } from '../core/documents';
-import { driverSummary } from '../core/fleet';
+import { parseDocuments } from '../core/documents';
+import { driverSummary } from '../fleet/fleet';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { findStation, isForRent } from './fleet';
 import { takenSpans, type TakenSpan } from './slots';
+
+const overdueSchema = rentalSchema.pick({ riderId: true, vehicleId: true, endsAt: true });
 
 /** An overdue vehicle is not offered for the next start, though its own renter may still extend. */
 async function overdueSpans({ db, clock }: Services, { uid }: Caller): Promise<TakenSpan[]> {
@@ -25,7 +27,7 @@ async function overdueSpans({ db, clock }: Services, { uid }: Caller): Promise<T
     .select('riderId', 'vehicleId', 'endsAt')
     .get();
   return docs
-    .map(document => document.data() as Pick<Rental, 'riderId' | 'vehicleId' | 'endsAt'>)
+    .map(document => overdueSchema.parse(document.data()))
     .filter(({ riderId }) => riderId !== uid)
     .map(({ vehicleId, endsAt }) => ({
       vehicleId,
@@ -60,7 +62,7 @@ export async function rentalAvailability(
     db.collection('vehicles').where('stationId', '==', stationId).get(),
     overdueSpans(services, caller),
   ]);
-  const fleet = allChecked(services, rentalVehicleSchema, documents).filter(
+  const fleet = parseDocuments(services, rentalVehicleSchema, documents).filter(
     vehicle => station && isForRent(vehicle, station),
   );
   const [hosts, booked] = await Promise.all([

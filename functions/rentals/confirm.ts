@@ -1,19 +1,19 @@
 import { randomInt } from 'node:crypto';
 import type { Rental } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
-import type { Moved } from '@domain/commands/ride';
+import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
 import { PICKUP_CODE_LENGTH, type PickupCode } from '@domain/rental/booking';
 import { licenceFor, mayOperate } from '@domain/rental/licence';
 import { endOf, periodProblem } from '@domain/rental/period';
 import { handOverFrom, rentalFare } from '@domain/rental/terms';
 import { HOUR, SECOND } from '@domain/shared/time';
-import { confirmBooking, type Draft } from '../bookings/confirm';
-import { move } from '../bookings/move';
-import { activeTariff } from '../core/fleet';
+import { confirmBooking, type Draft } from '../payments/confirmBooking';
+import { transitionBooking } from '../bookings/transition';
+import { activeTariff } from '../fleet/fleet';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
-import type { Work } from '../core/transact';
+import type { Caller } from '../core/module';
+import type { TransactionContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
 import { assignmentOf, vehicleAtStation } from './fleet';
 import { heldSpan, pickupCodeRef, refuseIfTaken, takeSlots } from './slots';
@@ -65,20 +65,20 @@ function newPickupCode(): PickupCode {
   return { code, wrongTries: 0 };
 }
 
-function promote(work: Work, rental: Rental): Rental {
-  work.tx.set(pickupCodeRef(work.db, rental), newPickupCode());
-  enqueue(work, { kind: 'watchRental', bookingId: rental.id }, handOverFrom(rental));
-  return move(work, rental, 'confirmed', 'system');
+function promote(context: TransactionContext, rental: Rental): Rental {
+  context.tx.set(pickupCodeRef(context.db, rental), newPickupCode());
+  enqueue(context, { kind: 'watchRental', bookingId: rental.id }, handOverFrom(rental));
+  return transitionBooking(context, rental, 'confirmed', 'system');
 }
 
 export function confirmRental(
   services: Services,
   caller: Caller,
   request: Request,
-): Promise<Moved> {
+): Promise<TransitionResult> {
   return confirmBooking<Rental>(services, caller, request, {
     draft: () => draftRental(services, caller, request),
-    reserve: (work, rental) => takeSlots(work, rental, heldSpan(rental)),
+    reserve: (context, rental) => takeSlots(context, rental, heldSpan(rental)),
     promote,
   }).catch(refuseIfTaken);
 }

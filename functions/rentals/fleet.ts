@@ -2,8 +2,8 @@ import type { Rental } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import { rentalVehicleSchema, type RentalVehicle } from '@domain/rental/availability';
 import { stationSchema, type Station } from '@domain/rental/station';
-import { checked } from '../core/documents';
-import { driverSummary, vehicleSummary } from '../core/fleet';
+import { parseDocument } from '../core/documents';
+import { driverSummary, vehicleSummary } from '../fleet/fleet';
 import type { Services } from '../core/services';
 
 /** The fields of a rental that follow from its vehicle. */
@@ -12,7 +12,7 @@ type Assignment = Pick<Rental, 'vehicleId' | 'vehicle' | 'driverId' | 'visibleTo
 /** Null for a station that takes no new work. */
 export async function findStation(services: Services, id: string): Promise<Station | null> {
   const document = await services.db.doc(`rentalStations/${id}`).get();
-  const station = checked(services, stationSchema, document);
+  const station = parseDocument(services, stationSchema, document);
   return station?.active ? station : null;
 }
 
@@ -33,7 +33,7 @@ export async function vehicleAtStation(
   if (document.exists && document.get('stationId') !== stationId) {
     throw new CommandError('vehicle_elsewhere');
   }
-  const vehicle = checked(services, rentalVehicleSchema, document);
+  const vehicle = parseDocument(services, rentalVehicleSchema, document);
   if (!vehicle || !isForRent(vehicle, station)) throw new CommandError('vehicle_inactive');
   return { station, vehicle };
 }

@@ -1,18 +1,19 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import type { Rental } from '@domain/booking/booking';
+import { z } from 'zod';
+import { hasJustEnded, type Rental } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import { MAX_HOURS, overlaps, spanOf, type Span } from '@domain/rental/period';
 import { HALF_HOUR, HOUR, stepsBetween } from '@domain/shared/time';
 import { alreadyExists } from '../core/documents';
-import type { Work } from '../core/transact';
+import type { BookingEffect, BookingRollback } from '../core/module';
+import type { TransactionContext, WriteContext } from '../core/transact';
 
 const SLOTS = 'slots';
 /** Firestore's limit on the values of one `in` filter. */
 const IDS_PER_QUERY = 30;
 
-export interface TakenSpan extends Span {
-  vehicleId: string;
-}
+const takenSpanSchema = z.object({ vehicleId: z.string(), from: z.int(), until: z.int() });
+export type TakenSpan = z.infer<typeof takenSpanSchema>;
 
 function slotRef(db: Firestore, vehicleId: string, at: number): DocumentReference {
   return db.doc(`${SLOTS}/${vehicleId}_${at}`);
@@ -35,7 +36,7 @@ export function heldSpan({ scheduledFor, rentalHours, extendingTo }: Rental): Sp
  * Creates one document for each half-hour. Nothing is read, so contenders never wait on each
  * other's locks: the commit fails at once for all but the first. See `refuseIfTaken`.
  */
-export function takeSlots({ db, tx }: Work, rental: Rental, span: Span): void {
+export function takeSlots({ db, tx }: WriteContext, rental: Rental, span: Span): void {
   const { id: bookingId, vehicleId } = rental;
   // Only the first slot carries the span, so that availability costs one read for each rental.
   slotRefs(db, vehicleId, span).forEach((slot, index) =>
@@ -43,15 +44,23 @@ export function takeSlots({ db, tx }: Work, rental: Rental, span: Span): void {
   );
 }
 
-export function dropSlots({ db, tx }: Work, rental: Rental, span: Span): void {
+export function dropSlots({ db, tx }: WriteContext, rental: Rental, span: Span): void {
   for (const slot of slotRefs(db, rental.vehicleId, span)) tx.delete(slot);
 }
 
 /** Gives up a rental's time and pickup code, in the one transaction that ends or abandons it. */
-export function freeSlots(work: Work, rental: Rental): void {
-  dropSlots(work, rental, heldSpan(rental));
-  work.tx.delete(pickupCodeRef(work.db, rental));
+function freeSlots(context: WriteContext, rental: Rental): void {
+  dropSlots(context, rental, heldSpan(rental));
+  context.tx.delete(pickupCodeRef(context.db, rental));
 }
+
+export const freeSlotsAtEnd: BookingEffect = (context, before, after) => {
+  if (before.kind === 'rental' && hasJustEnded(before, after)) freeSlots(context, before);
+};
+
+export const freeSlotsIfUnconfirmed: BookingRollback = (context, booking) => {
+  if (booking.kind === 'rental' && booking.state === 'requested') freeSlots(context, booking);
+};
 
 /** For the `catch` of a transaction that takes slots. */
 export function refuseIfTaken(error: unknown): never {
@@ -59,7 +68,7 @@ export function refuseIfTaken(error: unknown): never {
 }
 
 export async function isSlotTaken(
-  { db, tx }: Work,
+  { db, tx }: TransactionContext,
   vehicleId: string,
   at: number,
 ): Promise<boolean> {
@@ -82,6 +91,6 @@ export async function takenSpans(
     ),
   );
   return answers
-    .flatMap(({ docs }) => docs.map(slot => slot.data() as TakenSpan))
+    .flatMap(({ docs }) => docs.map(slot => takenSpanSchema.parse(slot.data())))
     .filter(span => overlaps(span, window));
 }

@@ -1,18 +1,18 @@
 import { isLiveRide, type Ride } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
-import type { Moved } from '@domain/commands/ride';
+import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
 import { scheduleProblem, SEARCH_LEAD_MS } from '@domain/ride/schedule';
-import { confirmBooking, type ConfirmSteps, type Draft } from '../bookings/confirm';
-import { move } from '../bookings/move';
+import { confirmBooking, type ConfirmSteps, type Draft } from '../payments/confirmBooking';
+import { transitionBooking } from '../bookings/transition';
 import { alreadyExists } from '../core/documents';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { enqueue } from '../jobs/job';
 import { riderLockRef } from './locks';
 import type { Candidate } from './nearest';
 import { priceTrip } from './pricing';
-import { askOrWait, nextDriver, searchJob } from './search';
+import { dispatchNextOffer, nextDriver, searchJob } from './search';
 
 type Request = CommandRequest<'confirmRide'>;
 
@@ -58,15 +58,14 @@ export async function confirmRide(
   services: Services,
   caller: Caller,
   request: Request,
-): Promise<Moved> {
+): Promise<TransitionResult> {
   const { scheduledFor } = request;
   let firstDriver: Promise<Candidate | undefined> | undefined;
 
   const steps: ConfirmSteps<Ride> = {
-    async draft(openBookings) {
+    async draft() {
       const draft = await draftRide(services, request);
       if (scheduledFor !== null) return draft;
-      if ((await openBookings).some(isLiveRide)) throw new CommandError('ride_in_progress');
       // Looked for while the bank is asked. If this fails, the search job looks again.
       firstDriver = nextDriver(services, draft, [caller.uid]).catch((error: unknown) => {
         services.log.warn(`No first driver was looked up for ${request.bookingId}.`, error);
@@ -74,18 +73,18 @@ export async function confirmRide(
       });
       return draft;
     },
+    checkConflicts(_draft, openBookings) {
+      if (scheduledFor === null && openBookings.some(isLiveRide)) {
+        throw new CommandError('ride_in_progress');
+      }
+    },
     reserve({ db, tx }, { id, riderId }) {
       if (scheduledFor === null) tx.create(riderLockRef(db, riderId), { bookingId: id });
     },
-    async promote(work, ride) {
-      if (ride.scheduledFor === null) {
-        // A repeat may ask for something else than the call that it has joined.
-        const sameNeed =
-          ride.serviceCode === request.serviceCode && ride.quoteOre === request.seenPriceOre;
-        return askOrWait(work, ride, sameNeed ? await firstDriver : undefined);
-      }
-      enqueue(work, searchJob(ride.id), ride.scheduledFor - SEARCH_LEAD_MS);
-      return move(work, ride, 'scheduled', 'system');
+    async promote(context, ride) {
+      if (ride.scheduledFor === null) return dispatchNextOffer(context, ride, await firstDriver);
+      enqueue(context, searchJob(ride.id), ride.scheduledFor - SEARCH_LEAD_MS);
+      return transitionBooking(context, ride, 'scheduled', 'system');
     },
   };
 

@@ -1,43 +1,30 @@
-import type { rideCommands } from '@domain/commands/ride';
-import type { Subject } from '../core/subject';
+import type { ServerModule } from '../core/module';
 import { cancelRide } from './cancel';
 import { confirmRide } from './confirm';
 import { freeLocksAtEnd, freeLocksIfUnconfirmed } from './locks';
 import { acceptOffer, declineOffer } from './offers';
 import { quoteRide } from './quote';
-import { continueSearch, expireOfferAtEnd } from './search';
+import { continueSearch, expireOfferAtEnd, SEARCH_LEASE_MS } from './search';
 import { cancelJob, completeTrip, markArrived, markOnTheWay, startTrip } from './steps';
 import { watchDriver } from './watch';
 
-export const rides: Subject<Exclude<keyof typeof rideCommands, 'ping' | 'payWithCard'>> = {
+export const rides: ServerModule = {
   commands: {
-    searchPlaces: {
-      geo: true,
-      perMinute: 300,
-      run: async (services, _caller, { text, near, language }) => ({
-        places: services.geo().search(text, { near: near ?? undefined, language }),
-      }),
-    },
-    locatePoint: {
-      geo: true,
-      perMinute: 300,
-      run: async (services, _caller, { point, language }) => services.geo().locate(point, language),
-    },
-    quoteRide: { run: quoteRide, geo: true, perMinute: 120 },
-    confirmRide: { run: confirmRide, geo: true },
+    quoteRide: { run: quoteRide, perMinute: 120 },
+    confirmRide: { run: confirmRide, checkRevoked: true },
     cancelRide: { run: cancelRide },
-    acceptOffer: { run: acceptOffer, geo: true },
-    declineOffer: { run: declineOffer, geo: true },
+    acceptOffer: { run: acceptOffer },
+    declineOffer: { run: declineOffer },
     markOnTheWay: { run: markOnTheWay },
     markArrived: { run: markArrived },
     startTrip: { run: startTrip },
-    completeTrip: { run: completeTrip, geo: true },
+    completeTrip: { run: completeTrip },
     cancelJob: { run: cancelJob },
   },
-  jobs: { search: continueSearch, watchDriver },
-  afterChange(work, before, after) {
-    expireOfferAtEnd(work, before, after);
-    freeLocksAtEnd(work, before, after);
+  jobs: {
+    search: { run: continueSearch, leaseMs: SEARCH_LEASE_MS },
+    watchDriver: { run: watchDriver },
   },
-  afterAbandon: freeLocksIfUnconfirmed,
+  effects: [expireOfferAtEnd, freeLocksAtEnd],
+  rollbacks: [freeLocksIfUnconfirmed],
 };

@@ -1,6 +1,6 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { hasEnded, type Booking } from '@domain/booking/booking';
-import type { Work } from '../core/transact';
+import { hasJustEnded, type Booking } from '@domain/booking/booking';
+import type { WriteContext } from '../core/transact';
 
 /** There while the driver has an offer or a job. The rules follow its `bookingId` to their rider. */
 export function driverLockRef(db: Firestore, driverId: string): DocumentReference {
@@ -12,17 +12,17 @@ export function riderLockRef(db: Firestore, riderId: string): DocumentReference 
   return db.doc(`riderLocks/${riderId}`);
 }
 
-function freeLocks({ db, tx }: Work, booking: Booking): void {
+function freeLocks({ db, tx }: WriteContext, booking: Booking): void {
   if (booking.kind !== 'ride') return;
   if (booking.scheduledFor === null) tx.delete(riderLockRef(db, booking.riderId));
   if (booking.driverId) tx.delete(driverLockRef(db, booking.driverId));
 }
 
-export function freeLocksAtEnd(work: Work, before: Booking, after: Booking): void {
-  if (hasEnded(after) && !hasEnded(before)) freeLocks(work, after);
+export function freeLocksAtEnd(context: WriteContext, before: Booking, after: Booking): void {
+  if (hasJustEnded(before, after)) freeLocks(context, after);
 }
 
 /** Only a failed Confirm frees locks. After a later failed charge they may belong to another ride. */
-export function freeLocksIfUnconfirmed(work: Work, booking: Booking): void {
-  if (booking.state === 'requested') freeLocks(work, booking);
+export function freeLocksIfUnconfirmed(context: WriteContext, booking: Booking): void {
+  if (booking.state === 'requested') freeLocks(context, booking);
 }

@@ -1,14 +1,10 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { driverProfileSchema } from '@domain/account/driverProfile';
 import { MAX_APPROACH_M, MAX_DRIVER_DISTANCE_M } from '@domain/ride/dispatch';
-import {
-  vehicleSchema,
-  type DriverStatus,
-  type ServiceType,
-  type Vehicle,
-} from '@domain/booking/fleet';
+import { vehicleSchema, type ServiceType, type Vehicle } from '@domain/booking/fleet';
+import type { DriverStatus } from '@domain/ride/driverStatus';
 import { distanceM, type Point } from '@domain/shared/geometry';
-import { checked } from '../core/documents';
+import { parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
 import { driverLockRef } from './locks';
 import { driversAround } from './positions';
@@ -38,7 +34,7 @@ export function fitVehicle(
   document: DocumentSnapshot | undefined,
   { driverId, serviceCode }: Pick<DriverStatus, 'driverId' | 'serviceCode'>,
 ): Vehicle | null {
-  const vehicle = checked(services, vehicleSchema, document);
+  const vehicle = parseDocument(services, vehicleSchema, document);
   const fit =
     vehicle?.active && vehicle.driverId === driverId && vehicle.serviceCode === serviceCode;
   return fit ? vehicle : null;
@@ -55,7 +51,7 @@ async function firstFree(services: Services, batch: Candidate[]): Promise<Candid
   );
   return batch.find(({ status }) => {
     const [lock, profile, vehicle] = documents.splice(0, 3);
-    const active = checked(services, driverProfileSchema, profile)?.active;
+    const active = parseDocument(services, driverProfileSchema, profile)?.active;
     return !lock?.exists && active && fitVehicle(services, vehicle, status);
   });
 }

@@ -1,17 +1,17 @@
 import { hasEnded, type Ride } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
-import type { Moved } from '@domain/commands/ride';
+import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
 import { encodePath } from '@domain/shared/geometry';
 import { offerSchema, type Offer } from '@domain/ride/offer';
 import { SECOND } from '@domain/shared/time';
-import { move } from '../bookings/move';
+import { transitionBooking } from '../bookings/transition';
 import { findBooking, updateBooking } from '../bookings/store';
-import { driverSummary, vehicleSummary } from '../core/fleet';
+import { driverSummary, vehicleSummary } from '../fleet/fleet';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
-import { enqueue, jobId } from '../jobs/job';
+import { enqueue, getJobId } from '../jobs/job';
 import { runJob } from '../jobs/runner';
 import { fitVehicle } from './nearest';
 import { lastPosition } from './positions';
@@ -37,7 +37,7 @@ export async function acceptOffer(
   services: Services,
   caller: Caller,
   { offerId }: Request,
-): Promise<Moved> {
+): Promise<TransitionResult> {
   const offer = await ownOffer(services, caller, offerId);
   const { driverId, vehicleId, bookingId } = offer;
   const [offered, driver, position, vehicleDocument] = await Promise.all([
@@ -50,16 +50,16 @@ export async function acceptOffer(
   const route =
     offered && position && routeBy(services.geo(), offered.tariff, position, offer.pickup);
 
-  const { state } = await transact(services, async work => {
-    const { db, tx, now } = work;
-    const ride = await findBooking(work, bookingId, 'ride');
+  const { state } = await transact(services, async context => {
+    const { db, tx, now } = context;
+    const ride = await findBooking(context, bookingId, 'ride');
     if (ride?.driverId === driverId && !hasEnded(ride)) return ride;
     if (!awaitsAnswer(ride, offer) || now >= offer.expiresAt) throw new CommandError('offer_gone');
     if (!driver || !vehicle) throw new CommandError('not_allowed');
 
     tx.update(offerRef(db, offerId), { result: 'accepted' });
-    enqueue(work, watchJob(bookingId), now + ABANDONED_AFTER_MS);
-    return move<Ride>(work, ride, 'accepted', 'driver', {
+    enqueue(context, watchJob(bookingId), now + ABANDONED_AFTER_MS);
+    return transitionBooking<Ride>(context, ride, 'accepted', 'driver', {
       driverId,
       driver,
       visibleToDriver: driverId,
@@ -84,13 +84,13 @@ export async function declineOffer(
 ): Promise<null> {
   const offer = await ownOffer(services, caller, offerId);
   const job = searchJob(offer.bookingId);
-  await transact(services, async work => {
-    const ride = await findBooking(work, offer.bookingId, 'ride');
+  await transact(services, async context => {
+    const ride = await findBooking(context, offer.bookingId, 'ride');
     if (!awaitsAnswer(ride, offer)) return;
-    closeOffer(work, offer, 'declined');
-    updateBooking<Ride>(work, ride, { search: { ...ride.search, offer: null } });
-    enqueue(work, job);
+    closeOffer(context, offer, 'declined');
+    updateBooking<Ride>(context, ride, { search: { ...ride.search, offer: null } });
+    enqueue(context, job);
   });
-  await runJob(services, jobId(job));
+  await runJob(services, getJobId(job));
   return null;
 }

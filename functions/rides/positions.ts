@@ -1,9 +1,10 @@
 import { Filter, type Query } from 'firebase-admin/firestore';
 import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
 import { POSITION_FRESH_MS } from '@domain/ride/dispatch';
-import { driverStatusSchema, type DriverStatus, type ServiceCode } from '@domain/booking/fleet';
+import type { ServiceCode } from '@domain/booking/fleet';
+import { driverStatusSchema, type DriverStatus } from '@domain/ride/driverStatus';
 import type { Point } from '@domain/shared/geometry';
-import { allChecked, checked } from '../core/documents';
+import { parseDocuments, parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
 
 /** Firestore allows a query 30 alternatives and 100 conditions in all. Each of ours has four. */
@@ -19,7 +20,7 @@ export async function lastPosition(
   driverId: string | null,
 ): Promise<DriverStatus | null> {
   if (!driverId) return null;
-  return checked(
+  return parseDocument(
     services,
     driverStatusSchema,
     await services.db.doc(`driverStatus/${driverId}`).get(),
@@ -63,6 +64,6 @@ export async function driversAround(
   const answers = await Promise.all(queries.map(query => query.get()));
   const now = services.clock.now();
   return answers
-    .flatMap(answer => allChecked(services, driverStatusSchema, answer))
+    .flatMap(answer => parseDocuments(services, driverStatusSchema, answer))
     .filter(status => isFresh(status, now));
 }

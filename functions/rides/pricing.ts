@@ -1,11 +1,11 @@
 import { CommandError } from '@domain/errors';
 import { calculateRideFare } from '@domain/booking/fare';
-import type { RideCode, ServiceType } from '@domain/booking/fleet';
+import { isOnWater, type RideCode, type ServiceType } from '@domain/booking/fleet';
 import { distanceM, encodePath, type Point } from '@domain/shared/geometry';
 import type { Stop } from '@domain/shared/places';
 import type { NearbyQuay, RideOption } from '@domain/ride/quote';
 import type { Geo, RoadOptions, Route } from '@geo/types';
-import { activeTariffs } from '../core/fleet';
+import { activeTariffs } from '../fleet/fleet';
 import type { Services } from '../core/services';
 import { nearestQuay } from './quays';
 
@@ -25,12 +25,12 @@ export interface Priced {
 
 export function routeBy(
   geo: Geo,
-  { code, waterOnly }: ServiceType,
+  { code }: ServiceType,
   from: Point,
   to: Point,
   options?: RoadOptions,
 ): Route | null {
-  return waterOnly
+  return isOnWater(code)
     ? geo.water(from, to, code === 'yacht' ? 'yacht' : 'boat')
     : geo.road(from, to, options);
 }
@@ -86,11 +86,11 @@ export async function priceTrip(
   if (distanceM(...ends) < SAME_PLACE_M) throw new CommandError('same_place');
 
   const tariffs = await activeTariffs(services, codes);
-  const quayEnds = tariffs.some(({ waterOnly }) => waterOnly) ? ends : [];
+  const quayEnds = tariffs.some(({ code }) => isOnWater(code)) ? ends : [];
   const [from, to] = await Promise.all(quayEnds.map(end => nearestQuay(services, end)));
-  const road = tariffs.some(({ waterOnly }) => !waterOnly) ? geo.road(...ends) : null;
+  const road = tariffs.some(({ code }) => !isOnWater(code)) ? geo.road(...ends) : null;
   return tariffs.map(tariff => ({
     tariff,
-    option: tariff.waterOnly ? byWater(geo, tariff, from, to) : byRoad(tariff, trip, road),
+    option: isOnWater(tariff.code) ? byWater(geo, tariff, from, to) : byRoad(tariff, trip, road),
   }));
 }

@@ -1,8 +1,9 @@
+import { isOnWater } from '@domain/booking/fleet';
 import { distanceM, shifted, type Point } from '@domain/shared/geometry';
 import type { Stop } from '@domain/shared/places';
 import type { NearbyQuay } from '@domain/ride/quote';
 import { stationSchema } from '@domain/rental/station';
-import { allChecked } from '../core/documents';
+import { parseDocuments } from '../core/documents';
 import type { Services } from '../core/services';
 
 /** How far away a quay is still offered to a rider who is not at one. */
@@ -14,10 +15,8 @@ async function boatStationsNear(services: Services, point: Point): Promise<Stop[
     .where('lat', '>=', shifted(point, -WALK_M, 0).lat)
     .where('lat', '<=', shifted(point, WALK_M, 0).lat)
     .get();
-  return allChecked(services, stationSchema, band)
-    .filter(
-      ({ active, serviceCodes }) => active && serviceCodes.some(code => code !== 'bike_rental'),
-    )
+  return parseDocuments(services, stationSchema, band)
+    .filter(({ active, serviceCodes }) => active && serviceCodes.some(isOnWater))
     .map(({ name, lat, lng }) => ({ label: name, lat, lng }));
 }
 

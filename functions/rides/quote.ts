@@ -1,7 +1,7 @@
 import type { CommandRequest, CommandResult } from '@domain/commands';
 import { RIDE_CODES } from '@domain/booking/fleet';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { nearestDrivers, QUOTE_RINGS_M } from './nearest';
 import { priceTrip } from './pricing';
 

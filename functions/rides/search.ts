@@ -1,16 +1,21 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Booking, Ride } from '@domain/booking/booking';
 import { LOOK_AGAIN_MS, MAX_OFFERS, OFFER_MS, SEARCH_MS } from '@domain/ride/dispatch';
+import type { Job } from '@domain/jobs';
+import { SECOND } from '@domain/shared/time';
 import type { Offer } from '@domain/ride/offer';
 import { SEARCH_LEAD_MS } from '@domain/ride/schedule';
-import { move } from '../bookings/move';
+import { transitionBooking } from '../bookings/transition';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import { transact, type Work } from '../core/transact';
-import { enqueue, type Job } from '../jobs/job';
+import { transact, type TransactionContext, type WriteContext } from '../core/transact';
+import { enqueue } from '../jobs/job';
 import { cancelIfCardless } from '../payments/renewal';
 import { driverLockRef } from './locks';
 import { DISPATCH_RINGS_M, nearestDrivers, type Candidate, type Need } from './nearest';
+
+/** Short, so that a crashed run costs little of the search. A run commits only what is still valid. */
+export const SEARCH_LEASE_MS = 10 * SECOND;
 
 type Search = NonNullable<Ride['search']>;
 type OpenOffer = NonNullable<Search['offer']>;
@@ -32,7 +37,7 @@ export async function nextDriver(
 }
 
 export function closeOffer(
-  { db, tx }: Work,
+  { db, tx }: WriteContext,
   offer: OpenOffer,
   result: 'declined' | 'expired',
 ): void {
@@ -41,15 +46,15 @@ export function closeOffer(
 }
 
 /** Whatever ends a search, its pending offer expires in the same transaction. */
-export function expireOfferAtEnd(work: Work, before: Booking, after: Booking): void {
+export function expireOfferAtEnd(context: WriteContext, before: Booking, after: Booking): void {
   const ended = before.state === 'searching' && after.endedAt !== null;
   if (ended && before.kind === 'ride' && before.search?.offer) {
-    closeOffer(work, before.search.offer, 'expired');
+    closeOffer(context, before.search.offer, 'expired');
   }
 }
 
 function makeOffer(
-  { db, tx }: Work,
+  { db, tx }: TransactionContext,
   ride: Ride,
   { status, toPickupS }: Candidate,
   expiresAt: number,
@@ -78,26 +83,30 @@ function isOver({ startedAt, askedDriverIds }: Search, now: number): boolean {
 }
 
 /** Starts or continues the search: asks the candidate if they are still free, or else waits. */
-export async function askOrWait(work: Work, ride: Ride, candidate?: Candidate): Promise<Ride> {
-  const { db, tx, now } = work;
+export async function dispatchNextOffer(
+  context: TransactionContext,
+  ride: Ride,
+  candidate?: Candidate,
+): Promise<Ride> {
+  const { db, tx, now } = context;
   const lock = candidate && (await tx.get(driverLockRef(db, candidate.status.driverId)));
   const search: Search = { startedAt: now, askedDriverIds: [], ...ride.search, offer: null };
   const within = (ms: number) => Math.min(now + ms, search.startedAt + SEARCH_MS);
 
-  if (ride.search?.offer) closeOffer(work, ride.search.offer, 'expired');
+  if (ride.search?.offer) closeOffer(context, ride.search.offer, 'expired');
   if (candidate && !lock?.exists) {
-    search.offer = makeOffer(work, ride, candidate, within(OFFER_MS));
+    search.offer = makeOffer(context, ride, candidate, within(OFFER_MS));
     search.askedDriverIds = [...search.askedDriverIds, candidate.status.driverId];
   }
   // When another ride got to the candidate first, the next driver is looked for at once.
   enqueue(
-    work,
+    context,
     searchJob(ride.id),
     search.offer?.expiresAt ?? within(candidate ? 0 : LOOK_AGAIN_MS),
   );
 
-  if (ride.state === 'searching') return updateBooking(work, ride, { search });
-  return move(work, ride, 'searching', 'system', { search });
+  if (ride.state === 'searching') return updateBooking(context, ride, { search });
+  return transitionBooking(context, ride, 'searching', 'system', { search });
 }
 
 /** When the search next has something to do. Null once it is over. */
@@ -109,7 +118,7 @@ function waitsUntil({ state, scheduledFor, search }: Ride): number | null {
 /** The job that starts a scheduled ride's search, expires offers, asks the next driver and gives up. */
 export async function continueSearch(
   services: Services,
-  { bookingId }: Job,
+  { bookingId }: Job<'search'>,
 ): Promise<number | void> {
   const seen = await findBooking(services, bookingId, 'ride');
   const dueAt = seen && waitsUntil(seen);
@@ -125,12 +134,13 @@ export async function continueSearch(
     return Math.min(now + LOOK_AGAIN_MS, search.startedAt + SEARCH_MS);
   }
 
-  await transact(services, async work => {
-    const ride = await findBooking(work, bookingId, 'ride');
+  await transact(services, async context => {
+    const ride = await findBooking(context, bookingId, 'ride');
     if (ride?.state !== seen.state) return;
     if ((ride.search?.askedDriverIds.length ?? 0) !== asked.length) return;
-    if (cancelIfCardless(work, ride) !== ride) return;
-    if (ride.search && isOver(ride.search, work.now)) move(work, ride, 'no_driver', 'system');
-    else await askOrWait(work, ride, candidate);
+    if (cancelIfCardless(context, ride) !== ride) return;
+    if (ride.search && isOver(ride.search, context.now))
+      transitionBooking(context, ride, 'no_driver', 'system');
+    else await dispatchNextOffer(context, ride, candidate);
   });
 }

@@ -1,14 +1,14 @@
 import type { BookingState, Ride } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
-import type { Moved } from '@domain/commands/ride';
+import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
 import { finalFare } from '@domain/ride/finalFare';
 import { canTransition } from '@domain/booking/transitions';
-import { move } from '../bookings/move';
-import { ownBooking } from '../bookings/store';
+import { transitionBooking } from '../bookings/transition';
+import { requireOwnedBooking } from '../bookings/store';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/subject';
-import { transact, type Work } from '../core/transact';
+import type { Caller } from '../core/module';
+import { transact, type TransactionContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
 import { routeBy } from './pricing';
 import { isAt, watchJob } from './watch';
@@ -27,25 +27,25 @@ async function takeStep(
   caller: Caller,
   bookingId: string,
   step: BookingState,
-  changes: (work: Work, ride: Ride) => Partial<Ride> = () => ({}),
-): Promise<Moved> {
-  const { state } = await transact(services, async work => {
-    const ride = await ownBooking(work, caller, 'driver', bookingId, 'ride');
+  changes: (context: TransactionContext, ride: Ride) => Partial<Ride> = () => ({}),
+): Promise<TransitionResult> {
+  const { state } = await transact(services, async context => {
+    const ride = await requireOwnedBooking(context, caller, 'driver', bookingId, 'ride');
     if (hasReached(ride, step)) return ride;
     if (!canTransition(ride, step, 'driver')) throw new CommandError('wrong_state');
-    return move(work, ride, step, 'driver', changes(work, ride));
+    return transitionBooking(context, ride, step, 'driver', changes(context, ride));
   });
   return { state };
 }
 
 function reachedPickupAt(
-  work: Work,
+  context: TransactionContext,
   ride: Ride,
   request: CommandRequest<'markArrived'>,
 ): number | null {
-  if (isAt(ride.pickup, request.position)) return ride.reachedPickupAt ?? work.now;
+  if (isAt(ride.pickup, request.position)) return ride.reachedPickupAt ?? context.now;
   if (!request.confirmedFar) throw new CommandError('far_from_pickup');
-  enqueue(work, watchJob(ride.id));
+  enqueue(context, watchJob(ride.id));
   return ride.reachedPickupAt;
 }
 
@@ -53,7 +53,7 @@ export function markOnTheWay(
   services: Services,
   caller: Caller,
   { bookingId }: CommandRequest<'markOnTheWay'>,
-): Promise<Moved> {
+): Promise<TransitionResult> {
   return takeStep(services, caller, bookingId, 'driver_arriving');
 }
 
@@ -61,9 +61,9 @@ export function markArrived(
   services: Services,
   caller: Caller,
   request: CommandRequest<'markArrived'>,
-): Promise<Moved> {
-  return takeStep(services, caller, request.bookingId, 'arrived', (work, ride) => ({
-    reachedPickupAt: reachedPickupAt(work, ride, request),
+): Promise<TransitionResult> {
+  return takeStep(services, caller, request.bookingId, 'arrived', (context, ride) => ({
+    reachedPickupAt: reachedPickupAt(context, ride, request),
   }));
 }
 
@@ -71,10 +71,10 @@ export function startTrip(
   services: Services,
   caller: Caller,
   request: CommandRequest<'startTrip'>,
-): Promise<Moved> {
-  return takeStep(services, caller, request.bookingId, 'in_progress', (work, ride) => ({
-    reachedPickupAt: reachedPickupAt(work, ride, request),
-    startedAt: work.now,
+): Promise<TransitionResult> {
+  return takeStep(services, caller, request.bookingId, 'in_progress', (context, ride) => ({
+    reachedPickupAt: reachedPickupAt(context, ride, request),
+    startedAt: context.now,
   }));
 }
 
@@ -82,9 +82,9 @@ export async function completeTrip(
   services: Services,
   caller: Caller,
   { bookingId, track }: CommandRequest<'completeTrip'>,
-): Promise<Moved> {
+): Promise<TransitionResult> {
   // Routing can take a while, so the fare is worked out before the booking is locked.
-  const ride = await ownBooking(services, caller, 'driver', bookingId, 'ride');
+  const ride = await requireOwnedBooking(services, caller, 'driver', bookingId, 'ride');
   const fare = finalFare(
     ride,
     ride.state === 'in_progress' ? track : [],
@@ -99,7 +99,7 @@ export function cancelJob(
   services: Services,
   caller: Caller,
   { bookingId, reason }: CommandRequest<'cancelJob'>,
-): Promise<Moved> {
+): Promise<TransitionResult> {
   return takeStep(services, caller, bookingId, 'cancelled_by_driver', () => ({
     cancelReason: reason,
   }));

@@ -1,13 +1,13 @@
 import { hasEnded } from '@domain/booking/booking';
-import { lastHeardAt, type AutomaticCancelReason } from '@domain/booking/cancellation';
+import { lastHeardAt } from '@domain/ride/cancellation';
+import type { Job } from '@domain/jobs';
 import { AT_PICKUP_M } from '@domain/ride/dispatch';
 import { distanceM, type Point } from '@domain/shared/geometry';
 import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
-import { move } from '../bookings/move';
+import { transitionBooking } from '../bookings/transition';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';
-import type { Job } from '../jobs/job';
 import { isFresh, lastPosition } from './positions';
 
 export const ABANDONED_AFTER_MS = 12 * HOUR;
@@ -25,17 +25,21 @@ export function isAt(pickup: Point, position: Point): boolean {
  * Ends a ride whose driver has gone silent. It also looks out for a driver who claimed to have
  * arrived from far away, since no trigger fires on positions.
  */
-export function watchDriver(services: Services, { bookingId }: Job): Promise<number | void> {
-  return transact(services, async work => {
-    const { now } = work;
-    const ride = await findBooking(work, bookingId, 'ride');
+export function watchDriver(
+  services: Services,
+  { bookingId }: Job<'watchDriver'>,
+): Promise<number | void> {
+  return transact(services, async context => {
+    const { now } = context;
+    const ride = await findBooking(context, bookingId, 'ride');
     if (!ride?.driverId || hasEnded(ride)) return;
     const position = await lastPosition(services, ride.driverId);
 
     const giveUpAt = lastHeardAt(ride, position?.updatedAt ?? null, now) + ABANDONED_AFTER_MS;
     if (now >= giveUpAt) {
-      const cancelReason: AutomaticCancelReason = 'driver_silent';
-      move(work, ride, 'cancelled_by_driver', 'system', { cancelReason });
+      transitionBooking(context, ride, 'cancelled_by_driver', 'system', {
+        cancelReason: 'driver_silent',
+      });
       return;
     }
 
@@ -43,7 +47,7 @@ export function watchDriver(services: Services, { bookingId }: Job): Promise<num
     if (!claimsArrival || ride.reachedPickupAt !== null) return giveUpAt;
     if (!position || !isFresh(position, now)) return now + MINUTE;
     if (!isAt(ride.pickup, position)) return now + LOOK_EVERY_MS;
-    updateBooking(work, ride, { reachedPickupAt: now });
+    updateBooking(context, ride, { reachedPickupAt: now });
     return giveUpAt;
   });
 }

@@ -3,7 +3,6 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { commands } from '@domain/commands';
 
 const run = promisify(execFile);
 
@@ -21,7 +20,7 @@ export async function proveStandalone(buildDir: string): Promise<string[]> {
       env: { GCLOUD_PROJECT: 'demo-standalone', METADATA_SERVER_DETECTION: 'none' },
     });
     const names = stdout.trim().split(',');
-    const missing = Object.keys(commands).filter(name => !names.includes(name));
+    const missing = ['api', 'wakeJob', 'sweepJobs'].filter(name => !names.includes(name));
     if (missing.length > 0) throw new Error(`The functions' build lacks ${missing.join(', ')}.`);
     return names;
   } finally {

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import { httpsCallable } from 'firebase/functions';
-import type { CommandInput, CommandName, CommandResult, Reply } from '@domain/commands';
+import type { ApiRequest, CommandInput, CommandName, CommandResult, Reply } from '@domain/commands';
 import { CommandError, type CommandErrorDetails } from '@domain/errors';
 import { SECOND } from '@domain/shared/time';
 import type { FirebaseClient } from './firebase';
@@ -20,14 +20,14 @@ export async function call<Name extends CommandName>(
   input: CommandInput<Name>,
   timeout: number = 30 * SECOND,
 ): Promise<CommandResult<Name>> {
-  const send = httpsCallable<CommandInput<Name>, Reply<CommandResult<Name>>>(
+  const send = httpsCallable<ApiRequest<Name>, Reply<CommandResult<Name>>>(
     firebase.functions,
-    name,
+    'api',
     { timeout },
   );
   const sentAt = Date.now();
   try {
-    const { data } = await send(input);
+    const { data } = await send({ name, input });
     noteServerTime(data.now, sentAt);
     return data.result;
   } catch (error) {

@@ -1,6 +1,6 @@
 import { deleteField, doc, updateDoc } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { driverStatusSchema } from '@domain/booking/fleet';
+import { driverStatusSchema } from '@domain/ride/driverStatus';
 import { userSchema } from '@domain/account/user';
 import { rulesWorld } from './world';
 

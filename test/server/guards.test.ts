@@ -2,89 +2,23 @@ import { describe, expect, test } from 'vitest';
 import { commands } from '@domain/commands';
 import { MAX_TRACK_POINTS } from '@domain/commands/ride';
 import { HOUR, MINUTE } from '@domain/shared/time';
-import { takeTurn } from '../../functions/core/limits';
-import { MAX_REQUEST_BYTES } from '../../functions/core/serve';
+import { consumeRateLimit } from '../../functions/core/limits';
+import { MAX_REQUEST_BYTES } from '../../functions/core/commandRouter';
 import { CARD_TRIES } from '../../functions/payments/cards';
-import {
-  addDriver,
-  addRider,
-  AKER_BRYGGE,
-  bookRide,
-  GREFSEN,
-  outcomeOf,
-  rideAt,
-  testServer,
-} from './harness';
-import { addQuay, at, rent } from './harness/rentals';
-
-const language = 'en';
-const trip = { pickup: AKER_BRYGGE, dropoff: GREFSEN };
-const [ride, done, rental] = [{ bookingId: 'ride' }, { bookingId: 'done' }, { bookingId: 'rider' }];
-const card = { paymentMethodId: 'rider-card' };
-const atPickup = { ...ride, position: AKER_BRYGGE };
+import { addDriver, addRider, bookRide, outcomeOf, rideAt, testServer } from './harness';
+import { addQuay, rent } from './harness/rentals';
+import { accountRequests } from './requests/account';
+import { card, done, language, ride } from './requests/fields';
+import { rentalRequests } from './requests/rental';
+import { rideRequests } from './requests/ride';
 
 /** For each command: a well-formed request, and who alone may send it if it is about their things. */
 const REQUESTS = {
   ping: [{}],
-  searchPlaces: [{ text: 'Bergen', near: null, language }],
-  locatePoint: [{ point: AKER_BRYGGE, language }],
-  quoteRide: [trip],
-  confirmRide: [
-    {
-      ...ride,
-      ...trip,
-      ...card,
-      serviceCode: 'taxi',
-      scheduledFor: null,
-      note: '',
-      seenPriceOre: 0,
-    },
-    'rider',
-  ],
-  cancelRide: [{ ...ride, seenFeeOre: 50_00 }, 'rider'],
   payWithCard: [{ ...done, ...card }, 'rider'],
-  acceptOffer: [{ offerId: 'offer' }, 'driver'],
-  declineOffer: [{ offerId: 'offer' }, 'driver'],
-  markOnTheWay: [ride, 'driver'],
-  markArrived: [atPickup, 'driver'],
-  startTrip: [atPickup, 'driver'],
-  completeTrip: [{ ...ride, track: [] }, 'driver'],
-  cancelJob: [{ ...ride, reason: 'other' }, 'driver'],
-
-  rentalAvailability: [{ stationId: 'quay', day: '2027-02-01' }],
-  confirmRental: [
-    {
-      ...rental,
-      ...card,
-      stationId: 'quay',
-      vehicleId: 'spare',
-      start: at('13:00'),
-      hours: 1,
-      declaration: null,
-      seenPriceOre: 0,
-      seenDepositOre: 0,
-    },
-    'rider',
-  ],
-  cancelRental: [{ ...rental, seenFeeOre: 50_00 }, 'rider'],
-  extendRental: [{ ...rental, hours: 3 }, 'rider'],
-  swapRentalVehicle: [{ ...rental, vehicleId: 'spare' }, 'rider'],
-  handOverRental: [{ ...rental, proof: { idChecked: true }, licenceChecked: true }, 'host'],
-  takeBackRental: [{ ...rental, lateHours: 0, depositKept: null }, 'host'],
-  markNoShow: [rental, 'host'],
-  cancelHosting: [{ ...rental, reason: 'other' }, 'host'],
-
-  sendVerification: [{ language }],
-  sendPasswordReset: [{ language, email: 'kari@example.com' }],
-  createAccount: [{ language, name: 'Kari', phone: '+4740612345' }],
-  deleteAccount: [{}],
-  forgetPushToken: [{ userId: 'rider', token: 'phone' }],
-  editFavourite: [{ action: 'delete', id: 'home' }],
-  addCard: [{ token: 'dev:Visa:4242' }],
-  setDefaultCard: [card, 'rider'],
-  removeCard: [card, 'rider'],
-  rateTrip: [{ ...done, stars: 1, tags: [], comment: '' }, 'rider'],
-  resendReceipt: [done, 'rider'],
+  ...rideRequests,
+  ...rentalRequests,
+  ...accountRequests,
 };
 const rows = Object.entries(REQUESTS).map(([name, [input, owner]]) => ({ name, input, owner }));
 
@@ -104,6 +38,43 @@ describe('every command', () => {
       expect(await outcomeOf(server.call(null, name, input)), name).toBe(expected);
     }
   });
+
+  test('needs a verified email, but for signing up', async () => {
+    const server = await testServer();
+    const caller = { uid: 'rider', email: 'rider@example.com', emailVerified: false };
+    const exempt = ['sendPasswordReset', 'forgetPushToken', 'sendVerification', 'createAccount'];
+    for (const { name, input } of rows.filter(row => !exempt.includes(row.name))) {
+      expect(await outcomeOf(server.call(caller, name, input)), name).toBe('email_unverified');
+    }
+  });
+
+  test('that adds or charges a card refuses a session from before a password reset', async () => {
+    const server = await testServer();
+    await server.auth.createUser({ uid: 'rider', email: 'rider@example.com' });
+    await server.auth.updateUser('rider', { password: 'a new password' });
+    const caller = { uid: 'rider', emailVerified: true, signedInAt: Date.now() - MINUTE };
+    const charging = /^(addCard|payWithCard|(confirm|change|extend)(Ride|Rental))$/;
+    for (const { name, input } of rows.filter(row => charging.test(row.name))) {
+      expect(await outcomeOf(server.call(caller, name, input)), name).toBe('signed_out');
+    }
+  });
+
+  test('refuses text with half an emoji', async () => {
+    const server = await testServer();
+    const [request] = REQUESTS.confirmRide;
+    const pickup = { ...request.pickup, label: 'Hjem \ud83d' };
+    expect(await outcomeOf(server.call('rider', 'confirmRide', { ...request, pickup }))).toBe(
+      'invalid_input',
+    );
+  });
+
+  test.each(['orderPizza', 'constructor', undefined])(
+    'is looked up by name, and %s is refused',
+    async name => {
+      const server = await testServer();
+      expect(await outcomeOf(server.call('rider', name, {}))).toBe('invalid_input');
+    },
+  );
 
   test('refuses malformed and oversized input, field by field', async () => {
     const server = await testServer();
@@ -222,7 +193,7 @@ describe('limits', () => {
     const server = await testServer();
     await addRider(server, 'rider');
     for (let count = 1; count < 60; count++) {
-      await server.run(services => takeTurn(services, 'cardTries:rider', CARD_TRIES));
+      await server.run(services => consumeRateLimit(services, 'cardTries:rider', CARD_TRIES));
     }
     server.bank.plan('authorise', 'decline');
     expect(await outcomeOf(bookRide(server))).toBe('card_declined');

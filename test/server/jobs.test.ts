@@ -1,10 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { DAY, HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import { transact } from '../../functions/core/transact';
-import { defineJobFunctions, taskQueueWaker } from '../../functions/firebase/jobFunctions';
+import { defineJobFunctions, createTaskScheduler } from '../../functions/firebase/jobFunctions';
 import { enqueue } from '../../functions/jobs/job';
-import { LEASE_MS, runJob, sweep } from '../../functions/jobs/runner';
-import { subjects } from '../../functions/subjects';
+import { DEFAULT_LEASE_MS, runJob, sweep, SWEEP_DEADLINE_MS } from '../../functions/jobs/runner';
+import { registry } from '../../functions/registry';
 import {
   addDriver,
   addRider,
@@ -19,14 +19,16 @@ import {
   testServer,
 } from './harness';
 
-const ID = 'chore::one';
+const ID = 'redact::one';
 
-/** A server with one due job, whose handler is `chore`. */
-async function withChore(chore) {
-  const server = await testServer({ subjects: [{ jobs: { chore: (_, job) => chore(job) } }] });
+/** A server with one due job, which `handler` runs. */
+async function startWithJob(handler) {
+  const server = await testServer({
+    registry: { jobs: { redact: { run: (_, job) => handler(job) } } },
+  });
   const add = () =>
     server.run(services =>
-      transact(services, async work => enqueue(work, { kind: 'chore', bookingId: 'one' })),
+      transact(services, async context => enqueue(context, { kind: 'redact', bookingId: 'one' })),
     );
   await add();
   return { server, add, wake: () => server.run(services => runJob(services, ID)) };
@@ -34,7 +36,7 @@ async function withChore(chore) {
 
 test('a failing job is retried with growing pauses, and then forgotten', async () => {
   const runs = [];
-  const { server } = await withChore(async ({ tries }) => {
+  const { server } = await startWithJob(async ({ tries }) => {
     runs.push((server.now - START) / SECOND);
     if (tries < 4) throw new Error('Not yet.');
   });
@@ -45,7 +47,7 @@ test('a failing job is retried with growing pauses, and then forgotten', async (
 
 test('a job that is enqueued and woken while it runs goes again afterwards, never at once', async () => {
   const events = [];
-  const { server, add, wake } = await withChore(async () => {
+  const { server, add, wake } = await startWithJob(async () => {
     events.push('run');
     if (events.length > 1) return;
     await add();
@@ -58,12 +60,12 @@ test('a job that is enqueued and woken while it runs goes again afterwards, neve
 test('a job whose runner died is taken over when its lease runs out', async () => {
   let onStart;
   const started = new Promise(resolve => (onStart = resolve));
-  const { server, wake } = await withChore(({ tries }) =>
+  const { server, wake } = await startWithJob(({ tries }) =>
     tries === 1 ? new Promise(() => onStart()) : undefined,
   );
   void wake();
   await started;
-  server.now += LEASE_MS - 1;
+  server.now += DEFAULT_LEASE_MS - 1;
   expect(await server.run(sweep)).toBe(0);
   server.now += 1;
   expect(await server.run(sweep)).toBe(1);
@@ -72,7 +74,7 @@ test('a job whose runner died is taken over when its lease runs out', async () =
 
 test('with every wake-up lost, the sweep still ends the search and releases the hold', async () => {
   const server = await testServer({
-    waker: { wake: () => Promise.reject(new Error('No queue.')) },
+    scheduler: { wake: () => Promise.reject(new Error('No queue.')) },
   });
   await addRider(server, 'rider');
   await bookRide(server);
@@ -94,12 +96,14 @@ test('a job beyond the 30-day limit of Cloud Tasks gets no task, and is run by t
   const handler = vi.fn();
   const functions = { taskQueue: () => ({ enqueue: enqueueTask }) };
   const server = await testServer({
-    subjects: [{ jobs: { distant: handler } }],
-    waker: taskQueueWaker(functions, 'europe-west1', { now: () => START }),
+    registry: { jobs: { redact: { run: handler } } },
+    scheduler: createTaskScheduler(functions, 'europe-west1', { now: () => START }),
   });
   const dueAt = START + 31 * DAY;
   await server.run(services =>
-    transact(services, async work => enqueue(work, { kind: 'distant', bookingId: 'one' }, dueAt)),
+    transact(services, async context =>
+      enqueue(context, { kind: 'redact', bookingId: 'one' }, dueAt),
+    ),
   );
   server.now = dueAt;
   await server.run(sweep);
@@ -131,12 +135,12 @@ test('every job delivered twice changes nothing', async () => {
       return handler(services, job);
     };
     const server = await testServer({
-      subjects: subjects.map(subject => ({
-        ...subject,
+      registry: {
+        ...registry,
         jobs: Object.fromEntries(
-          Object.entries(subject.jobs).map(([kind, run]) => [kind, repeated(run)]),
+          Object.entries(registry.jobs).map(([kind, { run }]) => [kind, { run: repeated(run) }]),
         ),
-      })),
+      },
     });
     await rideAt(server, 'in_progress');
     const track = drive(server, AKER_BRYGGE, north(-1500), GREFSEN);
@@ -164,4 +168,57 @@ test('every job delivered twice changes nothing', async () => {
   const [once, twice] = await Promise.all([story(1), story(2)]);
   expect(once.holds.map(([state]) => state)).toEqual(['captured', 'captured', 'released']);
   expect(twice).toEqual(once);
+});
+
+test('a wake-up that meets a lease is scheduled again for the end of the lease', async () => {
+  let onStart;
+  const started = new Promise(resolve => (onStart = resolve));
+  const { server, wake } = await startWithJob(() => new Promise(() => onStart()));
+  void wake();
+  await started;
+
+  await wake();
+
+  expect(server.wakeUps.at(-1)).toEqual({ jobId: ID, dueAt: START + DEFAULT_LEASE_MS });
+});
+
+test('a search whose runner crashed asks the next driver 10 seconds later', async () => {
+  const server = await testServer();
+  await addDriver(server, 'next', north(5000));
+  await rideAt(server, 'searching');
+  server.now += 30 * SECOND;
+  await new Promise(onCrash => {
+    const search = { ...registry.jobs.search, run: () => new Promise(() => onCrash()) };
+    void server.run(services =>
+      runJob({ ...services, registry: { jobs: { search } } }, 'search::ride'),
+    );
+  });
+
+  await server.advance(10 * SECOND);
+
+  expect(await pendingOffers(server)).toMatchObject([{ driverId: 'next' }]);
+});
+
+test('the sweep starts no job after its deadline', async () => {
+  const { server } = await startWithJob(() => void (server.now = START + SWEEP_DEADLINE_MS));
+  await server.run(services =>
+    transact(services, async context => {
+      for (let index = 1; index < 30; index++)
+        enqueue(context, { kind: 'redact', bookingId: `b${index}` });
+    }),
+  );
+
+  expect(await server.run(sweep)).toBe(20);
+  expect(await server.all('jobs')).toHaveLength(10);
+});
+
+test('Confirm waits once for a scheduler that never answers, and succeeds', async () => {
+  const wake = vi.fn(() => new Promise(() => {}));
+  const server = await testServer({ scheduler: { wake } });
+  await addRider(server, 'rider');
+
+  await bookRide(server);
+
+  expect(wake.mock.calls.map(([jobId]) => jobId)).toEqual(['search::ride']);
+  expect(await server.booking('ride')).toMatchObject({ state: 'searching' });
 });

@@ -5,10 +5,10 @@ import { errorCodeOf, CommandError } from '@domain/errors';
 import { overlaps, type Span } from '@domain/rental/period';
 import { MINUTE, SECOND } from '@domain/shared/time';
 import type { Services } from '../../functions/core/services';
-import type { Subject } from '../../functions/core/subject';
-import { jobsIn } from '../../functions/jobs/job';
+import type { BookingEffect } from '../../functions/core/module';
+import { getJobCollection } from '../../functions/jobs/job';
 import { runJob, sweep } from '../../functions/jobs/runner';
-import { cardVendor, type PaymentService } from '../../functions/payments/paymentService';
+import { cardVendor, type PaymentService } from '../../functions/core/paymentService';
 import { TestServer } from '../server/harness/server';
 import { chance, pick, roll, weighted } from './dice';
 import { ReadLocks } from './readLocks';
@@ -33,7 +33,7 @@ export class FaultyServer extends TestServer {
   /** No job is woken or swept in this time. */
   outage: Span = { from: 0, until: 0 };
 
-  private readonly uncommitted = new WeakMap<Transaction, Booking[]>();
+  private readonly uncommitted = new WeakMap<object, Booking[]>();
   private readonly readLocks = new ReadLocks();
   private readonly badSpells = new Map<string, PaymentOutcome[]>();
   private readonly bounces = new Map<string, number>();
@@ -72,11 +72,8 @@ export class FaultyServer extends TestServer {
   }
 
   private withFaults(sound: Services, step: Step): Services {
-    const listener: Subject = {
-      commands: {},
-      jobs: {},
-      afterChange: ({ tx }, _before, after) => this.uncommitted.get(tx)?.push(after),
-    };
+    const recordVersion: BookingEffect = ({ tx }, _before, after) =>
+      this.uncommitted.get(tx)?.push(after);
     const runTransaction: Firestore['runTransaction'] = change =>
       step('a commit', async () => {
         if (chance(0.02)) await this.tryInVain(change);
@@ -85,12 +82,14 @@ export class FaultyServer extends TestServer {
 
     return {
       ...sound,
-      subjects: [...sound.subjects, listener],
+      registry: { ...sound.registry, effects: [...sound.registry.effects, recordVersion] },
       db: new Proxy(this.db, {
         get: (db, key) => (key === 'runTransaction' ? runTransaction : Reflect.get(db, key)),
       }),
       payments: this.moodyBank(cardVendor(sound), step),
-      waker: { wake: (id, dueAt) => step('a wake-up', async () => this.queueWakeUp(id, dueAt)) },
+      scheduler: {
+        wake: (id, dueAt) => step('a wake-up', async () => this.queueWakeUp(id, dueAt)),
+      },
       mailer: {
         send: mail =>
           step('a mail', async () => {
@@ -98,7 +97,11 @@ export class FaultyServer extends TestServer {
             await sound.mailer.send(mail);
           }),
       },
-      log: { warn: () => {}, error: (...parts) => void this.errors.push(parts.join(' ')) },
+      log: {
+        info: () => {},
+        warn: () => {},
+        error: (...parts) => void this.errors.push(parts.join(' ')),
+      },
     };
   }
 
@@ -137,7 +140,11 @@ export class FaultyServer extends TestServer {
       weighted({ approve: 88, timeout_before: 3, timeout_after: 3, decline });
     return {
       ...bank,
-      authorise: call => ask('authorise', call, usual(8)),
+      authorise: call => {
+        // The job that watches an attempt gets no wake-up.
+        this.sweepAfter(this.now + MINUTE);
+        return ask('authorise', call, usual(8));
+      },
       capture: call => ask('capture', call, this.badSpellOf(call.holdId).shift() ?? usual(3)),
       release: call => ask('release', call, usual(0)),
     };
@@ -184,7 +191,7 @@ export class FaultyServer extends TestServer {
     this.sweeps.add(minute);
     this.runAt(minute, async services => {
       await sweep(services);
-      const [next] = (await jobsIn(this.db).orderBy('dueAt').limit(1).get()).docs;
+      const [next] = (await getJobCollection(this.db).orderBy('dueAt').limit(1).get()).docs;
       if (next) this.sweepAfter(next.get('dueAt'));
     });
   }

@@ -24,6 +24,14 @@ export const commonErrors: Wording<CommonErrorCode> = {
     en: 'Too many tries. Wait a while and try again.',
     nb: 'For mange forsøk. Vent litt og prøv igjen.',
   },
+  request_conflict: {
+    en: 'Your earlier try went through, so this one changed nothing.',
+    nb: 'Det forrige forsøket gikk gjennom, så dette endret ingenting.',
+  },
+  too_many_bookings: {
+    en: 'That is more than one person can book at a time. Contact us under Profile for larger bookings.',
+    nb: 'Det er mer enn én person kan bestille om gangen. Kontakt oss under Profil for større bestillinger.',
+  },
   wrong_state: {
     en: 'The booking has changed, so that is no longer possible.',
     nb: 'Bestillingen er endret, så dette går ikke lenger.',

@@ -1,6 +1,6 @@
 import { and, collection, doc, or, query, where } from 'firebase/firestore';
 import { bookingSchema, OPEN_STATES, type Booking } from '@domain/booking/booking';
-import { driverStatusSchema, type DriverStatus } from '@domain/booking/fleet';
+import { driverStatusSchema, type DriverStatus } from '@domain/ride/driverStatus';
 import type { FirebaseClient } from '@/services/firebase';
 import { listenToDoc, listenToQuery, type Listener, type Unsubscribe } from '@/services/listen';
 

@@ -1,7 +1,8 @@
 import { collection, doc, query, setDoc, updateDoc, where } from 'firebase/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { bookingSchema, type Ride } from '@domain/booking/booking';
-import { vehicleSchema, type DriverStatus, type Vehicle } from '@domain/booking/fleet';
+import { vehicleSchema, type Vehicle } from '@domain/booking/fleet';
+import type { DriverStatus } from '@domain/ride/driverStatus';
 import { offerSchema, type Offer } from '@domain/ride/offer';
 import { SECOND } from '@domain/shared/time';
 import type { FirebaseClient } from '@/services/firebase';

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
-import { smtpMailer } from '../../../functions/mail/mailer';
+import { createSmtpMailer } from '../../../functions/core/mailer';
 
 /** A real SMTP server for one test, and the production mailer pointed at it. */
 export async function testSmtp(login = '') {
@@ -30,7 +30,7 @@ export async function testSmtp(login = '') {
   onTestFinished(() => new Promise<void>(resolve => server.close(resolve)));
 
   const { port } = server.server.address() as AddressInfo;
-  const mailer = smtpMailer({
+  const mailer = createSmtpMailer({
     url: `smtp://${login}127.0.0.1:${port}`,
     from: 'Fjordvei <post@example.com>',
   });

@@ -1,6 +1,6 @@
 import type { PaymentAction, PaymentCall, PaymentOutcome } from '../../../dev/functions/documents';
 import { paymentStandIn } from '../../../dev/functions/paymentStandIn';
-import type { PaymentService } from '../../../functions/payments/paymentService';
+import type { PaymentService } from '../../../functions/core/paymentService';
 
 /** `crash`: the vendor does the work and the function dies. A function runs before an approval. */
 export type PlannedOutcome = PaymentOutcome | 'crash' | (() => Promise<unknown>);

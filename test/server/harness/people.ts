@@ -3,7 +3,8 @@ import { geohashForLocation } from 'geofire-common';
 import { writeDocuments, type Documents } from '../../../dev/admin';
 import { devCardToken } from '../../../dev/functions/documents';
 import { buildUserDocuments } from '../../../dev/sample/people';
-import type { DriverStatus, RideCode } from '@domain/booking/fleet';
+import type { RideCode } from '@domain/booking/fleet';
+import type { DriverStatus } from '@domain/ride/driverStatus';
 import type { Point } from '@domain/shared/geometry';
 import type { PaymentMethod, User } from '@domain/account/user';
 

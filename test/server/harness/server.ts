@@ -7,14 +7,15 @@ import type { Booking } from '@domain/booking/booking';
 import type { CommandInput, CommandName, CommandResult } from '@domain/commands';
 import { errorCodeOf, CommandError } from '@domain/errors';
 import { findBooking } from '../../../functions/bookings/store';
-import { serve } from '../../../functions/core/serve';
+import { createCommandRouter } from '../../../functions/core/commandRouter';
+import { isSessionRevoked } from '../../../functions/core/logins';
 import type { Providers, Services } from '../../../functions/core/services';
-import type { Caller } from '../../../functions/core/subject';
-import { jobsIn } from '../../../functions/jobs/job';
+import type { Caller } from '../../../functions/core/module';
+import { getJobCollection } from '../../../functions/jobs/job';
 import { runJob } from '../../../functions/jobs/runner';
-import type { Mail } from '../../../functions/mail/mailer';
-import type { Push } from '../../../functions/notifications/pushSender';
-import { commandHandlers, subjects, triggers } from '../../../functions/subjects';
+import type { Mail } from '../../../functions/core/mailer';
+import type { Push } from '../../../functions/core/pushSender';
+import { registry } from '../../../functions/registry';
 import { Bank } from './bank';
 import { flatGeo } from './flatGeo';
 
@@ -36,9 +37,7 @@ export class TestServer {
   /** Wake-ups are only noted. Jobs run in `runJobs` and `advance`. */
   readonly wakeUps: { jobId: string; dueAt: number }[] = [];
   readonly logged: string[] = [];
-  private readonly endpoints = new Map(
-    commandHandlers.map(([name, handler]) => [name, serve(name, handler)]),
-  );
+  private readonly routeCommand = createCommandRouter();
 
   constructor(readonly overrides: Partial<Providers> = {}) {}
 
@@ -50,21 +49,27 @@ export class TestServer {
     });
   }
 
-  /** `who` is a uid, a caller in full, or null for someone signed out. */
+  /** `who` is a uid, a caller in full, or null for someone signed out. A uid needs no login. */
   async call<Name extends CommandName>(
     who: string | Caller | null,
     name: Name,
     input: CommandInput<Name>,
   ): Promise<CommandResult<Name>> {
-    const endpoint = this.endpoints.get(name);
-    if (!endpoint) throw new Error(`No subject handles ${name}.`);
     const caller =
       typeof who === 'string'
-        ? { uid: who, email: `${who}@example.com`, emailVerified: true }
+        ? { uid: who, email: `${who}@example.com`, emailVerified: true, signedInAt: Date.now() }
         : who;
-    const body = JSON.stringify(input);
-    const incoming = { caller, ip: '127.0.0.1', data: JSON.parse(body), bytes: body.length };
-    const { result } = await this.run(services => endpoint(services, incoming));
+    const body = JSON.stringify({ name, input });
+    const { result } = await this.run(services =>
+      this.routeCommand(services, {
+        caller,
+        isSessionRevoked: async () =>
+          typeof who !== 'string' && isSessionRevoked(services, caller!),
+        ip: '127.0.0.1',
+        data: JSON.parse(body),
+        bytes: body.length,
+      }),
+    );
     return result as CommandResult<Name>;
   }
 
@@ -72,7 +77,7 @@ export class TestServer {
   async operatorWrites(path: string, data: object | null): Promise<void> {
     const ref = this.db.doc(path);
     await (data ? ref.set(data, { merge: true }) : ref.delete());
-    for (const [, { collection, run }] of triggers) {
+    for (const { collection, run } of Object.values(registry.triggers)) {
       if (collection === ref.parent.path) await this.run(services => run(services, ref.id));
     }
   }
@@ -86,7 +91,7 @@ export class TestServer {
   async advance(ms: number): Promise<void> {
     const until = this.now + ms;
     for (;;) {
-      const due = jobsIn(this.db).where('dueAt', '<=', until).orderBy('dueAt');
+      const due = getJobCollection(this.db).where('dueAt', '<=', until).orderBy('dueAt');
       const job = (await due.get()).docs.find(next => !(next.get('leasedUntil') > until));
       if (!job) break;
       this.now = Math.max(this.now, job.get('dueAt'), job.get('leasedUntil') ?? 0);
@@ -118,7 +123,8 @@ export class TestServer {
 
   private services(die: () => Promise<never>): Services {
     return {
-      subjects,
+      registry,
+      operatorEmail: 'operator@example.com',
       db: this.db,
       auth: this.auth,
       seller: SAMPLE_SELLER,
@@ -126,7 +132,7 @@ export class TestServer {
       geo: () => this.geo,
       payments: this.bank.service(die),
       mailer: { send: async mail => void this.mails.push(mail) },
-      waker: { wake: async (jobId, dueAt) => void this.wakeUps.push({ jobId, dueAt }) },
+      scheduler: { wake: async (jobId, dueAt) => void this.wakeUps.push({ jobId, dueAt }) },
       push: {
         send: async (tokens, push) => {
           this.pushes.push({ ...push, tokens });
@@ -134,6 +140,7 @@ export class TestServer {
         },
       },
       log: {
+        info: () => {},
         warn: (...parts) => void this.logged.push(parts.join(' ')),
         error: (message, ...causes) => {
           this.logged.push(message);

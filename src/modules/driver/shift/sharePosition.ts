@@ -1,4 +1,4 @@
-import type { DriverStatus } from '@domain/booking/fleet';
+import type { DriverStatus } from '@domain/ride/driverStatus';
 import { call } from '@/services/commands';
 import { writeDriverStatus } from '../queries';
 import type { FirebaseClient } from '@/services/firebase';

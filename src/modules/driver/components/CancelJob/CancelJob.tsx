@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DRIVER_CANCEL_REASONS } from '@domain/commands/ride';
+import { DRIVER_CANCEL_REASONS } from '@domain/ride/booking';
 import { Button, Column, ConfirmSheet, OptionCard } from '@/components';
 import { errorText } from '@/i18n/errors';
 import { useCommand } from '@/services/useCommand';

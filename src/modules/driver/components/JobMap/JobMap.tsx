@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOnWater } from '@domain/booking/fleet';
 import type { Ride } from '@domain/booking/booking';
 import { decodePath } from '@domain/shared/geometry';
 import { TripMap } from '@/map/TripMap';
@@ -39,7 +40,7 @@ export function JobMap({ job, approaching, insets, controls }: Props): ReactElem
       route={route}
       markers={approaching ? markers.slice(0, 1) : markers}
       vehicle={{
-        kind: job.tariff.waterOnly ? 'boat' : 'car',
+        kind: isOnWater(job.serviceCode) ? 'boat' : 'car',
         label: t('job.you'),
         subscribe: followOwnPosition,
       }}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isOnWater } from '@domain/booking/fleet';
 import type { Rental } from '@domain/booking/booking';
 import { bookedName } from '@domain/rental/names';
 import { isOverdue } from '@domain/rental/terms';
@@ -110,7 +111,7 @@ export function RentalSafetySheet({
     <SafetySheet
       visible
       onClose={onClose}
-      onWater={rental.serviceCode !== 'bike_rental'}
+      onWater={isOnWater(rental.serviceCode)}
       lastKnown={pickup}
       details={details}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ride } from '@domain/booking/booking';
-import { rideCancellation } from '@domain/booking/cancellation';
+import { rideCancellation } from '@domain/ride/cancellation';
 import { SECOND } from '@domain/shared/time';
 import { ConfirmSheet, showToast } from '@/components';
 import { useFormat } from '@/i18n/format';

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOnWater } from '@domain/booking/fleet';
 import { formatPhone } from '@domain/account/profile';
 import type { Ride } from '@domain/booking/booking';
-import { rideCancellation } from '@domain/booking/cancellation';
+import { rideCancellation } from '@domain/ride/cancellation';
 import { SECOND } from '@domain/shared/time';
 import { Button, ConfirmSheet, Icon, Row, Text, Touchable, type IconName } from '@/components';
 import { callNumber } from '@/components/links';
@@ -53,7 +54,7 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
           </Row>
           <SafetySheet
             visible={open === 'safety'}
-            onWater={ride.tariff.waterOnly}
+            onWater={isOnWater(ride.tariff.code)}
             lastKnown={ride.state === 'in_progress' && position ? position : pickup}
             details={t('live.shared', {
               from: pickup.label,

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOnWater } from '@domain/booking/fleet';
 import type { Ride } from '@domain/booking/booking';
 import { TripMap } from '@/map/TripMap';
 import type { MapInsets, MapMarker, MapVehicle } from '@/map/types';
@@ -19,7 +20,7 @@ export function RideMap({ ride, ...map }: Props): ReactElement {
   const aboard = state === 'in_progress';
   const route = useMapRoute(aboard ? ride : state === 'arrived' ? null : ride.approach);
   const name = ride.vehicle?.plateOrName;
-  const kind = ride.tariff.waterOnly ? 'boat' : 'car';
+  const kind = isOnWater(ride.tariff.code) ? 'boat' : 'car';
   const vehicle = useMemo<MapVehicle | null>(
     () =>
       name ? { kind, label: name, subscribe: listener => onDriverPosition(id, listener) } : null,

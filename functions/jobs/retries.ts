@@ -1,12 +1,16 @@
+import type { Job } from '@domain/jobs';
 import type { Services } from '../core/services';
+import { getJobId } from './job';
+
+export type RunningJob = Job & { tries: number };
 
 /** The first try and three retries, which the job runner spaces further and further apart. */
 const MAX_TRIES = 4;
 
 /** Resolves to whether a job's message went out. Before the last try, a failure rejects instead. */
-export async function sendOrGiveUp(
+export async function sendWithRetries(
   { log }: Services,
-  job: { kind: string; bookingId: string; tries: number },
+  job: RunningJob,
   send: () => Promise<void>,
 ): Promise<boolean> {
   try {
@@ -14,7 +18,7 @@ export async function sendOrGiveUp(
     return true;
   } catch (error) {
     if (job.tries < MAX_TRIES) throw error;
-    log.warn(`Gave up on ${job.kind} for booking ${job.bookingId}.`, error);
+    log.warn(`Gave up on job ${getJobId(job)}.`, error);
     return false;
   }
 }

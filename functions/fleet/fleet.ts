@@ -3,9 +3,9 @@ import type { Booking } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import type { ServiceCode, ServiceType, Vehicle } from '@domain/booking/fleet';
 import { strictTariffSchema } from '@domain/booking/tariff';
-import type { User } from '@domain/account/user';
-import { checked } from './documents';
-import type { Services } from './services';
+import { parseDocument } from '../core/documents';
+import type { Services } from '../core/services';
+import { parseUser } from '../users/users';
 
 export type Reader = Pick<Services, 'db' | 'log'>;
 
@@ -17,7 +17,7 @@ export async function activeTariffs(
   const { db } = reader;
   const documents = await db.getAll(...codes.map(code => db.doc(`serviceTypes/${code}`)));
   return documents.flatMap(document => {
-    const tariff = checked(reader, strictTariffSchema, document);
+    const tariff = parseDocument(reader, strictTariffSchema, document);
     return tariff?.active ? [tariff] : [];
   });
 }
@@ -35,18 +35,18 @@ export async function driverSummary(reader: Reader, uid: string): Promise<Bookin
     db.doc(`driverProfiles/${uid}`),
     db.doc(`users/${uid}`),
   );
-  const profile = checked(reader, driverProfileSchema, profileDocument);
-  const user = userDocument?.data() as User | undefined;
+  const profile = parseDocument(reader, driverProfileSchema, profileDocument);
+  const user = parseUser(userDocument);
   if (!profile?.active || !user) return null;
   return { name: user.name, phone: user.phone, photoUrl: profile.photoUrl, rating: profile.rating };
 }
 
 export async function isDriverActive(reader: Reader, uid: string): Promise<boolean> {
   const document = await reader.db.doc(`driverProfiles/${uid}`).get();
-  return checked(reader, driverProfileSchema, document)?.active ?? false;
+  return parseDocument(reader, driverProfileSchema, document)?.active ?? false;
 }
 
 export function vehicleSummary(vehicle: Vehicle): NonNullable<Booking['vehicle']> {
-  const { id, driverId, active, ...summary } = vehicle;
+  const { id, driverId, active, features, ...summary } = vehicle;
   return summary;
 }

@@ -1,16 +1,18 @@
-import { hasEnded } from '@domain/booking/booking';
+import { hasEnded, hasJustEnded } from '@domain/booking/booking';
 import { errorCodeOf } from '@domain/errors';
+import type { Job } from '@domain/jobs';
 import { findBooking } from '../bookings/store';
+import type { BookingEffect } from '../core/module';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';
-import type { Job } from '../jobs/job';
+import { enqueue } from '../jobs/job';
 import { addHolds } from './addHolds';
 import { abandon } from './attempts';
 import { readRecords, saveLedger, type Records } from './bills';
 import { capture, release, trace } from './holdCalls';
-import { holdsIn, worthTrying, type Bill } from './ledger';
+import { holdsIn, holdsJob, shouldRetry, type Bill } from './ledger';
 import { askForCard, cancelIfCardless, cardDeadline, renewHolds } from './renewal';
-import { chargeableOre, REST, shares, standing } from './settlement';
+import { chargeableOre, shares, getPaymentStatus } from './settlement';
 
 interface Step {
   /** A step is tried at most once in a run of the job. */
@@ -38,16 +40,16 @@ function* cleanUpSteps(services: Services, { ledger }: Records): Generator<Step>
 function* renewalSteps(services: Services, { booking, ledger }: Bill): Generator<Step> {
   const { id } = booking;
   if (ledger.renewAt !== null && booking.paymentStatus === 'held') {
-    yield worthTrying(ledger, 'renew')
+    yield shouldRetry(ledger, 'renew')
       ? { name: 'renew', notBefore: ledger.renewAt, run: () => renewHolds(services, id) }
       : { name: 'ask for a card', run: () => askForCard(services, id) };
   }
   const deadline = cardDeadline(booking);
   if (deadline !== null) {
     const run = () =>
-      transact(services, async work => {
-        const current = await findBooking(work, id);
-        if (current) cancelIfCardless(work, current);
+      transact(services, async context => {
+        const current = await findBooking(context, id);
+        if (current) cancelIfCardless(context, current);
       });
     yield { name: 'cancel', notBefore: deadline, run };
   }
@@ -56,8 +58,8 @@ function* renewalSteps(services: Services, { booking, ledger }: Bill): Generator
 function chargeRest(services: Services, bookingId: string): Promise<void> {
   return addHolds(services, {
     bookingId,
-    intent: REST,
-    reserve(_work, booking, ledger) {
+    intent: { kind: 'rest' },
+    reserve(_context, booking, ledger) {
       const amountOre = chargeableOre({ booking, ledger });
       return amountOre > 0 ? { cover: [{ purpose: 'rest', amountOre }] } : null;
     },
@@ -79,10 +81,12 @@ function* settlingSteps(services: Services, bill: Bill): Generator<Step> {
     yield { name: 'charge the rest', run: () => chargeRest(services, booking.id) };
   }
 
-  if (standing(bill).paymentStatus !== booking.paymentStatus) {
+  if (getPaymentStatus(bill).paymentStatus !== booking.paymentStatus) {
     const run = () =>
-      transact(services, async work => saveLedger(work, await readRecords(work, booking.id)));
-    yield { name: 'show the standing', run };
+      transact(services, async context =>
+        saveLedger(context, await readRecords(context, booking.id)),
+      );
+    yield { name: 'update the payment status', run };
   }
 }
 
@@ -96,7 +100,10 @@ function* stepsFor(services: Services, { booking, ledger }: Records): Generator<
  * The one job that brings a booking's holds in line with its state. It works from what is stored,
  * a step at a time, so it can be cut short anywhere. A step that fails does not hold up the others.
  */
-export async function alignHolds(services: Services, { bookingId }: Job): Promise<number | void> {
+export async function reconcileHolds(
+  services: Services,
+  { bookingId }: Job<'holds'>,
+): Promise<number | void> {
   const tried = new Set<string>();
   const failures: unknown[] = [];
 
@@ -118,3 +125,7 @@ export async function alignHolds(services: Services, { bookingId }: Job): Promis
     });
   }
 }
+
+export const enqueueSettlement: BookingEffect = (context, before, after) => {
+  if (hasJustEnded(before, after)) enqueue(context, holdsJob(after.id));
+};

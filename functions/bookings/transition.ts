@@ -1,16 +1,11 @@
 import { hasEnded, type Booking, type BookingState } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import { sumOfLines, type FareLine } from '@domain/booking/fare';
-import { HOUR } from '@domain/shared/time';
 import { canTransition, type Actor } from '@domain/booking/transitions';
-import type { Work } from '../core/transact';
-import { enqueue } from '../jobs/job';
-import { holdsJob } from '../payments/ledger';
+import type { WriteContext } from '../core/transact';
 import { updateBooking } from './store';
 
-const REDACT_AFTER_MS = HOUR;
-
-function ending(fareLines: FareLine[], now: number): Partial<Booking> {
+function buildEndFields(fareLines: FareLine[], now: number): Partial<Booking> {
   const finalOre = sumOfLines(fareLines);
   const receiptStatus = finalOre > 0 ? 'queued' : null;
   return { fareLines, finalOre, receiptStatus, paymentStatus: 'settling', endedAt: now };
@@ -21,8 +16,8 @@ function ending(fareLines: FareLine[], now: number): Partial<Booking> {
  * is left as it is, so a repeated command is harmless. At an end, the rider is charged
  * `changes.fareLines`, or nothing without them.
  */
-export function move<B extends Booking>(
-  work: Work,
+export function transitionBooking<B extends Booking>(
+  context: WriteContext,
   booking: B,
   state: BookingState,
   actor: Actor,
@@ -30,10 +25,8 @@ export function move<B extends Booking>(
 ): B {
   if (booking.state === state) return booking;
   if (!canTransition(booking, state, actor)) throw new CommandError('wrong_state');
-  if (!hasEnded({ state })) return updateBooking(work, booking, { ...changes, state });
+  if (!hasEnded({ state })) return updateBooking(context, booking, { ...changes, state });
 
-  enqueue(work, holdsJob(booking.id));
-  enqueue(work, { kind: 'redact', bookingId: booking.id }, work.now + REDACT_AFTER_MS);
-  const end = ending(changes.fareLines ?? [], work.now);
-  return updateBooking(work, booking, { ...changes, ...end, state });
+  const end = buildEndFields(changes.fareLines ?? [], context.now);
+  return updateBooking(context, booking, { ...changes, ...end, state });
 }

@@ -1,7 +1,7 @@
 import escape from 'escape-html';
 import { singleLine } from '@domain/account/profile';
 import type { Language } from '@domain/shared/language';
-import type { Mail } from './mailer';
+import type { Attachment, Mail } from '../core/mailer';
 
 export interface Row {
   label: string;
@@ -13,11 +13,12 @@ export interface Row {
 type Block = string | Row[] | { label: string; url: string };
 
 /** A mail's content, all of it plain text. */
-export interface Letter {
+export interface EmailContent {
   language: Language;
   subject: string;
   heading: string;
   blocks: Block[];
+  attachments?: Attachment[];
 }
 
 const GREEN = '#045742';
@@ -45,10 +46,14 @@ function asHtml(block: Block): string {
   return `<table width="100%" style="padding:12px 0;border-top:1px solid #dae0e3">${block.map(rowAsHtml).join('')}</table>`;
 }
 
-/** Lays a letter out as text and as HTML. Nothing in it can become markup, a header or a line. */
-export function compose(to: Mail['to'], { language, subject, heading, blocks }: Letter): Mail {
+/** Renders the content as text and as HTML. Nothing in it can become markup, a header or a line. */
+export function composeMail(
+  to: Mail['to'],
+  { language, subject, heading, blocks, attachments }: EmailContent,
+): Mail {
   return {
     to: { name: singleLine(to.name), address: to.address },
+    attachments,
     subject: singleLine(`${subject} – Fjordvei`),
     text: [heading, ...blocks].map(asText).join('\n\n'),
     html: [

@@ -1,0 +1,6 @@
+import { defineBookingJob } from './define';
+
+export const accountJobs = [
+  defineBookingJob('issueReceipt'),
+  defineBookingJob('mailReceipt'),
+] as const;

@@ -1,0 +1,3 @@
+import { defineBookingJob } from './define';
+
+export const bookingJobs = [defineBookingJob('holds'), defineBookingJob('redact')] as const;

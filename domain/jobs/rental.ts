@@ -1,0 +1,6 @@
+import { defineBookingJob } from './define';
+
+export const rentalJobs = [
+  defineBookingJob('watchRental'),
+  defineBookingJob('endWaiting'),
+] as const;

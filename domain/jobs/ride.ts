@@ -1,0 +1,3 @@
+import { defineBookingJob } from './define';
+
+export const rideJobs = [defineBookingJob('search'), defineBookingJob('watchDriver')] as const;

@@ -1,0 +1,10 @@
+import type { ServerModule } from '../core/module';
+import { addCard, removeCard, setDefaultCard } from './cards';
+
+export const cards: ServerModule = {
+  commands: {
+    addCard: { run: addCard, checkRevoked: true },
+    setDefaultCard: { run: setDefaultCard },
+    removeCard: { run: removeCard },
+  },
+};

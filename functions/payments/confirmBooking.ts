@@ -1,0 +1,141 @@
+import { bookingSchema, MAX_OPEN_BOOKINGS, type Booking } from '@domain/booking/booking';
+import type { TransitionResult } from '@domain/commands/booking';
+import { CommandError } from '@domain/errors';
+import { hashRequest } from '../core/requestHash';
+import type { Services } from '../core/services';
+import type { Caller } from '../core/module';
+import { transact, type TransactionContext, type WriteContext } from '../core/transact';
+import { parseUser } from '../users/users';
+import { beginAttempt, finishAttempt } from './attempts';
+import { ledgerIn, ledgerRef } from './bills';
+import { cardRefs, presentCard } from './cards';
+import { fullCover, type Bill } from './ledger';
+import { cardVendor } from '../core/paymentService';
+import { parseBooking, bookingRef } from '../bookings/store';
+
+interface ConfirmRequest {
+  bookingId: string;
+  paymentMethodId: string;
+  seenPriceOre: number;
+}
+
+const UNTOUCHED = {
+  state: 'requested',
+  finalOre: null,
+  card: null,
+  paymentIntentId: '',
+  paymentStatus: 'pending',
+  dueOre: 0,
+  cancelReason: null,
+  receiptStatus: null,
+  isRated: false,
+  endedAt: null,
+} as const;
+
+/** The fields of a new booking that differ between rides and rentals. */
+export type Draft<B extends Booking> = Omit<
+  B,
+  | keyof typeof UNTOUCHED
+  | 'id'
+  | 'riderId'
+  | 'rider'
+  | 'paymentMethodId'
+  | 'createdAt'
+  | 'updatedAt'
+>;
+
+export interface ConfirmSteps<B extends Booking> {
+  /** Checks the request and prices it. Its reads are no part of the transaction. */
+  draft(): Promise<Draft<B>>;
+  /** Throws if the booking conflicts with the rider's other open ones, concurrent Confirms included. */
+  checkConflicts?(draft: Draft<B>, openBookings: Booking[]): void;
+  /** Takes the booking's locks. The module's rollback gives them up. */
+  reserve(context: WriteContext, booking: B): void;
+  /** Moves the booking on from `requested`, once it has all its holds. It may read first. */
+  promote(context: TransactionContext, booking: B): B | Promise<B>;
+}
+
+async function listOpenOrUnpaid({ db }: Services, riderId: string): Promise<Booking[]> {
+  const { docs } = await db
+    .collection('bookings')
+    .where('riderId', '==', riderId)
+    .where('paymentStatus', 'in', ['pending', 'held', 'needs_card', 'due'])
+    .get();
+  return docs.map(document => bookingSchema.parse(document.data()));
+}
+
+function validateDraft<B extends Booking>(
+  draft: Draft<B>,
+  others: Booking[],
+  { seenPriceOre }: ConfirmRequest,
+  steps: ConfirmSteps<B>,
+): void {
+  const openBookings = others.filter(other => other.paymentStatus !== 'due');
+  steps.checkConflicts?.(draft, openBookings);
+  if (openBookings.length < others.length) throw new CommandError('payment_due');
+  if (openBookings.length >= MAX_OPEN_BOOKINGS) throw new CommandError('too_many_bookings');
+  if (draft.quoteOre !== seenPriceOre) throw new CommandError('price_changed', draft.quoteOre);
+}
+
+/**
+ * Confirm, in three steps: commit the booking as `requested`, authorise, promote. It ends as one
+ * booking with all its holds, or as neither. A repeat with the same content joins the first call
+ * or gets its result. One with other content is refused.
+ */
+export async function confirmBooking<B extends Booking>(
+  services: Services,
+  { uid: riderId }: Pick<Caller, 'uid'>,
+  request: ConfirmRequest,
+  steps: ConfirmSteps<B>,
+): Promise<TransitionResult> {
+  cardVendor(services);
+  const requestHash = hashRequest(request);
+  const { bookingId: id, paymentMethodId } = request;
+  // A refusal waits until we know that this is no repeat, which its own booking could block.
+  const drafting = Promise.allSettled([steps.draft()]);
+
+  const bill = await transact(services, async (context): Promise<Bill> => {
+    const { db, tx, now } = context;
+    const [bookingDocument, ledgerDocument, userDocument, ...cardDocuments] = await tx.getAll(
+      bookingRef(db, id),
+      ledgerRef(db, id),
+      db.doc(`users/${riderId}`),
+      ...cardRefs(db, riderId, paymentMethodId),
+    );
+    // Every Confirm writes the rider's card counter, which was read above. So a concurrent Confirm is
+    // either in this list, or conflicts with this transaction and is in the list on its retry.
+    const [others, [draft]] = await Promise.all([listOpenOrUnpaid(services, riderId), drafting]);
+    const existing = parseBooking(bookingDocument);
+    const ledger = ledgerIn(ledgerDocument, existing ?? { id, riderId });
+    const user = parseUser(userDocument);
+    if (!user || ledger.riderId !== riderId) throw new CommandError('not_allowed');
+    if (existing) {
+      const isRepeat = ledger.requestHash === null || ledger.requestHash === requestHash;
+      if (isRepeat) return { booking: existing, ledger };
+      throw new CommandError(
+        existing.state === 'requested' ? 'payment_timeout' : 'request_conflict',
+      );
+    }
+    if (draft.status === 'rejected') throw draft.reason;
+    validateDraft(draft.value, others, request, steps);
+
+    const card = presentCard(context, riderId, cardDocuments);
+    const rider = { name: user.name, phone: user.phone };
+    const known = { id, riderId, rider, paymentMethodId, createdAt: now, updatedAt: now };
+    const booking = bookingSchema.parse({ ...draft.value, ...UNTOUCHED, ...known }) as B;
+    tx.create(bookingRef(db, id), booking);
+    steps.reserve(context, booking);
+    ledger.requestHash = requestHash;
+    return beginAttempt(
+      context,
+      { booking, ledger },
+      { kind: 'confirm' },
+      card,
+      fullCover(booking),
+    );
+  });
+
+  if (bill.booking.state !== 'requested') return { state: bill.booking.state };
+  const { state } = await finishAttempt(services, bill.ledger, steps.promote);
+  return { state };
+}
