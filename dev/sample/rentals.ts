@@ -33,7 +33,7 @@ export const RENTAL_TARIFFS: Record<RentalCode, ServiceType> = {
   bike_rental: tariff('bike_rental', 79, 500, 1),
 };
 
-type Craft = Omit<Vehicle, 'id' | 'driverId' | 'stationId' | 'active'>;
+type Craft = Omit<Vehicle, 'id' | 'driverId' | 'stationId' | 'active' | 'features'>;
 type Model = Omit<Craft, 'plateOrName'>;
 
 const boat = { serviceCode: 'boat_rental', colour: 'White', electric: false } as const;
@@ -236,7 +236,7 @@ export function sampleRentals(hostId: string): Record<string, ServiceType | Stat
     fleet.forEach((craft, index) => {
       const id = `${site.id}-${index + 1}`;
       const placement = { id, driverId: hostId, stationId: site.id };
-      documents[`vehicles/${id}`] = { ...craft, ...placement, active: true };
+      documents[`vehicles/${id}`] = { ...craft, ...placement, features: [], active: true };
     });
   }
   return documents;

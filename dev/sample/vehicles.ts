@@ -25,6 +25,7 @@ export function sampleVehicle(
     plateOrName: waterOnly ? `MS Eksempel ${number}` : `EX ${10_000 + number}`,
     seats: capacity,
     photoUrl: '',
+    features: [],
     active: true,
     stationId: null,
     lengthM: null,

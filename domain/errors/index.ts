@@ -25,3 +25,15 @@ export class CommandError extends Error implements CommandErrorDetails {
 export function errorCodeOf(error: unknown): ErrorCode {
   return error instanceof CommandError ? error.code : 'unexpected';
 }
+
+const TRANSIENT_CODES: readonly ErrorCode[] = [
+  'unreachable',
+  'unexpected',
+  'rate_limited',
+  'signed_out',
+];
+
+/** True if the code says nothing against the request, which may succeed when it is sent again. */
+export function isTransientError(code: ErrorCode): boolean {
+  return TRANSIENT_CODES.includes(code);
+}

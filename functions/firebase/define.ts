@@ -34,7 +34,11 @@ export interface Deployment extends Pick<GlobalOptions, 'region'> {
 type RunOptions = Pick<GlobalOptions, 'region' | 'memory' | 'timeoutSeconds'>;
 
 export function getRunOptions({ region }: Deployment, needs: { geo?: boolean }): RunOptions {
-  return { region, memory: needs.geo ? '1GiB' : '512MiB', timeoutSeconds: TIMEOUT_SECONDS };
+  return {
+    region,
+    memory: needs.geo ? '1GiB' : '512MiB',
+    timeoutSeconds: TIMEOUT_SECONDS,
+  };
 }
 
 function toIncomingRequest(

@@ -7,6 +7,9 @@ import { lazy } from '@geo/lazy';
 import { openGeo } from '@geo/open';
 import type { Services } from '../core/services';
 
+/** The build puts the pack beside the bundled entry. */
+export const PACK_DIRECTORY = path.join(__dirname, 'pack');
+
 /** The services that are the same wherever the functions run. Call it once in a process. */
 export function createPlatformServices(): Pick<Services, 'db' | 'auth' | 'log' | 'geo'> {
   const app = initializeApp();
@@ -14,7 +17,6 @@ export function createPlatformServices(): Pick<Services, 'db' | 'auth' | 'log' |
     db: getFirestore(app),
     auth: getAuth(app),
     log,
-    // The build puts the pack beside the bundled entry.
-    geo: lazy(() => openGeo(path.join(__dirname, 'pack'))),
+    geo: lazy(() => openGeo(PACK_DIRECTORY)),
   };
 }

@@ -37,7 +37,7 @@ export function beginAttempt(
   context: TransactionContext,
   bill: Bill,
   intent: PaymentIntent,
-  card: ChosenCard,
+  { paymentMethodId, providerId, card }: ChosenCard,
   cover: Cover[],
 ): Bill {
   const unused = { holdId: '', capturedOre: 0, failedCaptures: 0, declinedCaptures: 0 };
@@ -47,7 +47,9 @@ export function beginAttempt(
   const giveUpAt = context.now + GIVE_UP_AFTER_MS;
   bill.ledger.attempts.push({
     intent,
-    ...card,
+    paymentMethodId,
+    providerId,
+    card,
     holds,
     giveUpAt,
     outcome: 'open',

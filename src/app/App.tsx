@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '@/components';
+import { ScreenBoundary, ToastHost } from '@/components';
 import { i18n } from '@/i18n';
 import { Navigation } from './Navigation';
 import { queryClient } from '@/services/queryClient';
 import { ServicesContext, type AppServices } from '@/services/services';
-import { followConnection } from '@/services/connection';
+import { subscribeToConnection } from '@/services/connection';
 import { followSession } from './session';
 import { usePreferences } from '@/services/preferences';
 import { useSession } from '@/modules/auth';
@@ -19,7 +19,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
   const language = useSession(state => state.user?.language) ?? preferences.language;
   const textScale = useSession(state => state.user?.textScale) ?? 1;
 
-  useEffect(() => followConnection(firebase), [firebase]);
+  useEffect(() => subscribeToConnection(firebase), [firebase]);
   useEffect(() => followSession(firebase), [firebase]);
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
 
@@ -29,7 +29,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <ThemeProvider appearance={preferences.appearance} textScale={textScale}>
-              <Navigation />
+              <ScreenBoundary>
+                <Navigation />
+              </ScreenBoundary>
               <ToastHost />
             </ThemeProvider>
           </SafeAreaProvider>

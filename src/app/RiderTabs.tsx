@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabBar } from '@/components';
+import { renderScreenBoundary, TabBar } from '@/components';
 import { RentalsScreen } from '@/modules/rental';
 import { RidesTab, useFollowRides } from '@/modules/ride';
 import { useServices } from '@/services/services';
@@ -21,6 +21,7 @@ export function RiderTabs(): ReactElement {
 
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenBoundary}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
       tabBar={props => <TabBar {...props} icons={ICONS} />}
     >

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
+import { renderScreenBoundary } from '@/components';
 import { DriverNavigator } from '@/modules/driver';
 import { RentalListeners, rentalScreens } from '@/modules/rental';
 import { HostScreen } from '@/modules/host';
@@ -13,6 +14,8 @@ import { profileScreens, ProfileScreen } from '@/modules/profile';
 import { call } from '@/services/commands';
 import { followBookings } from '@/modules/booking';
 import { useSession } from '@/modules/auth';
+import { startOutbox } from '@/services/outbox';
+import { outboxHandlers } from './outboxHandlers';
 import { RiderTabs } from './RiderTabs';
 import { Stack } from '@/navigation/stack';
 
@@ -24,6 +27,10 @@ export function SignedIn({ uid }: { uid: string }): ReactElement {
   );
 
   useEffect(() => followBookings(firebase, uid), [firebase, uid]);
+  useEffect(
+    () => startOutbox((name, input) => call(firebase, name, input), outboxHandlers),
+    [firebase, uid],
+  );
   useEffect(() => () => queryClient.clear(), [queryClient]);
   // Sets the clock by the server's, now and whenever the app or the network comes back.
   useQuery({
@@ -37,7 +44,7 @@ export function SignedIn({ uid }: { uid: string }): ReactElement {
     <>
       <AccountListeners uid={uid} />
       <RentalListeners />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
         {driving && (
           <Stack.Screen name="Driver">
             {() => <DriverNavigator driverId={uid} Hosting={HostScreen} Profile={ProfileScreen} />}

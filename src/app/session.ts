@@ -1,11 +1,10 @@
 import { onIdTokenChanged } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 import { userSchema, type User } from '@domain/account/user';
-import { loadPreferences } from '@/services/preferences';
 import { sendProfileEdits } from '@/modules/profile';
 import { keepWithdrawingTokens } from '@/modules/notifications';
 import { useSession, useSignIn } from '@/modules/auth';
-import { switchUserStores } from '@/services/userStore';
+import { openDeviceStores, switchUserStores } from './persistedStores';
 import type { FirebaseClient } from '@/services/firebase';
 import { listenToDoc, type Unsubscribe } from '@/services/listen';
 
@@ -33,8 +32,8 @@ export function followSession(firebase: FirebaseClient): Unsubscribe {
     stopUser = listenToDoc(doc(db, 'users', uid), userSchema, { onData: onUser });
   }
 
-  const device = Promise.all([loadPreferences(), keepWithdrawingTokens(firebase)]);
-  let switches: Promise<unknown> = device;
+  const stopWithdrawing = keepWithdrawingTokens(firebase);
+  let switches = openDeviceStores();
   let last: { uid: string | null; verified: boolean } | undefined;
   const stopAuth = onIdTokenChanged(auth, account => {
     const next = { uid: account?.uid ?? null, verified: account?.emailVerified ?? false };
@@ -45,6 +44,6 @@ export function followSession(firebase: FirebaseClient): Unsubscribe {
   return () => {
     stopAuth();
     void switches.finally(() => stopUser?.());
-    void device.then(stops => stops.forEach(stop => stop()));
+    stopWithdrawing();
   };
 }

@@ -29,6 +29,10 @@ export const common = defineTexts(
       yacht_rental: 'Yacht',
     },
     unsaved: { question: 'Discard what you typed?', keep: 'Keep editing', discard: 'Discard' },
+    crash: {
+      title: 'This screen stopped working',
+      message: 'Your bookings and trips are not affected.',
+    },
     list: {
       errorTitle: 'This did not load',
       errorMessage: 'Something went wrong. Please try again.',
@@ -74,6 +78,10 @@ export const common = defineTexts(
       question: 'Vil du forkaste det du skrev?',
       keep: 'Fortsett å skrive',
       discard: 'Forkast',
+    },
+    crash: {
+      title: 'Denne siden sluttet å virke',
+      message: 'Bestillingene og turene dine er ikke berørt.',
     },
     list: {
       errorTitle: 'Dette ble ikke lastet',

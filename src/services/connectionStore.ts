@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 interface Connection {
-  /** The device has a network. */
+  /** The device has a network, and that network is not known to pass no data. */
   online: boolean;
   /** The standing listener hears the server. */
   listening: boolean;

@@ -5,7 +5,11 @@ const listeners = new Set<() => void>();
 
 /** The server's time. Use it for every limit and countdown, as the device's clock may be wrong. */
 export function serverNow(): number {
-  return Date.now() + best.offsetMs;
+  return toServerTime(Date.now());
+}
+
+export function toServerTime(deviceTime: number): number {
+  return deviceTime + best.offsetMs;
 }
 
 /**
@@ -21,6 +25,11 @@ export function noteServerTime(now: number, sentAt: number): void {
     best = { offsetMs, uncertaintyMs, at };
   }
   if (contradicted) listeners.forEach(listener => listener());
+}
+
+/** Uses an offset from an earlier run until the server has replied. */
+export function restoreClockOffset(offsetMs: number): void {
+  if (best.uncertaintyMs === Infinity) best = { ...best, offsetMs };
 }
 
 /** Calls the listener when the server's time turns out to be other than was thought. */

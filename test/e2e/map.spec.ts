@@ -32,7 +32,7 @@ test('the map draws from the pack, and can be dragged, recentred, held and tappe
 
   await button(page, 'Where to?').click();
   await button(page, 'Choose on map').click();
-  const underPin = page.locator('[aria-live]').filter({ hasText: 'Aker Brygge', visible: true });
+  const underPin = page.getByRole('status').filter({ hasText: 'Aker Brygge', visible: true });
   await expect(underPin).toBeVisible();
   await drawn(page);
   await page.mouse.click(30, 200);

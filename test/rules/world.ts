@@ -131,7 +131,7 @@ export function rulesWorld() {
       const context =
         person === 'signedOut'
           ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(person);
+          : environment.authenticatedContext(person, { email_verified: true });
       databases[person] = context.firestore();
     }
   });

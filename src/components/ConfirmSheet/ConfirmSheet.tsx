@@ -39,6 +39,7 @@ export function ConfirmSheet({
   return (
     <Sheet
       {...sheet}
+      busy={busy}
       footer={
         <>
           <Button
@@ -48,7 +49,12 @@ export function ConfirmSheet({
             disabled={disabled}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('cancel')} variant="plain" onPress={sheet.onClose} />
+          <Button
+            label={cancelLabel ?? t('cancel')}
+            variant="plain"
+            disabled={busy}
+            onPress={sheet.onClose}
+          />
         </>
       }
     >

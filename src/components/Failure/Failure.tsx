@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '..';
+import { Banner } from '../Banner/Banner';
 import { errorText } from '@/i18n/errors';
 
 /** Why the last try failed, if it did. */

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
@@ -29,20 +30,37 @@ interface Props {
   onClose: () => void;
   /** Asks before closing, so that typed text is not lost. */
   unsaved?: boolean;
+  /** Its action is running, so it cannot be closed. */
+  busy?: boolean;
   /** Stays under the content and above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, unsaved, footer, children }: Props): ReactElement {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  unsaved,
+  busy,
+  footer,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
+  // A modal belongs to no screen, so it would stay on top of the next one.
+  const isShown = useIsFocused() && visible;
   const [asking, setAsking] = useState(false);
   if (asking && !visible) setAsking(false);
 
-  const dismiss = (): void => (unsaved ? setAsking(true) : onClose());
+  function dismiss(): void {
+    if (busy) return;
+    if (unsaved) setAsking(true);
+    else onClose();
+  }
+
   const actions = asking ? (
     <>
       <Text variant="strong" role="alert">
@@ -57,7 +75,7 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
 
   return (
     <Modal
-      visible={visible}
+      visible={isShown}
       transparent
       animationType="fade"
       statusBarTranslucent
@@ -80,7 +98,7 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
               <Text variant="heading" role="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon="close" label={t('close')} onPress={dismiss} />
+              <IconButton icon="close" label={t('close')} disabled={busy} onPress={dismiss} />
             </View>
           </TextScaleCap>
           <ScrollArea
@@ -98,7 +116,7 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
           </BottomTabBarHeightContext>
         </Animated.View>
       </KeyboardAvoidingView>
-      {visible && <ToastHost />}
+      {isShown && <ToastHost />}
     </Modal>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../IconButton/IconButton';
 import { Fill, Row } from '../Row/Row';
-import { Text } from '../Text/Text';
+import { LiveText } from '../Text/LiveText';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 
 interface Props {
@@ -30,9 +30,9 @@ export function Stepper({ label, value, valueText, min, max, onChange }: Props):
           onPress={() => onChange(value - 1)}
         />
         <Fill>
-          <Text variant="heading" align="center" aria-live="polite">
+          <LiveText variant="heading" align="center">
             {valueText}
-          </Text>
+          </LiveText>
         </Fill>
         <IconButton
           icon="add"

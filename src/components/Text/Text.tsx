@@ -13,7 +13,7 @@ import { styles } from './styles';
 
 type TextContent = string | number | false | null | undefined;
 
-interface Props extends Omit<TextProps, 'allowFontScaling' | 'adjustsFontSizeToFit'> {
+interface Props extends Omit<TextProps, 'allowFontScaling' | 'adjustsFontSizeToFit' | 'aria-live'> {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useIsInputLocked } from '@/services/inputLock';
 import { typeStyle, useTextScale, useTheme } from '@/theme';
 import { FieldError } from '../FieldError/FieldError';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -33,6 +34,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const isLocked = useIsInputLocked();
   const { colours, dark } = useTheme();
   const { lineHeight, ...type } = typeStyle('body', useTextScale());
   const [focused, setFocused] = useState(false);
@@ -50,6 +52,7 @@ export function TextField({
         )}
         <TextInput
           {...input}
+          readOnly={isLocked || input.readOnly}
           aria-label={label}
           accessibilityHint={error ?? hint}
           allowFontScaling={false}

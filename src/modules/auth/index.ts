@@ -1,3 +1,3 @@
 export { AuthFlow } from './navigation/AuthFlow';
 export { signOut } from './queries';
-export { useSession, useSignIn } from './store';
+export { useSession, useSignIn, useVerificationMail } from './store';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { userSchema } from '@domain/account/user';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 interface SignIn {
   /**
@@ -14,7 +14,7 @@ interface SignIn {
 
 export const useSignIn = create<SignIn>(() => ({ status: 'starting', uid: null }));
 
-export const useSession = createUserStore(
+export const useSession = createPersistedStore(
   'session',
   {
     version: 1,
@@ -29,7 +29,7 @@ export const useSession = createUserStore(
 );
 
 /** Kept on the device, so that a restart sends no second link. */
-export const useVerificationMail = createUserStore(
+export const useVerificationMail = createPersistedStore(
   'verification',
   { version: 1, schema: z.object({ sent: z.boolean() }) },
   { sent: false },

@@ -1,7 +1,9 @@
+export { CancelBookingSheet } from './components/CancelBookingSheet/CancelBookingSheet';
 export { DayChooser } from './components/DayTimePicker/DayChooser';
 export { DayTimePicker } from './components/DayTimePicker/DayTimePicker';
 export { FareBreakdown } from './components/FareBreakdown/FareBreakdown';
 export { SafetySheet } from './components/SafetySheet/SafetySheet';
+export { useConfirmBooking, type BookingRequest } from './hooks/useConfirmBooking';
 export { useVehicleDescription } from './hooks/useVehicleDescription';
 export { followPosition, usePosition } from './position';
 export { listenToDriverPosition } from './queries';

@@ -6,18 +6,24 @@ import type { Fix, LocationService } from '@/services/ports';
 interface Position {
   status: 'finding' | 'found' | 'denied' | 'unavailable';
   point: Point | null;
+  /** When a fix last confirmed `point`, by the device's clock. */
+  measuredAt: number;
 }
 
 /** Smaller moves are GPS noise, and would only make screens redraw. */
 const SMALLEST_MOVE_M = 15;
 
 /** Where the rider is. */
-export const usePosition = create<Position>(() => ({ status: 'finding', point: null }));
+export const usePosition = create<Position>(() => ({
+  status: 'finding',
+  point: null,
+  measuredAt: 0,
+}));
 
-function onFix({ lat, lng }: Fix): void {
+function onFix({ lat, lng, at }: Fix): void {
   const { point } = usePosition.getState();
-  if (point && distanceM(point, { lat, lng }) < SMALLEST_MOVE_M) return;
-  usePosition.setState({ status: 'found', point: { lat, lng } });
+  const hasMoved = !point || distanceM(point, { lat, lng }) >= SMALLEST_MOVE_M;
+  usePosition.setState({ status: 'found', point: hasMoved ? { lat, lng } : point, measuredAt: at });
 }
 
 function onError(status: 'denied' | 'unavailable'): void {

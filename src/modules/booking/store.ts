@@ -6,10 +6,10 @@ import { listenToBooking, listenToOpenBookings } from './queries';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
 import { useConnection } from '@/services/connectionStore';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 /** The rider's open and unpaid bookings, and those that ended or were opened since the app started. */
-export const useBookings = createUserStore(
+export const useBookings = createPersistedStore(
   'bookings',
   { version: 1, schema: z.object({ byId: z.record(z.string(), bookingSchema) }) },
   { byId: {} },
@@ -51,7 +51,10 @@ export function followBookings(firebase: FirebaseClient, riderId: string): Unsub
     },
     onLink: listening => useConnection.setState({ listening }),
   });
-  return () => [stop, ...ended.values()].forEach(each => each());
+  return () => {
+    [stop, ...ended.values()].forEach(each => each());
+    useConnection.setState({ listening: true });
+  };
 }
 
 /** One of the rider's bookings, kept up to date. Undefined until it has loaded. */

@@ -1,3 +1,3 @@
 export { DriverNavigator } from './navigation/DriverNavigator';
 export { liveJob } from './shift/choices';
-export { useDriver } from './store';
+export { useDriver, useTrack } from './store';

@@ -5,11 +5,11 @@ import { vehicleSchema } from '@domain/booking/fleet';
 import { pointSchema } from '@domain/shared/geometry';
 import type { Offer } from '@domain/ride/offer';
 import type { Fix } from '@/services/ports';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 const [rideSchema] = bookingSchema.options;
 
-export const useDriver = createUserStore(
+export const useDriver = createPersistedStore(
   'driver',
   {
     version: 1,
@@ -26,7 +26,7 @@ export const useDriver = createUserStore(
 );
 
 /** The way driven on a trip, timed by the device's clock. */
-export const useTrack = createUserStore(
+export const useTrack = createPersistedStore(
   'driverTrack',
   {
     version: 1,

@@ -1,4 +1,4 @@
 export { SavePlaceSheet } from './components/SavePlaceSheet';
 export { useFavourites } from './hooks/useFavourites';
 export { favouriteScreens } from './navigation/favouriteScreens';
-export { followFavourites, keepSendingFavourites, useFavouriteStore } from './store';
+export { favouriteOutboxHandlers, followFavourites, useFavouriteStore } from './store';

@@ -7,45 +7,65 @@ import {
   type Favourite,
   type FavouriteEdit,
 } from '@domain/account/favourites';
-import { errorCodeOf, type ErrorCode } from '@domain/errors';
-import { SECOND } from '@domain/shared/time';
-import { call } from '@/services/commands';
-import { listenToFavourites } from './queries';
+import type { ErrorCode } from '@domain/errors';
+import { showToast } from '@/components';
+import { i18n } from '@/i18n';
+import { errorText } from '@/i18n/errors';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
-import { useConnection } from '@/services/connectionStore';
 import { reportLink } from '@/services/lists';
-import { createUserStore } from '@/services/userStore';
+import {
+  enqueueCommand,
+  getQueuedInputs,
+  useOutbox,
+  type OutboxEntry,
+  type OutboxHandlers,
+} from '@/services/outbox';
+import { createPersistedStore } from '@/services/persistedStore';
+import { recoverState } from '@/services/recoverState';
+import { listenToFavourites } from './queries';
 
-const RETRY_PAUSE = 10 * SECOND;
-/** These say nothing against the edit itself, so it stays in the outbox. */
-const PASSING_TROUBLES: ErrorCode[] = ['unreachable', 'unexpected', 'rate_limited', 'signed_out'];
+function enqueueEdit(edit: FavouriteEdit): void {
+  enqueueCommand('favourites', 'editFavourite', edit);
+}
 
-const schema = z.object({
-  /** Null until the server's list has been seen. */
-  saved: z.array(favouriteSchema).readonly().nullable(),
-  /** Edits that the server has not confirmed, oldest first. */
-  outbox: z.array(favouriteEditSchema),
-});
+/** Version 1 kept the unsent edits in this store. */
+function migrateUnsentEdits(state: unknown): unknown {
+  const schema = z.object({ outbox: z.array(favouriteEditSchema) });
+  recoverState(schema, state, { outbox: [] }).outbox.forEach(enqueueEdit);
+  return state;
+}
 
-export const useFavouriteStore = createUserStore(
+/** `saved` is null until the server's list has been seen. */
+export const useFavouriteStore = createPersistedStore(
   'favourites',
-  { version: 1, schema },
-  { saved: null, outbox: [] },
+  {
+    version: 2,
+    schema: z.object({ saved: z.array(favouriteSchema).readonly().nullable() }),
+    migrate: migrateUnsentEdits,
+  },
+  { saved: null },
 );
 
 /** The list as it will be once the outbox is empty. */
-export function favouritesOf({ saved, outbox }: z.infer<typeof schema>): readonly Favourite[] {
-  return outbox.reduce(withEdit, saved ?? []);
+export function applyQueuedEdits(
+  saved: readonly Favourite[] | null,
+  outbox: readonly OutboxEntry[],
+): readonly Favourite[] {
+  return getQueuedInputs(outbox, 'editFavourite').reduce(withEdit, saved ?? []);
 }
 
 /** Takes effect at once, also offline, or answers why it cannot. */
 export function editFavourites(typed: FavouriteEdit): ErrorCode | null {
   const { data: edit } = favouriteEditSchema.safeParse(typed);
   if (!edit) return 'invalid_input';
-  const refusal = refusalOfEdit(favouritesOf(useFavouriteStore.getState()), edit);
-  if (!refusal) useFavouriteStore.setState(({ outbox }) => ({ outbox: [...outbox, edit] }));
-  return refusal;
+  const favourites = applyQueuedEdits(
+    useFavouriteStore.getState().saved,
+    useOutbox.getState().entries,
+  );
+  const errorCode = refusalOfEdit(favourites, edit);
+  if (!errorCode) enqueueEdit(edit);
+  return errorCode;
 }
 
 export function followFavourites(firebase: FirebaseClient, uid: string): Unsubscribe {
@@ -55,39 +75,16 @@ export function followFavourites(firebase: FirebaseClient, uid: string): Unsubsc
   });
 }
 
-/** Sends the outbox in order, one edit at a time, whenever there is a network. */
-export function keepSendingFavourites(
-  firebase: FirebaseClient,
-  onRefused: (edit: FavouriteEdit, code: ErrorCode) => void,
-): Unsubscribe {
-  let sending = false;
-  let stopped = false;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-
-  async function sendNext(): Promise<void> {
-    const [edit] = useFavouriteStore.getState().outbox;
-    if (!edit || sending || !useConnection.getState().online) return;
-    clearTimeout(retry);
-    sending = true;
-    const refusal = await call(firebase, 'editFavourite', edit).catch(errorCodeOf);
-    sending = false;
-    if (stopped) return;
-    if (refusal && PASSING_TROUBLES.includes(refusal)) {
-      retry = setTimeout(sendNext, RETRY_PAUSE);
-      return;
-    }
-    if (refusal) onRefused(edit, refusal);
-    useFavouriteStore.setState(({ saved, outbox }) => ({
-      saved: saved && !refusal ? withEdit(saved, edit) : saved,
-      outbox: outbox.slice(1),
-    }));
-  }
-
-  const watches = [useFavouriteStore.subscribe(sendNext), useConnection.subscribe(sendNext)];
-  void sendNext();
-  return () => {
-    stopped = true;
-    clearTimeout(retry);
-    watches.forEach(stop => stop());
-  };
-}
+export const favouriteOutboxHandlers: OutboxHandlers = {
+  editFavourite: {
+    onSent: edit =>
+      useFavouriteStore.setState(({ saved }) => ({ saved: saved && withEdit(saved, edit) })),
+    onRefused(edit, error) {
+      const title =
+        edit.action === 'delete'
+          ? i18n.t('favourites:notDeleted')
+          : i18n.t('favourites:refused', { label: edit.label });
+      showToast(title, 'danger', errorText(error));
+    },
+  },
+};

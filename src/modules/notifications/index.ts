@@ -1,2 +1,2 @@
-export { followPushes, keepWithdrawingTokens } from './push';
-export { followNotices, keepShowingNotices, type Message } from './store';
+export { followPushes, keepWithdrawingTokens, useGivenTokens } from './push';
+export { followNotices, keepShowingNotices, useNotices, type Message } from './store';

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { create } from 'zustand';
 import { MINUTE } from '@domain/shared/time';
 import type { PushService } from '@/services/ports';
 import { call } from '@/services/commands';
-import { mirrorToDevice } from '@/services/deviceStorage';
+import { createPersistedStore } from '@/services/persistedStore';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
 import { savePushToken } from './queries';
@@ -14,7 +13,11 @@ import { useSignIn } from '@/modules/auth';
 const schema = z.object({ tokens: z.array(z.object({ userId: z.string(), token: z.string() })) });
 
 /** Where the server may have this device's token. It outlasts a sign-out, to be taken back. */
-const useGivenTokens = create<z.infer<typeof schema>>(() => ({ tokens: [] }));
+export const useGivenTokens = createPersistedStore(
+  'pushTokens',
+  { version: 1, schema },
+  { tokens: [] },
+);
 
 export function followPushes(
   firebase: FirebaseClient,
@@ -47,7 +50,7 @@ export function followPushes(
 }
 
 /** Ends the pushes of whoever has signed out here, as soon as there is a network. */
-export async function keepWithdrawingTokens(firebase: FirebaseClient): Promise<Unsubscribe> {
+export function keepWithdrawingTokens(firebase: FirebaseClient): Unsubscribe {
   function withdraw(): void {
     const { status, uid } = useSignIn.getState();
     if (status === 'starting' || !useConnection.getState().online) return;
@@ -62,11 +65,7 @@ export async function keepWithdrawingTokens(firebase: FirebaseClient): Promise<U
     }
   }
 
-  const stops = [
-    await mirrorToDevice(useGivenTokens, 'fjordvei/pushTokens', { version: 1, schema }),
-    useSignIn.subscribe(withdraw),
-    useConnection.subscribe(withdraw),
-  ];
+  const stops = [useSignIn.subscribe(withdraw), useConnection.subscribe(withdraw)];
   const retries = setInterval(withdraw, MINUTE);
   return () => {
     stops.forEach(stop => stop());

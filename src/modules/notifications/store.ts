@@ -5,7 +5,7 @@ import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
 import { deleteNotice, listenToNotices } from './queries';
 import { serverNow } from '@/services/serverClock';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 const IDS_REMEMBERED = 100;
 const TIME_TO_READ = 4 * SECOND;
@@ -13,7 +13,7 @@ const TIME_TO_READ = 4 * SECOND;
 export const messageSchema = noticeSchema.omit({ createdAt: true });
 export type Message = z.infer<typeof messageSchema>;
 
-export const useNotices = createUserStore(
+export const useNotices = createPersistedStore(
   'notices',
   {
     version: 1,

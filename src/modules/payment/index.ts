@@ -3,4 +3,4 @@ export { CardRow } from './components/CardRow';
 export { PaymentNotice } from './components/PaymentNotice';
 export { type CardChoice, useCardChoice } from './hooks/cards';
 export { paymentScreens } from './navigation/paymentScreens';
-export { followCards } from './store';
+export { followCards, useCards } from './store';

@@ -4,10 +4,10 @@ import { listenToCards } from './queries';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
 import { reportLink } from '@/services/lists';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 /** `cards` is null until the server's list has been seen. */
-export const useCards = createUserStore(
+export const useCards = createPersistedStore(
   'cards',
   { version: 1, schema: z.object({ cards: z.array(paymentMethodSchema).nullable() }) },
   { cards: null },

@@ -4,4 +4,4 @@ export { RentalListeners } from './navigation/RentalListeners';
 export { rentalScreens } from './navigation/rentalScreens';
 export { listenToHostedRentals } from './queries';
 export { RentalsScreen } from './screens/RentalsScreen/RentalsScreen';
-export { useHosted } from './stores';
+export { useHosted, usePickupCodes } from './stores';

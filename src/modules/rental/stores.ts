@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { rentalSchema } from '@domain/booking/booking';
 import type { RentalCode } from '@domain/booking/fleet';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 interface Search {
   serviceCode: RentalCode;
@@ -22,14 +22,14 @@ export const useRentalSearch = create<Search>(() => ({
 }));
 
 /** Kept on the device, since a quay may have no signal. */
-export const usePickupCodes = createUserStore(
+export const usePickupCodes = createPersistedStore(
   'pickupCodes',
   { version: 1, schema: z.object({ byBooking: z.record(z.string(), z.string()) }) },
   { byBooking: {} },
 );
 
 /** Null until the host's list has been read once. */
-export const useHosted = createUserStore(
+export const useHosted = createPersistedStore(
   'hosted',
   { version: 1, schema: z.object({ rentals: z.array(rentalSchema).nullable() }) },
   { rentals: null },

@@ -7,3 +7,5 @@ export { RidesTab } from './navigation/RidesTab';
 export { rideScreens } from './navigation/rideScreens';
 export { toServicePicker } from './navigation/routes';
 export { useFollowRides } from './navigation/useFollowRides';
+export { useLastSeen } from './stores/driverPosition';
+export { useRecentPlaces } from './stores/recentPlaces';

@@ -2,4 +2,4 @@ export { tripScreens } from './navigation/tripScreens';
 export { RatingRow } from './screens/RatingRow';
 export { ReceiptRow } from './screens/ReceiptRow';
 export { TripsScreen } from './screens/TripsScreen';
-export { followRecentTrips } from './store';
+export { followRecentTrips, useRecentTrips } from './store';

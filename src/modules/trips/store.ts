@@ -4,10 +4,10 @@ import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
 import { listenToRecentTrips } from './queries';
 import { reportLink } from '@/services/lists';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 /** The first page of past trips, or null until the server's has been seen. */
-export const useRecentTrips = createUserStore(
+export const useRecentTrips = createPersistedStore(
   'trips',
   { version: 1, schema: z.object({ recent: z.array(bookingSchema).nullable() }) },
   { recent: null },

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
-import { createSmtpMailer } from '../../../functions/core/mailer';
+import { createSmtpMailer } from '../../../functions/mail/smtp';
 
 /** A real SMTP server for one test, and the production mailer pointed at it. */
 export async function testSmtp(login = '') {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { renderScreenBoundary } from '@/components';
 import { useSignIn } from '../store';
 import { NewcomerScreen } from '../screens/NewcomerScreen';
 import { OpeningScreen } from '../screens/OpeningScreen';
@@ -12,7 +13,7 @@ import { AuthStack } from './authStack';
 export function AuthFlow(): ReactElement {
   const status = useSignIn(state => state.status);
   return (
-    <AuthStack.Navigator screenOptions={{ headerShown: false }}>
+    <AuthStack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
       {status === 'signedOut' ? (
         <>
           <AuthStack.Screen name="SignIn" component={SignInScreen} />

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { contactSchema } from '@domain/account/profile';
-import { Button, Column, HeroScreen, Wordmark } from '@/components';
+import { Button, Column, HeroScreen, Wordmark, Failure } from '@/components';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useServices } from '@/services/services';
 import { nameFromProvider } from '../queries';
 import { useCommand } from '@/services/useCommand';
-import { Failure } from '@/components/Failure/Failure';
 import { NameField, PhoneField } from '@/components/FormField/fields';
 import { OtherAccountButton } from './OtherAccountButton';
 

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '@domain/account/profile';
-import { Button, EmptyState, Screen, Text } from '@/components';
+import { Button, EmptyState, Screen, Text, Failure } from '@/components';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useCommand } from '@/services/useCommand';
 import type { AuthScreenProps } from '../navigation/authStack';
-import { Failure } from '@/components/Failure/Failure';
 import { EmailField } from '@/components/FormField/fields';
 
 const formSchema = signInSchema.pick({ email: true });

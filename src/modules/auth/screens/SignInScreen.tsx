@@ -14,12 +14,11 @@ import {
   Text,
   TextScaleCap,
   Wordmark,
-  type IconName,
+  type IconName, Failure
 } from '@/components';
 import { useServices } from '@/services/services';
 import { signIn } from '../queries';
 import type { AuthScreenProps } from '../navigation/authStack';
-import { Failure } from '@/components/Failure/Failure';
 import { CredentialFields } from './CredentialFields';
 import { LanguageSwitch } from './LanguageSwitch';
 import { SocialButtons } from './SocialButtons';

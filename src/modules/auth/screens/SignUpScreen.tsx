@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signUpSchema, type Credentials } from '@domain/account/profile';
-import { Button, Screen, Text } from '@/components';
+import { Button, Screen, Text, Failure } from '@/components';
 import { useServices } from '@/services/services';
 import { signUp } from '../queries';
 import type { AuthScreenProps } from '../navigation/authStack';
-import { Failure } from '@/components/Failure/Failure';
 import { CredentialFields } from './CredentialFields';
 
 export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>): ReactElement {

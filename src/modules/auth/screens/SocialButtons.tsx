@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Divider, Fill, Row, Text } from '@/components';
+import { Button, Divider, Fill, Row, Text, Failure } from '@/components';
 import type { SocialProvider } from '@/services/ports';
 import { useServices } from '@/services/services';
 import { signInWithProvider } from '../queries';
-import { Failure } from '@/components/Failure/Failure';
 
 const PROVIDERS: SocialProvider[] = ['apple', 'google'];
 

@@ -3,13 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandError } from '@domain/errors';
 import { SECOND } from '@domain/shared/time';
-import { Button, Column, HeroScreen, showToast, Text, Wordmark } from '@/components';
+import { Button, Column, HeroScreen, showToast, Text, Wordmark, Failure } from '@/components';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useServices } from '@/services/services';
 import { checkVerification, signedInEmail } from '../queries';
 import { useCommand } from '@/services/useCommand';
 import { useVerificationMail } from '../store';
-import { Failure } from '@/components/Failure/Failure';
 import { OtherAccountButton } from './OtherAccountButton';
 
 const CHECK_INTERVAL = 3 * SECOND;

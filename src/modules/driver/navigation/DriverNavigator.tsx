@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabBar } from '@/components';
+import { renderScreenBoundary, TabBar } from '@/components';
 import { useDriver } from '../store';
 import { DriveScreen } from '../screens/DriveScreen';
 import { isHost, liveJob } from '../shift/choices';
@@ -27,6 +27,7 @@ export function DriverNavigator({ driverId, Hosting, Profile }: Props): ReactEle
 
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenBoundary}
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} icons={ICONS} hidden={onJob} />}
     >

@@ -7,7 +7,8 @@ import type { Stop } from '@domain/shared/places';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
 import { refusalText } from '@/i18n/errors';
-import { editFavourites, favouritesOf, useFavouriteStore } from '../store';
+import { useOutbox } from '@/services/outbox';
+import { applyQueuedEdits, editFavourites, useFavouriteStore } from '../store';
 
 /** A search result or a located point. */
 export interface Starrable extends Stop {
@@ -37,9 +38,10 @@ export function deleteFavourite({ id, label }: Favourite): void {
 }
 
 export function useFavourites(): Favourites {
-  const state = useFavouriteStore();
+  const { saved } = useFavouriteStore();
+  const { entries } = useOutbox();
   return useMemo(() => {
-    const favourites = favouritesOf(state);
+    const favourites = applyQueuedEdits(saved, entries);
     return {
       favourites,
       isStarred: point => favouriteAt(favourites, point) !== undefined,
@@ -50,5 +52,5 @@ export function useFavourites(): Favourites {
         if (refusal) showToast(refusalText(refusal), 'danger');
       },
     };
-  }, [state]);
+  }, [saved, entries]);
 }

@@ -9,13 +9,13 @@ import {
   ListGroup,
   ListRow,
   Screen,
-  Text,
+  Text, UnloadedList
 } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
 import { useOnline } from '@/services/connectionStore';
 import { editFavourites, useFavouriteStore } from '../store';
+import { getQueuedInputs, useOutbox } from '@/services/outbox';
 import { useSession } from '@/modules/auth';
-import { UnloadedList } from '@/components/ListStates/UnloadedList';
 import { LabelSheet } from '../components/LabelSheet';
 import { deleteFavourite, useFavourites } from '../hooks/useFavourites';
 
@@ -23,7 +23,8 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
   const { t } = useTranslation('favourites');
   const online = useOnline();
   const { favourites } = useFavourites();
-  const { saved, outbox } = useFavouriteStore();
+  const { saved } = useFavouriteStore();
+  const outbox = getQueuedInputs(useOutbox().entries, 'editFavourite');
   const driving = useSession(state => state.mode === 'driver');
   const goHome = (): void => navigation.popTo('Tabs', { screen: 'Rides' });
 

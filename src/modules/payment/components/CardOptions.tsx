@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, OptionCard, Text } from '@/components';
+import { Button, Column, OptionCard, Text, Failure, UnloadedList } from '@/components';
 import { useCards } from '../store';
-import { Failure } from '@/components/Failure/Failure';
-import { UnloadedList } from '@/components/ListStates/UnloadedList';
 import { cardName, useAddCard, type CardChoice } from '../hooks/cards';
 
 /** The rider's cards to choose from. A card added here is chosen at once. */

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Fill, Icon, Row, Sheet, Text, Touchable } from '@/components';
+import { Button, Fill, Icon, Row, Sheet, Text, Touchable, Failure } from '@/components';
 import { useStacked } from '@/theme';
-import { Failure } from '@/components/Failure/Failure';
 import { CardOptions } from './CardOptions';
 import { cardName, useAddCard, type CardChoice } from '../hooks/cards';
 import { useStyles } from './styles';

@@ -15,7 +15,7 @@ import {
   Row,
   Screen,
   showToast,
-  Text,
+  Text, Failure, UnloadedList
 } from '@/components';
 import { errorText } from '@/i18n/errors';
 import type { ScreenProps } from '@/navigation/stack';
@@ -23,8 +23,6 @@ import { useCommand } from '@/services/useCommand';
 import { useCards } from '../store';
 import { useOnline } from '@/services/connectionStore';
 import { useStacked } from '@/theme';
-import { Failure } from '@/components/Failure/Failure';
-import { UnloadedList } from '@/components/ListStates/UnloadedList';
 import { cardName, useAddCard } from '../hooks/cards';
 
 export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods'>): ReactElement {

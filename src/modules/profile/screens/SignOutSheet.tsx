@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmSheet } from '@/components';
 import { useServices } from '@/services/services';
 import { signOut, useSession } from '@/modules/auth';
-import { useFavouriteStore } from '@/modules/favourites';
+import { useOutbox } from '@/services/outbox';
 
 interface Props {
   onJob: boolean;
@@ -14,7 +14,7 @@ interface Props {
 export function SignOutSheet({ onJob, onClose }: Props): ReactElement {
   const { t } = useTranslation('profile');
   const { firebase } = useServices();
-  const unsentFavourites = useFavouriteStore(state => state.outbox.length > 0);
+  const unsentCommands = useOutbox(state => state.entries.length > 0);
   const unsentProfile = useSession(state => state.unsent !== null);
   const leaving = useMutation({ mutationFn: () => signOut(firebase) });
 
@@ -29,9 +29,7 @@ export function SignOutSheet({ onJob, onClose }: Props): ReactElement {
       onConfirm={leaving.mutate}
       onClose={onClose}
     >
-      {(unsentFavourites || unsentProfile) && (
-        <Banner status="warning" title={t('signOut.unsent')} />
-      )}
+      {(unsentCommands || unsentProfile) && <Banner status="warning" title={t('signOut.unsent')} />}
     </ConfirmSheet>
   );
 }

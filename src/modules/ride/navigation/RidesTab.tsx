@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
+import { renderScreenBoundary } from '@/components';
 import type { RidesParams } from '@/navigation/stack';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { ServicePickerScreen } from '../screens/ServicePicker/ServicePickerScreen';
@@ -11,7 +12,7 @@ const Rides = createNativeStackNavigator<RidesParams>();
 export function RidesTab(): ReactElement {
   useEffect(() => clearDraft, []);
   return (
-    <Rides.Navigator screenOptions={{ headerShown: false }}>
+    <Rides.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
       <Rides.Screen name="Home" component={HomeScreen} />
       <Rides.Screen name="ServicePicker" component={ServicePickerScreen} />
     </Rides.Navigator>

@@ -4,12 +4,12 @@ import type { VehiclePosition } from '@/map/types';
 import { listenToDriverPosition } from '@/modules/booking';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 const positionSchema = pointSchema.extend({ heading: z.number(), at: z.number() });
 
 /** Kept on the device, so that a restart with no signal still shows where the driver was. */
-const useLastSeen = createUserStore(
+export const useLastSeen = createPersistedStore(
   'driverPosition',
   { version: 1, schema: z.object({ byBooking: z.record(z.string(), positionSchema) }) },
   { byBooking: {} },

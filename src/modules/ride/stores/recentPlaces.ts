@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PLACE_KINDS, stopSchema, type FoundPlace } from '@domain/shared/places';
-import { createUserStore } from '@/services/userStore';
+import { createPersistedStore } from '@/services/persistedStore';
 
 const KEPT = 5;
 
@@ -10,7 +10,7 @@ const placeSchema = stopSchema.extend({
   inNorway: z.boolean(),
 });
 
-export const useRecentPlaces = createUserStore(
+export const useRecentPlaces = createPersistedStore(
   'recentPlaces',
   { version: 1, schema: z.object({ places: z.array(placeSchema) }) },
   { places: [] },

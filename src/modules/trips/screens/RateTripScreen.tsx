@@ -17,14 +17,13 @@ import {
   Row,
   Screen,
   showToast,
-  Text,
+  Text, Failure
 } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
 import { useCommand } from '@/services/useCommand';
 import { useBooking } from '@/modules/booking';
 import { useStacked } from '@/theme';
 import { PaymentNotice } from '@/modules/payment';
-import { Failure } from '@/components/Failure/Failure';
 import { problemText } from '@/components/FormField/fields';
 import { FinalFare } from './FinalFare';
 import { StarPicker } from './StarPicker';

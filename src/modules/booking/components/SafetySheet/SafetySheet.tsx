@@ -1,18 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@domain/shared/geometry';
+import { MINUTE, SECOND } from '@domain/shared/time';
 import { locateOnDevice } from '@geo/device';
 import { Button, Card, Column, Sheet, Text } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { callNumber, shareText } from '@/components/links';
 import { useLanguage } from '@/i18n/useLanguage';
+import { toServerTime } from '@/services/serverClock';
+import { useNow } from '@/services/useNow';
 import { usePosition } from '../../position';
+import { choosePosition } from './choosePosition';
 import { degreesAndMinutes } from './degreesAndMinutes';
 
 interface ContentProps {
   onWater: boolean;
-  /** Used when the phone has no position of its own. */
-  lastKnown: Point;
+  /** Shown, as the pickup, when no position is known. */
+  pickup: Point;
+  /** Given only while the rider is aboard. `at` is by the server's clock. */
+  vehiclePosition?: Point & { at: number };
   /** The trip in words, for the share sheet. */
   details: string;
 }
@@ -31,11 +37,18 @@ export function SafetySheet({ visible, onClose, ...content }: Props): ReactEleme
   );
 }
 
-function Content({ onWater, lastKnown, details }: ContentProps): ReactElement {
+function Content({ onWater, pickup, vehiclePosition, details }: ContentProps): ReactElement {
   const { t } = useTranslation('booking');
   const format = useFormat();
-  const here = usePosition(state => state.point);
-  const point = here ?? lastKnown;
+  const now = useNow(5 * SECOND);
+  const phone = usePosition();
+  const position = choosePosition(
+    phone.point && { point: phone.point, ageMs: now - toServerTime(phone.measuredAt) },
+    vehiclePosition ? { point: vehiclePosition, ageMs: now - vehiclePosition.at } : null,
+  );
+  const point = position?.point ?? pickup;
+  const isStale = position !== null && position.ageMs >= MINUTE;
+  const heading = !position ? 'pickup' : isStale ? 'lastKnown' : position.source;
   const place = locateOnDevice(point, useLanguage()).label;
   const coordinates = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
 
@@ -48,7 +61,7 @@ function Content({ onWater, lastKnown, details }: ContentProps): ReactElement {
     <>
       <Card variant="tinted">
         <Column gap="xs">
-          <Text tone="muted">{t(here ? 'safety.position' : 'safety.lastKnown')}</Text>
+          <Text tone="muted">{t(`safety.${heading}`)}</Text>
           <Text variant="heading" selectable>
             {inWords('north', point.lat)}
           </Text>
@@ -56,6 +69,14 @@ function Content({ onWater, lastKnown, details }: ContentProps): ReactElement {
             {inWords('east', point.lng)}
           </Text>
           <Text>{place}</Text>
+          {position &&
+            (isStale ? (
+              <Text variant="strong" tone="warning">
+                {t('safety.age', { age: format.duration(position.ageMs / SECOND) })}
+              </Text>
+            ) : (
+              <Text tone="muted">{t('safety.fresh')}</Text>
+            ))}
         </Column>
       </Card>
       <Button

@@ -112,7 +112,7 @@ export function RentalSafetySheet({
       visible
       onClose={onClose}
       onWater={isOnWater(rental.serviceCode)}
-      lastKnown={pickup}
+      pickup={pickup}
       details={details}
     />
   );

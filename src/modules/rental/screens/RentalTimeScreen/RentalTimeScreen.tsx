@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { groupIdentical, isBookable } from '@domain/rental/availability';
 import { MAX_HOURS, MIN_HOURS, periodProblem } from '@domain/rental/period';
 import { dayOf } from '@domain/shared/time';
-import { Button, Screen, Stepper, Text } from '@/components';
+import { Button, Screen, Stepper, LiveText, QueryState } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
 import { useStacked } from '@/theme';
 import { DayChooser, DayTimePicker } from '@/modules/booking';
-import { QueryState } from '../../components/QueryState/QueryState';
 import { useFleet } from '../../hooks/useFleet';
 import { usePlan } from '../../hooks/usePlan';
 import { useRentalWords } from '../../hooks/useRentalWords';
@@ -45,9 +44,9 @@ export function RentalTimeScreen({
   const footer = (
     <>
       {!stacked && (
-        <Text variant="strong" align="center" aria-live="polite">
+        <LiveText variant="strong" align="center">
           {chosen ? words.period({ start, hours }, now) : t('when.choose')}
-        </Text>
+        </LiveText>
       )}
       <Button label={t('common:done')} disabled={!chosen} onPress={done} />
     </>

@@ -2,7 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Station } from '@domain/rental/station';
-import { Badge, Button, Column, Fill, IconButton, Row, Text, TextScaleCap } from '@/components';
+import {
+  Badge,
+  Button,
+  Column,
+  Fill,
+  IconButton,
+  LiveText,
+  Row,
+  Text,
+  TextScaleCap,
+} from '@/components';
 import { TripMap } from '@/map/TripMap';
 import type { MapMarker } from '@/map/types';
 import { HEADER_TEXT_SCALE } from '@/theme';
@@ -49,8 +59,8 @@ export function StationMap({
       </View>
       <TextScaleCap max={HEADER_TEXT_SCALE}>
         <Column gap="sm" style={styles.picked}>
-          <View aria-live="polite">
-            <Text variant="heading">{station.name}</Text>
+          <View>
+            <LiveText variant="heading">{station.name}</LiveText>
             <Text tone="muted">
               {[words.whereabouts(station), words.openingHours(station)]
                 .filter(Boolean)

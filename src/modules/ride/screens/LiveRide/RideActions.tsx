@@ -55,7 +55,8 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
           <SafetySheet
             visible={open === 'safety'}
             onWater={isOnWater(ride.tariff.code)}
-            lastKnown={ride.state === 'in_progress' && position ? position : pickup}
+            pickup={pickup}
+            vehiclePosition={ride.state === 'in_progress' ? position : undefined}
             details={t('live.shared', {
               from: pickup.label,
               to: dropoff.label,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@domain/shared/geometry';
-import { Button, IconButton, Screen, Text } from '@/components';
+import { Button, IconButton, Screen, LiveText } from '@/components';
 import { refusalText } from '@/i18n/errors';
 import { TripMap } from '@/map/TripMap';
 import type { ScreenProps } from '@/navigation/stack';
@@ -45,14 +45,9 @@ export function PinPickerScreen({ navigation, route }: ScreenProps<'PinPicker'>)
       scroll={false}
       footer={
         <>
-          <Text
-            variant="strong"
-            tone={outside ? 'danger' : 'default'}
-            align="center"
-            aria-live="polite"
-          >
+          <LiveText variant="strong" tone={outside ? 'danger' : 'default'} align="center">
             {outside ? refusalText('outside_service_area') : (place?.label ?? t('pin.hint'))}
-          </Text>
+          </LiveText>
           <Button label={t(`pin.${end}`)} disabled={unusable} onPress={choose} />
         </>
       }

@@ -17,6 +17,7 @@ import {
   IconButton,
   Row,
   Screen,
+  LiveText,
   Text,
   TextScaleCap,
 } from '@/components';
@@ -69,9 +70,9 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactEl
               onPress={() => setTime(time - STEP)}
             />
             <Fill>
-              <Text variant="heading" align="center" tabular aria-live="polite">
+              <LiveText variant="heading" align="center" tabular>
                 {format.dayTime(time, now)}
-              </Text>
+              </LiveText>
             </Fill>
             <IconButton
               icon="add"

@@ -1,0 +1,50 @@
+import { useSession, useVerificationMail } from '@/modules/auth';
+import { useBookings } from '@/modules/booking';
+import { useDriver, useTrack } from '@/modules/driver';
+import { useFavouriteStore } from '@/modules/favourites';
+import { useGivenTokens, useNotices } from '@/modules/notifications';
+import { useCards } from '@/modules/payment';
+import { useHosted, usePickupCodes } from '@/modules/rental';
+import { useLastSeen, useRecentPlaces } from '@/modules/ride';
+import { useRecentTrips } from '@/modules/trips';
+import { useOutbox } from '@/services/outbox';
+import { removeFromDevice, type Persisted } from '@/services/persistedStore';
+import { usePreferences } from '@/services/preferences';
+import { storedClockOffset } from '@/services/storedClockOffset';
+
+const DEVICE_PREFIX = 'fjordvei/';
+const USERS_PREFIX = 'fjordvei/users/';
+
+/** These outlast a sign-out. */
+const DEVICE_STORES: Persisted[] = [usePreferences, useGivenTokens, storedClockOffset];
+
+const USER_STORES: Persisted[] = [
+  useSession,
+  useVerificationMail,
+  useCards,
+  useFavouriteStore,
+  useNotices,
+  useBookings,
+  useRecentTrips,
+  useRecentPlaces,
+  useLastSeen,
+  usePickupCodes,
+  useHosted,
+  useDriver,
+  useTrack,
+];
+
+export async function openDeviceStores(): Promise<void> {
+  await Promise.all(DEVICE_STORES.map(store => store.open(DEVICE_PREFIX)));
+}
+
+/** Opens the stores of `uid`, and deletes every other user's from the device. */
+export async function switchUserStores(uid: string | null): Promise<void> {
+  const keyPrefix = `${USERS_PREFIX}${uid}/`;
+  for (const store of [useOutbox, ...USER_STORES]) store.close();
+  await removeFromDevice(key => key.startsWith(USERS_PREFIX) && !key.startsWith(keyPrefix));
+  if (!uid) return;
+  // The outbox opens first, because a store's migration can add commands to it.
+  await useOutbox.open(keyPrefix);
+  await Promise.all(USER_STORES.map(store => store.open(keyPrefix)));
+}
