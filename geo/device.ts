@@ -4,8 +4,6 @@ import type { Border } from './places/border';
 import { createDirectory } from './places/directory';
 import type { Place } from './places/place';
 
-export type { Sight } from './places/directory';
-
 const { border, places } = pack as { border: Border; places: Place[] };
 
 export const {

@@ -36,6 +36,14 @@ export const PLACE_KINDS = [
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
+/** A boat or yacht ride between two quays, by way of `stops` on open water. */
+const tourSchema = z.object({
+  pickup: stopSchema,
+  stops: z.array(stopSchema),
+  dropoff: stopSchema,
+});
+export type Tour = z.infer<typeof tourSchema>;
+
 /** A place as it is listed, and as it is stored among the recent ones. */
 export const listedPlaceSchema = stopSchema.extend({
   /** For a foreign place, its country. */
@@ -44,6 +52,8 @@ export const listedPlaceSchema = stopSchema.extend({
   inNorway: z.boolean(),
   /** `label` in each language, where they differ. */
   labels: z.record(languageSchema, labelSchema).optional(),
+  /** Choosing such a place sets the whole trip, not one end of it. */
+  tour: tourSchema.optional(),
 });
 export type ListedPlace = z.infer<typeof listedPlaceSchema>;
 
@@ -58,6 +68,8 @@ export type ListedPlace = z.infer<typeof listedPlaceSchema>;
 export type MatchType = 'exact' | 'partial' | 'street' | 'locality';
 
 export interface FoundPlace extends ListedPlace {
+  /** Why a sight or tour is worth the trip. */
+  line?: string;
   /** Set on the results of a search. */
   match?: MatchType;
   /** The best known position of a text that has no exact match. At most one result has it. */

@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import { CsvError, parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { InputError } from '../inputError';
+import { wordsOf } from '../search/words';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -15,7 +16,7 @@ export class DataError extends InputError {
 }
 
 /** A number with a decimal point or comma. Spreadsheets may write the minus as U+2212. */
-const decimalCell = z
+export const decimalCell = z
   .string()
   .regex(/^[-+−]?(\d+|\d*[.,]\d+)(e[-+]?\d+)?$/i, 'must be a number such as 60.39 or 60,39')
   .transform(text => Number(text.replace(',', '.').replace('−', '-')));
@@ -24,6 +25,13 @@ const degreesCell = (limit: number) =>
   decimalCell.refine(value => Math.abs(value) <= limit, `must be from -${limit} to ${limit}`);
 export const latitudeCell = degreesCell(90);
 export const longitudeCell = degreesCell(180);
+
+export const textCell = (max: number): z.ZodString =>
+  z.string().max(max, `must be at most ${max} characters`);
+export const nameCell = textCell(80).refine(
+  name => wordsOf(name).length > 0,
+  'needs a letter from A to Å, or a digit',
+);
 
 /** One of some lower-case words, typed in any case. */
 export function choiceCell<const Choice extends string>(

@@ -37,10 +37,9 @@ const DISTRICT_KINDS: PlaceKind[] = ['district', 'village', 'town', 'airport'];
 const NEAR: Record<Language, string> = { nb: 'Nær', en: 'Near' };
 /** A sight closer than this is a walk, and no trip. */
 const WALK_M = 500;
-
-export interface Sight extends FoundPlace {
-  line: string;
-}
+const SIGHT_RADIUS_M = 30_000;
+/** To the tour's first quay. */
+const TOUR_RADIUS_M = 10_000;
 
 type StoredPlace = Stop & Pick<ListedPlace, 'labels'>;
 
@@ -48,8 +47,8 @@ export interface Directory extends Gazetteer {
   nameDistrict(point: Point): string;
   /** `stored` with its label in `language`. An address or a typed label stays as it is. */
   translatePlace<Stored extends StoredPlace>(stored: Stored, language: Language): Stored;
-  /** The sights that have a line, nearest first. */
-  sightsNear(point: Point, language: Language, limit: number): Sight[];
+  /** The tours that start nearby, then the nearby sights that have a line. Each nearest first. */
+  sightsNear(point: Point, language: Language, limit: number): FoundPlace[];
 }
 
 interface Sources {
@@ -86,7 +85,7 @@ export function createDirectory(sources: Sources): Directory {
     const address = local?.nearestAddress(point, NEAR_ADDRESS_M) ?? [];
     const sameSide = withHarbours()
       .concat(address)
-      .filter(place => !place.foreign === inside);
+      .filter(place => !place.foreign === inside && !place.isFjord && !place.tour);
     const around = nearestFirst(sameSide, point, NEAR_PLACE_M);
     const at = around.find(({ place, awayM }) => awayM < (AT_PLACE_M[place.kind] ?? 0));
     const named = at ?? around[0];
@@ -129,10 +128,15 @@ export function createDirectory(sources: Sources): Directory {
     }));
   }
 
-  function sightsNear(point: Point, language: Language, limit: number): Sight[] {
-    const sights = places().filter(place => place.line !== undefined);
-    return nearestFirst(sights, point, Infinity)
-      .filter(({ awayM }) => awayM > WALK_M)
+  function sightsNear(point: Point, language: Language, limit: number): FoundPlace[] {
+    const described = nearestFirst(
+      places().filter(place => place.line),
+      point,
+      SIGHT_RADIUS_M,
+    );
+    const tours = described.filter(({ place, awayM }) => place.tour && awayM <= TOUR_RADIUS_M);
+    const sights = described.filter(({ place, awayM }) => !place.tour && awayM > WALK_M);
+    return [...tours, ...sights]
       .slice(0, limit)
       .map(({ place }) => ({ ...toFoundPlace(place, language), line: place.line![language] }));
   }

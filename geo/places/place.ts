@@ -1,6 +1,6 @@
 import type { Point } from '@domain/shared/geometry';
 import type { Language } from '@domain/shared/language';
-import type { FoundPlace, PlaceKind } from '@domain/shared/places';
+import type { FoundPlace, PlaceKind, Tour } from '@domain/shared/places';
 
 /** A place as the pack stores it. */
 export interface Place extends Point {
@@ -19,6 +19,9 @@ export interface Place extends Point {
   size: number;
   /** Why a sight is worth the trip. */
   line?: Record<Language, string>;
+  isFjord?: true;
+  /** A tour's position is that of its first quay. */
+  tour?: Tour;
 }
 
 export function toFoundPlace(place: Place, language: Language = 'en'): FoundPlace {
@@ -31,5 +34,6 @@ export function toFoundPlace(place: Place, language: Language = 'en'): FoundPlac
     lng: place.lng,
     inNorway: !place.foreign,
     ...(place.nameEn ? { labels: { nb: place.name, en: place.nameEn } } : {}),
+    ...(place.tour ? { tour: place.tour, line: place.line?.[language] } : {}),
   };
 }

@@ -21,10 +21,26 @@ const NAMES: Record<string, Partial<Place>> = {
   Ávanuorri: { name: 'Havøysund', aliases: ['Ávanuorri'] },
   Vuonnabahta: { name: 'Varangerbotn', aliases: ['Vuonnabahta'] },
   Snåase: { name: 'Snåsa', aliases: ['Snåase'] },
-  Kautokeino: { aliases: ['Guovdageaidnu'] },
   Gothenburg: { name: 'Göteborg', nameEn: 'Gothenburg' },
   Copenhagen: { name: 'København', nameEn: 'Copenhagen' },
   Helsinki: { name: 'Helsingfors', nameEn: 'Helsinki' },
+};
+
+/** Sami and Kven names, of the town or of the municipality whose centre it is. */
+// prettier-ignore
+const MINORITY_NAMES: Record<string, string[]> = {
+  Alta: ['Áltá', 'Alattio'], Ballangen: ['Bálák'], Berlevåg: ['Bearalváhki'],
+  Bodø: ['Bådåddjo', 'Budejju'], Bogen: ['Ránda', 'Evenášši'], Båtsfjord: ['Báhcavuotna'],
+  Evenskjer: ['Viervá', 'Dielddanuorri'], Fauske: ['Fuossko'], Hammerfest: ['Hámmárfeasta'],
+  Harstad: ['Hárštá'], Hatteng: ['Háhtta', 'Omasvuotna', 'Omasvuono'], Hattfjelldal: ['Aarporte'],
+  Kautokeino: ['Guovdageaidnu', 'Koutokeino'], Kirkenes: ['Girkonjárga', 'Kirkkoniemi'],
+  Kjøpsvik: ['Gásluokta'], Lakselv: ['Leavdnja', 'Lemmijoki', 'Porsáŋgu', 'Porsanki'],
+  Levanger: ['Lievenge'], Namsos: ['Nåavmesjenjaelmie'], Oppeid: ['Hábmer'],
+  Olderdalen: ['Dálvesvággi', 'Talosvankka', 'Gáivuotna', 'Kaivuono'], Røros: ['Plassje'],
+  Røyrvik: ['Raarvihke'], Sortland: ['Suortá'], Storslett: ['Hansinkenttä', 'Ráisa', 'Raisi'],
+  Sørreisa: ['Orjješ-Ráisa'], 'Tana Bru': ['Deatnu'], Tennevoll: ['Loabák'],
+  Tromsø: ['Romsa', 'Tromssa'], Trondheim: ['Tråante'], Vadsø: ['Čáhcesuolu', 'Vesisaari'],
+  Varangerbotn: ['Unjárga'], Vardø: ['Várggát', 'Vuorea'], Øksfjord: ['Ákšovuotna'],
 };
 
 /** As name/municipality: no town, a twin of another row, or not where Kartverket has it. */
@@ -136,5 +152,10 @@ function withMunicipalityAlias(place: Place): Place {
   return { ...place, aliases: [...aliases, municipality] };
 }
 
+function withMinorityNames(place: Place): Place {
+  const names = place.foreign ? undefined : MINORITY_NAMES[place.name];
+  return names ? { ...place, aliases: [...(place.aliases ?? []), ...names] } : place;
+}
+
 const distinct = new Map(places.map(place => [identityOf(place), place]));
-writePlaces('towns.json', [...distinct.values()].map(withMunicipalityAlias));
+writePlaces('towns.json', [...distinct.values()].map(withMunicipalityAlias).map(withMinorityNames));

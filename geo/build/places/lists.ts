@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { isInside, type Border } from '../../places/border';
 import type { Place } from '../../places/place';
 import { wordsOf } from '../../search/words';
-import { choiceCell, DataError, latitudeCell, longitudeCell, readCsv } from '../csv';
+import {
+  choiceCell,
+  DataError,
+  latitudeCell,
+  longitudeCell,
+  nameCell,
+  readCsv,
+  textCell,
+} from '../csv';
 import { neighbourNamed } from './neighbours';
 
 /** The size of a place that gives none. */
@@ -18,15 +26,10 @@ export const USUAL_SIZE = {
   restaurant: 200,
   address: 500,
   harbour: 1000,
+  fjord: 5000,
 };
 const LISTED_KINDS = (Object.keys(USUAL_SIZE) as (keyof typeof USUAL_SIZE)[]).filter(
   kind => kind !== 'harbour',
-);
-
-const textCell = (max: number) => z.string().max(max, `must be at most ${max} characters`);
-const nameCell = textCell(80).refine(
-  name => wordsOf(name).length > 0,
-  'needs a letter from A to Å, or a digit',
 );
 
 const harbourRow = z.object({
@@ -66,6 +69,9 @@ export function readLists(dataDir: string, border: Border): Place[] {
     line,
     place: {
       ...row,
+      ...(row.kind === 'fjord'
+        ? { kind: 'sight' as const, isFjord: true as const }
+        : { kind: row.kind }),
       size: size ?? USUAL_SIZE[row.kind],
       line: lineNb && lineEn ? { nb: lineNb, en: lineEn } : undefined,
     },
