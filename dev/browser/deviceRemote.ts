@@ -1,4 +1,4 @@
-import { useDevice, useHolds } from '../standIns/device';
+import { deviceCalls, useDevice, useHolds } from '../standIns/device';
 import { DEVICE_STORAGE_KEY, type DeviceRemote } from '../standIns/deviceState';
 
 /** Keeps the stand-in device's settings over a reload, and lets tests change them. */
@@ -8,6 +8,7 @@ export function connectDeviceToPage(): void {
 
   const fjordveiDev: DeviceRemote = {
     set: change => useDevice.setState(change),
+    getCalls: () => deviceCalls,
     holds() {
       const { screenAwake, background } = useHolds.getState();
       return { screenAwake: screenAwake > 0, background: background > 0 };

@@ -10,6 +10,7 @@ import { connectDeviceToPage } from './deviceRemote';
 import { connectDisplayToPage } from './displayRemote';
 import { lockClippedViews } from './lockClippedViews';
 import { BrowserMapView } from './mapView/BrowserMapView';
+import { playOfferSound } from './offerSound';
 import { Panel } from './panel/Panel';
 
 function mount(id: string, element: ReactElement): void {
@@ -24,6 +25,7 @@ const services: AppServices = {
   ...startStandIns(controls),
   firebase: connectToEmulators({ persistence: browserLocalPersistence }),
   MapView: BrowserMapView,
+  playOfferSound,
 };
 
 mount('phone', <DevApp services={services} />);

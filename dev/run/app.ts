@@ -21,6 +21,7 @@ const STATIC_DIRECTORIES = [
   ['/', 'dev/browser/public'],
   ['/fonts', 'src/assets/fonts'],
   ['/fonts', 'node_modules/@react-native-vector-icons/ionicons/fonts'],
+  ['/sounds', 'src/assets/sounds'],
   ['/maplibre', 'node_modules/maplibre-gl/dist'],
   ['/map', 'geo/pack/app'],
 ] as const;

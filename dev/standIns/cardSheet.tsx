@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
-import { ListGroup, ListRow, Sheet, Text } from '@/components';
+import { ListGroup, ListRow, Screen, Sheet, Text } from '@/components';
 import type { CardSheet } from '@/services/ports';
 import { DECLINED_LAST4, devCardToken } from '../functions/documents';
 
@@ -23,13 +25,30 @@ function close(token: string | null): void {
   useRequest.setState({ answer: null });
 }
 
+/** iOS refuses to present a Modal beside one that is open, so there it covers the whole window. */
+function TopmostSheet({ children }: { children: ReactNode }): ReactElement {
+  const title = 'Add a test card';
+  const cancel = (): void => close(null);
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay>
+      <Screen title={title} onBack={cancel}>
+        {children}
+      </Screen>
+    </FullWindowOverlay>
+  ) : (
+    <Sheet visible title={title} onClose={cancel}>
+      {children}
+    </Sheet>
+  );
+}
+
 /** Where a card vendor would show its own form. */
 export function CardSheetHost(): ReactElement | null {
   // Mounted only when asked for, so that it opens over any sheet of the app's.
   if (!useRequest(request => request.answer)) return null;
 
   return (
-    <Sheet visible title="Add a test card" onClose={() => close(null)}>
+    <TopmostSheet>
       <Text tone="muted">For development. No money moves.</Text>
       <ListGroup>
         {CARDS.map(({ brand, last4 }) => (
@@ -42,6 +61,6 @@ export function CardSheetHost(): ReactElement | null {
           />
         ))}
       </ListGroup>
-    </Sheet>
+    </TopmostSheet>
   );
 }

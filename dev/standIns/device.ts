@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { bearing, type Point } from '@domain/shared/geometry';
 import type { LocationService } from '@/services/ports';
 import type { AppServices } from '@/services/services';
-import { DEFAULT_DEVICE, type DeviceState } from './deviceState';
+import { DEFAULT_DEVICE, type DeviceCalls, type DeviceState } from './deviceState';
 
 const FIX_INTERVAL_MS = 1000;
 
@@ -10,6 +10,8 @@ export const useDevice = create<DeviceState>(() => DEFAULT_DEVICE);
 
 /** How many parts of the app hold each lock. */
 export const useHolds = create(() => ({ screenAwake: 0, background: 0 }));
+
+export const deviceCalls: DeviceCalls = { offerSoundCount: 0, appleRevocationCount: 0 };
 
 function hold(lock: 'screenAwake' | 'background'): () => void {
   const add = (step: number): void => useHolds.setState(holds => ({ [lock]: holds[lock] + step }));

@@ -14,11 +14,18 @@ export interface DeviceState {
   socialAccount: { email: string; name: string } | null;
 }
 
+/** Calls that leave no trace on the screen, counted since the page loaded. */
+export interface DeviceCalls {
+  offerSoundCount: number;
+  appleRevocationCount: number;
+}
+
 /** `window.fjordveiDev` in the browser. */
 export interface DeviceRemote {
   set(change: Partial<DeviceState>): void;
   /** What the app is asking of the phone right now. */
   holds(): { screenAwake: boolean; background: boolean };
+  getCalls(): DeviceCalls;
 }
 
 /** Holds any part of a DeviceState as JSON in the browser's localStorage. */

@@ -2,12 +2,12 @@ import path from 'node:path';
 import type { BuildOptions } from 'esbuild';
 import { fromRoot } from '../root';
 
-/** Cloud Functions picks its runtime, nodejs22, from `engines`. */
+/** Cloud Functions picks its runtime, nodejs24, from `engines`. */
 export const FUNCTIONS_MANIFEST = {
   name: 'fjordvei-functions',
   private: true,
   main: 'index.js',
-  engines: { node: '22' },
+  engines: { node: '24' },
 };
 
 /** The project's own code becomes one file. Packages stay outside it and are installed. */

@@ -44,6 +44,8 @@ export function PhoneMapView({
   return (
     <Map
       mapStyle={mapStyle}
+      // The default SurfaceView ignores a card's rounded corners and lags behind a scroll.
+      androidView="texture"
       attribution={false}
       logo={false}
       compass={false}
@@ -78,10 +80,11 @@ export function PhoneMapView({
 
 function PhonePin({ point, onPress, children }: MapPinProps): ReactElement {
   // The map reports the press. Were the child to take touches too, it would be reported twice.
+  // On Android, our patch of the library leaves a marker with `none` out of the map's hit test.
   return (
     <Marker lngLat={toLngLat(point)} onPress={onPress && (() => onPress())}>
-      <View pointerEvents="none" collapsable={false}>
-        {children}
+      <View pointerEvents={onPress ? 'box-none' : 'none'} collapsable={false}>
+        <View pointerEvents="none">{children}</View>
       </View>
     </Marker>
   );

@@ -31,6 +31,8 @@ function createServices(settings: Settings): AppServices {
       name: settings.OPERATOR_NAME,
       phone: settings.OPERATOR_PHONE,
       email: settings.OPERATOR_EMAIL,
+      termsUrl: settings.TERMS_URL,
+      privacyUrl: settings.PRIVACY_URL,
     },
     firebase: connectFirebase({
       options: {

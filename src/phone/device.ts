@@ -2,10 +2,14 @@ import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-k
 import { Dimensions } from 'react-native';
 import type { AppServices } from '@/services/services';
 import { createLocation } from './location';
+import { playOfferSound } from './offerSound';
 import { PhoneMapView } from './PhoneMapView';
 import { sharedHold } from './sharedHold';
 
-type DeviceServices = Pick<AppServices, 'MapView' | 'location' | 'fontScale' | 'keepAwake'>;
+type DeviceServices = Pick<
+  AppServices,
+  'MapView' | 'location' | 'fontScale' | 'keepAwake' | 'playOfferSound'
+>;
 
 /** The services that need nothing but the phone itself. */
 export function createDeviceServices(): DeviceServices {
@@ -13,6 +17,7 @@ export function createDeviceServices(): DeviceServices {
     MapView: PhoneMapView,
     location: createLocation(),
     keepAwake: sharedHold(activateKeepAwake, deactivateKeepAwake),
+    playOfferSound,
     fontScale: {
       get: () => Dimensions.get('window').fontScale,
       subscribe(listener) {

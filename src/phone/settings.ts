@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const httpsUrl = z.url({ protocol: /^https$/ });
+
 const settingsSchema = z.object({
   FIREBASE_API_KEY: z.string(),
   FIREBASE_PROJECT_ID: z.string(),
@@ -8,6 +10,8 @@ const settingsSchema = z.object({
   OPERATOR_NAME: z.string(),
   OPERATOR_PHONE: z.string().regex(/^\+?[\d ]{5,}$/),
   OPERATOR_EMAIL: z.email(),
+  TERMS_URL: httpsUrl.optional(),
+  PRIVACY_URL: httpsUrl.optional(),
   GOOGLE_WEB_CLIENT_ID: z.string().endsWith('.apps.googleusercontent.com').optional(),
   GOOGLE_IOS_URL_SCHEME: z.string().startsWith('com.googleusercontent.apps.').optional(),
   APPLE_SIGN_IN: z.stringbool().default(false),

@@ -2,6 +2,7 @@ import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
 import type { SocialSignIn, SocialToken } from '@/services/ports';
+import { revokeAppleAccess } from './appleRevocation';
 import type { Settings } from './settings';
 
 /** A provider that is not set up for this phone is left out, and so gets no button. */
@@ -13,13 +14,15 @@ export function createSocialSignIn(settings: Settings): SocialSignIn {
 
   if (webClientId && (iosClientId || Platform.OS === 'android')) {
     GoogleSignin.configure({ webClientId, iosClientId });
-    providers.google = googleToken;
+    providers.google = requestGoogleToken;
   }
-  if (settings.APPLE_SIGN_IN && appleAuth.isSupported) providers.apple = appleToken;
+  if (settings.APPLE_SIGN_IN && appleAuth.isSupported) {
+    providers.apple = () => requestAppleToken(settings.FIREBASE_API_KEY);
+  }
   return providers;
 }
 
-async function googleToken(): Promise<SocialToken | null> {
+async function requestGoogleToken(): Promise<SocialToken | null> {
   await GoogleSignin.hasPlayServices();
   const { data } = await GoogleSignin.signIn();
   if (!data) return null;
@@ -29,14 +32,18 @@ async function googleToken(): Promise<SocialToken | null> {
   return { idToken: data.idToken };
 }
 
-async function appleToken(): Promise<SocialToken | null> {
+async function requestAppleToken(apiKey: string): Promise<SocialToken | null> {
   try {
-    const { identityToken, nonce } = await appleAuth.performRequest({
+    const { identityToken, nonce, authorizationCode } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       requestedScopes: [appleAuth.Scope.EMAIL],
     });
     if (!identityToken) throw new Error('Apple gave no identity token.');
-    return { idToken: identityToken, rawNonce: nonce };
+    return {
+      idToken: identityToken,
+      rawNonce: nonce,
+      revoke: firebaseIdToken => revokeAppleAccess({ apiKey, firebaseIdToken, authorizationCode }),
+    };
   } catch (error) {
     if ((error as { code?: string }).code === appleAuth.Error.CANCELED) return null;
     throw error;

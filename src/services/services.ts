@@ -7,6 +7,8 @@ export interface OperatorContact {
   name: string;
   phone: string;
   email: string;
+  termsUrl?: string;
+  privacyUrl?: string;
 }
 
 /** Everything the app needs from its platform and its operator. An entry point hands it in. */
@@ -19,6 +21,8 @@ export interface AppServices {
   fontScale: { get(): number; subscribe(listener: () => void): () => void };
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
+  /** Plays a driver's alert once, over other audio and also behind other apps. It never throws. */
+  playOfferSound(): void;
   socialSignIn: SocialSignIn;
   /** Null until the operator plugs in a card vendor. */
   cardSheet: CardSheet | null;

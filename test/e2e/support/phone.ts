@@ -2,6 +2,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { APP_URL } from '../../../dev/run/app';
 import {
   DEVICE_STORAGE_KEY,
+  type DeviceCalls,
   type DeviceRemote,
   type DeviceState,
 } from '../../../dev/standIns/deviceState';
@@ -55,6 +56,10 @@ export async function openPhone(
 /** Changes the phone's position, permissions or system text size while the app runs. */
 export function setDevice(page: Page, change: Partial<DeviceState>): Promise<void> {
   return page.evaluate(state => fjordveiDev.set(state), change);
+}
+
+export function getDeviceCalls(page: Page): Promise<DeviceCalls> {
+  return page.evaluate(() => fjordveiDev.getCalls());
 }
 
 /** Cuts or restores the network. As on a phone, the app and its map still load without it. */

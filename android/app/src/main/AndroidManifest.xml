@@ -20,9 +20,10 @@
       android:localeConfig="@xml/locales"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}">
+      <!-- A change that configChanges omits recreates the activity, which unmounts the app. -->
       <activity
         android:name=".MainActivity"
-        android:configChanges="fontScale|keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="colorMode|density|fontScale|fontWeightAdjustment|grammaticalGender|keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
         android:launchMode="singleTask"
         android:screenOrientation="portrait"
         android:theme="@style/LaunchTheme"
