@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { translateColour } from './vehicleColours';
+import { findPaintName, translateColour } from './vehicleColours';
 
 it('translates a colour in both directions', () => {
   expect(translateColour('Black', 'nb')).toBe('Svart');
@@ -12,4 +12,16 @@ it('ignores case and surrounding whitespace', () => {
 
 it('returns an unknown colour unchanged', () => {
   expect(translateColour('Midnattsblå', 'en')).toBe('Midnattsblå');
+});
+
+it.each([
+  [' BLACK ', 'black'],
+  ['Sort metallic', 'black'],
+  ['Dark blue', 'blue'],
+  ['Mørkeblå', 'blue'],
+  ['Hvit/rød', 'white'],
+  ['Multicoloured', null],
+  ['', null],
+])('finds the paint for "%s"', (colour, expected) => {
+  expect(findPaintName(colour)).toBe(expected);
 });

@@ -1,25 +1,38 @@
 import type { Language } from '../shared/language';
 
-const COLOUR_NAMES: Record<Language, string>[] = [
-  { en: 'Black', nb: 'Svart' },
-  { en: 'Black', nb: 'Sort' },
-  { en: 'White', nb: 'Hvit' },
-  { en: 'Grey', nb: 'Grå' },
-  { en: 'Gray', nb: 'Grå' },
-  { en: 'Silver', nb: 'Sølv' },
-  { en: 'Blue', nb: 'Blå' },
-  { en: 'Red', nb: 'Rød' },
-  { en: 'Green', nb: 'Grønn' },
-  { en: 'Yellow', nb: 'Gul' },
-  { en: 'Orange', nb: 'Oransje' },
-  { en: 'Brown', nb: 'Brun' },
-];
+const COLOUR_NAMES = [
+  { paint: 'black', en: 'Black', nb: 'Svart' },
+  { paint: 'black', en: 'Black', nb: 'Sort' },
+  { paint: 'white', en: 'White', nb: 'Hvit' },
+  { paint: 'grey', en: 'Grey', nb: 'Grå' },
+  { paint: 'grey', en: 'Gray', nb: 'Grå' },
+  { paint: 'silver', en: 'Silver', nb: 'Sølv' },
+  { paint: 'blue', en: 'Blue', nb: 'Blå' },
+  { paint: 'red', en: 'Red', nb: 'Rød' },
+  { paint: 'green', en: 'Green', nb: 'Grønn' },
+  { paint: 'yellow', en: 'Yellow', nb: 'Gul' },
+  { paint: 'orange', en: 'Orange', nb: 'Oransje' },
+  { paint: 'brown', en: 'Brown', nb: 'Brun' },
+] as const;
+
+export type PaintName = (typeof COLOUR_NAMES)[number]['paint'];
 
 /** `colour` is the operator's free text in either language. An unknown name is returned as is. */
 export function translateColour(colour: string, language: Language): string {
   const normalised = colour.trim().toLowerCase();
-  const names = COLOUR_NAMES.find(entry =>
-    Object.values(entry).some(name => name.toLowerCase() === normalised),
+  const names = COLOUR_NAMES.find(({ en, nb }) =>
+    [en, nb].some(name => name.toLowerCase() === normalised),
   );
   return names?.[language] ?? colour;
+}
+
+/** The first known colour that `colour` names, also as in "Dark blue" or "Mørkeblå". */
+export function findPaintName(colour: string): PaintName | null {
+  for (const word of colour.toLowerCase().split(/[^a-zæøå]+/)) {
+    const names = COLOUR_NAMES.find(
+      ({ en, nb }) => word === en.toLowerCase() || word.endsWith(nb.toLowerCase()),
+    );
+    if (names) return names.paint;
+  }
+  return null;
 }

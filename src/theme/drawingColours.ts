@@ -1,3 +1,4 @@
+import { findPaintName, type PaintName } from '@domain/booking/vehicleColours';
 import { useTheme } from './ThemeProvider';
 
 /** The mark's colours, which no theme changes. */
@@ -65,4 +66,29 @@ const night: DrawingColours = {
 
 export function useDrawingColours(): DrawingColours {
   return useTheme().dark ? night : day;
+}
+
+export interface BodyPaint {
+  fill: string;
+  shade: string;
+  /** Keeps a white body visible by day, and a black one by night. */
+  outline?: string;
+}
+
+const BODY_PAINTS: Record<PaintName, BodyPaint> = {
+  black: { fill: '#262C35', shade: '#12161C', outline: '#76859A' },
+  white: { fill: '#FBFCFD', shade: '#CFD9E1', outline: '#8FA0B0' },
+  grey: { fill: '#7F8995', shade: '#616B77' },
+  silver: { fill: '#C3CCD5', shade: '#9CA9B6', outline: '#8FA0B0' },
+  blue: { fill: '#2F6BC0', shade: '#22508F' },
+  red: { fill: day.red, shade: day.redShade },
+  green: { fill: '#1F9673', shade: day.green },
+  yellow: { fill: day.yellow, shade: day.yellowShade },
+  orange: { fill: '#F08A2C', shade: '#CC6A14' },
+  brown: { fill: '#8D5D3B', shade: '#6B4328' },
+};
+
+/** Undefined without a `colour`. An unknown one is drawn in silver, which suggests no other. */
+export function getBodyPaint(colour: string | undefined): BodyPaint | undefined {
+  return colour ? BODY_PAINTS[findPaintName(colour) ?? 'silver'] : undefined;
 }

@@ -1,7 +1,7 @@
 import { makeStyles, radii, spacing } from '@/theme';
 
 export const useStyles = makeStyles(({ colours }) => ({
-  stop: { flexDirection: 'row', gap: 12 },
+  waypoint: { flexDirection: 'row', gap: 12 },
   rail: { width: 16, alignItems: 'center' },
   markSlot: { justifyContent: 'center' },
   pickup: {
@@ -11,6 +11,7 @@ export const useStyles = makeStyles(({ colours }) => ({
     borderWidth: 4,
     borderColor: colours.primary,
   },
+  stop: { width: 12, height: 12, borderRadius: radii.round, backgroundColor: colours.primary },
   destination: { width: 14, height: 14, borderRadius: 4, backgroundColor: colours.text },
   line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colours.outline },
   words: { flex: 1 },

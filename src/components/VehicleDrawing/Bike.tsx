@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { useDrawingColours } from '@/theme';
+import type { FigureProps } from './types';
 
-export function Bike(): ReactElement {
+const FRAME = 'M65 28l10 31 31-29M67 34l37-10M103.5 21L116 57';
+
+export function Bike({ body }: FigureProps): ReactElement {
   const paint = useDrawingColours();
+  const { fill = paint.green, shade = paint.greenShade, outline } = body ?? {};
 
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -19,12 +23,9 @@ export function Bike(): ReactElement {
         </G>
       ))}
       <Path d="M65 28l-3-9M104 22l-3-11h-9" stroke={paint.pearlShade} strokeWidth={3} />
-      <Path d="M66 31L44 57l31 2" stroke={paint.greenShade} strokeWidth={3.5} />
-      <Path
-        d="M65 28l10 31 31-29M67 34l37-10M103.5 21L116 57"
-        stroke={paint.green}
-        strokeWidth={4.5}
-      />
+      <Path d="M66 31L44 57l31 2" stroke={outline ?? shade} strokeWidth={3.5} />
+      {!!outline && <Path d={FRAME} stroke={outline} strokeWidth={6.5} />}
+      <Path d={FRAME} stroke={fill} strokeWidth={4.5} />
       <Path d="M55 17l14 1M88 11h7" stroke={paint.wood} strokeWidth={5} />
       <Path
         d="M109 16h20l-3 13h-13z"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useDrawingColours } from '@/theme';
+import type { FigureProps } from './types';
 
 function Waves(): ReactElement {
   const paint = useDrawingColours();
@@ -22,8 +23,9 @@ function Waves(): ReactElement {
   );
 }
 
-export function Boat(): ReactElement {
+export function Boat({ body }: FigureProps): ReactElement {
   const paint = useDrawingColours();
+  const { fill = paint.red, shade = paint.redShade, outline } = body ?? {};
 
   return (
     <G>
@@ -38,8 +40,13 @@ export function Boat(): ReactElement {
       <Rect x={42} y={20} width={52} height={6} rx={3} fill={paint.navy} />
       <Path d="M54 30h14v11H54zM72 30h15l7 11H72z" fill={paint.darkGlass} />
       <Path d="M81 30h4l-7 11h-4z" fill={paint.glass} opacity={0.4} />
-      <Path d="M20 51q76 2 126-9-5 21-24 34H27q-6-11-7-25z" fill={paint.red} />
-      <Path d="M23.5 67q66 1 112-4-6 8-13.5 13H27z" fill={paint.redShade} />
+      <Path
+        d="M20 51q76 2 126-9-5 21-24 34H27q-6-11-7-25z"
+        fill={fill}
+        stroke={outline}
+        strokeWidth={1.5}
+      />
+      <Path d="M23.5 67q66 1 112-4-6 8-13.5 13H27z" fill={shade} />
       <Path
         d="M20 51q76 2 126-9"
         fill="none"
@@ -55,8 +62,9 @@ export function Boat(): ReactElement {
   );
 }
 
-export function Yacht(): ReactElement {
+export function Yacht({ body }: FigureProps): ReactElement {
   const paint = useDrawingColours();
+  const { fill = paint.navy, outline } = body ?? {};
 
   return (
     <G>
@@ -76,7 +84,12 @@ export function Yacht(): ReactElement {
         strokeWidth={1.5}
         strokeLinejoin="round"
       />
-      <Path d="M14 53q84 0 143-7-9 18-27 30H12l-5-9h4z" fill={paint.navy} />
+      <Path
+        d="M14 53q84 0 143-7-9 18-27 30H12l-5-9h4z"
+        fill={fill}
+        stroke={outline}
+        strokeWidth={1.5}
+      />
       <Path d="M14 53q84 0 143-7l-2.2 4Q96 57 13.1 57z" fill={paint.pearlShade} />
       <Path d="M30 63h44" stroke={paint.yellow} strokeWidth={1.5} strokeLinecap="round" />
       <Path

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { ServiceCode } from '@domain/booking/fleet';
 import { useDrawingColours } from '@/theme';
+import { getBodyPaint } from '@/theme/drawingColours';
 import { Photo } from '../Photo/Photo';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { FIGURES } from '../VehicleDrawing/VehicleDrawing';
@@ -10,6 +11,8 @@ import { styles } from './styles';
 
 interface Props {
   service: ServiceCode;
+  /** The vehicle's `colour`, for the drawing that stands in for a photo. */
+  colour?: string;
   photoUrl?: string | null;
   /** For a picture that no card rounds off. */
   rounded?: boolean;
@@ -17,12 +20,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function VehiclePicture({ service, photoUrl, rounded, children }: Props): ReactElement {
+export function VehiclePicture({
+  service,
+  colour,
+  photoUrl,
+  rounded,
+  children,
+}: Props): ReactElement {
   return (
     <View style={[styles.picture, rounded && styles.rounded]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Photo url={photoUrl}>
-          <Scene service={service} />
+          <Scene service={service} colour={colour} />
         </Photo>
       </View>
       <View style={styles.corners}>
@@ -32,7 +41,7 @@ export function VehiclePicture({ service, photoUrl, rounded, children }: Props):
   );
 }
 
-function Scene({ service }: { service: ServiceCode }): ReactElement {
+function Scene({ service, colour }: Pick<Props, 'service' | 'colour'>): ReactElement {
   const paint = useDrawingColours();
   const { Figure, afloat } = FIGURES[service];
 
@@ -62,7 +71,7 @@ function Scene({ service }: { service: ServiceCode }): ReactElement {
         </G>
       )}
       <G transform="translate(60 43) scale(1.25)">
-        <Figure />
+        <Figure body={getBodyPaint(colour)} />
       </G>
     </Svg>
   );

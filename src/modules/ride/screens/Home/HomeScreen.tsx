@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Point } from '@domain/shared/geometry';
@@ -26,7 +26,7 @@ import { PickupLine, WhereTo } from './TripFields';
 /** One row of favourite chips at the largest text size. */
 const FAVOURITES_HEIGHT = 116;
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ slot }: { slot: ReactNode }): ReactElement {
   const { t } = useTranslation('ride');
   const navigation = useNavigation();
   const stacked = useStacked();
@@ -101,6 +101,7 @@ export function HomeScreen(): ReactElement {
       >
         <FavouriteChips onChoose={goTo} />
         <OpenRides onOpen={ride => navigation.navigate('LiveRide', { bookingId: ride.id })} />
+        {slot}
         <RecentPlaces from={pickup} onChoose={goTo} />
         <WorthTheTrip from={pickup} onChoose={goTo} />
       </MapSheet>
