@@ -11,7 +11,7 @@ export interface TileSet {
   maxZoom: number;
 }
 
-/** The part of the country that one OpenStreetMap extract covers. */
+/** A part of the country that has streets: a listed town, or what one extract covers. */
 export interface Area {
   bounds: Bounds;
 }
@@ -19,6 +19,8 @@ export interface Area {
 /** `app/map.json` in the pack. */
 export interface MapManifest {
   areas: Area[];
+  /** The pack has `COUNTRY_ROAD_TILES`. */
+  hasCountryRoads?: boolean;
 }
 
 export function boundsOf(points: readonly Point[]): Bounds {
@@ -62,6 +64,14 @@ export const BASE_TILES: TileSet = {
   maxZoom: 9,
 };
 
+/** The national file's roads and their names, in the layers of the street tiles. */
+export const COUNTRY_ROAD_TILES: TileSet = {
+  name: 'roads',
+  bounds: BASE_TILES.bounds,
+  minZoom: 9,
+  maxZoom: 11,
+};
+
 /** All areas share one tile set, so that nothing is drawn twice where they overlap. */
 export function streetTiles(areas: readonly Area[]): TileSet {
   const corners = areas.flatMap(({ bounds: [west, south, east, north] }) => [
@@ -87,6 +97,7 @@ export type StreetLayer =
   | 'trams'
   | 'ferries'
   | 'streetNames'
+  | 'houseNumbers'
   | 'places';
 
 /** The `kind` of a feature in the `roads` layer, least first. */

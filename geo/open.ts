@@ -6,9 +6,9 @@ import { lazy } from './lazy';
 import { openGazetteer, openLocalPlaces } from './places/gazetteer';
 import { roadRouter, type DrivingArrays } from './routing/mesh/road';
 import { openTerrain, routingDir } from './routing/mesh/terrain';
-import { waterRouter } from './routing/mesh/water';
+import { measureOffshoreDistanceM, waterRouter } from './routing/mesh/water';
 import type { StreetGraph } from './routing/street/graph';
-import { streetRouter } from './routing/street/router';
+import { createStreetRouter } from './routing/street/router';
 import type { Geo } from './types';
 
 /** Reads nothing yet: each part of the pack is loaded when it is first used. */
@@ -18,12 +18,17 @@ export function openGeo(packDir: string): Geo {
   if (!existsSync(files.dir)) return base;
 
   const road = lazy(() =>
-    streetRouter(readArrays<StreetGraph>(files.graph), readJson(files.list), base.road),
+    createStreetRouter({
+      graph: readArrays<StreetGraph>(files.graph),
+      areas: readJson(files.list),
+      estimate: base.road,
+      findStreetAccess: () => undefined,
+    }),
   );
   return {
+    ...base,
     ...openGazetteer(packDir, openLocalPlaces(packDir)),
     road: (from, to, options) => road()(from, to, options),
-    water: base.water,
   };
 }
 
@@ -36,7 +41,8 @@ export function openBase(packDir: string): Geo {
   const water = lazy(() => waterRouter(terrain()));
   return {
     ...openGazetteer(packDir),
-    road: (from, to) => road()(from, to),
+    road: (from, to, options) => road()(from, to, options),
     water: (from, to, vessel) => water()(from, to, vessel),
+    getOffshoreDistanceM: point => measureOffshoreDistanceM(terrain().mesh, point),
   };
 }

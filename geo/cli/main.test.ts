@@ -42,6 +42,9 @@ describe('a request', () => {
     ['road 59.91,10.73', 'Write it as "road <lat,lng> <lat,lng>"'],
     ['road 59,91,10,73 60,19,11,1', 'Write it as'],
     ['locate 91,10', 'Write it as "locate <lat,lng>"'],
+    ['road 59.91,10.73 59.92,10.75 bus', 'optionally [taxi|limo] [YYYY-MM-DD]'],
+    ['road 59.91,10.73 59.92,10.75 taxi limo', 'optionally [taxi|limo]'],
+    ['road 59.91,10.73 59.92,10.75 2027-02-30', 'optionally [taxi|limo] [YYYY-MM-DD]'],
     ['fly 59.91,10.73', 'Unknown request "fly"'],
   ])('%s is answered with an error', (request, error) => {
     expect(answer(geo, request)).toEqual({ error: expect.stringContaining(error) });

@@ -1,7 +1,15 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const TYPES = { Uint8Array, Uint16Array, Uint32Array, Int32Array, Float32Array, Float64Array };
+const TYPES = {
+  Uint8Array,
+  Int16Array,
+  Uint16Array,
+  Uint32Array,
+  Int32Array,
+  Float32Array,
+  Float64Array,
+};
 type TypeName = keyof typeof TYPES;
 type Arrays<Shape> = Record<keyof Shape, (typeof TYPES)[TypeName]['prototype']>;
 

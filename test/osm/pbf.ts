@@ -5,7 +5,7 @@ import type { Bounds } from '@geo/mapPack';
 
 // The field numbers are those of fileformat.proto and osmformat.proto.
 
-const ELEMENTS_IN_BLOCK = 8000;
+export const ELEMENTS_IN_BLOCK = 8000;
 const TYPES = ['node', 'way', 'relation'];
 
 export interface PbfOptions {
@@ -19,9 +19,14 @@ export interface PbfOptions {
 export function encodePbf(elements: Element[], options: PbfOptions = {}): Buffer {
   const blocks = [framed('OSMHeader', headerOf(options))];
   for (let start = 0; start < elements.length; start += ELEMENTS_IN_BLOCK) {
-    blocks.push(framed('OSMData', blockOf(elements.slice(start, start + ELEMENTS_IN_BLOCK))));
+    blocks.push(encodeBlock(elements.slice(start, start + ELEMENTS_IN_BLOCK)));
   }
   return Buffer.concat(blocks);
+}
+
+/** One block, to follow a header or another block. */
+export function encodeBlock(elements: Element[]): Buffer {
+  return framed('OSMData', blockOf(elements));
 }
 
 function message(write: (pbf: PbfWriter) => void): Uint8Array {
@@ -55,7 +60,8 @@ function headerOf({ bounds, features = [], madeAt = 0 }: PbfOptions): Uint8Array
         0,
       );
     }
-    for (const feature of ['OsmSchema-V0.6', ...features]) pbf.writeStringField(4, feature);
+    for (const feature of ['OsmSchema-V0.6', 'DenseNodes', ...features])
+      pbf.writeStringField(4, feature);
     pbf.writeVarintField(32, madeAt);
   });
 }
@@ -70,10 +76,12 @@ function blockOf(elements: Element[]): Uint8Array {
     pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
     pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => Math.round(lat * 1e7))));
     pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => Math.round(lon * 1e7))));
-    pbf.writePackedVarint(
-      10,
-      nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(numberOf), 0]),
-    );
+    const keysAndValues: number[] = [];
+    for (const { tags } of nodes) {
+      if (tags) keysAndValues.push(...Object.entries(tags).flat().map(numberOf));
+      keysAndValues.push(0);
+    }
+    pbf.writePackedVarint(10, keysAndValues);
   }
 
   function writeOther(element: Exclude<Element, { type: 'node' }>, pbf: PbfWriter): void {
@@ -93,14 +101,19 @@ function blockOf(elements: Element[]): Uint8Array {
     );
   }
 
-  return message(pbf => {
+  const groups = message(pbf => {
     const group = (write: () => void) => pbf.writeMessage(2, write, 0);
     const nodes = elements.filter(element => element.type === 'node');
     const ways = elements.filter(element => element.type === 'way');
     const relations = elements.filter(element => element.type === 'relation');
     if (nodes.length > 0) group(() => pbf.writeMessage(2, writeDense, nodes));
-    group(() => ways.forEach(way => pbf.writeMessage(3, writeOther, way)));
-    group(() => relations.forEach(relation => pbf.writeMessage(4, writeOther, relation)));
-    pbf.writeMessage(1, () => strings.forEach((_, text) => pbf.writeStringField(1, text)), 0);
+    if (ways.length > 0) group(() => ways.forEach(way => pbf.writeMessage(3, writeOther, way)));
+    if (relations.length > 0)
+      group(() => relations.forEach(relation => pbf.writeMessage(4, writeOther, relation)));
   });
+  const stringTable = message(pbf =>
+    pbf.writeMessage(1, () => strings.forEach((_, text) => pbf.writeStringField(1, text)), 0),
+  );
+  // Routino needs the string table first.
+  return Buffer.concat([stringTable, groups]);
 }

@@ -3,6 +3,14 @@ import type { Tags } from '@geo/build/areas/pbf';
 import { Sketch, type Spot } from './sketch';
 
 const BLOCK_M = 100;
+/** Further tags of a residential street, by the roll of its die. */
+const ACCESS_TAGS: Partial<Record<number, Tags>> = {
+  85: { motor_vehicle: 'destination' },
+  86: { motor_vehicle: 'no', psv: 'yes' },
+  87: { motor_vehicle: 'no', taxi: 'yes' },
+  88: { 'motor_vehicle:conditional': 'no @ (Nov-May)' },
+  89: { 'motor_vehicle:conditional': 'no @ (May-Aug)' },
+};
 
 /** Spells a number in letters, since a street's name seldom has digits. */
 const nameOf = (number: number, ending: string) =>
@@ -10,7 +18,7 @@ const nameOf = (number: number, ending: string) =>
 
 /**
  * A made-up square town of so many blocks, with main roads, one-way streets, gaps, turn
- * restrictions and a house with an address in each block.
+ * restrictions, taxi lanes, seasonal closures and a house with an address in each block.
  */
 export function gridTown(blocks: number, seed: number): Sketch {
   const town = new Sketch();
@@ -28,7 +36,7 @@ export function gridTown(blocks: number, seed: number): Sketch {
     }
     const oneway = die < 30 ? ['yes', '-1'][die % 2] : 'no';
     return die < 90
-      ? town.way({ highway: 'residential', name, oneway }, from, bend, to)
+      ? town.way({ highway: 'residential', name, oneway, ...ACCESS_TAGS[die] }, from, bend, to)
       : undefined;
   }
 
@@ -47,6 +55,7 @@ export function gridTown(blocks: number, seed: number): Sketch {
   }
 
   for (let row = 0; row < side; row++) {
+    const rowWays: (number | undefined)[] = [];
     for (let column = 0; column < side; column++) {
       const here = corner(column, row);
       const across = street(row, 'gata', here, corner(column + 1, row));
@@ -54,6 +63,11 @@ export function gridTown(blocks: number, seed: number): Sketch {
       if (across && up && dice.pop()! < 5) {
         town.restriction({ restriction: 'no_left_turn' }, up, { spot: here }, across);
       }
+      const [from, via] = rowWays.slice(-2);
+      if (from && via && up && dice.pop()! < 5) {
+        town.restriction({ restriction: 'no_left_turn' }, from, { way: via }, up);
+      }
+      rowWays.push(across);
       house(here, { 'addr:street': nameOf(row, 'gata'), 'addr:housenumber': String(column + 1) });
     }
   }

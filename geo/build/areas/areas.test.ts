@@ -73,13 +73,17 @@ describe('a bad extract is refused before anything is built, and the last pack s
   );
 
   it.each([
-    [['a.osm.pbf'], `a.osm.pbf is too large: ${SIZE_LIMIT_MB + 2} MB`],
-    [['a.osm.pbf', 'b.osm.pbf'], 'The 2 extracts together are too large'],
-  ])('%j past the size limit', (names, message) => {
+    [['a.osm.pbf'], SIZE_LIMIT_MB.national + 1, 'a.osm.pbf is too large: 2001 MB'],
+    [['a.osm.pbf', 'b.osm.pbf'], 76, 'The 2 extracts together are too large: 152 MB'],
+    [['a.osm.pbf', 'b.osm.pbf'], 151, 'but a.osm.pbf and b.osm.pbf are'],
+    [
+      ['norway-260101.osm.pbf', 'norway-latest.osm.pbf'],
+      1,
+      'Only one file may be the national one',
+    ],
+  ])('%j of %i MB each', (names, megabytes, message) => {
     const folders = foldersWith(Object.fromEntries(names.map(name => [name, whole])));
-    for (const name of names) {
-      truncateSync(join(folders.areasDir, name), ((SIZE_LIMIT_MB + 2) * 1e6) / names.length);
-    }
+    for (const name of names) truncateSync(join(folders.areasDir, name), megabytes * 1e6);
     return expectRefusal(folders, message);
   });
 });

@@ -23,10 +23,10 @@ export class Coverage {
   add(feature: Feature): void {
     if (feature.type !== 'way' || !streetRules(feature.tags)) return;
     const { extract, runs } = feature;
-    const points = runs.flat().map(this.nodes.point);
+    const points = runs.flatMap(run => cornersOf(this.nodes.getBounds(run)));
     const sofar = this.streetBounds.get(extract);
     this.streetBounds.set(extract, boundsOf(sofar ? points.concat(cornersOf(sofar)) : points));
-    if (!this.inNorway.has(extract) && isInside(this.border, points[0]!))
+    if (!this.inNorway.has(extract) && isInside(this.border, this.nodes.point(runs[0]![0]!)))
       this.inNorway.add(extract);
   }
 

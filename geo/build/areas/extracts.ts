@@ -1,13 +1,18 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { InputError } from '../../inputError';
 import type { Bounds } from '../../mapPack';
 import { isInside, type Border } from '../../places/border';
 import { listBlocks, readBlock, refusal, type Block, type Element, type Header } from './pbf';
 
-/** For all extracts together. Up to here, the build fits in Node's usual heap. */
-export const SIZE_LIMIT_MB = 150;
+/**
+ * For the national file, and for all other extracts together. Up to here, the build fits in Node's
+ * usual heap. A single file above the regional limit is taken for the national one.
+ */
+export const SIZE_LIMIT_MB = { national: 2000, regional: 150 };
 
+/** As Geofabrik names it: norway-latest.osm.pbf, or with a date. */
+const NATIONAL_NAME = /^norway-(latest|\d{6})/i;
 /** Notes, checksums, outlines to cut by, and what file managers leave behind. */
 const BESIDE_EXTRACTS = /^\.|\.(md|txt|md5|poly|geojson|json|ini|db)$/i;
 const SAMPLE = { blocks: 24, nodesInBlock: 200 };
@@ -18,6 +23,8 @@ export interface Extract {
   /** What the file says that it covers. */
   statedBounds?: Bounds;
   madeAt: number;
+  /** Its streets are drawn only in the listed towns. */
+  isNational: boolean;
 }
 
 export const outsideNorway = (file: string): InputError =>
@@ -39,15 +46,34 @@ function listExtractFiles(areasDir: string): string[] {
     .filter(file => statSync(file).isFile());
 }
 
+const getMegabytes = (files: string[]) =>
+  Math.ceil(files.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6);
+
+const isNationalFile = (file: string) =>
+  NATIONAL_NAME.test(basename(file)) || getMegabytes([file]) > SIZE_LIMIT_MB.regional;
+
 /** Throws if the extracts in `areasDir` exceed `SIZE_LIMIT_MB`. It reads none of them. */
 export function checkTotalSize(areasDir: string): void {
   const files = listExtractFiles(areasDir);
-  const megabytes = Math.ceil(files.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6);
-  if (megabytes <= SIZE_LIMIT_MB) return;
-  const fault = `too large: ${megabytes} MB, and the limit is ${SIZE_LIMIT_MB} MB. Cut out only what you serve (see docs/areas.md).`;
-  throw files.length === 1
-    ? refusal(files[0]!, `is ${fault}`)
-    : new InputError(`The ${files.length} extracts together are ${fault}`);
+  const national = files.filter(isNationalFile);
+  const regional = files.filter(file => !isNationalFile(file));
+  const describeSize = (group: string[], limitMb: number) =>
+    `too large: ${getMegabytes(group)} MB, and the limit is ${limitMb} MB.`;
+
+  if (national.length > 1) {
+    const names = national.map(file => basename(file)).join(' and ');
+    const rule = `Only one file may be the national one, or above ${SIZE_LIMIT_MB.regional} MB`;
+    throw new InputError(`${rule}, but ${names} are. Keep the newest (see docs/areas.md).`);
+  }
+  if (getMegabytes(national) > SIZE_LIMIT_MB.national) {
+    const advice = 'Use the file of Norway alone (see docs/areas.md).';
+    throw refusal(national[0]!, `is ${describeSize(national, SIZE_LIMIT_MB.national)} ${advice}`);
+  }
+  if (getMegabytes(regional) > SIZE_LIMIT_MB.regional) {
+    const size = describeSize(regional, SIZE_LIMIT_MB.regional);
+    const advice = 'Use the national file instead (see docs/areas.md).';
+    throw new InputError(`The ${regional.length} extracts together are ${size} ${advice}`);
+  }
 }
 
 function openExtract(file: string, border: Border): Extract {
@@ -65,6 +91,7 @@ function openExtract(file: string, border: Border): Extract {
       ? [bbox.left / 1e9, bbox.bottom / 1e9, bbox.right / 1e9, bbox.top / 1e9]
       : undefined,
     madeAt: osmosis_replication_timestamp,
+    isNational: isNationalFile(file),
   };
 }
 

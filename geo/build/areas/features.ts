@@ -1,8 +1,12 @@
 import { basename } from 'node:path';
+import { addTo } from '../../groups';
 import type { Extract } from './extracts';
 import type { NodeTable, Run } from './nodes';
 import { readBlock, type Block, type Element, type Member, type Tags } from './pbf';
-import { withProgress } from './progress';
+import { withProgress, type Report } from './progress';
+
+/** The roles of the ways that a route runs along, as opposed to its stops and platforms. */
+const ROUTE_ROLES = ['', 'forward', 'backward'];
 
 export interface Way {
   type: 'way';
@@ -15,6 +19,18 @@ export interface Way {
   extract: Extract;
   /** An earlier extract has brought the same way. */
   isRepeat: boolean;
+  /** The ferry relations that it is a member of. */
+  ferryRoutes?: FerryRoute[];
+}
+
+export interface FerryRoute {
+  tags: Tags;
+  runs: Run[];
+}
+
+interface Relation {
+  tags: Tags;
+  members: Member[];
 }
 
 export interface Restriction {
@@ -44,10 +60,10 @@ export type Feature =
 export function* readFeatures(
   extracts: Extract[],
   nodes: NodeTable,
-  report: (line: string) => void,
+  report: Report,
 ): Generator<Feature> {
   const wayBlocks: { block: Block; extract: Extract }[] = [];
-  const relations = new Map<number, { tags: Tags; members: Member[] }>();
+  const relations = new Map<number, Relation>();
   const memberRuns = new Map<number, Run[]>();
 
   for (const extract of extracts) {
@@ -59,7 +75,7 @@ export function* readFeatures(
         if (element.type === 'node' && nodes.find(id) < 0) {
           const node = nodes.add({ lat: element.lat, lng: element.lon }, id);
           if (tags) yield { type: 'node', tags, node };
-        } else if (element.type === 'relation' && tags && isWanted(tags)) {
+        } else if (element.type === 'relation' && tags && isRelevant(tags)) {
           const { members } = element;
           if (members.length <= (relations.get(id)?.members.length ?? 0)) continue;
           relations.set(id, { tags, members });
@@ -70,6 +86,8 @@ export function* readFeatures(
   }
 
   const cameBefore = repeatTest();
+  const ferriesByWay = groupFerriesByWay(relations.values());
+  const ferryMembers: Way[] = [];
   for (const { block, extract } of withProgress(wayBlocks, 'Joining up the ways', report)) {
     for (const element of readBlock<Element>(block)) {
       if (element.type !== 'way') continue;
@@ -77,27 +95,60 @@ export function* readFeatures(
       const { runs, cutAt } = knownStretches(refs.map(ref => nodes.find(ref)));
       const earlier = memberRuns.get(id);
       if (earlier && runs.flat().length > earlier.flat().length) memberRuns.set(id, runs);
-      if (!tags || runs.length === 0) continue;
+      const isFerryMember = ferriesByWay.has(id) && !tags?.highway && !tags?.man_made;
+      if (runs.length === 0 || !(tags || isFerryMember)) continue;
       const isRepeat = extracts.length > 1 && cameBefore(id, refs);
-      yield { type: 'way', id, tags, runs, cutAt, extract, isRepeat };
+      const way: Way = { type: 'way', id, tags: tags ?? {}, runs, cutAt, extract, isRepeat };
+      if (isFerryMember) ferryMembers.push(way);
+      else yield way;
     }
   }
 
-  for (const { tags, members } of relations.values()) {
-    const runsOf = (...roles: string[]) =>
-      members
-        .filter(({ type, role }) => type === 'way' && roles.includes(role))
-        .flatMap(({ ref }) => memberRuns.get(ref)!);
-    const runs = runsOf('outer', '');
-    if (isMunicipality(tags)) yield { type: 'boundary', tags, runs: runs.concat(runsOf('inner')) };
-    else if (tags.type !== 'multipolygon') yield { type: 'restriction', tags, members };
-    else if (runs.length > 0) yield { type: 'multipolygon', tags, runs, holes: runsOf('inner') };
+  const listRuns = (relation: Relation, roles: string[]) =>
+    listMemberWays(relation, roles).flatMap(id => memberRuns.get(id)!);
+
+  for (const way of ferryMembers) {
+    const ferryRoutes = ferriesByWay
+      .get(way.id)!
+      .map(relation => ({ tags: relation.tags, runs: listRuns(relation, ROUTE_ROLES) }));
+    yield { ...way, tags: { ...way.tags, route: 'ferry' }, ferryRoutes };
+  }
+
+  for (const relation of relations.values()) {
+    const { tags, members } = relation;
+    const [runs, holes] = [listRuns(relation, ['outer', '']), listRuns(relation, ['inner'])];
+    if (isMunicipality(tags)) yield { type: 'boundary', tags, runs: runs.concat(holes) };
+    else if (isRestriction(tags)) yield { type: 'restriction', tags, members };
+    else if (tags.type === 'multipolygon' && runs.length > 0) {
+      yield { type: 'multipolygon', tags, runs, holes };
+    }
   }
 }
 
-function isWanted(tags: Tags): boolean {
-  const types = ['multipolygon', 'restriction', 'restriction:motorcar'];
-  return types.includes(tags.type ?? '') || isMunicipality(tags);
+function listMemberWays({ members }: Relation, roles: string[]): number[] {
+  return members
+    .filter(({ type, role }) => type === 'way' && roles.includes(role))
+    .map(({ ref }) => ref);
+}
+
+function groupFerriesByWay(relations: Iterable<Relation>): Map<number, Relation[]> {
+  const ferriesByWay = new Map<number, Relation[]>();
+  for (const relation of relations) {
+    if (relation.tags.route !== 'ferry') continue;
+    for (const id of listMemberWays(relation, ROUTE_ROLES)) addTo(ferriesByWay, id, relation);
+  }
+  return ferriesByWay;
+}
+
+function isRelevant(tags: Tags): boolean {
+  const { type, route } = tags;
+  return (
+    type === 'multipolygon' || route === 'ferry' || isRestriction(tags) || isMunicipality(tags)
+  );
+}
+
+function isRestriction({ type = '' }: Tags): boolean {
+  return /^restriction(:(motorcar|motor_vehicle|taxi))?$/.test(type);
 }
 
 function isMunicipality(tags: Tags): boolean {

@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 import type { Point } from '@domain/shared/geometry';
+import type { Bounds } from '../../mapPack';
 
 const UNITS_PER_DEGREE = 1e7;
 
@@ -44,6 +45,18 @@ export class NodeTable {
     const { lat, lng } = this.point(node);
     return [lng, lat];
   };
+
+  getBounds(run: Run): Bounds {
+    const bounds: Bounds = [180, 90, -180, -90];
+    for (const node of run) {
+      for (let axis = 0; axis < 2; axis++) {
+        const degrees = this.coordinates[2 * node + axis]! / UNITS_PER_DEGREE;
+        bounds[axis] = Math.min(bounds[axis]!, degrees);
+        bounds[axis + 2] = Math.max(bounds[axis + 2]!, degrees);
+      }
+    }
+    return bounds;
+  }
 
   private enter(node: number): void {
     const id = this.ids[node]!;

@@ -1,10 +1,12 @@
-const QUIET_MS = 3000;
+const QUIET_MS = 5000;
+
+export type Report = (line: string) => void;
 
 /** Yields the items. It reports at the start, and then every few seconds how far it has come. */
 export function* withProgress<Item>(
   items: readonly Item[],
   task: string,
-  report: (line: string) => void,
+  report: Report,
 ): Generator<Item> {
   report(`  ${task}…`);
   let reportedAt = Date.now();

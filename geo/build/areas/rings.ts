@@ -1,6 +1,6 @@
 import pointInPolygon from 'point-in-polygon-hao';
 import { distanceM } from '@domain/shared/geometry';
-import { addTo } from './groups';
+import { addTo } from '../../groups';
 import { isClosed, type NodeTable, type Run } from './nodes';
 
 /** A straight line across a longer gap could put a whole district under water. */

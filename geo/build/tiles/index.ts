@@ -2,7 +2,7 @@ import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { BACKDROP_TILES, BASE_TILES, contains } from '../../mapPack';
 import type { BuildContext } from '../../types';
-import { readBorder, readPlaces } from '../places';
+import { readBorder, readFjords, readPlaces } from '../places';
 import { drawnWays } from '../routes/drawnWays';
 import { megabytes } from '../size';
 import { readGlaciers, readLakes, readLand, readSea, TERRAIN_BOUNDS } from '../terrain';
@@ -24,7 +24,7 @@ export function buildTiles({ dataDir, outDir, report }: BuildContext): void {
   });
   const base = writeTiles(outDir, BASE_TILES, {
     norway: { data: border },
-    places: { data: placeLabels(places) },
+    places: { data: placeLabels(places, readFjords(dataDir)) },
     // Hides the backdrop, whose shore is kilometres off.
     ocean: { data: rectangle(TERRAIN_BOUNDS), filler: true },
     land: { data: soften(land, 120), filler: true },

@@ -17,6 +17,12 @@ const EARLIEST_ZOOM: Partial<Record<PlaceKind, number>> = {
   station: 10,
 };
 const LATEST_ZOOM = 13;
+/** A fjord is named from the zoom of the first row that its size reaches. */
+const FJORD_ZOOMS = [
+  { minSize: 20_000, zoom: 6 },
+  { minSize: 5000, zoom: 7 },
+  { minSize: 0, zoom: 8 },
+];
 
 /** A phone draws none of a tile's labels if one of them needs a glyph file that is not there. */
 export function drawable(text: string): string {
@@ -26,15 +32,25 @@ export function drawable(text: string): string {
     .trim();
 }
 
-/** Takes places largest first. */
-export function placeLabels(places: readonly Place[]): FeatureCollection {
-  const ranked = [...places].sort((a, b) => earliestZoom(a) - earliestZoom(b));
-  const features = ranked.map((place, rank): Feature => ({
+/** Takes both lists largest first. */
+export function placeLabels(
+  places: readonly Place[],
+  fjords: readonly Place[] = [],
+): FeatureCollection {
+  const toFeature = ({ lat, lng }: Place, properties: Feature['properties']): Feature => ({
     type: 'Feature',
-    geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
-    properties: labelProperties(place, rank, firstZoomWithRoom(place, ranked.slice(0, rank))),
-  }));
-  return { type: 'FeatureCollection', features };
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+    properties,
+  });
+  const ranked = [...places].sort((a, b) => earliestZoom(a) - earliestZoom(b));
+  const onLand = ranked.map((place, rank) =>
+    toFeature(place, labelProperties(place, rank, firstZoomWithRoom(place, ranked.slice(0, rank)))),
+  );
+  const onWater = fjords.map((fjord, rank) => {
+    const { zoom } = FJORD_ZOOMS.find(({ minSize }) => fjord.size >= minSize)!;
+    return toFeature(fjord, { ...labelProperties(fjord, rank, zoom), kind: 'fjord' });
+  });
+  return { type: 'FeatureCollection', features: [...onLand, ...onWater] };
 }
 
 /** Where two labels collide, the one of lower rank stays. */

@@ -6,6 +6,7 @@ import { PbfReader } from 'pbf';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { distanceM, shifted } from '@domain/shared/geometry';
 import { MAP_FONTS, TEXT_BLOCKS } from '../../mapPack';
+import { readFjords } from '../places';
 import { readSea } from '../terrain';
 import { PLACE_ICONS } from './icons';
 import { drawable, placeLabels } from './labels';
@@ -88,6 +89,18 @@ describe('labels', () => {
     const places = [town('City', 700_000, 0), town('Suburb', 20_000, 4e3), town('Lone', 900, 3e5)];
     const zooms = placeLabels(places).features.map(({ properties }) => properties.minZoom);
     expect(zooms).toEqual([0, 8, 2]);
+  });
+
+  it('name the large fjords, and Sognefjorden before Trollfjorden', () => {
+    const labels = placeLabels([], readFjords(dataDir)).features.map(
+      ({ properties }) => properties,
+    );
+    expect(labels).toContainEqual(
+      expect.objectContaining({ kind: 'fjord', name: 'Sognefjorden', minZoom: 6 }),
+    );
+    expect(labels).toContainEqual(
+      expect.objectContaining({ kind: 'fjord', name: 'Trollfjorden', minZoom: 8 }),
+    );
   });
 
   it('keep Norwegian and Sámi letters, and lose those that have no glyph file', () => {

@@ -16,6 +16,8 @@ export interface TileLayer {
   minZoom?: number;
   /** It fills tiles that exist for other layers' sake, and never causes one to be written. */
   filler?: boolean;
+  /** Simplifies by this many points at every zoom. By default the last zoom keeps every vertex. */
+  tolerance?: number;
 }
 
 export interface TileCount {
@@ -31,6 +33,10 @@ export interface Branch {
   lastZoom: number;
 }
 
+export function getTileSetDir(packDir: string, { name }: TileSet): string {
+  return path.join(packDir, 'app/tiles', name);
+}
+
 /** Writes loose, uncompressed tiles, which is the only form Android can read from an app. */
 export function writeTiles(
   outDir: string,
@@ -38,12 +44,12 @@ export function writeTiles(
   layers: Record<string, TileLayer>,
   branch: Branch = { z: 0, x: 0, y: 0, lastZoom: tileSet.maxZoom },
 ): TileCount {
-  const indexes = Object.entries(layers).map(([name, { data, minZoom = 0, filler }]) => {
+  const indexes = Object.entries(layers).map(([name, { data, minZoom = 0, filler, tolerance }]) => {
     const index = new GeoJSONVT(data, {
-      maxZoom: tileSet.maxZoom,
+      maxZoom: tolerance ? tileSet.maxZoom + 1 : tileSet.maxZoom,
       indexMaxZoom: 0,
       extent: EXTENT,
-      tolerance: UNITS_PER_POINT / 2,
+      tolerance: UNITS_PER_POINT * (tolerance ?? 0.5),
       buffer: UNITS_PER_POINT * 16,
     });
     return { name, index, minZoom, filler };
@@ -52,7 +58,7 @@ export function writeTiles(
 
   function save(z: number, x: number, y: number, content: Record<string, GeoJSONVTTile>): void {
     const bytes = fromGeojsonVt(content, { version: 2, extent: EXTENT });
-    const folder = path.join(outDir, 'app/tiles', tileSet.name, `${z}/${x}`);
+    const folder = path.join(getTileSetDir(outDir, tileSet), `${z}/${x}`);
     mkdirSync(folder, { recursive: true });
     writeFileSync(path.join(folder, `${y}.pbf`), bytes);
     count.tiles += 1;

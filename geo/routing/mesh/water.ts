@@ -1,7 +1,7 @@
-import { distanceM, pathLengthM } from '@domain/shared/geometry';
+import { distanceM, pathLengthM, type Point } from '@domain/shared/geometry';
 import type { Routers, Vessel } from '../../types';
 import type { Mesh, Spot } from './mesh';
-import { toPath, toXy, type Xy } from './plane';
+import { gapM, toPath, toXy, type Xy } from './plane';
 import { sameBothWays } from './sameBothWays';
 import { lineRoundShore, type Terrain } from './terrain';
 
@@ -19,6 +19,15 @@ const VESSELS: Record<Vessel, { knots: number; castOffAndMoorS: number }> = {
 /** Where a boat can lie for a place. */
 export function afloat(mesh: Mesh, place: Xy): Spot | null {
   return mesh.snap(place, FARTHEST_INLAND_M, 'water');
+}
+
+/** Positive on water and negative on land, up to `FARTHEST_INLAND_M` either way. */
+export function measureOffshoreDistanceM(mesh: Mesh, point: Point): number {
+  const spot = mesh.locate(toXy(point));
+  if (!spot) return FARTHEST_INLAND_M;
+  const [shore] = mesh.shoreSpots(spot, FARTHEST_INLAND_M, 'land');
+  const awayM = shore ? gapM(spot, shore) : FARTHEST_INLAND_M;
+  return mesh.isWet(spot.triangle) ? awayM : -awayM;
 }
 
 export function sailingLine(terrain: Terrain, from: Xy, to: Xy): Spot[] | null {

@@ -1,36 +1,40 @@
+import simplify from 'simplify-js';
 import { gapM, lineLengthM, toPoint, towards, type Xy } from '../mesh/plane';
 import type { Route } from '../../types';
-import { edgeOf, lineOf, type StreetGraph } from './graph';
-import type { Drive } from './quickest';
+import type { Drive } from './drives';
+import { edgeOf, getLaneLine } from './graph';
+import type { TrafficRules } from './trafficRules';
+
+/**
+ * A path is sent to the phone and stored with the booking, so a long one is simplified. This share
+ * of the distance gives a tolerance of 1 m at 50 km, and 40 m for the length of the country.
+ */
+const PATH_TOLERANCE = 1 / 50_000;
 
 /** The length, time and line of a drive, from kerb to kerb. */
-export function describeDrive(graph: StreetGraph, { states, startShare, endShare }: Drive): Route {
+export function describeDrive(rules: TrafficRules, { lanes, startShare, endShare }: Drive): Route {
+  const { graph } = rules.topology;
   const line: Xy[] = [];
   let distanceM = 0;
   let durationS = 0;
 
-  states.forEach((state, index) => {
-    const lane = graph.stateLane[state]!;
+  lanes.forEach((lane, index) => {
     const from = index === 0 ? startShare : 0;
-    const to = index === states.length - 1 ? endShare : 1;
-    distanceM += (to - from) * graph.edgeLengthM[edgeOf(lane)]!;
-    durationS += (to - from) * graph.laneSeconds[lane]!;
-    if (index > 0) durationS += turnDelayS(graph, states[index - 1]!, lane);
+    const to = index === lanes.length - 1 ? endShare : 1;
+    const lengthM = (to - from) * graph.edgeLengthM[edgeOf(lane)]!;
+    distanceM += lengthM;
+    durationS += lengthM * graph.lanePace[lane]!;
+    if (index > 0) durationS += rules.getTurnDelayS(lanes[index - 1]!, lane);
     line.pop(); // Each lane starts where the last one ended.
-    line.push(...partOf(lineOf(graph, lane), from, to));
+    for (const place of partOf(getLaneLine(graph, lane), from, to)) line.push(place);
   });
+  const toleranceM = PATH_TOLERANCE * distanceM;
   return {
     distanceM: Math.round(distanceM),
     durationS: Math.round(durationS),
     estimated: false,
-    path: line.map(toPoint),
+    path: (toleranceM > 1 ? simplify(line, toleranceM) : line).map(toPoint),
   };
-}
-
-function turnDelayS(graph: StreetGraph, state: number, ontoLane: number): number {
-  let turn = graph.firstTurn[state]!;
-  while (graph.stateLane[graph.turnTarget[turn]!] !== ontoLane) turn++;
-  return graph.turnDelayS[turn]!;
 }
 
 function partOf(line: Xy[], fromShare: number, toShare: number): Xy[] {

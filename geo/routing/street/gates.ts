@@ -1,10 +1,11 @@
 import { gapM, lineLengthM, type Xy } from '../mesh/plane';
 import { EDGE, type StreetGraph } from './graph';
 import type { StreetSpot } from './spots';
+import { DISTANCE_COST_S_PER_M } from './trafficRules';
 
-/** Slower than any drive through town, or a beeline across the area would beat its streets. */
-const OFF_COURSE_S_PER_M = 0.35;
-const ON_COURSE_S_PER_M = 0.06;
+/** Costlier than any drive through town, or a beeline across the area would beat its streets. */
+const OFF_COURSE_S_PER_M = 0.35 + 2 * DISTANCE_COST_S_PER_M;
+const ON_COURSE_S_PER_M = 0.06 + DISTANCE_COST_S_PER_M;
 /** A long trip leaves by a main road, unless a side street saves this much. */
 const SIDE_STREET_S = 300;
 /** The course is joined at one of this many points, counted from the streets. */

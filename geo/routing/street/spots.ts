@@ -1,6 +1,16 @@
 import Flatbush from 'flatbush';
 import { gapM, towards, type Xy } from '../mesh/plane';
-import { bendAt, EDGE, edgeOf, isBackward, lastBendOf, type StreetGraph } from './graph';
+import {
+  edgeOf,
+  EDGES_PER_BLOCK,
+  getLaneEnd,
+  getLaneLine,
+  isBackward,
+  LANE,
+  type Geometry,
+  type StreetGraph,
+} from './graph';
+import type { TrafficRules } from './trafficRules';
 
 /** A place on an edge. */
 export interface StreetSpot extends Xy {
@@ -13,7 +23,7 @@ export interface StreetSpot extends Xy {
 
 export interface SpotFinder {
   /** The nearest place where a car can stop, get to and get away from. At a corner, each street. */
-  kerbs(place: Xy, withinM: number): StreetSpot[];
+  kerbs(rules: TrafficRules, place: Xy, withinM: number): StreetSpot[];
   /** Every road that a moving car with this position may be on, motorways and tunnels too. */
   under(place: Xy): StreetSpot[];
   /** Where roads pass out of the data. */
@@ -26,51 +36,60 @@ const SAME_CORNER_M = 0.5;
 const GPS_ERROR_M = 25;
 
 export function spotFinder(graph: StreetGraph): SpotFinder {
-  const index = Flatbush.from(graph.edgeIndex.buffer, graph.edgeIndex.byteOffset);
-  const hasKerb = (edge: number) =>
-    graph.edgeNetwork[edge] !== 0 && (graph.edgeFlags[edge]! & EDGE.canStop) !== 0;
+  const index = Flatbush.from(graph.blockIndex.buffer, graph.blockIndex.byteOffset);
+  const edgeCount = graph.edgeLengthM.length;
 
-  function within(place: Xy, reachM: number, wanted?: (edge: number) => boolean): StreetSpot[] {
-    return index
-      .search(place.x - reachM, place.y - reachM, place.x + reachM, place.y + reachM, wanted)
-      .map(edge => nearestOn(graph, edge, place))
-      .filter(spot => gapM(spot, place) <= reachM);
+  function findSpots(place: Xy, radiusM: number, filter: (edge: number) => boolean): StreetSpot[] {
+    const { x, y } = place;
+    const spots: StreetSpot[] = [];
+    for (const block of index.search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)) {
+      const endEdge = Math.min((block + 1) * EDGES_PER_BLOCK, edgeCount);
+      for (let edge = block * EDGES_PER_BLOCK; edge < endEdge; edge++) {
+        const spot = filter(edge) && projectOntoEdge(graph, edge, place);
+        if (spot && gapM(spot, place) <= radiusM) spots.push(spot);
+      }
+    }
+    return spots;
   }
 
-  function kerbs(place: Xy, withinM: number, reachM = FIRST_LOOK_M): StreetSpot[] {
-    const spots = within(place, Math.min(reachM, withinM), hasKerb);
-    if (spots.length === 0 && reachM < withinM) return kerbs(place, withinM, 3 * reachM);
-    const nearestM = Math.min(...spots.map(spot => gapM(spot, place)));
-    return spots.filter(spot => gapM(spot, place) <= nearestM + SAME_CORNER_M);
+  function kerbs(rules: TrafficRules, place: Xy, withinM: number): StreetSpot[] {
+    const hasKerb = (edge: number) =>
+      (rules.laneFlags[2 * edge]! & LANE.hasKerb) !== 0 &&
+      (rules.isOpen(2 * edge) || rules.isOpen(2 * edge + 1));
+    for (let radiusM = FIRST_LOOK_M; ; radiusM *= 3) {
+      const spots = findSpots(place, Math.min(radiusM, withinM), hasKerb);
+      if (spots.length === 0 && radiusM < withinM) continue;
+      const nearestM = spots.reduce((least, spot) => Math.min(least, gapM(spot, place)), Infinity);
+      return spots.filter(spot => gapM(spot, place) <= nearestM + SAME_CORNER_M);
+    }
   }
 
   return {
     kerbs,
-    under: place => within(place, GPS_ERROR_M),
+    under: place => findSpots(place, GPS_ERROR_M, () => true),
     gates: Array.from(graph.gateLanes, lane => endOf(graph, lane)),
   };
 }
 
-export function endOf(graph: StreetGraph, lane: number): StreetSpot {
-  const { x, y } = bendAt(graph, lastBendOf(graph, lane));
+export function endOf(graph: Geometry, lane: number): StreetSpot {
+  const { x, y } = getLaneEnd(graph, lane);
   return { x, y, edge: edgeOf(lane), share: isBackward(lane) ? 0 : 1 };
 }
 
-function nearestOn(graph: StreetGraph, edge: number, place: Xy): StreetSpot {
-  let from = bendAt(graph, graph.firstBend[edge]!);
-  let nearest = { foot: from, alongM: 0 };
+function projectOntoEdge(graph: Geometry, edge: number, place: Xy): StreetSpot {
+  const line = getLaneLine(graph, 2 * edge);
+  let nearest = { foot: line[0]!, awayM: Infinity, alongM: 0 };
   let lengthM = 0;
-  for (let bend = graph.firstBend[edge]! + 1; bend < graph.firstBend[edge + 1]!; bend++) {
-    const to = bendAt(graph, bend);
+  for (let index = 1; index < line.length; index++) {
+    const from = line[index - 1]!;
+    const to = line[index]!;
     const legM = gapM(from, to);
     const along = (place.x - from.x) * (to.x - from.x) + (place.y - from.y) * (to.y - from.y);
     const share = Math.min(Math.max(along / (legM ** 2 || 1), 0), 1);
     const foot = towards(from, to, share);
-    if (gapM(foot, place) < gapM(nearest.foot, place)) {
-      nearest = { foot, alongM: lengthM + share * legM };
-    }
+    const awayM = gapM(foot, place);
+    if (awayM < nearest.awayM) nearest = { foot, awayM, alongM: lengthM + share * legM };
     lengthM += legM;
-    from = to;
   }
   return { x: nearest.foot.x, y: nearest.foot.y, edge, share: nearest.alongM / (lengthM || 1) };
 }

@@ -56,12 +56,14 @@ export function baseLayers(colours: MapColours): LayerSpecification[] {
       'line-width': byZoom({ 5: 0.7, 10: 1.6 }),
       'line-dasharray': [4, 2],
     }),
-    ...wayLayers(colours),
   ];
 }
 
-/** The ways that the router follows. They are schematic, so they fade before street level. */
-function wayLayers(colours: MapColours): LayerSpecification[] {
+/**
+ * The ways that the estimate follows. They are schematic, so they fade before street level, or end
+ * at `maxzoom` where real roads take over.
+ */
+export function wayLayers(colours: MapColours, maxzoom = 14): LayerSpecification[] {
   const { line } = layersOf(BASE_TILES);
   const main = ['motorway', 'trunk', 'bridge'];
 
@@ -80,6 +82,7 @@ function wayLayers(colours: MapColours): LayerSpecification[] {
         'line-opacity': byZoom({ 12: 1, 14: 0 }),
         ...(dashes && { 'line-dasharray': dashes }),
       }),
+      maxzoom,
       layout: { 'line-join': 'round', 'line-cap': dashes ? 'butt' : 'round' },
       filter: ['match', ['get', 'kind'], kinds, true, false],
     };

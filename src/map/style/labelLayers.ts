@@ -5,7 +5,7 @@ import type {
 import { BASE_TILES, MAP_FONTS, type TileSet } from '@geo/mapPack';
 import type { MapColours } from '@/theme/mapColours';
 import { byZoom } from './layers';
-import { streetLabels } from './streetLabels';
+import { houseNumberLayer, oneWayLayer, streetNameLayer } from './streetLabels';
 
 /** The lowest layer of labels. Routes are drawn under it. */
 export const LABEL_LAYER = `${BASE_TILES.name}-districts`;
@@ -23,7 +23,7 @@ const sidestepping: SymbolLayerSpecification['layout'] = {
 export function labelLayers(
   colours: MapColours,
   language: string,
-  streets: TileSet[],
+  { roads, streets }: Record<'roads' | 'streets', TileSet[]>,
 ): SymbolLayerSpecification[] {
   const name: ExpressionSpecification = ['coalesce', ['get', `name_${language}`], ['get', 'name']];
   const font = (face: string): ExpressionSpecification => ['literal', [face]];
@@ -101,15 +101,23 @@ export function labelLayers(
     'text-size': byZoom({ 3: 12, 11: 20 }),
   });
 
+  const fjords = labels('fjords', ['fjord'], colours.harbour, {
+    'text-size': byZoom({ 6: 11, 11: 15 }),
+    'text-letter-spacing': 0.14,
+  });
+
   return [
     districts(BASE_TILES),
+    ...streets.map(tiles => houseNumberLayer(tiles, colours)),
+    ...roads.map(tiles => streetNameLayer(tiles, colours)),
     ...streets.flatMap(tiles => [
       districts(tiles),
-      ...streetLabels(tiles, colours),
+      oneWayLayer(tiles, colours),
+      streetNameLayer(tiles, colours),
       landmarks(tiles),
       towns(tiles),
     ]),
     landmarks(BASE_TILES),
-    ...[towns, cities].map(layer => ({ ...layer(BASE_TILES), maxzoom: TOWNS_NAMED_UNTIL })),
+    ...[towns, fjords, cities].map(layer => ({ ...layer(BASE_TILES), maxzoom: TOWNS_NAMED_UNTIL })),
   ];
 }

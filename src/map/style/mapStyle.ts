@@ -2,13 +2,21 @@ import type {
   StyleSpecification,
   VectorSourceSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { BACKDROP_TILES, BASE_TILES, streetTiles, type Area, type TileSet } from '@geo/mapPack';
+import {
+  BACKDROP_TILES,
+  BASE_TILES,
+  COUNTRY_ROAD_TILES,
+  streetTiles,
+  type Area,
+  type MapManifest,
+  type TileSet,
+} from '@geo/mapPack';
 import type { MapColours } from '@/theme/mapColours';
-import { baseLayers } from './baseLayers';
+import { baseLayers, wayLayers } from './baseLayers';
 import { labelLayers } from './labelLayers';
-import { streetLayers } from './streetLayers';
+import { countryRoadLayers, streetLayers } from './streetLayers';
 
-interface Options {
+interface Options extends Pick<MapManifest, 'hasCountryRoads'> {
   packUrl: string;
   colours: MapColours;
   language: string;
@@ -16,18 +24,30 @@ interface Options {
 }
 
 /** The one style that phones and the browser share. */
-export function mapStyle({ packUrl, colours, language, areas }: Options): StyleSpecification {
+export function mapStyle({
+  packUrl,
+  colours,
+  language,
+  areas,
+  hasCountryRoads,
+}: Options): StyleSpecification {
+  const roads = hasCountryRoads ? [COUNTRY_ROAD_TILES] : [];
   const streets = areas.length > 0 ? [streetTiles(areas)] : [];
   return {
     version: 8,
     glyphs: `${packUrl}glyphs/{fontstack}/{range}.pbf`,
     sources: Object.fromEntries(
-      [BACKDROP_TILES, BASE_TILES, ...streets].map(tiles => [tiles.name, source(tiles, packUrl)]),
+      [BACKDROP_TILES, BASE_TILES, ...roads, ...streets].map(tiles => [
+        tiles.name,
+        source(tiles, packUrl),
+      ]),
     ),
     layers: [
       ...baseLayers(colours),
+      ...wayLayers(colours, roads[0]?.minZoom),
+      ...roads.flatMap(tiles => countryRoadLayers(tiles, colours)),
       ...streets.flatMap(tiles => streetLayers(tiles, colours)),
-      ...labelLayers(colours, language, streets),
+      ...labelLayers(colours, language, { roads, streets }),
     ],
   };
 }

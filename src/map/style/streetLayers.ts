@@ -22,12 +22,7 @@ export function streetLayers(tiles: TileSet, colours: MapColours): LayerSpecific
 
   return [
     seamless(fill('sea', colours.sea)),
-    line('ferries', 'routes', 10, {
-      'line-color': colours.ferry,
-      'line-opacity': 0.45,
-      'line-width': byZoom({ 10: 0.6, 15: 1.2 }),
-      'line-dasharray': [4, 4],
-    }),
+    ferryLayer(tiles, colours),
     seamless(fill('land', landColour(colours))),
     fill('cover', cover as ExpressionSpecification),
     line('coast', 'shore', 9, shoreLine(colours)),
@@ -65,6 +60,24 @@ export function streetLayers(tiles: TileSet, colours: MapColours): LayerSpecific
       'line-width': byZoom({ 15: 0.4, 18: 1.5 }),
     }),
   ];
+}
+
+/** The real roads outside the areas, on the base's land. */
+export function countryRoadLayers(tiles: TileSet, colours: MapColours): LayerSpecification[] {
+  const levels = ['tunnel', 'ground', 'bridge'] as const;
+  return [
+    ferryLayer(tiles, colours),
+    ...levels.flatMap(level => roadLayers(tiles, colours, level)),
+  ];
+}
+
+function ferryLayer(tiles: TileSet, colours: MapColours): LayerSpecification {
+  return layersOf<StreetLayer>(tiles).line('ferries', 'routes', 9, {
+    'line-color': colours.ferry,
+    'line-opacity': 0.45,
+    'line-width': byZoom({ 10: 0.6, 15: 1.2 }),
+    'line-dasharray': [4, 4],
+  });
 }
 
 /** Land and sea come in small cells, between which smoothed edges would show as a grid. */

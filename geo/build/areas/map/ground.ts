@@ -3,6 +3,7 @@ import { boundsOf, contains, type Area, type Bounds, type StreetLayer } from '@g
 import { isClosed, type NodeTable, type Run } from '../nodes';
 import { joinRuns } from '../rings';
 import { cornersOf, grown, overlapOf, quartersOf } from '../box';
+import { CellGrid } from '../cellGrid';
 import { Coast } from './coast';
 import type { MapSurvey, Shape } from './survey';
 
@@ -10,7 +11,7 @@ import type { MapSurvey, Shape } from './survey';
 // base map cell by cell, and a cell that the data tells nothing about is left as it was.
 
 /** About 550 m each way. */
-const CELL = { lng: 0.01, lat: 0.005 };
+const GRID = new CellGrid({ lng: 0.01, lat: 0.005 });
 /** The base's shore can be this many cells off the true one. */
 const SHORE_CELLS = 2;
 /** Keeps every node off the cells' edges. */
@@ -58,7 +59,10 @@ export function groundShapes(survey: MapSurvey, areas: Area[]): Shape[] {
 
   for (const cell of new Set([...coastal, ...mappedLand(survey)])) {
     for (const { bounds } of areas) {
-      const box = overlapOf(grown(boxOf(cell), -NUDGE_DEGREES), grown(bounds, -NUDGE_DEGREES));
+      const box = overlapOf(
+        grown(GRID.getBounds(cell), -NUDGE_DEGREES),
+        grown(bounds, -NUDGE_DEGREES),
+      );
       if (!box) continue;
       if (coastal.has(cell)) paintShore(box, MOST_SPLITS);
       else if (!byCutLakes.has(cell)) fill('land', cornersOf(box));
@@ -87,32 +91,19 @@ function toEdge(run: Run, nodes: NodeTable, areas: Area[]): Point[] {
   return wayOut(line[0]!).concat(line, wayOut(line.at(-1)!));
 }
 
-// A cell is known by one number, which counts east and then north from the South Pole.
-const COLUMNS = 360 / CELL.lng;
-const columnOf = (lng: number) => Math.floor((lng + 180) / CELL.lng);
-const rowOf = (lat: number) => Math.floor((lat + 90) / CELL.lat);
-
-function boxOf(cell: number): Bounds {
-  const west = (cell % COLUMNS) * CELL.lng - 180;
-  const south = Math.floor(cell / COLUMNS) * CELL.lat - 90;
-  return [west, south, west + CELL.lng, south + CELL.lat];
-}
-
 function cellsAlong(lines: Point[][], margin: number): Set<number> {
   const crossed = new Set<number>();
   for (const line of lines) {
     line.forEach((point, at) => {
       const [west, south, east, north] = boundsOf([line[at - 1] ?? point, point]);
-      for (let row = rowOf(south); row <= rowOf(north); row++) {
-        for (let column = columnOf(west); column <= columnOf(east); column++) {
-          crossed.add(row * COLUMNS + column);
+      for (let row = GRID.getRow(south); row <= GRID.getRow(north); row++) {
+        for (let column = GRID.getColumn(west); column <= GRID.getColumn(east); column++) {
+          crossed.add(row * GRID.columnCount + column);
         }
       }
     });
   }
-  const steps = Array.from({ length: 2 * margin + 1 }, (_, step) => step - margin);
-  const around = steps.flatMap(rows => steps.map(columns => rows * COLUMNS + columns));
-  return new Set([...crossed].flatMap(cell => around.map(offset => cell + offset)));
+  return new Set([...crossed].flatMap(cell => GRID.listCellsAround(cell, margin)));
 }
 
 function mappedLand({ shapes, nodes }: MapSurvey): number[] {
@@ -120,9 +111,7 @@ function mappedLand({ shapes, nodes }: MapSurvey): number[] {
   for (const { look, runs } of shapes) {
     if (!ON_LAND.includes(look.layer) || look.properties?.level) continue;
     const points = runs[0]!.map(nodes.point);
-    for (const cell of new Set(
-      points.map(({ lat, lng }) => rowOf(lat) * COLUMNS + columnOf(lng)),
-    )) {
+    for (const cell of new Set(points.map(GRID.getCell))) {
       counts.set(cell, (counts.get(cell) ?? 0) + 1);
     }
   }

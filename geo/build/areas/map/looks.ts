@@ -1,6 +1,7 @@
 import type { RoadClass, StreetLayer } from '@geo/mapPack';
 import type { Tags } from '../pbf';
-import { isSet, isUnderground, onlyDirection } from '../roads/rules';
+import { onlyDirection } from '../roads/access';
+import { isSet, isUnderground } from '../roads/rules';
 
 /** Where and from when the tiles show something. */
 export interface Look {

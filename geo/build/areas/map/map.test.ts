@@ -84,6 +84,20 @@ it('draws streets by class with names, and buildings, parks, rail and piers', ()
   expect(new Set(far.roads.map(road => road.properties.kind))).toEqual(new Set(['main']));
 });
 
+it('draws each house number once, and only in the closest tiles', () => {
+  const map = withStreet();
+  map.way({ building: 'yes', 'addr:housenumber': '3' }, ...square([50, 780], 10));
+  map.node([100, 780], { 'addr:housenumber': '5 b' });
+  map.node([102, 781], { 'addr:housenumber': '5B', name: 'Kiosken', shop: 'kiosk' });
+
+  const labels = drawn([map.toPbf()]).houseNumbers;
+  expect(labels.map(({ properties, geometry }) => [properties.number, geometry.type])).toEqual([
+    ['5B', 'Point'],
+    ['3', 'Point'],
+  ]);
+  expect(drawn([map.toPbf()], 13).houseNumbers).toBeUndefined();
+});
+
 describe('the shore', () => {
   /** Land to the north with a narrow inlet, and an island in the sea. */
   const shore = [

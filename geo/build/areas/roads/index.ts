@@ -1,74 +1,62 @@
-import Flatbush from 'flatbush';
 import { shifted, type Point } from '@domain/shared/geometry';
 import { contains, type Area } from '@geo/mapPack';
-import { toXy } from '@geo/routing/mesh/plane';
-import { EDGE, type StreetGraph } from '@geo/routing/street/graph';
-import type { NodeTable } from '../nodes';
-import { Layout, type Edge } from './edges';
+import type { StreetGraph } from '@geo/routing/street/graph';
+import { Topology, TrafficRules, VEHICLES } from '@geo/routing/street/trafficRules';
+import type { Report } from '../progress';
+import { buildHierarchy } from './hierarchy';
+import { markKerbs } from './kerbs';
+import { buildLaneGraph } from './lanes';
+import { Layout } from './layout';
 import { findNetworks } from './networks';
 import type { RoadSurvey } from './survey';
-import { buildTurns } from './turns';
 
-/** The average wait at a traffic light, green ones included. */
-const SIGNAL_S = 10;
 /** A road that ends this near the edge of the data is taken to go on. */
 const RIM_M = 80;
 
-export function buildGraph(survey: RoadSurvey, areas: Area[]): StreetGraph {
+interface GraphOptions {
+  areas: Area[];
+  /** No county border cuts the roads, so one that ends well inside `areas` truly ends. */
+  isNational: boolean;
+  report: Report;
+}
+
+export function buildGraph(survey: RoadSurvey, options: GraphOptions): StreetGraph {
+  options.report('  Building the road graph…');
   const layout = new Layout(survey);
-  const turns = buildTurns(survey, layout);
-  const lanes = Uint32Array.from({ length: layout.laneCount }, (_, lane) => lane);
+  const topology = new Topology(buildLaneGraph(survey, layout));
+  const [, taxiNetworks] = VEHICLES.map(vehicle => {
+    const rules = new TrafficRules(topology, { vehicle });
+    const networks = findNetworks(rules, options.areas);
+    markKerbs(survey, layout, rules, networks);
+    return networks;
+  });
   return {
-    ...turns,
-    ...shapesOf(layout.edges, survey.nodes),
-    edgeLengthM: Float32Array.from(layout.edges, edge => edge.lengthM),
-    edgeFlags: Uint8Array.from(
-      layout.edges,
-      ({ rules }) => (rules.canStop ? EDGE.canStop : 0) | (rules.isMain ? EDGE.isMain : 0),
-    ),
-    edgeNetwork: findNetworks(layout, turns, areas),
-    laneSeconds: Float32Array.from(lanes, lane => drivingS(survey, layout, lane)),
-    gateLanes: lanes.filter(lane => endsAtGate(survey, layout, areas, lane)),
+    ...topology.graph,
+    ...buildHierarchy(topology, options.report),
+    edgeNetwork: taxiNetworks!,
+    gateLanes: new Uint32Array(layout.laneCount)
+      .map((_, lane) => lane)
+      .filter(lane => endsAtGate(survey, layout, options, lane)),
   };
 }
 
-function drivingS({ signals }: RoadSurvey, layout: Layout, lane: number): number {
-  if (!layout.isOpen(lane)) return Infinity;
-  const { run, lengthM } = layout.edge(lane);
-  const lights = run.filter(node => signals.has(node) && node !== layout.nodeOn(lane, 0));
-  return (3.6 * lengthM) / layout.passage(lane).kmh + SIGNAL_S * lights.length;
-}
-
-function endsAtGate(survey: RoadSurvey, layout: Layout, areas: Area[], lane: number): boolean {
-  const node = layout.nodeOn(lane, -1);
+function endsAtGate(
+  survey: RoadSurvey,
+  layout: Layout,
+  { areas, isNational }: GraphOptions,
+  lane: number,
+): boolean {
+  const node = layout.getSourceEndNode(lane);
   if (survey.cuts.has(node)) return true;
-  const point = layout.pointOn(lane, -1);
-  const justEnds = layout.armsAfter(lane) === 1 && !survey.pathEnds.has(node);
+  const point = survey.nodes.point(node);
+  const justEnds = layout.listLanesAfter(lane).length === 1 && !survey.pathEnds.has(node);
   // An extract cut along a county border has no straight edge, but main roads do not just end.
-  return layout.edge(lane).rules.isMain
-    ? justEnds || !isWellInside(areas, point, 0)
+  return layout.getRoad(lane).rules.isMain
+    ? (justEnds && !isNational) || !isWellInside(areas, point, 0)
     : justEnds && !isWellInside(areas, point, RIM_M);
 }
 
 function isWellInside(areas: Area[], point: Point, marginM: number): boolean {
   const corners = [shifted(point, marginM, marginM), shifted(point, -marginM, -marginM)];
   return corners.every(corner => areas.some(({ bounds }) => contains(bounds, corner)));
-}
-
-function shapesOf(
-  edges: Edge[],
-  nodes: NodeTable,
-): Pick<StreetGraph, 'firstBend' | 'bends' | 'edgeIndex'> {
-  const firstBend = new Uint32Array(edges.length + 1);
-  const bends = new Float32Array(2 * edges.reduce((sum, { run }) => sum + run.length, 0));
-  const index = new Flatbush(edges.length, undefined, Float32Array);
-  edges.forEach(({ run }, edge) => {
-    const line = run.map(node => toXy(nodes.point(node)));
-    const [xs, ys] = [line.map(({ x }) => x), line.map(({ y }) => y)];
-    line.forEach(({ x, y }, at) => bends.set([x, y], 2 * (firstBend[edge]! + at)));
-    firstBend[edge + 1] = firstBend[edge]! + run.length;
-    index.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
-  });
-  index.finish();
-  return { firstBend, bends, edgeIndex: new Uint8Array(index.data) };
 }

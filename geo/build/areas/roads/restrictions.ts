@@ -1,71 +1,39 @@
-import type { Restriction } from '../features';
-import { addTo } from '../groups';
-import type { Tags } from '../pbf';
-import type { Layout } from './edges';
+import { NO_STATE, type Restrictions } from '@geo/routing/street/graph';
+import { VEHICLES } from '@geo/routing/street/trafficRules';
+import type { Layout } from './layout';
+import { listForbiddenManoeuvres, type Manoeuvre } from './manoeuvres';
 import type { RoadSurvey } from './survey';
 
-/** Lanes driven one after another. */
-export type Manoeuvre = number[];
+/**
+ * A manoeuvre of three lanes or more can be stopped only by remembering where the car came from.
+ * So each beginning of one, a history, becomes a state beside the plain lanes.
+ */
+export function buildRestrictions(survey: RoadSurvey, layout: Layout): Restrictions {
+  const byVehicle = VEHICLES.map(vehicle => listForbiddenManoeuvres(survey, layout, vehicle));
+  const forbiddenSets = byVehicle.map(manoeuvres => new Set(manoeuvres.map(String)));
 
-const LONGEST_MANOEUVRE = 24;
-const RULE_KEYS = ['restriction:motorcar', 'restriction:motor_vehicle', 'restriction'];
-
-/** Every manoeuvre that a sign forbids. */
-export function forbiddenManoeuvres(survey: RoadSurvey, layout: Layout): Manoeuvre[] {
-  const lanesByWay = new Map<number, number[]>();
-  for (let lane = 0; lane < layout.laneCount; lane++) {
-    if (layout.isOpen(lane)) addTo(lanesByWay, layout.edge(lane).wayId, lane);
-  }
-
-  /** From the `from` way, through the `via` node or ways, onto the `to` way. */
-  function described({ members }: Restriction, isUTurn: boolean): Manoeuvre[] {
-    const refs = (role: string, type: string) =>
-      members.filter(one => one.role === role && one.type === type).map(({ ref }) => ref);
-    const [viaNode] = refs('via', 'node').map(id => survey.nodes.find(id));
-    const [viaWays, toWays] = [refs('via', 'way'), refs('to', 'way')];
-    const wayOf = (lane: number) => layout.edge(lane).wayId;
-
-    function completions(sofar: Manoeuvre): Manoeuvre[] {
-      const last = sofar.at(-1)!;
-      const isThrough =
-        viaWays.length > 0
-          ? viaWays.every(way => sofar.some(lane => wayOf(lane) === way))
-          : layout.nodeOn(last, -1) === viaNode;
-      return layout.lanesAfter(last).flatMap(next => {
-        const turnsRound = layout.turnsRound(last, next);
-        if (isThrough && toWays.includes(wayOf(next))) {
-          return wayOf(next) !== wayOf(last) || turnsRound === isUTurn ? [[...sofar, next]] : [];
-        }
-        const goesOn = viaWays.includes(wayOf(next)) && !turnsRound && !sofar.includes(next);
-        return goesOn && sofar.length < LONGEST_MANOEUVRE ? completions([...sofar, next]) : [];
-      });
+  const historyLane: number[] = [];
+  const prefixes = new Map<string, { lanes: Manoeuvre; state: number }>();
+  for (const manoeuvre of byVehicle.flat()) {
+    for (let length = 1; length < manoeuvre.length; length++) {
+      const lanes = manoeuvre.slice(0, length);
+      if (prefixes.has(String(lanes))) continue;
+      const state = length === 1 ? lanes[0]! : layout.laneCount + historyLane.length;
+      if (length > 1) historyLane.push(lanes.at(-1)!);
+      prefixes.set(String(lanes), { lanes, state });
     }
-
-    const firstLanes = refs('from', 'way').flatMap(way => lanesByWay.get(way) ?? []);
-    return firstLanes.flatMap(lane => completions([lane]));
   }
 
-  /** Each way to stray from the only manoeuvres that are allowed. */
-  function strayings(allowed: Manoeuvre[]): Manoeuvre[] {
-    return allowed.flatMap(lanes =>
-      lanes.slice(0, -1).flatMap((lane, at) =>
-        layout
-          .lanesAfter(lane)
-          .filter(next => !allowed.some(other => other[at + 1] === next))
-          .map(next => [...lanes.slice(0, at + 1), next]),
-      ),
-    );
+  const transitions: number[] = [];
+  for (const { lanes, state } of prefixes.values()) {
+    for (const next of layout.listLanesAfter(lanes.at(-1)!)) {
+      const suffixes = lanes.map((_, start) => String([...lanes.slice(start), next]));
+      const target = suffixes.map(suffix => prefixes.get(suffix)).find(Boolean)?.state ?? next;
+      const targets = forbiddenSets.map(forbidden =>
+        suffixes.some(suffix => forbidden.has(suffix)) ? NO_STATE : target,
+      );
+      if (targets.some(one => one !== next)) transitions.push(state, next, ...targets);
+    }
   }
-
-  return survey.restrictions.flatMap(restriction => {
-    const rule = ruleForCars(restriction.tags);
-    const manoeuvres = described(restriction, rule.includes('u_turn'));
-    if (rule.startsWith('only_')) return strayings(manoeuvres);
-    return rule.startsWith('no_') ? manoeuvres : [];
-  });
-}
-
-function ruleForCars(tags: Tags): string {
-  if (/\b(motorcar|motor_vehicle)\b/.test(tags.except ?? '')) return '';
-  return RULE_KEYS.map(key => tags[key]).find(Boolean) ?? '';
+  return { historyLane: new Uint32Array(historyLane), transitions: new Int32Array(transitions) };
 }

@@ -1,25 +1,31 @@
+import type { Vehicle } from '@geo/routing/street/trafficRules';
 import type { Tags } from '../pbf';
-
-// What OpenStreetMap's tags allow an ordinary car. Exceptions for taxis are not used, since a
-// limousine is given the same route and may not follow them. Nor are rules for certain hours or
-// seasons: a quote would pay for their detours all the rest of the time.
-
-/** `local` may be used to reach a place on it, but not to pass through. */
-export type Access = 'open' | 'local' | 'closed';
-type Direction = 'forward' | 'backward';
+import {
+  admitsTaxis,
+  findValue,
+  getClosedSeason,
+  getWayAccess,
+  MODES,
+  type Access,
+  type Direction,
+} from './access';
+import type { Season } from './seasons';
 
 export interface RoadRules {
   /** Along the way, and against it. */
   directions: [Passage, Passage];
-  isFerry: boolean;
+  closedSeason?: Season;
+  isFerry?: boolean;
   /** A road that links districts or towns. */
-  isMain: boolean;
-  canStop: boolean;
-  canTurnRound: boolean;
+  isMain?: boolean;
+  /** A driveway, a car park's aisle or a ferry's queue. */
+  isService?: boolean;
+  isNamed?: boolean;
+  canStop?: boolean;
+  canTurnRound?: boolean;
 }
 
-export interface Passage {
-  access: Access;
+export interface Passage extends Record<Vehicle, Access> {
   kmh: number;
 }
 
@@ -47,22 +53,29 @@ const SLIP_ROAD_KMH = 50;
 const UNPAVED = { surfaces: /^(unpaved|gravel|fine_gravel|compacted|dirt|ground)$/, kmh: 50 };
 const MAIN = /^(motorway|trunk|primary|secondary|tertiary)/;
 
-/** The most specific comes first, and decides. */
-const CAR_KEYS = ['motorcar', 'motor_vehicle', 'vehicle'];
-const ACCESS_KEYS = [...CAR_KEYS, 'access'];
-const OPEN = /\b(yes|permissive|designated|official|unknown)\b/;
-const LOCAL = /\b(destination|customers|discouraged)\b/;
-const PASSABLE_BARRIERS =
-  /^(no|(lift_|swing_|sliding_)?gate|toll_booth|cattle_grid|border_control|entrance|sally_port|arch|archway|height_restrictor|kerb)$/;
+/** Closed to cars, and open to taxis only where a tag says so. */
+const TAXI_LIMITS_KMH = new Map(
+  Object.entries({ busway: { usual: 50, top: 80 }, pedestrian: { usual: 12, top: 20 } }),
+);
+/** These ships take cars, but call once a day and sell cabins. */
+const COASTAL_SHIPS = /hurtigrut|kystrut|havila/i;
+
+/** Every value of `highway` that a route may use. */
+export const DRIVABLE_HIGHWAYS: string[] = [
+  ...LIMITS_KMH.keys(),
+  ...TAXI_LIMITS_KMH.keys(),
+].flatMap(highway => (MAIN.test(highway) ? [highway, `${highway}_link`] : highway));
 
 /** The share of the limit that traffic keeps. Low limits mean crossings, parked cars and queues. */
 const flowAt = (limitKmh: number) => (limitKmh <= 50 ? 0.75 : limitKmh <= 60 ? 0.8 : 0.9);
 
-/** Undefined for a way that no car may use. */
+/** Undefined for a way that neither a car nor a taxi may use. */
 export function streetRules(tags: Tags): RoadRules | undefined {
   const { highway = '' } = tags;
-  const limits = LIMITS_KMH.get(highway.replace(/_link$/, ''));
-  if (!limits || tags.area === 'yes') return undefined;
+  const taxiLimits = admitsTaxis(tags) ? TAXI_LIMITS_KMH.get(highway) : undefined;
+  const limits = taxiLimits ?? LIMITS_KMH.get(highway.replace(/_link$/, ''));
+  const isOnIce = isSet(tags.ice_road) || isSet(tags.winter_road) || tags.surface === 'ice';
+  if (!limits || tags.area === 'yes' || isOnIce) return undefined;
 
   const usual = highway.endsWith('_link') ? SLIP_ROAD_KMH : limits.usual;
   const top = Math.min(limits.top, UNPAVED.surfaces.test(tags.surface ?? '') ? UNPAVED.kmh : 999);
@@ -73,35 +86,29 @@ export function streetRules(tags: Tags): RoadRules | undefined {
     (tags.oneway === 'yes' && (signedKmh(tags, 'forward') ?? 0) >= 70);
   const canStop = !isExpressway && !isUnderground(tags) && !isSet(tags.bridge);
 
-  const directions = passages(tags, way => limitKmh(way) * flowAt(limitKmh(way)));
-  const canTurnRound = canStop && !highway.startsWith('trunk');
+  const accessTags = taxiLimits ? { ...tags, motorcar: 'no' } : tags;
+  const directions = getPassages(accessTags, way => limitKmh(way) * flowAt(limitKmh(way)));
   return (
-    directions && { directions, isFerry: false, isMain: MAIN.test(highway), canStop, canTurnRound }
+    directions && {
+      directions,
+      closedSeason: getClosedSeason(tags),
+      isMain: MAIN.test(highway),
+      isService: highway === 'service',
+      isNamed: tags.name !== undefined,
+      canStop,
+      canTurnRound: canStop && !highway.startsWith('trunk'),
+    }
   );
 }
 
 /** Most ferries take only passengers, so one counts only if it is mapped as taking cars. */
 export function ferryRules(tags: Tags, kmh: number): RoadRules | undefined {
-  const takesCars = CAR_KEYS.some(key => tags[key]) || LIMITS_KMH.has(tags.ferry ?? '');
-  const directions = takesCars ? passages(tags, () => kmh) : undefined;
+  const takesCars = findValue(tags, MODES.car) !== undefined || LIMITS_KMH.has(tags.ferry ?? '');
+  const isCoastalShip = COASTAL_SHIPS.test([tags.name, tags.operator, tags.network].join());
+  const directions = takesCars && !isCoastalShip ? getPassages(tags, () => kmh) : undefined;
   return (
-    directions && { directions, isFerry: true, isMain: true, canStop: false, canTurnRound: false }
+    directions && { directions, closedSeason: getClosedSeason(tags), isFerry: true, isMain: true }
   );
-}
-
-/** A crossing's `duration`: minutes, hh:mm or hh:mm:ss. */
-export function statedSeconds({ duration = '' }: Tags): number | undefined {
-  if (!/^\d+(:\d\d){0,2}$/.test(duration)) return undefined;
-  const parts = duration.split(':').map(Number);
-  const [hours = 0, minutes = 0, seconds = 0] = parts.length === 1 ? [0, ...parts] : parts;
-  return 3600 * hours + 60 * minutes + seconds || undefined;
-}
-
-export function barrierAccess(tags: Tags): Access {
-  if (tags.locked === 'yes') return 'closed';
-  const stated = ACCESS_KEYS.map(key => tags[key]).find(Boolean);
-  if (stated) return accessNamed(stated);
-  return PASSABLE_BARRIERS.test(tags.barrier ?? 'no') ? 'open' : 'closed';
 }
 
 export const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
@@ -110,38 +117,18 @@ export function isUnderground(tags: Tags): boolean {
   return isSet(tags.tunnel) || tags.location === 'underground' || Number(tags.level) < 0;
 }
 
-/** The one direction in which a way may be driven, if it is one-way. */
-export function onlyDirection(tags: Tags): Direction | undefined {
-  const implied =
-    tags.highway === 'motorway' || /^(roundabout|circular)$/.test(tags.junction ?? '');
-  const oneway = tags['oneway:motorcar'] ?? tags['oneway:motor_vehicle'] ?? tags.oneway;
-  if (oneway === undefined) return implied ? 'forward' : undefined;
-  if (['yes', 'true', '1'].includes(oneway)) return 'forward';
-  return ['-1', 'reverse'].includes(oneway) ? 'backward' : undefined;
-}
-
-function passages(
+function getPassages(
   tags: Tags,
-  kmh: (direction: Direction) => number,
+  getKmh: (direction: Direction) => number,
 ): RoadRules['directions'] | undefined {
-  const only = onlyDirection(tags);
-  const passage = (direction: Direction): Passage => ({
-    access: (only ?? direction) === direction ? accessOf(tags, direction) : 'closed',
-    kmh: kmh(direction),
+  const getPassage = (direction: Direction): Passage => ({
+    car: getWayAccess(tags, 'car', direction),
+    taxi: getWayAccess(tags, 'taxi', direction),
+    kmh: getKmh(direction),
   });
-  const both: RoadRules['directions'] = [passage('forward'), passage('backward')];
-  const isUsable = tags.oneway !== 'reversible' && both.some(({ access }) => access !== 'closed');
-  return isUsable ? both : undefined;
-}
-
-function accessOf(tags: Tags, direction: Direction): Access {
-  const stated = ACCESS_KEYS.map(key => tags[`${key}:${direction}`] ?? tags[key]).find(Boolean);
-  return accessNamed(stated ?? 'yes');
-}
-
-function accessNamed(value: string): Access {
-  if (OPEN.test(value)) return 'open';
-  return LOCAL.test(value) ? 'local' : 'closed';
+  const both: RoadRules['directions'] = [getPassage('forward'), getPassage('backward')];
+  const isOpen = both.some(({ car, taxi }) => car !== 'closed' || taxi !== 'closed');
+  return isOpen && tags.oneway !== 'reversible' ? both : undefined;
 }
 
 function signedKmh(tags: Tags, direction: Direction): number | undefined {

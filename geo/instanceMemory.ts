@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { areaFiles } from './storage/areaFiles';
+import { measureDirectoryBytes } from './storage/directorySize';
+
+/** A loaded pack takes up to four times its size on disk: indexes, and the routers' work arrays. */
+const MAX_SMALL_AREAS_BYTES = 120e6;
+
+/** The memory for a Cloud Function that opens the pack in `packDir`. Reads only file sizes. */
+export function choosePackMemory(packDir: string): '1GiB' | '2GiB' {
+  const { dir } = areaFiles(packDir);
+  return existsSync(dir) && measureDirectoryBytes(dir) > MAX_SMALL_AREAS_BYTES ? '2GiB' : '1GiB';
+}
