@@ -14,7 +14,7 @@ import { expect, test } from 'vitest';
 import { RENTAL_CODES } from '@domain/booking/fleet';
 import { DOCUMENTS, PEOPLE, RULES, rulesWorld } from './world';
 
-const { store, whoMay } = rulesWorld();
+const { may, store, whoMay } = rulesWorld();
 
 const owner = ['owner'];
 const driver = ['driver'];
@@ -82,6 +82,13 @@ test.each(Object.entries(TABLE))('%s', async (path, allowed) => {
   const nobody = { get: [], list: [], create: [], update: [], delete: [] };
   expect({ ...found, create }).toEqual({ ...nobody, ...allowed });
 });
+
+test.each(['users/owner', 'bookings/live', 'serviceTypes/taxi', 'vehicles/dinghy'])(
+  '%s is refused to a sign-in whose email is not verified',
+  async path => {
+    expect(await may('unverifiedOwner', db => getDoc(doc(db, path)))).toBe(false);
+  },
+);
 
 test('the table has a row for every collection in the rules', () => {
   const inRules = [...RULES.matchAll(/match \/(\w+)\/\{\w+\} \{/g)].map(([, name]) => name);

@@ -134,6 +134,7 @@ export function rulesWorld() {
           : environment.authenticatedContext(person, { email_verified: true });
       databases[person] = context.firestore();
     }
+    databases.unverifiedOwner = environment.authenticatedContext('owner').firestore();
   });
   beforeEach(async () => {
     await environment.clearFirestore();
