@@ -8,10 +8,12 @@ import {
 import type { GlobalOptions } from 'firebase-functions/options';
 import { CommandError, type ErrorCode, type CommandErrorDetails } from '@domain/errors';
 import { SECOND } from '@domain/shared/time';
+import { choosePackMemory } from '@geo/instanceMemory';
 import { createCommandRouter, type IncomingRequest } from '../core/commandRouter';
 import { isSessionRevoked } from '../core/logins';
 import type { Trigger } from '../core/module';
 import type { Services } from '../core/services';
+import { PACK_DIRECTORY } from './platform';
 
 const TIMEOUT_SECONDS = 60;
 
@@ -36,7 +38,7 @@ type RunOptions = Pick<GlobalOptions, 'region' | 'memory' | 'timeoutSeconds'>;
 export function getRunOptions({ region }: Deployment, needs: { geo?: boolean }): RunOptions {
   return {
     region,
-    memory: needs.geo ? '1GiB' : '512MiB',
+    memory: needs.geo ? choosePackMemory(PACK_DIRECTORY) : '512MiB',
     timeoutSeconds: TIMEOUT_SECONDS,
   };
 }
