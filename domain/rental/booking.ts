@@ -18,7 +18,7 @@ export const depositKeptSchema = z.object({
 });
 export type DepositKept = z.infer<typeof depositKeptSchema>;
 
-/** The fields of a booking that are particular to a rental. Its deposit is in its tariff. */
+/** The fields of a booking that are particular to a rental. Its tariff has the deposit for one vehicle. */
 export const rentalFields = {
   dropoff: z.null(),
   scheduledFor: instantSchema,
@@ -28,6 +28,10 @@ export const rentalFields = {
   endsAt: instantSchema,
   stationId: idSchema,
   vehicleId: idSchema,
+  /** The number of vehicles. Only bikes can be more than one. */
+  quantity: z.int().min(1).default(1),
+  /** The bikes after the first, which `vehicleId` and `vehicle` describe. */
+  extraVehicles: z.array(z.object({ id: idSchema, plateOrName: z.string() })).default([]),
   /** The host. */
   driverId: idSchema,
   /** What the rider declared. Null when the vehicle asks for no licence. */
@@ -36,7 +40,13 @@ export const rentalFields = {
   extendingTo: z.int().nullable(),
   /** `waiting`: the previous renter is overdue. `over`: they came back after this rental's start. */
   delay: z.enum(['waiting', 'over']).nullable(),
+  /** The operator has withdrawn its vehicle, station or host, and the pool has no replacement. */
+  isWithdrawn: z.boolean().default(false),
+  /** It was changed when cancelling already had a fee, which a later start does not remove. */
+  keepsCancelFee: z.boolean().default(false),
   handOver: z.object({ at: instantSchema, checked: z.enum(['code', 'id']) }).nullable(),
+  /** When the host recorded the return. Without a signal that is earlier than `endedAt`. */
+  returnedAt: instantSchema.nullable().default(null),
   depositKept: depositKeptSchema.nullable(),
 };
 

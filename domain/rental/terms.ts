@@ -55,6 +55,11 @@ export function isOverdue(
   return state === 'active' && now >= endsAt;
 }
 
+/** When the vehicle came back, or null if the rental was not completed. */
+export function getReturnTime({ state, returnedAt, endedAt }: Rental): number | null {
+  return state === 'completed' ? (returnedAt ?? endedAt) : null;
+}
+
 /** The most a host may add: none within the grace, then every hour started since the end. */
 export function chargeableLateHours({ endsAt }: Pick<Rental, 'endsAt'>, now: number): number {
   const lateMs = now - endsAt;

@@ -1,1 +1,2 @@
 export { HostScreen } from './screens/HostScreen';
+export { useHosted } from '@/modules/rental';

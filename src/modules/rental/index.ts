@@ -2,6 +2,5 @@ export { Thumbnail } from './components/Thumbnail/Thumbnail';
 export { useRentalWords } from './hooks/useRentalWords';
 export { RentalListeners } from './navigation/RentalListeners';
 export { rentalScreens } from './navigation/rentalScreens';
-export { listenToHostedRentals } from './queries';
 export { RentalsScreen } from './screens/RentalsScreen/RentalsScreen';
 export { useHosted, usePickupCodes } from './stores';

@@ -1,5 +1,4 @@
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
-import { rentalSchema, type Rental } from '@domain/booking/booking';
 import { idSchema } from '@domain/shared/fields';
 import { RENTAL_CODES, type RentalCode, type ServiceType } from '@domain/booking/fleet';
 import { pickupCodeSchema } from '@domain/rental/booking';
@@ -41,18 +40,4 @@ export function listenToPickupCodes(
   return listenToQuery(codes, pickupCodeSchema.extend({ id: idSchema }), {
     onData: found => onData(Object.fromEntries(found.map(({ id, code }) => [id, code]))),
   });
-}
-
-/** A host's open rentals, and those that ended within the hour. */
-export function listenToHostedRentals(
-  { db }: FirebaseClient,
-  hostId: string,
-  onData: (rentals: Rental[]) => void,
-): Unsubscribe {
-  const hosted = query(
-    collection(db, 'bookings'),
-    where('visibleToDriver', '==', hostId),
-    where('kind', '==', 'rental'),
-  );
-  return listenToQuery(hosted, rentalSchema, { onData });
 }

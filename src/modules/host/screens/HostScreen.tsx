@@ -11,7 +11,8 @@ import {
   Section,
 } from '@/components';
 import { useServices } from '@/services/services';
-import { listenToHostedRentals, useHosted } from '@/modules/rental';
+import { listenToHostedRentals } from '../queries';
+import { useHosted } from '@/modules/rental';
 import { useNow } from '@/services/useNow';
 import { useOnline } from '@/services/connectionStore';
 import { useSignIn } from '@/modules/auth';
