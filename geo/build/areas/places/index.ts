@@ -2,6 +2,9 @@ import { distanceM, type Point } from '@domain/shared/geometry';
 import type { HouseArrays, Street } from '@geo/places/local';
 import type { Place } from '@geo/places/place';
 import { wordsOf } from '@geo/search/words';
+import { areaFiles } from '@geo/storage/areaFiles';
+import { writeArrays } from '@geo/storage/arrayFiles';
+import { writeJson } from '@geo/storage/jsonFiles';
 import { addTo } from '../groups';
 import { municipalityFinder } from './municipalities';
 import { listStreets } from './streets';
@@ -27,6 +30,20 @@ export interface AreaPlaces {
   streets: Street[];
   houses: HouseArrays;
   named: (NamedPlace & Place)[];
+}
+
+/** Writes the search data of `survey` to the server's part of the pack. */
+export function buildAreaPlaces(
+  survey: PlaceSurvey,
+  surroundings: Surroundings,
+  packDir: string,
+): Pick<AreaPlaces, 'named'> & { addressCount: number; streetCount: number } {
+  const { streets, houses, named } = listPlaces(survey, surroundings);
+  const { dir } = areaFiles(packDir);
+  writeArrays(`${dir}/houses`, houses);
+  writeJson(`${dir}/streets.json`, streets);
+  writeJson(`${dir}/named.json`, named);
+  return { named, addressCount: houses.lats.length, streetCount: streets.length };
 }
 
 export function listPlaces(
