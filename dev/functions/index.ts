@@ -23,6 +23,8 @@ delete process.env.K_SERVICE;
 const platform = createPlatformServices();
 const { db } = platform;
 const standIns = {
+  // A line for each command would bury the output of the tests and of the simulated fleet.
+  log: { ...platform.log, info() {} },
   push: recordingPushSender(db),
   mailer: createSmtpMailer({
     url: `smtp://${HOST}:${PORTS.smtp}`,

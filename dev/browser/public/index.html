@@ -19,6 +19,7 @@
 
       Object.assign(window, { global: window, maplibregl });
     </script>
-    <script defer src="/dev/browser/main.bundle?platform=web"></script>
+    <!-- A module, because the browser build of zustand uses import.meta. -->
+    <script type="module" src="/dev/browser/main.bundle?platform=web"></script>
   </body>
 </html>
