@@ -8,8 +8,10 @@ export type ErrorCode = CommonErrorCode | RideErrorCode | RentalErrorCode | Acco
 /** How a refusal travels: as the `details` of the callable's error. */
 export interface CommandErrorDetails {
   code: ErrorCode;
-  /** The true amount, with `price_changed` and `fee_changed`. */
+  /** The true amount, with `price_changed`, `fee_changed` and `request_conflict`. */
   amountOre?: number;
+  /** The booking that the request conflicts with. */
+  bookingId?: string;
 }
 
 /** A request turned down for a reason that the app can put in words. */
@@ -17,6 +19,7 @@ export class CommandError extends Error implements CommandErrorDetails {
   constructor(
     readonly code: ErrorCode,
     readonly amountOre?: number,
+    readonly bookingId?: string,
   ) {
     super(code);
   }

@@ -66,8 +66,11 @@ function toIncomingRequest(
 
 function rethrowForApp(error: unknown): never {
   if (!(error instanceof CommandError)) throw error;
-  const { code, amountOre } = error;
-  const details: CommandErrorDetails = amountOre === undefined ? { code } : { code, amountOre };
+  const { code, amountOre, bookingId } = error;
+  const details: CommandErrorDetails = { code };
+  // The callable protocol would turn an undefined field into null.
+  if (amountOre !== undefined) details.amountOre = amountOre;
+  if (bookingId !== undefined) details.bookingId = bookingId;
   throw new HttpsError(STATUSES[code] ?? 'failed-precondition', code, details);
 }
 

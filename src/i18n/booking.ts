@@ -9,6 +9,7 @@ export const booking = defineTexts(
       change: '{{day}}, choose another day',
       full: 'No free times on this day',
       fullHint: 'Try another day.',
+      horizon: 'You can book up to {{days}} days ahead.',
     },
     cancel: {
       free: 'Cancel for free',
@@ -52,6 +53,7 @@ export const booking = defineTexts(
       change: '{{day}}, velg en annen dag',
       full: 'Ingen ledige tider denne dagen',
       fullHint: 'Prøv en annen dag.',
+      horizon: 'Du kan bestille inntil {{days}} dager fram i tid.',
     },
     cancel: {
       free: 'Avbestill gratis',

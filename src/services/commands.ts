@@ -10,7 +10,7 @@ import { noteServerTime } from './serverClock';
 function toCommandError(error: unknown): CommandError {
   if (!(error instanceof FirebaseError)) return new CommandError('unexpected');
   const { details } = error as { details?: CommandErrorDetails };
-  return new CommandError(details?.code ?? 'unreachable', details?.amountOre);
+  return new CommandError(details?.code ?? 'unreachable', details?.amountOre, details?.bookingId);
 }
 
 /** Runs a command on the server. It rejects with a `CommandError` and nothing else. */

@@ -54,6 +54,7 @@ const TABLE = {
   'riderLocks/owner': {},
   'ledgers/owner': {},
   'slots/owner': {},
+  'vehicleBlocks/dinghy': {},
   'limits/owner': {},
   'operatorRequests/owner': {},
   'passwordResets/owner': {},
