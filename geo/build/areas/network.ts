@@ -1,3 +1,4 @@
+import type { Point } from '@domain/shared/geometry';
 import type { Area } from '../../mapPack';
 import { isInside } from '../../places/border';
 import { areaFiles } from '../../storage/areaFiles';
@@ -14,7 +15,7 @@ import { readFeatures } from './features';
 import { CountryRoadSurvey, drawRoadMaps, type RoadMap } from './map/countryRoads';
 import type { LabelledPlace } from './map/streets';
 import { NodeTable } from './nodes';
-import { listPlaces } from './places';
+import { buildAreaPlaces } from './places';
 import { PlaceSurvey } from './places/survey';
 import { buildGraph } from './roads';
 import { RoadSurvey } from './roads/survey';
@@ -65,17 +66,15 @@ export function buildNetwork(
   );
 
   report('  Indexing addresses and places…');
-  const { streets, houses, named } = listPlaces(sites, {
+  const surroundings = {
     bundled: readPlaces(dataDir),
-    isServed: point => isInside(border, point),
+    isServed: (point: Point) => isInside(border, point),
     isNavigable: waterside.isNavigable,
-  });
-  writeArrays(files.houses, houses);
-  writeJson(files.streets, streets);
-  writeJson(files.named, named);
+  };
+  const { named, addressCount, streetCount } = buildAreaPlaces(sites, surroundings, outDir);
   const harbourCount = named.filter(({ kind }) => kind === 'harbour').length;
   report(
-    `  Search: ${houses.lats.length} addresses, ${streets.length} streets, ` +
+    `  Search: ${addressCount} addresses, ${streetCount} streets, ` +
       `${named.length - harbourCount} named places, ${harbourCount} harbours, ` +
       `${megabytes(measureDirectoryBytes(files.dir) - graphBytes)} to the functions`,
   );
