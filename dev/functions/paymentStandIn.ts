@@ -1,5 +1,6 @@
 import { CommandError } from '@domain/errors';
 import type { Card, PaymentService } from '../../functions/core/paymentService';
+import { DAY } from '@domain/shared/time';
 import {
   DECLINED_LAST4,
   type PaymentAction,
@@ -7,12 +8,36 @@ import {
   type PaymentOutcome,
 } from './documents';
 
+/** How long after its authorisation a hold lapses. */
+export const HOLD_LIFETIME_MS = 7 * DAY;
+
 /** Where the stand-in keeps its state. */
 export interface PaymentBook {
   nextOutcome(action: PaymentAction): Promise<PaymentOutcome>;
   /** Keeps the call unless its key is known, and answers with the first call under that key. */
   record(call: PaymentCall): Promise<PaymentCall>;
   callsOf(userId: string): Promise<PaymentCall[]>;
+  /**
+   * The amount that `holdId` still reserves, or null if the book has no record of that hold.
+   * A book that audits captures itself omits this, so that no invalid capture is hidden from it.
+   */
+  getHeldOre?(holdId: string): Promise<number | null>;
+}
+
+/** The amounts of one hold at the time `now`, from the calls that name it. Null if none authorised it. */
+export function summarizeHold(
+  calls: PaymentCall[],
+  now: number,
+): { heldOre: number; capturedOre: number } | null {
+  const approved = calls.filter(call => call.approved);
+  const authorisation = approved.find(call => call.action === 'authorise');
+  if (!authorisation) return null;
+  const isOpen = approved.length === 1 && now < authorisation.at + HOLD_LIFETIME_MS;
+  const captures = approved.filter(call => call.action === 'capture');
+  return {
+    heldOre: isOpen ? (authorisation.amountOre ?? 0) : 0,
+    capturedOre: captures.reduce((sum, { amountOre = 0 }) => sum + amountOre, 0),
+  };
 }
 
 function cardOf(providerId: string): Card {
@@ -29,6 +54,9 @@ export function paymentStandIn(book: PaymentBook): PaymentService {
   ): Promise<void> {
     const outcome = await book.nextOutcome(action);
     if (outcome === 'timeout_before') throw new Error(`${action} timed out.`);
+    // A vendor's token is single-use, but a `dev:` token, and so its key, is the same at every try.
+    // Recording this decline would replay it whenever the card is added again.
+    if (outcome === 'decline' && action === 'addMethod') throw new CommandError('card_declined');
     const approved = acceptable && outcome !== 'decline';
     const first = await book.record({ ...call, action, approved, at: Date.now() });
     if (first.amountOre !== call.amountOre) throw new Error(`${call.key} had another amount.`);
@@ -62,7 +90,10 @@ export function paymentStandIn(book: PaymentBook): PaymentService {
       );
       return { holdId };
     },
-    capture: call => answer('capture', call),
+    async capture(call) {
+      const heldOre = (await book.getHeldOre?.(call.holdId)) ?? Infinity;
+      await answer('capture', call, call.amountOre <= heldOre);
+    },
     release: call => answer('release', call),
   };
 }

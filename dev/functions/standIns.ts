@@ -13,7 +13,10 @@ import {
   type PaymentCall,
   type PaymentOutcome,
 } from './documents';
-import type { PaymentBook } from './paymentStandIn';
+import { summarizeHold, type PaymentBook } from './paymentStandIn';
+
+/** The push stand-in treats this token as one of an uninstalled app. */
+export const EXPIRED_PUSH_TOKEN = 'dev-expired';
 
 export const SAMPLE_SELLER: Seller = {
   name: 'Eksempel Skyss AS',
@@ -27,11 +30,17 @@ export async function storedClock(db: Firestore): Promise<Clock> {
   return { now: () => Date.now() + Math.round(offsetMs) };
 }
 
-/** Follows the payment plan that is stored at this moment. */
+/** Follows the payment plan that is stored at this moment, and dates calls by the stored clock. */
 export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
   const plan = db.doc(DEV_PAYMENT_PLAN);
   const planned = await plan.get();
   const calls = db.collection(DEV_PAYMENT_CALLS);
+
+  async function listCalls(field: 'userId' | 'holdId', value: string): Promise<PaymentCall[]> {
+    const { docs } = await calls.where(field, '==', value).get();
+    return docs.map(document => document.data() as PaymentCall);
+  }
+
   return {
     async nextOutcome(action) {
       if (!planned.get(action)?.length) return 'approve';
@@ -44,17 +53,19 @@ export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
     },
     async record(call) {
       const ref = calls.doc(encodeURIComponent(call.key));
+      const dated = { ...call, at: (await storedClock(db)).now() };
       try {
-        await ref.create(call);
-        return call;
+        await ref.create(dated);
+        return dated;
       } catch (error) {
         if (!alreadyExists(error)) throw error;
         return (await ref.get()).data() as PaymentCall;
       }
     },
-    async callsOf(userId) {
-      const { docs } = await calls.where('userId', '==', userId).get();
-      return docs.map(document => document.data() as PaymentCall);
+    callsOf: userId => listCalls('userId', userId),
+    async getHeldOre(holdId) {
+      const [holdCalls, clock] = await Promise.all([listCalls('holdId', holdId), storedClock(db)]);
+      return summarizeHold(holdCalls, clock.now())?.heldOre ?? null;
     },
   };
 }
@@ -62,9 +73,10 @@ export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
 export function recordingPushSender(db: Firestore): PushSender {
   return {
     async send(tokens, push) {
-      const record: DevPush = { ...push, tokens, at: Date.now() };
+      const validTokens = tokens.filter(token => token !== EXPIRED_PUSH_TOKEN);
+      const record: DevPush = { ...push, tokens: validTokens, at: Date.now() };
       await db.collection(DEV_PUSHES).add(record);
-      return { expiredTokens: [] };
+      return { expiredTokens: tokens.filter(token => token === EXPIRED_PUSH_TOKEN) };
     },
   };
 }
