@@ -22,8 +22,12 @@ export function writeMail(address: string): void {
 }
 
 /** Hands the destination to the phone's own maps app. */
-export function openDirections({ lat, lng }: Point): void {
-  const url = Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:0,0?q=${lat},${lng}`;
+export function openDirections(destination: Point | string): void {
+  const query =
+    typeof destination === 'string'
+      ? encodeURIComponent(destination)
+      : `${destination.lat},${destination.lng}`;
+  const url = Platform.OS === 'ios' ? `maps://?daddr=${query}` : `geo:0,0?q=${query}`;
   toastOnFailure(() => Linking.openURL(url), i18n.t('links.mapsFailed'));
 }
 

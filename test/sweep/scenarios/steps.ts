@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { routeCommand } from '../../e2e/support/commands';
 import type { Page } from '@playwright/test';
 import type { Actor, Rider } from '../../e2e/support/actors';
 import type { PhoneOptions } from '../../e2e/support/phone';
@@ -39,7 +40,7 @@ export async function suspendRequests(page: Page, command: string): Promise<() =
   const aborted = new Promise<void>(resolve => {
     abortRequests = resolve;
   });
-  await page.route(`**/${command}`, route => aborted.then(() => route.abort()));
+  await routeCommand(page, command, route => aborted.then(() => route.abort()));
   return abortRequests;
 }
 

@@ -1,0 +1,45 @@
+import type { Locator, Page, Request, Route } from '@playwright/test';
+import type { CommandName } from '@domain/commands';
+
+export function isCommandRequest(request: Request, name: CommandName): boolean {
+  const isApiCall = request.method() === 'POST' && request.url().endsWith('/api');
+  return isApiCall && request.postDataJSON().data.name === name;
+}
+
+/** `page.route` for the first `times` calls of one command. */
+export async function routeCommand(
+  page: Page,
+  name: CommandName,
+  handler: (route: Route) => unknown,
+  times = Infinity,
+): Promise<void> {
+  let callCount = 0;
+  await page.route('**/api', route =>
+    isCommandRequest(route.request(), name) && callCount++ < times
+      ? handler(route)
+      : route.fallback(),
+  );
+}
+
+/** The server runs the next call of the command, and its reply never arrives. */
+export function dropNextReply(page: Page, name: CommandName): Promise<void> {
+  return routeCommand(page, name, route => route.fetch().then(() => route.abort()), 1);
+}
+
+/** Returns a list that grows by the input of each call of the command. */
+export function recordInputs(page: Page, name: CommandName) {
+  const inputs = [];
+  page.on('request', request => {
+    if (isCommandRequest(request, name)) inputs.push(request.postDataJSON().data.input);
+  });
+  return inputs;
+}
+
+/** Two taps with no render between them, as on a slow phone. */
+export async function doubleTap(control: Locator): Promise<void> {
+  await control.click({ trial: true });
+  await control.evaluate(element => {
+    element.click();
+    element.click();
+  });
+}
