@@ -139,3 +139,29 @@ test.each([
 ])('the district of %s is %s', (text, expected) => {
   expect(directory.nameDistrict(at(text))).toBe(expected);
 });
+
+test.each([
+  ['5743 Flåm', 'Flåm'],
+  ['Bergen 5003', 'Bergen'],
+  ['Bryggen, NO-5003 Bergen, Norway', 'Bryggen'],
+  ['Romsa', 'Tromsø'],
+  ['Deatnu', 'Tana Bru'],
+  ['cahcesuolu', 'Vadsø'],
+  ['Vesisaari', 'Vadsø'],
+  ['Ulriken', 'Ulriken Cable Car'],
+])('"%s" is an exact match for %s', (text, label) => {
+  expect(at(text)).toMatchObject({ label, match: 'exact' });
+});
+
+test.each(['59.911, 10.7531', '10.7531, 59.911'])(
+  '"%s" finds that point, named as a pin is',
+  text => {
+    expect(directory.search(text)).toMatchObject([
+      { label: 'Oslo Central Station', lat: 59.911, lng: 10.7531, match: 'exact' },
+    ]);
+  },
+);
+
+test('coordinates abroad find a point outside Norway', () => {
+  expect(at('59.33, 18.07').inNorway).toBe(false);
+});

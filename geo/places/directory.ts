@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '@domain/shared/geometry';
+import { DEGREE_M, distanceM, type Point } from '@domain/shared/geometry';
 import type { Language } from '@domain/shared/language';
 import {
   isLabelOf,
@@ -9,14 +9,11 @@ import {
   type Stop,
 } from '@domain/shared/places';
 import { lazy } from '../lazy';
-import { searchAddressParts } from '../search/addressParts';
-import { mergeMatches } from '../search/merge';
-import type { Match } from '../search/ranking';
-import { toSearchResults } from '../search/results';
+import { parseCoordinates } from '../search/coordinates';
+import { createPlaceSearch, type LocalSearches } from '../search/placeSearch';
 import { createSearch } from '../search/search';
 import type { Gazetteer, SearchOptions } from '../types';
 import { isInside, type Border } from './border';
-import type { LocalPlaces } from './local';
 import { toFoundPlace, type Place } from './place';
 
 /** How close a point must be to be called by the place's own name. A town is never one spot. */
@@ -51,6 +48,14 @@ export interface Directory extends Gazetteer {
   sightsNear(point: Point, language: Language, limit: number): FoundPlace[];
 }
 
+/** What the operator's extracts add to the bundled places. */
+export interface LocalPlaces extends LocalSearches {
+  listHarbours(): Place[];
+  findNearestAddress(point: Point, withinM: number): Place | undefined;
+  /** If `point` is a house, the point of its own street from which a car reaches it. */
+  findStreetAccess(point: Point): Point | undefined;
+}
+
 interface Sources {
   border(): Border;
   places(): Place[];
@@ -63,26 +68,31 @@ export function createDirectory(sources: Sources): Directory {
   const { local } = sources;
   const border = lazy(sources.border);
   const places = lazy(sources.places);
-  const searchBundled = lazy(() => createSearch(places()));
-  const withHarbours = lazy(() => places().concat(local?.harbours() ?? []));
+  const getPlaceSearch = lazy(() => createPlaceSearch(createSearch(places()), local));
+  const withHarbours = lazy(() => places().concat(local?.listHarbours() ?? []));
 
   const inNorway = (point: Point) => isInside(border(), point);
 
-  function searchAllSources(text: string, options: SearchOptions = {}): Match<Place>[] {
-    const bundled = searchBundled()(text, options);
-    return mergeMatches(bundled, local?.search(text, options) ?? [], options.limit);
-  }
-
   function search(text: string, options: SearchOptions = {}): FoundPlace[] {
-    let matches = searchAllSources(text, options);
-    if (local && matches.length === 0)
-      matches = searchAddressParts(searchAllSources, text, options);
-    return toSearchResults(searchAllSources, text, matches, options);
+    const typed = parseCoordinates(text);
+    if (!typed) return getPlaceSearch()(text, options);
+    // Some tools write the longitude first.
+    const swapped = { lat: typed.lng, lng: typed.lat };
+    const point = inNorway(swapped) ? swapped : typed;
+    return [
+      {
+        ...point,
+        kind: 'address',
+        municipality: '',
+        match: 'exact',
+        ...locate(point, options.language),
+      },
+    ];
   }
 
   function locate(point: Point, language: Language = 'en'): LocatedPoint {
     const inside = inNorway(point);
-    const address = local?.nearestAddress(point, NEAR_ADDRESS_M) ?? [];
+    const address = local?.findNearestAddress(point, NEAR_ADDRESS_M) ?? [];
     const sameSide = withHarbours()
       .concat(address)
       .filter(place => !place.foreign === inside && !place.isFjord && !place.tour);
@@ -146,6 +156,7 @@ export function createDirectory(sources: Sources): Directory {
 
 function nearestFirst(places: Place[], point: Point, withinM: number) {
   return places
+    .filter(place => Math.abs(place.lat - point.lat) * DEGREE_M <= withinM)
     .map(place => ({ place, awayM: distanceM(point, place) }))
     .filter(({ awayM }) => awayM <= withinM)
     .sort((a, b) => a.awayM - b.awayM);

@@ -1,15 +1,11 @@
 import { distanceM } from '@domain/shared/geometry';
 import type { Place } from '../places/place';
-import type { SearchOptions } from '../types';
-import { COST } from './costs';
 import { normalizeAddress } from './houseNumbers';
 import type { Match } from './ranking';
-import { searchedWords, type Search } from './search';
+import { searchedWords, type MatchOptions, type Search } from './search';
 import { wordsOf } from './words';
 
 const TRAILING_COUNTRY = /\b(norge|noreg|norway)\W*$/i;
-/** A postcode may be ignored only if a post town follows it, because the town is verified. */
-const POSTCODE_BEFORE_TOWN = /\b(no?-)?\d{4}(?= \p{L})/giu;
 /** A comma, or the space between a house number and the next word. */
 const PART_SEPARATOR = /,|(?<=\d ?\p{L}?) (?=\p{L}{2})/u;
 const STREET_AND_NUMBER = /\p{L}.*\d/u;
@@ -19,14 +15,13 @@ const DISTRICT_RADIUS_M = 2500;
 const MAX_PART_COUNT = 5;
 
 /**
- * The fallback for an address that does not match as a whole: one with a leading venue or c/o, a
- * trailing district, or a wrong postcode. It never returns an address in another town than `text`
- * names.
+ * The fallback for an address that does not match as a whole: one with a leading venue or c/o, or a
+ * trailing district. It never returns an address in another town than `text` names.
  */
 export function searchAddressParts(
   search: Search<Place>,
   text: string,
-  options: SearchOptions,
+  options: MatchOptions,
 ): Match<Place>[] {
   if (searchedWords(text).length === 0) return [];
   const parts = splitAddress(text);
@@ -34,32 +29,39 @@ export function searchAddressParts(
   if (addressIndex < 0 || parts.length === 1 || parts.length > MAX_PART_COUNT) return [];
 
   const findPlacesNamed = (name: string) =>
-    search(name, options).flatMap(({ row, cost }) => (cost < COST.halfTyped ? row : []));
+    search(name, { ...options, tolerance: 'word' }).flatMap(({ row, type }) =>
+      type === 'exact' ? row : [],
+    );
+  // A leading part that is no town is a venue or a person, and is ignored.
+  const prefixes = parts
+    .slice(0, addressIndex)
+    .map(name => ({ name, places: findPlacesNamed(name).filter(isTown) }))
+    .filter(({ places }) => places.length > 0);
+  const suffixes = parts
+    .slice(addressIndex + 1)
+    .map(name => ({ name, places: findPlacesNamed(name) }));
+  const localities = [...suffixes, ...prefixes];
 
-  let matches = search(parts[addressIndex]!, options);
-  for (const prefix of parts.slice(0, addressIndex)) {
-    const towns = findPlacesNamed(prefix).filter(({ kind }) => ['town', 'village'].includes(kind));
-    if (towns.length > 0) matches = matches.filter(({ row }) => isInLocality(row, prefix, towns));
-  }
-  for (const suffix of parts.slice(addressIndex + 1)) {
-    const places = findPlacesNamed(suffix);
-    matches = matches.filter(({ row }) => isInLocality(row, suffix, places));
-  }
-  return matches;
+  const near = localities[0]?.places[0] ?? options.near;
+  return search(parts[addressIndex]!, { ...options, near }).filter(({ row }) =>
+    localities.every(({ name, places }) => isInLocality(row, name, places)),
+  );
 }
+
+const isTown = ({ kind }: Place) => kind === 'town' || kind === 'village';
 
 function splitAddress(text: string): string[] {
   return normalizeAddress(text)
     .replace(TRAILING_COUNTRY, '')
-    .replace(POSTCODE_BEFORE_TOWN, ',')
     .split(PART_SEPARATOR)
     .filter(part => wordsOf(part).length > 0);
 }
 
-/** Whether `name` is the address's municipality, or one of the `places` with that name is near. */
+/** Whether `name` is the address's municipality or post town, or one of `places` is near it. */
 function isInLocality(address: Place, name: string, places: Place[]): boolean {
+  const ownWords = wordsOf(`${address.municipality} ${address.keywords ?? ''}`);
   return (
-    wordsOf(name).join() === wordsOf(address.municipality).join() ||
+    wordsOf(name).every(word => ownWords.includes(word)) ||
     places.some(place => distanceM(place, address) <= DISTRICT_RADIUS_M)
   );
 }

@@ -1,78 +1,92 @@
+import { distanceM, type Point } from '@domain/shared/geometry';
+import { listHouseNumbers, type AddressTable, type Street } from '../places/addressTable';
 import type { Place } from '../places/place';
 import { COST } from './costs';
 import { houseCost, houseReadings } from './houseNumbers';
-import { createRanking, type Match } from './ranking';
-import { createSearch, DEFAULT_LIMIT, searchedWords, type Search } from './search';
-import { listStreetAliases } from './streetAliases';
-import { withPlainEnding } from './streetEndings';
+import { isPostcode } from './postcodes';
+import { byRank, getRankingWeight, Ranking, type Match } from './ranking';
+import {
+  createIndexSearch,
+  DEFAULT_LIMIT,
+  resolveRows,
+  searchedWords,
+  type Search,
+} from './search';
+import type { SearchIndex } from './searchIndex';
+import { listPlainEndingReadings } from './streetEndings';
 import { wordsOf } from './words';
 
 /** Many towns have a Storgata, and the nearest may lack the number. */
-const STREETS_TRIED = 40;
+const MAX_STREET_COUNT = 40;
 /** More than any address needs. It keeps a text full of numbers from taking long. */
-const MOST_READINGS = 3;
-
+const MAX_READING_COUNT = 3;
 /** A cost too small to matter, except that it puts 10A before 10B. */
-const NEXT_HOUSE = 1e-6;
-
-type Numbered = Place & { numbers: string };
+const NEXT_HOUSE_COST = 1e-6;
 
 /**
- * Finds named places, streets and the houses on them. Only streets are indexed, so the index grows
- * with their number and not with that of the addresses.
+ * Finds streets and the houses on them. Only streets are indexed, so `streetIndex` grows with their
+ * number and not with that of the addresses.
  */
-export function createAddressSearch<Street extends Numbered>(
-  streets: readonly Street[],
-  named: readonly Place[],
-  addressOn: (street: Street, position: number) => Place,
-): Search<Place> {
-  const searchNamed = createSearch(named);
-  const searchStreets = createStreetSearch(streets);
+export function createAddressSearch(streetIndex: SearchIndex, table: AddressTable): Search<Place> {
+  const searchStreets = resolveRows(createStreetSearch(streetIndex), row => table.getStreet(row));
 
-  return (text, { near, limit = DEFAULT_LIMIT } = {}) => {
+  return (text, options = {}) => {
     if (searchedWords(text).length === 0) return [];
-    const ranking = createRanking<Place>(limit, near);
-    for (const search of [searchNamed, searchStreets]) {
-      for (const { row, cost, type } of search(text, { near, limit }))
-        ranking.offer(row, cost, type);
-    }
-
-    for (const reading of houseReadings(text).slice(0, MOST_READINGS)) {
-      for (const { row, cost, type } of searchStreets(reading.street, {
-        near,
-        limit: STREETS_TRIED,
-      })) {
-        const costs = row.numbers.split(' ').map(number => houseCost(reading.number, number));
-        costs.forEach((extra, position) => {
-          if (extra === Infinity) return;
-          const inOrder = (position - costs.indexOf(extra)) * NEXT_HOUSE;
-          ranking.offer(
-            addressOn(row, position),
-            cost + extra + inOrder,
-            extra === COST.exact ? type : 'partial',
-          );
-        });
-        if (Math.min(...costs) > COST.otherEntrance)
-          ranking.offer(row, cost + COST.noSuchHouse, 'street');
-      }
-    }
-    return ranking.best;
+    const houses = houseReadings(text)
+      .slice(0, MAX_READING_COUNT)
+      .flatMap(({ street, number }) =>
+        searchStreets(street, { ...options, limit: MAX_STREET_COUNT }).flatMap(match =>
+          matchHouses(table, match, number, options.near),
+        ),
+      );
+    const matches = [...searchStreets(text, options), ...houses];
+    return matches.sort(byRank).slice(0, options.limit ?? DEFAULT_LIMIT);
   };
 }
 
-/** A street may be among the matches more than once, and they are in no order. */
-function createStreetSearch<Street extends Place>(streets: readonly Street[]): Search<Street> {
-  const search = createSearch(
-    streets.map(street => ({ ...street, aliases: listStreetAliases(street.name) })),
-  );
+/** The houses on a matched street that `typedNumber` may mean, and the street if none has it. */
+function matchHouses(
+  table: AddressTable,
+  street: Match<Street>,
+  typedNumber: string,
+  near: Point | undefined,
+): Match<Place>[] {
+  // "5003 Bergen" is not a house on Bergensgata.
+  if (isPostcode(typedNumber) && street.type !== 'exact' && street.cost < COST.typo) return [];
+
+  const numbers = listHouseNumbers(street.row);
+  const costs = numbers.map(number => houseCost(typedNumber, number));
+  const matches = costs.flatMap((cost, index): Match<Place>[] => {
+    if (cost === Infinity) return [];
+    const row = table.getAddress(street.row, index, numbers[index]!);
+    return [
+      {
+        ...street,
+        row,
+        cost: street.cost + cost + (index - costs.indexOf(cost)) * NEXT_HOUSE_COST,
+        weight: getRankingWeight(row.size, near ? distanceM(row, near) : 0),
+        type: cost <= COST.inRange ? street.type : 'partial',
+      },
+    ];
+  });
+  if (costs.some(cost => cost <= COST.otherEntrance)) return matches;
+  return [...matches, { ...street, cost: street.cost + COST.noSuchHouse, type: 'street' }];
+}
+
+function createStreetSearch(streetIndex: SearchIndex): Search<number> {
+  const search = createIndexSearch(streetIndex);
 
   return (text, options) => {
-    const respelled = withPlainEnding(wordsOf(text))
-      .slice(0, MOST_READINGS)
-      .flatMap(words => search(words.join(' '), options))
-      // Ending and name must both fit, or "Kirkeveien" would bring every street on "Kirke".
-      .filter(({ cost }) => cost < COST.typo)
-      .map(({ cost, ...match }): Match<Street> => ({ ...match, cost: cost + COST.respelled }));
-    return [...search(text, options), ...respelled];
+    const streetOptions = { ...options, prefersNearby: true };
+    const ranking = new Ranking<number>(options?.limit ?? DEFAULT_LIMIT);
+    for (const match of search(text, streetOptions)) ranking.offer(match);
+
+    for (const words of listPlainEndingReadings(wordsOf(text)).slice(0, MAX_READING_COUNT)) {
+      // With typos, "Kirkeveien" would match every street whose stem resembles "Kirke".
+      for (const match of search(words.join(' '), { ...streetOptions, tolerance: 'prefix' })) {
+        ranking.offer({ ...match, cost: match.cost + COST.respelled });
+      }
+    }
+    return ranking.best;
   };
 }

@@ -17,6 +17,12 @@ export const COST = {
   halfTyped: 4,
   /** The name has more words than were typed. */
   wordsLeft: 4,
+  /** A street far from the rider, in a town that the text does not name. */
+  distant: 4,
+  /** A postcode that the place is not known to have. */
+  otherPostcode: 1,
+  /** "14" for house 12-16. */
+  inRange: 1,
   /** "10" or "10C" for house 10A. */
   otherEntrance: 3,
   /** "2" for house 22. */

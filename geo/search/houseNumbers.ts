@@ -9,6 +9,9 @@ const DETACHED_LETTER = /(?<=\d)(?:-|,? (?:oppg|inng)(?:ang)?[. ]+)(\p{L})(?!\p{
 const INSIDE_THE_HOUSE =
   /\b([hulk]\d{4}|\d+\.? ?(etg|etasje)|(leil|leilighet|oppg|oppgang|inngang)\.? (\d+|\p{L})|nr)\b\.?/giu;
 
+const DASHES = /[\u2010-\u2015\u2212]/g;
+const RANGE = /^(\d+)\D?-(\d+)\D?$/;
+
 /** One way to read typed text as a street and a house on it. */
 export interface HouseReading {
   street: string;
@@ -20,8 +23,14 @@ export function normalizeAddress(text: string): string {
   return text
     .normalize()
     .replace(/\s+/g, ' ')
+    .replace(DASHES, '-')
     .replace(DETACHED_LETTER, '$1')
     .replace(INSIDE_THE_HOUSE, ' ');
+}
+
+/** The form in which house numbers are stored and compared: "10B", "12-16". */
+export function normalizeHouseNumber(text: string): string {
+  return text.replace(/\s/g, '').replace(DASHES, '-').toUpperCase();
 }
 
 /** A street can have a number in its name, as 7. juni-plassen has, so each number is tried. */
@@ -33,7 +42,7 @@ export function houseReadings(typed: string): HouseReading[] {
       : [whole]
     ).map(number => ({
       street: `${text.slice(0, index)} ${text.slice(index + number.length)}`,
-      number: number.replaceAll(' ', '').toUpperCase(),
+      number: normalizeHouseNumber(number),
     })),
   );
 }
@@ -41,6 +50,16 @@ export function houseReadings(typed: string): HouseReading[] {
 /** What it costs to take the typed number for this house. Infinity when it cannot be meant. */
 export function houseCost(typed: string, number: string): number {
   if (number === typed) return COST.exact;
+  if (isInRange(Number(typed), number)) return COST.inRange;
   if (parseInt(number) === parseInt(typed)) return COST.otherEntrance;
   return number.startsWith(typed) ? COST.halfTypedNumber : Infinity;
+}
+
+/** "12-16" is one side of the street and lacks 13, while "12-15" is both sides. */
+function isInRange(typed: number, number: string): boolean {
+  const range = RANGE.exec(number);
+  if (!range) return false;
+  const [first, last] = [Number(range[1]), Number(range[2])];
+  const step = (last - first) % 2 === 0 ? 2 : 1;
+  return typed >= first && typed <= last && (typed - first) % step === 0;
 }

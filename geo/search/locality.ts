@@ -3,7 +3,7 @@ import { DISTANT_PLACE_M, type PlaceKind } from '@domain/shared/places';
 import type { Place } from '../places/place';
 import type { SearchOptions } from '../types';
 import { searchedWords, type Search } from './search';
-import { withPlainEnding } from './streetEndings';
+import { isStreetEnding } from './streetEndings';
 
 const LOCALITY_KINDS: PlaceKind[] = ['town', 'village', 'district'];
 /** As in "Mo i Rana". */
@@ -22,7 +22,10 @@ export function findLocality(
   for (let end = words.length; end > 0; end--) {
     if (continuesAsAddress(words[end])) continue;
     for (let start = Math.max(end - MAX_NAME_WORD_COUNT, 0); start < end; start++) {
-      const candidates = search(words.slice(start, end).join(' '), options)
+      const candidates = search(words.slice(start, end).join(' '), {
+        ...options,
+        tolerance: 'word',
+      })
         .filter(({ row, type }) => type === 'exact' && LOCALITY_KINDS.includes(row.kind))
         .map(({ row }) => row);
       const outer = locality;
@@ -38,9 +41,7 @@ export function findLocality(
 
 /** "Hamar" is no town in "Hamar gate 4" or "Hamar 4", but it is before a postcode. */
 function continuesAsAddress(nextWord: string | undefined): boolean {
-  if (nextWord === undefined) return false;
-  const isEnding = withPlainEnding([nextWord]).some(parts => parts.length === 1);
-  return isEnding || /^(gate|vei|plass|alle|torg|\d{1,3})$/.test(nextWord);
+  return nextWord !== undefined && (isStreetEnding(nextWord) || /^\d{1,3}$/.test(nextWord));
 }
 
 function isPartOf(inner: Place, outer: Place): boolean {

@@ -19,10 +19,15 @@ export function mergeMatches(
     match.cost < COST.halfTyped ? { ...match, cost: match.cost + 0.5 } : match,
   );
   const all = [...bundled, ...yielding].sort(byRank);
-  return all
-    .filter(({ cost }) => cost < all[0]!.cost + COST.typo - COST.alias)
-    .filter(({ row }, at) => !all.slice(0, at).some(earlier => isDuplicate(earlier.row, row)))
-    .slice(0, limit);
+  const maxCost = all[0]!.cost + COST.typo - COST.alias;
+  return removeDuplicates(all.filter(({ cost }) => cost < maxCost)).slice(0, limit);
+}
+
+/** Keeps the first match of each place. */
+export function removeDuplicates(matches: Match<Place>[]): Match<Place>[] {
+  return matches.filter(
+    ({ row }, index) => matches.findIndex(other => isDuplicate(other.row, row)) === index,
+  );
 }
 
 function isDuplicate(a: Place, b: Place): boolean {

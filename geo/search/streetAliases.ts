@@ -1,4 +1,4 @@
-import { withPlainEnding } from './streetEndings';
+import { splitMappedEnding } from './streetEndings';
 import { wordsOf } from './words';
 
 /** The spellings of each regnal number, without the genitive s. */
@@ -14,17 +14,20 @@ const REGNAL_NUMBERS = [
 /** "IVs", "VII's" or "5.s" between a monarch's name and the street ending. */
 const REGNAL_GENITIVE = /(?<=\p{L} )([IV]+|\d)[.'’]?s(?= )/u;
 
+/** Words of a street's name with their abbreviations. Either may be mapped, and either typed. */
+// prettier-ignore
+const ABBREVIATIONS: [full: string, short: string][] = [
+  ['sankt', 'st'], ['doktor', 'dr'], ['professor', 'prof'], ['kaptein', 'kapt'], ['gamle', 'gml'],
+  ['nordre', 'ndr'], ['søndre', 'sdr'], ['christian', 'chr'], ['thorvald', 'thv'], ['waldemar', 'wdm'],
+];
+
 /** Other spellings of a street's name. `name` itself is not among them. */
 export function listStreetAliases(name: string): string[] {
   const spellings = listRegnalSpellings(name)
-    .flatMap(spelling => [
-      spelling,
-      spelling.replace(/^St\.? /, 'Sankt '),
-      spelling.replace(/^Sankt /, 'St '),
-      spelling.replace(/aa/gi, 'å'),
-    ])
+    .flatMap(spelling => [spelling, spelling.replace(/aa/gi, 'å')])
     .map(wordsOf)
-    .flatMap(words => [words, normalizeEnding(words)]);
+    .flatMap(words => [words, words.map(swapAbbreviation)])
+    .flatMap(words => [words, ...listEndingSpellings(words)]);
   const aliases = new Set(spellings.map(words => words.join(' ')));
   aliases.delete(wordsOf(name).join(' '));
   return [...aliases];
@@ -36,7 +39,19 @@ function listRegnalSpellings(name: string): string[] {
   return spellings?.map(spelling => name.replace(REGNAL_GENITIVE, `${spelling}s`)) ?? [name];
 }
 
-function normalizeEnding(words: string[]): string[] {
-  const [ending = words.slice(-1)] = withPlainEnding(words.slice(-1));
-  return [...words.slice(0, -1), ...ending];
+function swapAbbreviation(word: string): string {
+  const pair = ABBREVIATIONS.find(forms => forms.includes(word));
+  return pair?.find(form => form !== word) ?? word;
+}
+
+/** "Nord-Åsvegen" gives "nord ås vei" and "nordås vei". */
+function listEndingSpellings(words: string[]): string[][] {
+  const parts = splitMappedEnding(words.at(-1) ?? '');
+  if (!parts) return [];
+  const stems = [...words.slice(0, -1), parts.stem].filter(Boolean);
+  if (stems.length === 0) return [];
+  return [
+    [...stems, parts.ending],
+    [stems.join(''), parts.ending],
+  ];
 }

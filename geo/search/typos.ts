@@ -1,6 +1,11 @@
 import Fuse from 'fuse.js';
+import { packByKey } from './packedLists';
 
 const SHORTLIST = 24;
+const LETTER_COUNT = 31;
+const PAIR_COUNT = LETTER_COUNT ** 2;
+/** Longer words are indexed as this long. */
+const MAX_LENGTH = 32;
 
 export interface Likeness {
   maxErrors: number;
@@ -14,12 +19,21 @@ export type TypoFinder = (typed: string, likeness: Likeness) => number[];
 /** fuse.js finds a pattern anywhere in a text. The marks tie it to the word's ends. */
 const marked = (word: string, whole = true) => `^${word}${whole ? '$' : ''}`;
 
-function letterPairs(text: string): Set<number> {
-  const pairs = new Set<number>();
-  for (let at = 1; at < text.length; at++) {
-    pairs.add((text.charCodeAt(at - 1) << 8) | text.charCodeAt(at));
+/** Numbers a to z, æ, ø and å from 1, and gives all digits one number. 0 is a word's end. */
+function getLetterNumber(word: string, index: number): number {
+  const code = word.charCodeAt(index);
+  return code >= 97 && code <= 122 ? code - 96 : 28 + 'æøå'.indexOf(word[index]!);
+}
+
+/** Visits each two neighbouring letters, as a number below `PAIR_COUNT`. */
+function forEachLetterPair(word: string, whole: boolean, visit: (pair: number) => void): void {
+  let previous = 0;
+  for (let index = 0; index < word.length; index++) {
+    const letter = getLetterNumber(word, index);
+    visit(previous * LETTER_COUNT + letter);
+    previous = letter;
   }
-  return pairs;
+  if (whole) visit(previous * LETTER_COUNT);
 }
 
 /**
@@ -27,32 +41,37 @@ function letterPairs(text: string): Set<number> {
  * letter pairs with the typed one.
  */
 export function createTypoFinder(words: readonly string[]): TypoFinder {
-  const wordsWithPair = new Map<number, number[]>();
-  words.forEach((word, position) => {
-    for (const pair of letterPairs(marked(word))) {
-      const holders = wordsWithPair.get(pair);
-      if (holders) holders.push(position);
-      else wordsWithPair.set(pair, [position]);
-    }
-  });
+  const getKey = (pair: number, length: number) =>
+    pair * (MAX_LENGTH + 1) + Math.min(length, MAX_LENGTH);
+  // Keyed by length too, so that the words of a range of lengths are contiguous.
+  const postings = packByKey(PAIR_COUNT * (MAX_LENGTH + 1), visit =>
+    words.forEach((word, index) =>
+      forEachLetterPair(word, true, pair => visit(getKey(pair, word.length), index)),
+    ),
+  );
 
-  function shortlist(typed: string, { maxErrors, whole }: Likeness): number[] {
-    const pairs = letterPairs(marked(typed, whole));
-    const needed = Math.max(1, pairs.size - 2 * maxErrors); // An error spoils at most two pairs.
-    const shared = new Uint8Array(words.length);
+  function listCandidates(typed: string, { maxErrors, whole }: Likeness): number[] {
+    const pairs = new Set<number>();
+    forEachLetterPair(typed, whole, pair => pairs.add(pair));
+    // An error changes at most two pairs.
+    const minSharedCount = Math.max(1, pairs.size - 2 * maxErrors);
+    const maxLength = whole ? typed.length + maxErrors : MAX_LENGTH;
+    const sharedCounts = new Uint8Array(words.length);
     const candidates: number[] = [];
     for (const pair of pairs) {
-      for (const position of wordsWithPair.get(pair) ?? []) {
-        if (++shared[position]! !== needed) continue;
-        const extra = words[position]!.length - typed.length;
-        if (extra >= -maxErrors && (!whole || extra <= maxErrors)) candidates.push(position);
+      const start = postings[getKey(pair, typed.length - maxErrors)]!;
+      const end = postings[getKey(pair, maxLength) + 1]!;
+      for (let index = start, previous = -1; index < end; index++) {
+        const word = postings[index]!;
+        if (word !== previous && ++sharedCounts[word]! === minSharedCount) candidates.push(word);
+        previous = word;
       }
     }
-    return candidates.sort((a, b) => shared[b]! - shared[a]!).slice(0, SHORTLIST);
+    return candidates.sort((a, b) => sharedCounts[b]! - sharedCounts[a]!).slice(0, SHORTLIST);
   }
 
   return (typed, likeness) => {
-    const positions = shortlist(typed, likeness);
+    const positions = listCandidates(typed, likeness);
     const pattern = marked(typed, likeness.whole);
     const fuse = new Fuse(
       positions.map(position => marked(words[position]!)),

@@ -1,12 +1,17 @@
 import { lazy } from '../lazy';
 import { COST } from './costs';
+import { getListCount } from './packedLists';
+import type { SearchIndex } from './searchIndex';
 import { createTypoFinder, swapsOf } from './typos';
-import { spellingsOf } from './words';
 
-/** The fewest letters in which each kind of slip is looked for. Shorter words are too alike. */
+/** The fewest letters in which each kind of typo is looked for. Shorter words are too alike. */
 const MIN_LETTERS = { halfTypedTypo: 5, twoTypos: 8 };
 /** fuse.js cuts a pattern above 32 characters into parts, and lets any part match. */
 const MAX_LETTERS = 30;
+const TYPO_CACHE_SIZE = 32;
+
+/** What a typed word may match: only itself, also a word that it begins, or also with a typo. */
+export type Tolerance = 'word' | 'prefix' | 'typo';
 
 /** The words that a typed word may stand for. */
 export interface Meanings {
@@ -18,20 +23,17 @@ export interface Meanings {
 export interface Vocabulary {
   has(typed: string): boolean;
   hasStart(typed: string): boolean;
-  meaningsOf(typed: string, allowTypos: boolean): Meanings;
+  findMeanings(typed: string, tolerance: Tolerance): Meanings;
 }
 
-/** A word's id is its position in `words`. */
-export function createVocabulary(words: readonly string[]): Vocabulary {
-  const entries = words
-    .flatMap((word, id) => spellingsOf(word).map(spelling => ({ spelling, id })))
-    .sort((a, b) => (a.spelling < b.spelling ? -1 : Number(a.spelling > b.spelling)));
-  const spellings = entries.map(entry => entry.spelling);
-  const wordIds = entries.map(entry => entry.id);
-  const typoFinder = lazy(() => createTypoFinder(spellings));
+export function createVocabulary({ spellings, arrays }: SearchIndex): Vocabulary {
+  const wordCount = getListCount(arrays.namePostings);
+  const getTypoFinder = lazy(() => createTypoFinder(spellings));
+  /** One address is read in several ways, which share most of their words. */
+  const typoCache = new Map<string, Meanings>();
 
-  /** Where the spellings that start with the text begin. */
-  function positionOf(text: string): number {
+  /** The index of the first spelling that does not sort before `text`. */
+  function findLowerBound(text: string): number {
     let low = 0;
     let high = spellings.length;
     while (low < high) {
@@ -42,45 +44,59 @@ export function createVocabulary(words: readonly string[]): Vocabulary {
     return low;
   }
 
-  function meaningsOf(typed: string, allowTypos: boolean): Meanings {
-    const ids: number[] = [];
-    const costs = new Uint8Array(words.length).fill(COST.none);
+  function addMeaning({ ids, costs }: Meanings, spelling: number, cost: number): void {
+    const id = arrays.spellingWords[spelling]!;
+    if (costs[id] === COST.none) ids.push(id);
+    costs[id] = Math.min(costs[id]!, cost);
+  }
 
-    function offer(position: number, cost: number) {
-      const id = wordIds[position]!;
-      if (costs[id] === COST.none) ids.push(id);
-      costs[id] = Math.min(costs[id]!, cost);
+  function findLiteralMeanings(typed: string, allowPrefix: boolean): Meanings {
+    const meanings: Meanings = { ids: [], costs: new Uint8Array(wordCount).fill(COST.none) };
+    let index = findLowerBound(typed);
+    for (; spellings[index] === typed; index++) {
+      addMeaning(meanings, index, arrays.isRespelling[index] ? COST.respelled : COST.exact);
     }
-    function offerTypos(maxErrors: number, whole: boolean, cost: number) {
-      for (const position of typoFinder()(typed, { maxErrors, whole })) offer(position, cost);
+    const end = allowPrefix ? findLowerBound(`${typed}\uffff`) : index;
+    for (; index < end; index++) addMeaning(meanings, index, COST.halfTyped);
+    return meanings;
+  }
+
+  function findMeaningsWithTypos(typed: string): Meanings {
+    const meanings = findLiteralMeanings(typed, true);
+    function addTypos(maxErrors: number, whole: boolean, cost: number): void {
+      for (const index of getTypoFinder()(typed, { maxErrors, whole }))
+        addMeaning(meanings, index, cost);
     }
 
-    for (let at = positionOf(typed); spellings[at]?.startsWith(typed); at++) {
-      if (spellings[at] !== typed) offer(at, COST.halfTyped);
-      else offer(at, words[wordIds[at]!] === typed ? COST.exact : COST.respelled);
-    }
-
-    const { length } = typed;
-    // A wrong digit is another house, and no slip to forgive.
-    if (!allowTypos || length > MAX_LETTERS || /\d/.test(typed)) {
-      return { ids, costs };
-    }
-    const mayBeHalfTyped = length >= MIN_LETTERS.halfTypedTypo && ids.length === 0;
+    const mayBeHalfTyped = typed.length >= MIN_LETTERS.halfTypedTypo && meanings.ids.length === 0;
     for (const swapped of swapsOf(typed)) {
-      for (let at = positionOf(swapped); spellings[at]?.startsWith(swapped); at++) {
-        if (spellings[at] === swapped) offer(at, COST.typo);
-        else if (mayBeHalfTyped) offer(at, COST.typo + COST.halfTyped);
+      for (let index = findLowerBound(swapped); spellings[index]?.startsWith(swapped); index++) {
+        if (spellings[index] === swapped) addMeaning(meanings, index, COST.typo);
+        else if (mayBeHalfTyped) addMeaning(meanings, index, COST.typo + COST.halfTyped);
+        else break;
       }
     }
-    offerTypos(1, true, COST.typo);
-    if (mayBeHalfTyped) offerTypos(1, false, COST.typo + COST.halfTyped);
-    if (length >= MIN_LETTERS.twoTypos && ids.length === 0) offerTypos(2, true, COST.twoTypos);
-    return { ids, costs };
+    addTypos(1, true, COST.typo);
+    if (mayBeHalfTyped) addTypos(1, false, COST.typo + COST.halfTyped);
+    if (typed.length >= MIN_LETTERS.twoTypos && meanings.ids.length === 0) {
+      addTypos(2, true, COST.twoTypos);
+    }
+    return meanings;
+  }
+
+  function findMeanings(typed: string, tolerance: Tolerance): Meanings {
+    // A wrong digit is another house, not a typo.
+    if (tolerance !== 'typo' || typed.length > MAX_LETTERS || /\d/.test(typed)) {
+      return findLiteralMeanings(typed, tolerance !== 'word');
+    }
+    if (typoCache.size > TYPO_CACHE_SIZE) typoCache.clear();
+    if (!typoCache.has(typed)) typoCache.set(typed, findMeaningsWithTypos(typed));
+    return typoCache.get(typed)!;
   }
 
   return {
-    has: typed => spellings[positionOf(typed)] === typed,
-    hasStart: typed => spellings[positionOf(typed)]?.startsWith(typed) ?? false,
-    meaningsOf,
+    has: typed => spellings[findLowerBound(typed)] === typed,
+    hasStart: typed => spellings[findLowerBound(typed)]?.startsWith(typed) ?? false,
+    findMeanings,
   };
 }

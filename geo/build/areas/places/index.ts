@@ -1,12 +1,11 @@
 import { distanceM, type Point } from '@domain/shared/geometry';
-import type { HouseArrays, Street } from '@geo/places/local';
+import { addTo } from '@geo/groups';
+import { writeLocalPlaces } from '@geo/places/local';
 import type { Place } from '@geo/places/place';
-import { wordsOf } from '@geo/search/words';
-import { areaFiles } from '@geo/storage/areaFiles';
-import { writeArrays } from '@geo/storage/arrayFiles';
-import { writeJson } from '@geo/storage/jsonFiles';
-import { addTo } from '../groups';
-import { municipalityFinder } from './municipalities';
+import { packHouses } from './houses';
+import { interpolateHouses } from './interpolation';
+import { createLocalityFinder } from './municipalities';
+import { getNameKey } from './names';
 import { listStreets } from './streets';
 import type { NamedPlace, PlaceSurvey } from './survey';
 
@@ -27,40 +26,37 @@ interface Surroundings {
 }
 
 export interface AreaPlaces {
-  streets: Street[];
-  houses: HouseArrays;
+  /** Largest first. */
   named: (NamedPlace & Place)[];
+  addressCount: number;
+  streetCount: number;
 }
 
 /** Writes the search data of `survey` to the server's part of the pack. */
 export function buildAreaPlaces(
   survey: PlaceSurvey,
-  surroundings: Surroundings,
-  packDir: string,
-): Pick<AreaPlaces, 'named'> & { addressCount: number; streetCount: number } {
-  const { streets, houses, named } = listPlaces(survey, surroundings);
-  const { dir } = areaFiles(packDir);
-  writeArrays(`${dir}/houses`, houses);
-  writeJson(`${dir}/streets.json`, streets);
-  writeJson(`${dir}/named.json`, named);
-  return { named, addressCount: houses.lats.length, streetCount: streets.length };
-}
-
-export function listPlaces(
-  { addresses, places }: PlaceSurvey,
   { bundled, isServed, isNavigable }: Surroundings,
+  packDir: string,
 ): AreaPlaces {
-  const municipalityOf = municipalityFinder(addresses, bundled);
-  const usable = places.filter(
+  interpolateHouses(survey);
+  const findLocality = createLocalityFinder(survey, bundled);
+  const streets = listStreets(survey, findLocality, isServed);
+  const houses = packHouses(streets, survey.nodes);
+
+  const usable = survey.places.filter(
     place => isServed(place) && (place.kind !== 'harbour' || isNavigable(place)),
   );
-  return {
-    ...listStreets(addresses, municipalityOf, isServed),
-    named: withoutRepeats(usable, bundled).map(place => ({
+  const named = withoutRepeats(usable, bundled).map(place => {
+    const { municipality, keywords } = findLocality(place);
+    return {
       ...place,
-      municipality: municipalityOf(place),
-    })),
-  };
+      municipality,
+      keywords: [...new Set([place.keywords, ...keywords])].join(' ').trim(),
+    };
+  });
+
+  writeLocalPlaces(packDir, { streets: streets.map(({ street }) => street), houses, named });
+  return { named, addressCount: houses.lats.length, streetCount: streets.length };
 }
 
 /** A quay or station is named after a district or sight nearby, but is a place of its own. */
@@ -70,21 +66,20 @@ function getCategory(kind: Place['kind']): string {
 
 /** One place is often mapped both as a point and as a building, and may be bundled as well. */
 function withoutRepeats(places: NamedPlace[], bundled: Place[]): NamedPlace[] {
-  const keyOf = (name: string) => wordsOf(name).join('');
   const known = new Map<string, Omit<Place, 'municipality'>[]>();
   for (const place of bundled) {
     const names = [place.name, place.name.replace(/ stasjon$/, ''), ...(place.aliases ?? [])];
-    for (const name of names) addTo(known, keyOf(name), place);
+    for (const name of names) addTo(known, getNameKey(name), place);
   }
 
   return [...places]
     .sort((a, b) => b.size - a.size)
     .filter(place => {
       const isRepeat = [place.name, ...(place.aliases ?? [])]
-        .flatMap(name => known.get(keyOf(name)) ?? [])
+        .flatMap(name => known.get(getNameKey(name)) ?? [])
         .filter(other => getCategory(other.kind) === getCategory(place.kind))
         .some(other => distanceM(other, place) < (SAME_PLACE_M[place.kind] ?? USUALLY_SAME_M));
-      if (!isRepeat) addTo(known, keyOf(place.name), place);
+      if (!isRepeat) addTo(known, getNameKey(place.name), place);
       return !isRepeat;
     });
 }

@@ -1,79 +1,115 @@
 import { distanceM, type Point } from '@domain/shared/geometry';
+import { addTo } from '@geo/groups';
 import { boundsOf } from '@geo/mapPack';
-import type { HouseArrays, Street } from '@geo/places/local';
-import { indexPoints } from '@geo/places/pointIndex';
-import { wordsOf } from '@geo/search/words';
-import { addTo } from '../groups';
-import type { MunicipalityFinder } from './municipalities';
-import type { Address } from './survey';
+import type { Street } from '@geo/places/addressTable';
+import type { NodeTable } from '../nodes';
+import type { Locality, LocalityFinder } from './municipalities';
+import { getNameKey } from './names';
+import type { House, PlaceSurvey, StreetWay } from './survey';
 
 /** A longer street is asked for more often. */
-const SIZE = { street: 300, perHouse: 5, most: 1000 };
+const SIZE = { street: 300, perHouse: 5, max: 1000 };
 
-interface Streets {
-  streets: Street[];
-  houses: HouseArrays;
+/** The houses and ways with one street name in one municipality. */
+interface StreetGroup {
+  name: string;
+  municipality: string;
+  keywords: Set<string | undefined>;
+  houses: House[];
+  ways: StreetWay[];
 }
 
-/** One place for each street name in a municipality, with each of its house numbers once. */
+export interface SurveyedStreet {
+  street: Street;
+  /** In the order of `street.numbers`. */
+  houses: House[];
+  ways: StreetWay[];
+}
+
+/** One street for each name in a municipality, with each of its house numbers once. */
 export function listStreets(
-  addresses: Address[],
-  municipalityOf: MunicipalityFinder,
+  survey: PlaceSurvey,
+  findLocality: LocalityFinder,
   isServed: (point: Point) => boolean,
-): Streets {
-  const groups = new Map<string, Address[]>();
-  for (const address of addresses) {
-    addTo(groups, `${wordsOf(address.street).join('')} ${municipalityOf(address)}`, address);
+): SurveyedStreet[] {
+  const spellingsByKey = new Map<string, string[]>();
+  for (const name of new Set([...survey.housesByStreet.keys(), ...survey.waysByStreet.keys()])) {
+    addTo(spellingsByKey, getNameKey(name), name);
   }
 
-  const streets: Street[] = [];
-  const allHouses: Address[] = [];
-  for (const group of groups.values()) {
-    const middle = middleOf(group);
-    if (!isServed(middle)) continue;
-    const houses = housesIn(group);
-    streets.push({
-      name: (houses[0] ?? middle).street,
-      kind: 'street',
-      municipality: municipalityOf(middle),
-      keywords: postalWords(houses),
-      lat: middle.lat,
-      lng: middle.lng,
-      size: Math.min(SIZE.street + SIZE.perHouse * houses.length, SIZE.most),
-      firstHouse: allHouses.length,
-      numbers: houses.map(house => house.number).join(' '),
-    });
-    allHouses.push(...houses);
+  const streets: SurveyedStreet[] = [];
+  let houseCount = 0;
+  for (const spellings of spellingsByKey.values()) {
+    for (const group of groupByMunicipality(spellings, survey, findLocality)) {
+      const { name, municipality, ways } = group;
+      const { lat, lng } = findMiddle(group, survey.nodes);
+      if (!isServed({ lat, lng })) continue;
+      const houses = sortDistinctHouses(group.houses);
+      const aliases = [...new Set(ways.flatMap(way => way.aliases ?? []))];
+      const street: Street = {
+        name,
+        aliases: aliases.length > 0 ? aliases : undefined,
+        kind: 'street',
+        municipality,
+        keywords: [...group.keywords].filter(Boolean).sort().join(' '),
+        lat,
+        lng,
+        size: Math.min(SIZE.street + SIZE.perHouse * houses.length, SIZE.max),
+        firstHouse: houseCount,
+        numbers: houses.map(house => house.number).join(' '),
+      };
+      streets.push({ street, houses, ways });
+      houseCount += houses.length;
+    }
   }
-
-  const houses = {
-    lats: Float64Array.from(allHouses, house => house.lat),
-    lngs: Float64Array.from(allHouses, house => house.lng),
-    index: indexPoints(allHouses),
-  };
-  return { streets, houses };
+  return streets;
 }
+
+function groupByMunicipality(
+  spellings: string[],
+  { housesByStreet, waysByStreet, nodes }: PlaceSurvey,
+  findLocality: LocalityFinder,
+): Iterable<StreetGroup> {
+  const groups = new Map<string, StreetGroup>();
+  function getGroup(name: string, { municipality, keywords }: Locality): StreetGroup {
+    if (!groups.has(municipality)) {
+      groups.set(municipality, { name, municipality, keywords: new Set(), houses: [], ways: [] });
+    }
+    const group = groups.get(municipality)!;
+    for (const keyword of keywords) group.keywords.add(keyword);
+    return group;
+  }
+
+  for (const name of spellings) {
+    for (const house of housesByStreet.get(name) ?? []) {
+      const { postcode, postTown } = house.postalArea;
+      const group = getGroup(name, findLocality(house, postTown));
+      group.houses.push(house);
+      group.keywords.add(postcode).add(postTown);
+    }
+    for (const way of waysByStreet.get(name) ?? []) {
+      getGroup(name, findLocality(getMidpoint(way, nodes))).ways.push(way);
+    }
+  }
+  return groups.values();
+}
+
+const getMidpoint = ({ run }: StreetWay, nodes: NodeTable) => nodes.point(run[run.length >> 1]!);
 
 /** Shops and buildings repeat an address, and the first one counts. */
-function housesIn(group: Address[]): Address[] {
-  const byNumber = new Map([...group].reverse().map(address => [address.number, address]));
-  byNumber.delete(undefined);
+function sortDistinctHouses(houses: House[]): House[] {
+  const byNumber = new Map([...houses].reverse().map(house => [house.number, house]));
   return [...byNumber.values()].sort(
-    (a, b) => parseInt(a.number!) - parseInt(b.number!) || (a.number! < b.number! ? -1 : 1),
+    (a, b) => parseInt(a.number) - parseInt(b.number) || (a.number < b.number ? -1 : 1),
   );
 }
 
 /** On the street itself where that is mapped, since the middle of a crescent is not. */
-function middleOf(group: Address[]): Address {
-  const [west, south, east, north] = boundsOf(group);
+function findMiddle({ houses, ways }: StreetGroup, nodes: NodeTable): Point {
+  const onStreet = ways.map(way => getMidpoint(way, nodes));
+  const [west, south, east, north] = boundsOf([...houses, ...onStreet]);
   const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  const onStreet = group.filter(address => !address.number);
-  return (onStreet.length > 0 ? onStreet : group).reduce((best, address) =>
-    distanceM(address, centre) < distanceM(best, centre) ? address : best,
+  return (onStreet.length > 0 ? onStreet : houses).reduce((nearest, point) =>
+    distanceM(point, centre) < distanceM(nearest, centre) ? point : nearest,
   );
-}
-
-function postalWords(houses: Address[]): string {
-  const words = houses.flatMap(({ postcode, postTown }) => [postcode, postTown]);
-  return [...new Set(words)].filter(Boolean).join(' ');
 }

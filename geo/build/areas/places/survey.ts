@@ -1,87 +1,112 @@
 import type { Point } from '@domain/shared/geometry';
-import { boundsOf } from '@geo/mapPack';
+import { addTo } from '@geo/groups';
 import type { Place } from '@geo/places/place';
-import { wordsOf } from '@geo/search/words';
-import type { Feature, Restriction } from '../features';
-import type { NodeTable } from '../nodes';
+import { normalizeHouseNumber } from '@geo/search/houseNumbers';
+import type { Boundary, Feature, Restriction } from '../features';
+import type { NodeTable, Run } from '../nodes';
 import type { Tags } from '../pbf';
-import { isSet, isUnderground } from '../roads/rules';
+import { isSet, isUnderground, streetRules } from '../roads/rules';
 import { roleOf, type Role } from './kinds';
+import { cleanName, listAlternativeNames } from './names';
 
-const LONGEST = { name: 80, houseNumber: 12 };
+const MAX_HOUSE_NUMBER_LENGTH = 12;
 const NO_STREET = /^(motorway|platform|proposed|construction|corridor|bus_stop)|_link$/;
 const METRO_KEYWORDS = 'T-bane T-banen T-banestasjon tbane metro subway';
-const ALIAS_KEYS = ['alt_name', 'short_name', 'official_name', 'loc_name', 'name:no', 'name:se'];
 
-export interface Address extends Point {
-  street: string;
-  /** Missing for a point that only shows where the street runs. */
-  number?: string;
+export interface PostalArea {
   postcode?: string;
   postTown?: string;
 }
 
+export interface House extends Point {
+  number: string;
+  postalArea: PostalArea;
+  /** Its index in the `NodeTable`, or -1 for a building. */
+  node: number;
+}
+
+export interface StreetWay {
+  run: Run;
+  /** Whether a car can stop on it. */
+  isAccess: boolean;
+  aliases: string[] | undefined;
+}
+
+/** A line between numbered houses, along which others lie unmapped. */
+export interface Interpolation {
+  run: Run;
+  /** The value of `addr:interpolation`. */
+  method: string;
+}
+
 export type NamedPlace = Omit<Place, 'municipality'> & Role;
 
-/** Gathers the extracts' addresses, street names and named places. */
+/** Gathers the extracts' addresses, streets, named places and municipalities. */
 export class PlaceSurvey {
-  readonly addresses: Address[] = [];
+  readonly housesByStreet = new Map<string, House[]>();
+  readonly waysByStreet = new Map<string, StreetWay[]>();
+  readonly interpolations: Interpolation[] = [];
   readonly places: NamedPlace[] = [];
+  readonly boundaries: Boundary[] = [];
+  /** Millions of houses share a few thousand of these. */
+  private readonly postalAreas = new Map<string, PostalArea>();
 
-  constructor(private readonly nodes: NodeTable) {}
+  constructor(readonly nodes: NodeTable) {}
 
   add(feature: Feature): void {
     if (feature.type === 'restriction') return;
+    if (feature.type === 'boundary') return void this.boundaries.push(feature);
     const { tags } = feature;
-    const street = tidy(tags['addr:street'] ?? tags['addr:place']);
-    if (street) this.addHouses(street, tags, this.middleOf(feature));
+    if (tags['addr:housenumber']) this.addHouses(feature, tags['addr:housenumber']);
 
-    const name = tidy(tags.name);
+    const runs = feature.type === 'node' ? [] : feature.runs;
+    const method = tags['addr:interpolation'];
+    if (method) this.interpolations.push(...runs.map(run => ({ run, method })));
+
+    const name = cleanName(tags.name);
     if (!name) return;
+    const aliases = listAlternativeNames(tags);
     const role = roleOf(tags);
-    if (role)
-      this.places.push({ name, ...getAlternativeNames(tags), ...role, ...this.middleOf(feature) });
-    if (feature.type !== 'node' && isStreet(tags)) {
-      const [run = []] = feature.runs;
-      this.addresses.push({ street: name, ...this.nodes.point(run[run.length >> 1]!) });
+    if (role) {
+      const nameEn = cleanName(tags['name:en']);
+      const keywords = tags.station === 'subway' ? METRO_KEYWORDS : undefined;
+      this.places.push({ name, nameEn, aliases, keywords, ...role, ...this.getCentre(feature) });
+    }
+    if (isStreet(tags)) {
+      const isAccess = streetRules(tags)?.canStop ?? false;
+      for (const run of runs) addTo(this.waysByStreet, name, { run, isAccess, aliases });
     }
   }
 
-  private addHouses(street: string, tags: Tags, { lat, lng }: Point): void {
-    const postcode = tags['addr:postcode'];
-    for (const written of tags['addr:housenumber']?.split(/[;,]/) ?? []) {
-      const number = written.replace(/\s/g, '').toUpperCase();
-      if (!/^\d/.test(number) || number.length > LONGEST.houseNumber) continue;
-      this.addresses.push({ street, number, postcode, postTown: tags['addr:city'], lat, lng });
+  private addHouses(feature: Exclude<Feature, Restriction>, numbers: string): void {
+    const { tags } = feature;
+    const street = cleanName(tags['addr:street'] ?? tags['addr:place']);
+    if (!street) return;
+    const { lat, lng } = this.getCentre(feature);
+    const node = feature.type === 'node' ? feature.node : -1;
+    const postalArea = this.getPostalArea(tags);
+    for (const number of numbers.split(/[;,]/).map(normalizeHouseNumber)) {
+      if (!/^\d/.test(number) || number.length > MAX_HOUSE_NUMBER_LENGTH) continue;
+      addTo(this.housesByStreet, street, { number, postalArea, node, lat, lng });
     }
   }
 
-  private middleOf(feature: Exclude<Feature, Restriction>): Point {
+  private getPostalArea({ 'addr:postcode': postcode, 'addr:city': city }: Tags): PostalArea {
+    const key = `${postcode} ${city}`;
+    if (!this.postalAreas.has(key))
+      this.postalAreas.set(key, { postcode, postTown: cleanName(city) });
+    return this.postalAreas.get(key)!;
+  }
+
+  private getCentre(feature: Exclude<Feature, Restriction>): Point {
     if (feature.type === 'node') return this.nodes.point(feature.node);
-    const [west, south, east, north] = boundsOf(feature.runs.flat().map(this.nodes.point));
-    const halfway = (low: number, high: number) => Number(((low + high) / 2).toFixed(7));
-    return { lat: halfway(south, north), lng: halfway(west, east) };
+    const [west, south, east, north] = this.nodes.getBounds(feature.runs.flat());
+    const getMean = (low: number, high: number) => Number(((low + high) / 2).toFixed(7));
+    return { lat: getMean(south, north), lng: getMean(west, east) };
   }
 }
 
 function isStreet(tags: Tags): boolean {
   if (tags.highway === undefined || NO_STREET.test(tags.highway)) return false;
   return !isUnderground(tags) && !isSet(tags.indoor);
-}
-
-/** Undefined for a name that could not be typed, or is too long to be one. */
-function tidy(text: string | undefined): string | undefined {
-  const name = text?.normalize().replace(/\s+/g, ' ').trim();
-  return name && name.length <= LONGEST.name && wordsOf(name).length > 0 ? name : undefined;
-}
-
-function getAlternativeNames(tags: Tags): Pick<Place, 'nameEn' | 'aliases' | 'keywords'> {
-  const aliases = ALIAS_KEYS.flatMap(key => tags[key]?.split(';') ?? []).flatMap(
-    alias => tidy(alias) ?? [],
-  );
-  return {
-    nameEn: tidy(tags['name:en']),
-    aliases: aliases.length > 0 ? aliases : undefined,
-    keywords: tags.station === 'subway' ? METRO_KEYWORDS : undefined,
-  };
 }
