@@ -77,20 +77,43 @@ service cloud.firestore {
     }
 
     match /driverStatus/{uid} {
+      function hasPosition(status) {
+        return isBetween(status.lat, -90, 90)
+          && isBetween(status.lng, -180, 180)
+          && isBetween(status.heading, 0, 360);
+      }
+
+      // Statuses of format version 1 also hold a `geohash`.
       function isStatus(status) {
         return status.keys().hasOnly([
             'driverId', 'online', 'vehicleId', 'serviceCode',
-            'lat', 'lng', 'geohash', 'heading', 'updatedAt'
+            'lat', 'lng', 'geohash', 'heading', 'updatedAt', 'visibleToRider'
           ])
           && status.driverId == uid
           && status.online is bool
           && isText(status.vehicleId, 128)
           && status.serviceCode in ['taxi', 'limo', 'boat', 'yacht']
-          && isBetween(status.lat, -90, 90)
-          && isBetween(status.lng, -180, 180)
-          && isText(status.geohash, 22)
-          && isBetween(status.heading, 0, 360)
+          && (status.keys().hasAny(['lat', 'lng', 'heading']) ? hasPosition(status) : !status.online)
+          && (!('geohash' in status) || isText(status.geohash, 22))
           && status.updatedAt is int;
+      }
+
+      function isInCurrentPeriod(status) {
+        let periodMs = 20 * 60 * 1000;
+        return status.updatedAt / periodMs == request.time.toMillis() / periodMs;
+      }
+
+      // The role and the vehicle are looked up when the driver goes online, and once in each period.
+      // The server deletes the status when either is taken away, so other updates need no lookup.
+      function isPositionUpdate(status) {
+        return status.online
+          && status.diff(resource.data).affectedKeys().hasOnly(['lat', 'lng', 'heading', 'updatedAt'])
+          && isInCurrentPeriod(resource.data)
+          && isInCurrentPeriod(status);
+      }
+
+      function grantsNoAccess(status) {
+        return !('visibleToRider' in status) || status.visibleToRider == resource.data.visibleToRider;
       }
 
       function namesOwnVehicle(status) {
@@ -105,10 +128,15 @@ service cloud.firestore {
           && job.state in ['accepted', 'driver_arriving', 'arrived', 'in_progress'];
       }
 
-      allow get: if isUser(uid) || (signedIn() && isRiderOfLiveJob());
-      allow create, update: if isDriver(uid)
+      // The server sets `visibleToRider` for a live job. The lookups serve a status that lacks it.
+      allow get: if isUser(uid)
+        || isUser(resource.data.get('visibleToRider', null))
+        || (signedIn() && isRiderOfLiveJob());
+      allow create, update: if isUser(uid)
         && isStatus(request.resource.data)
-        && namesOwnVehicle(request.resource.data);
+        && grantsNoAccess(request.resource.data)
+        && ((resource != null && isPositionUpdate(request.resource.data))
+          || (isDriver(uid) && namesOwnVehicle(request.resource.data)));
     }
 
     match /driverProfiles/{uid} {
@@ -120,7 +148,7 @@ service cloud.firestore {
     }
 
     match /offers/{id} {
-      allow read: if isUser(resource.data.driverId);
+      allow read: if isUser(resource.data.driverId) && resource.data.result in ['pending', 'accepted'];
     }
 
     match /paymentMethods/{id} {

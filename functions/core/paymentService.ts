@@ -27,7 +27,10 @@ export interface PaymentService {
   setDefault(call: CardCall): Promise<void>;
   remove(call: CardCall): Promise<void>;
   authorise(call: CardCall & { amountOre: number }): Promise<{ holdId: string }>;
-  /** Takes all or part of a hold, and frees the rest of it. */
+  /**
+   * Takes all or part of a hold, and frees the rest of it. Declines an `amountOre` above the hold's,
+   * and a hold that has lapsed, been released or been captured.
+   */
   capture(call: Keyed & { holdId: string; amountOre: number }): Promise<void>;
   /** Also resolves when the hold has lapsed or is gone for another reason. */
   release(call: Keyed & { holdId: string }): Promise<void>;

@@ -27,7 +27,8 @@ export async function call<Name extends CommandName>(
   );
   const sentAt = Date.now();
   try {
-    const { data } = await send({ name, input });
+    // The callable protocol would send an undefined field as null, which an optional field refuses.
+    const { data } = await send(JSON.parse(JSON.stringify({ name, input })));
     noteServerTime(data.now, sentAt);
     return data.result;
   } catch (error) {

@@ -28,6 +28,6 @@ test("a position's time is in no index, where it would cap the fleet at 500 writ
   const indexed = declared.indexes
     .filter(index => index.collectionGroup === 'driverStatus')
     .flatMap(index => index.fields.map(field => field.fieldPath));
-  expect(indexed).toContain('geohash');
+  expect(indexed).toContain('lat');
   expect(indexed).not.toContain('updatedAt');
 });
