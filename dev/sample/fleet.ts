@@ -1,7 +1,7 @@
 import type { RideCode } from '@domain/booking/fleet';
 import type { Point } from '@domain/shared/geometry';
 import type { Person } from './people';
-import { sampleVehicle, type RideVehicle } from './vehicles';
+import { MAXI_TAXI, sampleVehicle, type RideVehicle } from './vehicles';
 
 export interface FleetDriver extends Person {
   vehicle: RideVehicle;
@@ -32,6 +32,9 @@ const RANKS: [place: string, firstName: string, code: RideCode, lat: number, lng
   ['flam', 'Guro', 'boat', 60.87, 7.128],
   ['geiranger', 'Anders', 'taxi', 62.097, 7.21],
   ['geiranger', 'Åse', 'boat', 62.106, 7.19],
+  ['svolvaer', 'Håkon', 'boat', 68.225, 14.575],
+  ['oslo-maxi', 'Nadia', 'taxi', 59.9365, 10.7825],
+  ['bergen-maxi', 'Terje', 'taxi', 60.372, 5.345],
 ];
 
 /** The simulated drivers. Each has a login of their own, apart from those in accounts.json. */
@@ -42,7 +45,7 @@ export const FLEET: FleetDriver[] = RANKS.map(([place, firstName, code, lat, lng
     email: `${uid}@example.com`,
     password: 'fjordvei-fleet',
     name: `${firstName} Eksempel`,
-    vehicle: sampleVehicle(uid, code, 11 + index),
+    vehicle: { ...sampleVehicle(uid, code, 11 + index), ...(place.endsWith('-maxi') && MAXI_TAXI) },
     rank: { lat, lng },
   };
 });

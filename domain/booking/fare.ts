@@ -17,6 +17,8 @@ export const fareLineSchema = z.object({
   amountOre: z.int(),
   /** Metres for `distance`, seconds for `time`, hours for `hours` and `late_hours`. */
   quantity: z.number().optional(),
+  /** How many bikes an `hours` or `late_hours` line is for, if more than one. */
+  vehicleCount: z.int().optional(),
 });
 export type FareLine = z.infer<typeof fareLineSchema>;
 

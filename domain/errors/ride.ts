@@ -7,4 +7,16 @@ export type RideErrorCode =
   | 'too_far_ahead'
   | 'ride_in_progress'
   | 'offer_gone'
-  | 'far_from_pickup';
+  | 'far_from_pickup'
+  | 'not_at_pickup'
+  | 'wait_not_over'
+  | 'duplicate_ride'
+  | 'too_many_passengers'
+  | 'needs_unmet'
+  | 'too_many_stops'
+  | 'too_many_changes'
+  | 'already_reserved'
+  | 'reservation_overlap'
+  | 'too_many_reservations'
+  | 'vehicle_unsuitable'
+  | 'driver_offline';

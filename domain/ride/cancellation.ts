@@ -4,6 +4,8 @@ import { MINUTE } from '../shared/time';
 
 export const FREE_AFTER_ACCEPT_MS = 2 * MINUTE;
 export const LATE_MS = 5 * MINUTE;
+/** How long a driver waits at the pickup before the rider counts as absent. */
+export const ABSENT_WAIT_MS = 5 * MINUTE;
 const SILENT_BEFORE_PICKUP_MS = 10 * MINUTE;
 const SILENT_IN_PROGRESS_MS = 30 * MINUTE;
 
@@ -62,4 +64,14 @@ export function rideCancellation(
   const ground = groundFor(ride, positionAt, now);
   if (!ground) return { allowed: false };
   return { allowed: true, ground, feeOre: ground === 'driver_committed' ? CANCEL_FEE_ORE : 0 };
+}
+
+/** From when the driver may cancel with `rider_absent`. Null unless they wait at the pickup. */
+export function getRiderAbsentTime({
+  state,
+  reachedPickupAt,
+  scheduledFor,
+}: Pick<Ride, 'state' | 'reachedPickupAt' | 'scheduledFor'>): number | null {
+  if (state !== 'arrived' || reachedPickupAt === null) return null;
+  return Math.max(reachedPickupAt, scheduledFor ?? 0) + ABSENT_WAIT_MS;
 }

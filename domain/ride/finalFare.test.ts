@@ -1,180 +1,331 @@
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { drive } from '../../test/server/harness/drive';
+import { RIDE_TARIFFS } from '../../dev/sample/tariffs';
+import { createStreetPath, TrackRecorder } from '../../test/tracks';
 import { calculateRideFare, sumOfLines } from '../booking/fare';
-import { finalFare } from './finalFare';
-import { distanceM, shifted } from '../shared/geometry';
-import { MINUTE } from '../shared/time';
+import { decodePath, distanceM, shifted } from '../shared/geometry';
+import { HOUR, MINUTE, SECOND } from '../shared/time';
+import { calculateFinalFare, needsDetourReason } from './finalFare';
 
-const rates = { baseOre: 58_00, perKmOre: 12_20, perMinOre: 8_42, minFareOre: 0 };
-const at = (northM, eastM = 0) => shifted({ lat: 60, lng: 10 }, northM, eastM);
-const through = (...points) => drive({ now: 0 }, ...points);
+const SEEDS = [1, 2, 3, 4, 5];
 
-/** A ride 10 km north. An estimate is the straight line times 1.4. */
-function settle(track, { estimated = false, lowestPriceApplies = false, ...changes } = {}) {
-  const {
-    router = (from, to) => distanceM(from, to) * (estimated ? 1.4 : 1),
-    now = track.at(-1)?.at,
-    reachedPickupAt = 0,
-  } = changes;
-  const estDistanceM = changes.estDistanceM ?? Math.round(router(at(0), at(10_000)));
-  const tariff = { ...rates, lowestPriceApplies };
-  const { totalOre: quoteOre, lines: fareLines } = calculateRideFare(tariff, {
-    distanceM: estDistanceM,
-    durationS: 1000,
-  });
-  const ends = { pickup: at(0), dropoff: at(10_000), reachedPickupAt, startedAt: 0 };
-  const fare = finalFare(
-    { ...ends, tariff, quoteOre, fareLines, estDistanceM, estimated },
-    track,
-    now,
-    router,
-  );
-  if (!fare.fareChange) expect(fare.fareLines).toBe(fareLines);
-  return { reason: 'quote', ...fare.fareChange, totalOre: sumOfLines(fare.fareLines) };
+const createPoint = (northM, eastM = 0) => shifted({ lat: 60, lng: 10 }, northM, eastM);
+const PICKUP = createPoint(0);
+
+function findStraightRoute(from, to) {
+  return { distanceM: distanceM(from, to), durationS: distanceM(from, to) / 10, path: [from, to] };
 }
 
-function noisy(track, seed, metres = 25) {
-  const error = fc.noBias(fc.integer({ min: -metres, max: metres }));
-  const errors = fc.sample(fc.tuple(error, error), { seed, numRuns: track.length });
-  return track.map((point, index) => ({ ...point, ...shifted(point, ...errors[index]) }));
+/** By default, a taxi ride 5 km north that was quoted on real streets. */
+function createRide({
+  dropoff = createPoint(5000),
+  estDistanceM = Math.round(distanceM(PICKUP, dropoff)),
+  estDurationS = Math.round(estDistanceM / 10),
+  tariff = RIDE_TARIFFS.taxi,
+  ...changes
+} = {}) {
+  const fare = calculateRideFare(tariff, { distanceM: estDistanceM, durationS: estDurationS });
+  return {
+    pickup: PICKUP,
+    dropoff,
+    stops: [],
+    passedStopCount: 0,
+    tariff,
+    quoteOre: fare.totalOre,
+    fareLines: fare.lines,
+    estDistanceM,
+    estDurationS,
+    estimated: false,
+    reachedPickupAt: 0,
+    startedAt: 0,
+    ...changes,
+  };
 }
 
-/** With a wait of 20 minutes halfway. */
-function withStandstill(track) {
-  const half = Math.floor(track.length / 2);
-  const points = [...track.slice(0, half), ...Array(600).fill(track[half]), ...track.slice(half)];
-  return points.map((point, index) => ({ ...point, at: index * 2000 }));
+const startRecorder = (seed, options = {}) =>
+  new TrackRecorder({ seed, start: PICKUP, ...options });
+const startPerfectRecorder = () => startRecorder(1, { noiseM: 0 });
+
+function completeTrip(ride, { track, now }, options = {}) {
+  const { sharedPosition = null, findRoute = findStraightRoute, ...reported } = options;
+  const report = { track, at: now, ...reported };
+  const fare = calculateFinalFare(ride, report, { completedAt: now, sharedPosition, findRoute });
+  return {
+    ...fare,
+    totalOre: sumOfLines(fare.fareLines),
+    isDriverAsked: needsDetourReason(ride, report),
+  };
+}
+
+function expectQuote(ride, result) {
+  expect(result).toMatchObject({ totalOre: ride.quoteOre, fareChange: null, drivenPath: null });
+}
+
+function expectWithinPercent(actual, expected, percent) {
+  expect(100 * Math.abs(actual / expected - 1)).toBeLessThanOrEqual(percent);
 }
 
 describe('the 20% rule', () => {
   test.each([
-    [7999, 'shorter'],
-    [8000, 'quote'],
-    [12_000, 'quote'],
-    [12_001, 'longer'],
-  ])('%i m driven of 10 km: %s', (metres, reason) => {
-    expect(settle(through(at(0), at(metres))).reason).toBe(reason);
+    [3999, 'shorter'],
+    [4000, undefined],
+    [6000, undefined],
+    [6001, 'longer'],
+  ])('%i m driven of 5 km gives the reason %s', (drivenM, reason) => {
+    const recorder = startPerfectRecorder().drive([createPoint(drivenM)]);
+    expect(completeTrip(createRide(), recorder).fareChange?.reason).toBe(reason);
   });
 
-  test('prices a changed trip by the formula, on the distance and time driven', () => {
-    expect(settle(through(at(0), at(15_000)))).toEqual({
-      reason: 'longer',
-      distanceM: 15_000,
-      totalOre: calculateRideFare(rates, { distanceM: 15_000, durationS: 1500 }).totalOre,
-    });
+  test('applies the formula to the distance and time driven', () => {
+    const recorder = startPerfectRecorder().drive([createPoint(8010)]);
+    const expected = calculateRideFare(RIDE_TARIFFS.taxi, { distanceM: 8010, durationS: 802 });
+    expect(completeTrip(createRide(), recorder).fareLines).toEqual(expected.lines);
   });
 
-  test('keeps the length of a drive through a street grid', () => {
-    const blocks = Array.from({ length: 100 }, (_, block) => [
-      at(block * 100, block * 100),
-      at(block * 100 + 100, block * 100),
-    ]);
-    expect(settle(noisy(through(...blocks.flat()), 1, 8), { estDistanceM: 20_000 }).reason).toBe(
-      'quote',
-    );
+  test.each(SEEDS)('bills a 10.2 km loop instead of 4.8 km without asking (seed %i)', seed => {
+    const ride = createRide({ dropoff: createPoint(4800) });
+    const loop = [createPoint(0, 2700), createPoint(4800, 2700), ride.dropoff];
+    const result = completeTrip(ride, startRecorder(seed).driveInTraffic(loop));
+    expect(result).toMatchObject({ fareChange: { reason: 'longer' }, isDriverAsked: false });
+    expectWithinPercent(result.fareChange.distanceM, 10_200, 3);
   });
 
-  test('bridges a tunnel with the router', () => {
-    const track = through(at(0), at(1000), at(5000, 6000), at(9000), at(10_000)).filter(
-      ({ lng }) => lng === 10,
-    );
-    const router = (from, to) => (distanceM(from, to) > 7000 ? 14_400 : null);
-    expect(settle(track, { estDistanceM: 16_400, router }).reason).toBe('quote');
-  });
-});
-
-describe.each([false, true])('when the quote is an estimate: %s', estimated => {
-  const straight = through(at(0), at(10_000));
-
-  test.each([1, 2, 3, 4, 5])(
-    'noise, a standstill and wild fixes keep the quote (seed %i)',
-    seed => {
-      const track = noisy(withStandstill(straight), seed);
-      for (const index of [0, 100, 101, 102, 700, track.length - 1])
-        Object.assign(track[index], at(3000, 9000));
-      expect(settle(track, { estimated }).reason).toBe('quote');
-    },
-  );
-
-  test.each([
-    ['up a side road', [at(5000), at(5000, 1500), at(5000)]],
-    ['back to the pickup', [at(1500), at(0)]],
-    ['back along the same road', [at(6000), at(4500)]],
-    ['past the destination', [at(11_500)]],
-  ])('an out-and-back detour of 3 km %s is paid for', (_, detour) => {
-    const fare = settle(noisy(through(at(0), ...detour, at(10_000)), 1), { estimated });
-    expect(fare.reason).toBe('longer');
-    expect(fare.distanceM / (estimated ? 1.4 : 1) / 13_000).toBeCloseTo(1, 1);
+  test.each(SEEDS)('getting out at three quarters, in a jam, costs the quote (seed %i)', seed => {
+    const ride = createRide();
+    const recorder = startRecorder(seed)
+      .drive([createPoint(2500)])
+      .driveInJam([createPoint(3750)]);
+    expectQuote(ride, completeTrip(ride, recorder));
   });
 
-  test.each([null, 5 * MINUTE])(
-    'the approach after an early Started is not charged (reachedPickupAt %s)',
-    reachedPickupAt => {
-      const track = noisy(through(at(0, 3000), at(0), at(10_000)), 1);
-      expect(settle(track, { estimated, reachedPickupAt }).reason).toBe('quote');
-    },
-  );
-
-  test('a detour back to the pickup is charged after an early Started too', () => {
-    const track = through(at(0, 3000), at(0), at(1500), at(0), at(10_000));
-    const fare = settle(track, { estimated, reachedPickupAt: 5 * MINUTE });
-    expect(fare.distanceM / (estimated ? 1.4 : 1) / 13_000).toBeCloseTo(1, 1);
-  });
-
-  test('an early stop costs less', () => {
-    expect(settle(through(at(0), at(5000)), { estimated })).toMatchObject({
-      reason: 'shorter',
-      distanceM: estimated ? 7000 : 5000,
-    });
+  test('getting out halfway costs less', () => {
+    const ride = createRide({ dropoff: createPoint(10_000) });
+    const result = completeTrip(ride, startRecorder(1).driveInTraffic([createPoint(5000)]));
+    expect(result.fareChange.reason).toBe('shorter');
+    expect(result.totalOre).toBeLessThan(ride.quoteOre);
   });
 
   test.each([
-    ['is empty', []],
-    ['has one point', straight.slice(0, 1)],
-    ['begins halfway', straight.slice(250)],
-    ['is out of order and repeats itself', [...straight, ...straight].reverse()],
-    [
-      'is impossibly fast',
-      through(at(0), at(30_000)).map(point => ({ ...point, at: point.at / 10 })),
-    ],
-  ])('a track that %s keeps the quote', (_, track) => {
-    expect(settle(track, { estimated, now: 20 * MINUTE }).reason).toBe('quote');
-  });
-
-  test("a track too long for the time by the server's clock keeps the quote", () => {
-    expect(settle(through(at(0), at(50_000)), { estimated, now: 5 * MINUTE }).reason).toBe('quote');
+    [4700, 'lowest_price'],
+    [8000, undefined],
+  ])('with lowestPriceApplies, %i m driven of 5 km gives the reason %s', (drivenM, reason) => {
+    const ride = createRide({ tariff: { ...RIDE_TARIFFS.taxi, lowestPriceApplies: true } });
+    const recorder = startPerfectRecorder().drive([createPoint(drivenM)]);
+    const result = completeTrip(ride, recorder, { detourReason: 'rider_request' });
+    expect(result.fareChange?.reason).toBe(reason);
   });
 });
 
-describe('our own estimating error', () => {
-  const hairpins = Array.from({ length: 12 }, (_, bend) => at(5000 + bend * 40, (bend % 2) * 350));
+describe('an estimated quote', () => {
+  const ride = createRide({ dropoff: createPoint(1800), estDistanceM: 2500, estimated: true });
+  const oneWaySystem = [createPoint(0, 901), createPoint(1800, 901), ride.dropoff];
+  const recorder = startPerfectRecorder().drive(oneWaySystem);
 
-  test.each([
-    ['a straight road', []],
-    ['one corner', [at(5000, 5000)]],
-    ['a way round a mountain', [at(0, 6000), at(10_000, 6000)]],
-    ['hairpin bends', hairpins],
-  ])('is no route change on %s', (_, bends) => {
-    expect(settle(through(at(200), ...bends, at(9800, 150)), { estimated: true }).reason).toBe(
-      'quote',
-    );
+  test('does not rise without a detourReason', () => {
+    expectQuote(ride, completeTrip(ride, recorder));
   });
 
-  test('is no route change round the head of a fjord', () => {
-    const head = at(5000, 30_000);
-    const crosses = (from, to) => from.lat < head.lat !== to.lat < head.lat;
-    const router = (from, to) =>
-      0.7 * (crosses(from, to) ? distanceM(from, head) + distanceM(head, to) : distanceM(from, to));
-    expect(settle(through(at(0), head, at(10_000)), { estimated: true, router }).reason).toBe(
-      'quote',
-    );
+  test('has the driver asked when the fare would rise', () => {
+    expect(completeTrip(ride, recorder).isDriverAsked).toBe(true);
+  });
+
+  test('does not have the driver asked within 20%', () => {
+    const usualRoute = [createPoint(0, 500), createPoint(1800, 500), ride.dropoff];
+    expect(completeTrip(ride, startRecorder(1).drive(usualRoute)).isDriverAsked).toBe(false);
+  });
+
+  test.each(['rider_request', 'diversion'])('rises with the detourReason %s', detourReason => {
+    const result = completeTrip(ride, recorder, { detourReason });
+    expect(result.fareChange).toMatchObject({ reason: 'longer', detourReason });
+    expect(result.totalOre).toBeGreaterThan(ride.quoteOre);
+  });
+
+  test('never bills more than the 3,602 m driven with a perfect GPS', () => {
+    const { fareChange } = completeTrip(ride, recorder, { detourReason: 'diversion' });
+    expect(fareChange.distanceM).toBeLessThanOrEqual(3602);
+    expectWithinPercent(fareChange.distanceM, 3602, 1);
   });
 });
 
-test.each([
-  [9500, 'lowest_price'],
-  [15_000, 'quote'],
-])('where the lowest price applies, %i m driven of 10 km: %s', (metres, reason) => {
-  expect(settle(through(at(0), at(metres)), { lowestPriceApplies: true }).reason).toBe(reason);
+describe.each(SEEDS)('an honest trip keeps its quote (seed %i)', seed => {
+  const ride = createRide({ dropoff: createPoint(1800, 1200), estDistanceM: 3000 });
+  const streets = createStreetPath(PICKUP, ride.dropoff, seed);
+  const [firstPart, secondPart] = [streets.slice(0, 5), streets.slice(5)];
+
+  test('through a street grid, in traffic', () => {
+    expectQuote(ride, completeTrip(ride, startRecorder(seed).driveInTraffic(streets)));
+  });
+
+  test('in a jam all the way', () => {
+    expectQuote(ride, completeTrip(ride, startRecorder(seed).driveInJam(streets)));
+  });
+
+  test.each([5 * MINUTE, 2 * HOUR])('when the GPS drifts 40 m during a halt of %i ms', haltMs => {
+    const recorder = startRecorder(seed).drive(firstPart).halt(haltMs, 40).drive(secondPart);
+    expectQuote(ride, completeTrip(ride, recorder));
+  });
+
+  test('when a boat swings 20 m at the quay for 20 minutes', () => {
+    const crossing = createRide({ dropoff: createPoint(3000), tariff: RIDE_TARIFFS.boat });
+    const recorder = startRecorder(seed)
+      .moor(20 * MINUTE, 20)
+      .drive([crossing.dropoff])
+      .moor(20 * MINUTE, 20);
+    expectQuote(crossing, completeTrip(crossing, recorder));
+  });
+
+  test('with outlying fixes', () => {
+    const recorder = startRecorder(seed).drive(streets);
+    for (const index of [0, 50, 51, 52, 100]) {
+      Object.assign(recorder.track[index], createPoint(3000, 9000));
+    }
+    expectQuote(ride, completeTrip(ride, recorder));
+  });
+
+  test('with a track that is out of order and repeats itself', () => {
+    const { track, now } = startRecorder(seed).drive(streets);
+    expectQuote(ride, completeTrip(ride, { track: [...track, ...track].reverse(), now }));
+  });
+
+  test('with a track that begins late', () => {
+    const { track, now } = startRecorder(seed).drive(streets);
+    expectQuote(ride, completeTrip(ride, { track: track.slice(50), now }));
+  });
+
+  test.each([null, 5 * MINUTE])('after an early Started (reachedPickupAt %s)', reachedPickupAt => {
+    const recorder = startRecorder(seed, { start: createPoint(0, -3000) }).drive(streets);
+    expectQuote(ride, completeTrip({ ...ride, reachedPickupAt }, recorder));
+  });
+});
+
+test('a gap in the track is bridged by the router', () => {
+  const ride = createRide({ estDistanceM: 9000 });
+  const tunnel = [createPoint(1000, 2000), createPoint(4000, 2000), createPoint(4000)];
+  const recorder = startRecorder(1)
+    .drive([createPoint(1000)])
+    .driveInTunnel(tunnel)
+    .drive([ride.dropoff]);
+  const findRoute = (from, to) => ({ ...findStraightRoute(from, to), distanceM: 7000 });
+  expectQuote(ride, completeTrip(ride, recorder, { findRoute }));
+});
+
+describe.each(SEEDS)('driving on after a halt at the destination (seed %i)', seed => {
+  const ride = createRide();
+  const recorder = startRecorder(seed)
+    .driveInTraffic([ride.dropoff])
+    .halt(20 * SECOND)
+    .driveInTraffic([createPoint(5000, 15_000)]);
+
+  test('is not counted without a detourReason', () => {
+    expectQuote(ride, completeTrip(ride, recorder));
+  });
+
+  test('has the driver asked', () => {
+    expect(completeTrip(ride, recorder).isDriverAsked).toBe(true);
+  });
+
+  test('is counted when the rider asked for it', () => {
+    const { fareChange } = completeTrip(ride, recorder, { detourReason: 'rider_request' });
+    expectWithinPercent(fareChange.distanceM, 20_000, 3);
+  });
+
+  test('is not counted when the driver returns there before Completed', () => {
+    const returning = startRecorder(seed)
+      .drive([ride.dropoff])
+      .halt(MINUTE)
+      .drive([createPoint(7000), ride.dropoff]);
+    expectQuote(ride, completeTrip(ride, returning));
+  });
+});
+
+describe('a detour before the destination', () => {
+  const ride = createRide();
+  const driveDetour = () =>
+    startRecorder(1).drive([createPoint(0, 2000), createPoint(5000, 2000), ride.dropoff]);
+
+  test('keeps a driven path that ends at the halt there', () => {
+    const recorder = driveDetour()
+      .halt(MINUTE)
+      .drive([createPoint(12_000)]);
+    const pathEnd = decodePath(completeTrip(ride, recorder).drivenPath).at(-1);
+    expect(distanceM(pathEnd, ride.dropoff)).toBeLessThan(100);
+  });
+
+  test('bills no time for a late Completed there', () => {
+    const promptOre = completeTrip(ride, driveDetour()).totalOre;
+    const lateOre = completeTrip(ride, driveDetour().halt(30 * MINUTE, 20)).totalOre;
+    expectWithinPercent(lateOre, promptOre, 1);
+  });
+});
+
+test('a red light near the destination, before a one-way loop, is no drop-off', () => {
+  const ride = createRide({ estDistanceM: 7000 });
+  const recorder = startRecorder(1)
+    .drive([createPoint(4800)])
+    .halt(MINUTE)
+    .drive([createPoint(4800, 1000), createPoint(5000, 1000), ride.dropoff]);
+  expectQuote(ride, completeTrip(ride, recorder));
+});
+
+describe('a return trip', () => {
+  const stops = [createPoint(4000)];
+  const ride = createRide({ dropoff: PICKUP, stops, estDistanceM: 8000 });
+  const driveThereAndBack = () =>
+    startRecorder(1)
+      .drive([createPoint(80)])
+      .halt(MINUTE)
+      .drive(stops)
+      .halt(5 * MINUTE)
+      .drive([PICKUP]);
+
+  test('has not reached its destination before its last stop', () => {
+    expectQuote(ride, completeTrip(ride, driveThereAndBack()));
+  });
+
+  test('ends at the halt that follows its last stop', () => {
+    const recorder = driveThereAndBack()
+      .halt(MINUTE)
+      .drive([createPoint(0, 6000)]);
+    expectQuote(ride, completeTrip(ride, recorder));
+  });
+});
+
+describe('a 55 km trip of 54 minutes with no usable track', () => {
+  const ride = createRide({ dropoff: createPoint(55_000), estDurationS: 54 * 60 });
+  const sharedPosition = { ...createPoint(6000), at: 2 * MINUTE };
+  const completeAfter = (now, options) => completeTrip(ride, { track: [], now }, options);
+
+  test('is priced to the last position when Completed comes after 3 minutes', () => {
+    const expected = calculateRideFare(ride.tariff, { distanceM: 6000, durationS: 180 });
+    expect(completeAfter(3 * MINUTE, { sharedPosition }).fareLines).toEqual(expected.lines);
+  });
+
+  test('is priced through the stops passed', () => {
+    const withStop = { ...ride, stops: [createPoint(-1000)], passedStopCount: 1 };
+    const result = completeTrip(withStop, { track: [], now: 9 * MINUTE }, { sharedPosition });
+    expect(result.fareChange.distanceM).toBe(8000);
+  });
+
+  test('costs the quote after a third of the quoted time', () => {
+    expectQuote(ride, completeAfter(18 * MINUTE, { sharedPosition }));
+  });
+
+  test('costs the quote when the last position is from before Started', () => {
+    const beforeStart = { ...sharedPosition, at: 0 };
+    expectQuote(ride, completeAfter(3 * MINUTE, { sharedPosition: beforeStart }));
+  });
+
+  test('costs the quote when the last position is beyond the destination', () => {
+    const beyond = { ...createPoint(90_000), at: MINUTE };
+    expectQuote(ride, completeAfter(3 * MINUTE, { sharedPosition: beyond }));
+  });
+
+  test('costs the quote when the GPS was lost early and the trip took its time', () => {
+    const { track } = startRecorder(1).drive([createPoint(2000)]);
+    expectQuote(ride, completeTrip(ride, { track, now: 50 * MINUTE }));
+  });
+
+  test('costs the quote when the track is too long for the time since Started', () => {
+    const { track } = startRecorder(1).drive([createPoint(90_000)], 50);
+    expectQuote(ride, completeTrip(ride, { track, now: 20 * MINUTE }));
+  });
 });

@@ -1,152 +1,191 @@
 import type { Ride } from '../booking/booking';
-import { AT_PICKUP_M } from './dispatch';
-import { calculateRideFare } from '../booking/fare';
-import { bearing, distanceM, pathLengthM, type Point } from '../shared/geometry';
+import { calculateRideFare, sumOfLines, type TripMeasure } from '../booking/fare';
+import { encodePath, type Point } from '../shared/geometry';
 import { MINUTE, SECOND } from '../shared/time';
-import { corners, isPossible, withoutJitter, withoutJumps, type TrackPoint } from './track';
+import type { DetourReason } from './booking';
+import { isAtWaypoint } from './stops';
+import { isPossible, withoutJumps, type TrackPoint } from './track';
+import { dropAfterDestination, dropApproach } from './trackBounds';
+import { collapseStandstills, getArrivalTime } from './trackHalts';
+import { joinPaths, measurePath, measureTrack, type MeasuredPath } from './trackMeasurement';
 
-const CHANGE_PERCENT = 20;
-/** A step of the track that is both this long and this slow had no signal, as in a tunnel. */
-const GAP = { metres: 300, ms: 30 * SECOND };
-/** A bend this sharp, with legs this large a share of the trip, is turning back. */
-const TURN_BACK = { degrees: 120, minM: 150, share: 0.04 };
+export const ROUTE_CHANGE_PERCENT = 20;
+/** Without a track, a trip that took less than this share of its quoted time was cut short. */
+const MIN_DURATION_SHARE = 1 / 3;
+/** A track whose last fix is older than this at Completed lost its signal on the way. */
+const MAX_LAST_FIX_AGE_MS = MINUTE;
 const MAX_ROUTER_CALLS = 100;
 
-/** The length of the way between two points, or null when the router knows none. */
-export type RouteLength = (from: Point, to: Point) => number | null;
-type Measure = (from: Point, to: Point) => number;
-
-type QuotedRide = Pick<
+export type QuotedRide = Pick<
   Ride,
   | 'pickup'
+  | 'stops'
+  | 'passedStopCount'
   | 'dropoff'
   | 'tariff'
   | 'quoteOre'
   | 'fareLines'
   | 'estDistanceM'
+  | 'estDurationS'
   | 'estimated'
   | 'reachedPickupAt'
   | 'startedAt'
 >;
-export type FinalFare = Pick<Ride, 'fareLines' | 'fareChange'>;
+export type FinalFare = Pick<Ride, 'fareLines' | 'fareChange' | 'drivenPath'>;
+type FareChange = NonNullable<Ride['fareChange']>;
+type MeasuredTrip = MeasuredPath & TripMeasure;
+type RouteFinder = (from: Point, to: Point) => MeasuredTrip | null;
 
-/** The straight line stands in where the router cannot answer. It never costs the rider more. */
-function rationed(routeLength: RouteLength): Measure {
-  let calls = 0;
-  return (from, to) =>
-    (calls++ < MAX_ROUTER_CALLS ? routeLength(from, to) : null) ?? distanceM(from, to);
+/** What the driver's app reports with Completed. */
+export interface TripReport {
+  track: readonly TrackPoint[];
+  /** When Completed was tapped, on the same clock as `track`. */
+  at?: number;
+  /** Where Completed was tapped, if the GPS had a current fix. */
+  position?: Point | null;
+  detourReason?: DetourReason | null;
 }
 
-/** If Started was tapped before the pickup, drops the fixes that precede the arrival there. */
-function dropApproach(ride: QuotedRide, track: TrackPoint[]): TrackPoint[] {
-  const { pickup, reachedPickupAt, startedAt } = ride;
-  if (reachedPickupAt !== null && reachedPickupAt <= (startedAt ?? 0)) return track;
-
-  let nearest = { index: 0, distanceM: Infinity };
-  for (const [index, point] of track.entries()) {
-    const toPickupM = distanceM(point, pickup);
-    if (toPickupM > AT_PICKUP_M) {
-      // A later return to the pickup is a detour.
-      if (nearest.distanceM <= AT_PICKUP_M) break;
-    } else if (toPickupM <= nearest.distanceM) {
-      nearest = { index, distanceM: toPickupM };
-    }
-  }
-  return track.slice(nearest.index);
+/** What the server adds to a `TripReport`. */
+export interface FareContext {
+  completedAt: number;
+  /** The last position that the driver shared. */
+  sharedPosition: TrackPoint | null;
+  findRoute: RouteFinder;
 }
 
-/** The length of the track, without its jitter and with its gaps bridged. */
-function measuredM(ride: QuotedRide, track: TrackPoint[], measure: Measure): number {
-  let total = 0;
-  let stretch: TrackPoint[] = [];
-  const endStretch = () => {
-    total += pathLengthM(withoutJitter(stretch));
-    stretch = [];
+function limitRouterCalls(findRoute: RouteFinder): RouteFinder {
+  let callCount = 0;
+  return (from, to) => (callCount++ < MAX_ROUTER_CALLS ? findRoute(from, to) : null);
+}
+
+function getFinalFix({ position, at }: TripReport): TrackPoint | null {
+  return position && at !== undefined ? { ...position, at } : null;
+}
+
+/** The plausible fixes from the pickup to Completed. Empty if the track is unusable. */
+function cleanTrack(ride: QuotedRide, report: TripReport): TrackPoint[] {
+  const plausible = withoutJumps(report.track.concat(getFinalFix(report) ?? []));
+  const startedAtPickup = (ride.reachedPickupAt ?? Infinity) <= (ride.startedAt ?? 0);
+  const fixes = startedAtPickup ? plausible : dropApproach(plausible, ride.pickup);
+
+  const last = fixes.at(-1);
+  if (!last || fixes.length < 2) return [];
+  const lostSignal = (report.at ?? last.at) - last.at > MAX_LAST_FIX_AGE_MS;
+  if (lostSignal && !isAtWaypoint(ride.dropoff, last)) return [];
+  return collapseStandstills(fixes);
+}
+
+/** Null if `track` is empty, or too long for `elapsedMs`. */
+function measureTrip(
+  ride: QuotedRide,
+  track: TrackPoint[],
+  elapsedMs: number,
+  findRoute: RouteFinder,
+): MeasuredTrip | null {
+  const [first, last] = [track[0], track.at(-1)];
+  if (!first || !last) return null;
+
+  const parts = [measureTrack(track, limitRouterCalls(findRoute))];
+  const beganLate = ride.reachedPickupAt !== null && !isAtWaypoint(ride.pickup, first);
+  if (beganLate) parts.unshift(findRoute(ride.pickup, first) ?? measurePath([ride.pickup, first]));
+  const driven = joinPaths(parts);
+  if (!isPossible(driven.distanceM, elapsedMs + MINUTE)) return null;
+  const durationMs = Math.min(getArrivalTime(track, last) - first.at, elapsedMs);
+  return { ...driven, durationS: durationMs / SECOND };
+}
+
+/** The route from the pickup through the stops passed to `position`. Null if a leg has none. */
+function routeToPosition(
+  ride: QuotedRide,
+  position: Point,
+  elapsedMs: number,
+  findRoute: RouteFinder,
+): MeasuredTrip | null {
+  const starts = [ride.pickup, ...ride.stops.slice(0, ride.passedStopCount)];
+  const legs = starts.map((start, index) => findRoute(start, starts[index + 1] ?? position));
+  if (!legs.every(leg => leg !== null)) return null;
+  return { ...joinPaths(legs), durationS: elapsedMs / SECOND };
+}
+
+function classifyDistance(
+  { estDistanceM }: QuotedRide,
+  trip: MeasuredTrip,
+): 'longer' | 'shorter' | null {
+  const differenceM = Math.round(trip.distanceM) - estDistanceM;
+  if (100 * Math.abs(differenceM) <= ROUTE_CHANGE_PERCENT * estDistanceM) return null;
+  return differenceM > 0 ? 'longer' : 'shorter';
+}
+
+function getQuotedFare({ fareLines }: QuotedRide): FinalFare {
+  return { fareLines, fareChange: null, drivenPath: null };
+}
+
+/** The formula on `trip`. Only the reason `longer` can give more than the quote. */
+function repriceTrip(
+  ride: QuotedRide,
+  trip: MeasuredTrip,
+  change: Omit<FareChange, 'distanceM'>,
+): FinalFare {
+  const billed = { distanceM: Math.round(trip.distanceM), durationS: Math.round(trip.durationS) };
+  const { totalOre, lines } = calculateRideFare(ride.tariff, billed);
+  const maxOre = change.reason === 'longer' ? Infinity : ride.quoteOre;
+  if (Math.min(totalOre, maxOre) === ride.quoteOre) return getQuotedFare(ride);
+  return {
+    fareLines: lines,
+    fareChange: { ...change, distanceM: billed.distanceM },
+    drivenPath: encodePath(trip.path),
   };
-
-  for (const point of track) {
-    const last = stretch.at(-1);
-    if (!last) {
-      const beganLate =
-        ride.reachedPickupAt !== null && distanceM(ride.pickup, point) > AT_PICKUP_M;
-      if (beganLate) total += measure(ride.pickup, point);
-    } else if (point.at - last.at > GAP.ms && distanceM(last, point) > GAP.metres) {
-      endStretch();
-      const routed = measure(last, point);
-      total += isPossible(routed, point.at - last.at) ? routed : distanceM(last, point);
-    }
-    stretch.push(point);
-  }
-  endStretch();
-  return total;
 }
 
-function turnsBack(before: Point, corner: Point, after: Point): boolean {
-  const turn = Math.abs(bearing(before, corner) - bearing(corner, after));
-  return Math.min(turn, 360 - turn) > TURN_BACK.degrees;
+function priceWithoutTrack(
+  ride: QuotedRide,
+  report: TripReport,
+  { sharedPosition, findRoute }: FareContext,
+  elapsedMs: number,
+): FinalFare {
+  const isCutShort = elapsedMs < MIN_DURATION_SHARE * ride.estDurationS * SECOND;
+  const isSinceStart = sharedPosition && sharedPosition.at > (ride.startedAt ?? Infinity);
+  const position = getFinalFix(report) ?? (isSinceStart ? sharedPosition : null);
+  const trip = isCutShort && position && routeToPosition(ride, position, elapsedMs, findRoute);
+  if (!trip || classifyDistance(ride, trip) !== 'shorter') return getQuotedFare(ride);
+  return repriceTrip(ride, trip, { reason: 'shorter' });
+}
+
+/** The quote, unless the route changed by more than `ROUTE_CHANGE_PERCENT`. */
+export function calculateFinalFare(
+  ride: QuotedRide,
+  report: TripReport,
+  context: FareContext,
+): FinalFare {
+  const { detourReason } = report;
+  const elapsedMs = Math.max(0, context.completedAt - (ride.startedAt ?? context.completedAt));
+  const wholeTrack = cleanTrack(ride, report);
+  const track = detourReason
+    ? wholeTrack
+    : dropAfterDestination(wholeTrack, ride.stops, ride.dropoff);
+  const trip = measureTrip(ride, track, elapsedMs, context.findRoute);
+  if (!trip) return priceWithoutTrack(ride, report, context, elapsedMs);
+  if (ride.tariff.lowestPriceApplies) return repriceTrip(ride, trip, { reason: 'lowest_price' });
+
+  const reason = classifyDistance(ride, trip);
+  if (reason === 'longer' && detourReason) return repriceTrip(ride, trip, { reason, detourReason });
+  // Without street data, a longer track may be the usual route and our estimate the error.
+  const isChanged = reason === 'shorter' || (reason === 'longer' && !ride.estimated);
+  return isChanged ? repriceTrip(ride, trip, { reason }) : getQuotedFare(ride);
 }
 
 /**
- * The trip by the estimator that made the quote: from end to end, plus what each turning back
- * added. Ordinary bends add nothing, since the estimator has already allowed for them.
+ * Whether the driver must be asked why the trip was longer: a `detourReason` would raise the fare
+ * above the quote, and above the fare without one. It needs no server, so it works offline.
  */
-function estimatedM(ride: QuotedRide, track: TrackPoint[], measure: Measure): number {
-  const outline = corners(track, Math.max(TURN_BACK.minM, TURN_BACK.share * ride.estDistanceM));
-  const [first = ride.pickup, last = ride.dropoff] = [outline[0], outline.at(-1)];
-  const fromPickup = ride.reachedPickupAt !== null || distanceM(first, ride.pickup) <= AT_PICKUP_M;
-  const toDropoff = distanceM(last, ride.dropoff) <= AT_PICKUP_M;
-  let total =
-    fromPickup && toDropoff
-      ? ride.estDistanceM
-      : measure(fromPickup ? ride.pickup : first, toDropoff ? ride.dropoff : last);
-
-  let detourFrom: Point | null = null;
-  for (const [index, corner] of outline.entries()) {
-    const [before, after] = [outline[index - 1], outline[index + 1]];
-    if (!before) continue;
-    if (after && turnsBack(before, corner, after)) {
-      detourFrom ??= before;
-      total += measure(before, corner);
-    } else if (detourFrom) {
-      total += measure(before, corner) - measure(detourFrom, corner);
-      detourFrom = null;
-    }
-  }
-  return total;
-}
-
-/** The quote, unless the trip as driven was over 20% longer or shorter. */
-export function finalFare(
+export function needsDetourReason(
   ride: QuotedRide,
-  recorded: readonly TrackPoint[],
-  now: number,
-  routeLength: RouteLength,
-): FinalFare {
-  const asQuoted = { fareLines: ride.fareLines, fareChange: null };
-  const track = dropApproach(ride, withoutJumps(recorded));
-  const [first, last] = [track[0], track.at(-1)];
-  if (!first || !last || first === last) return asQuoted;
-
-  const measure = rationed(routeLength);
-  const drivenM = measuredM(ride, track, measure);
-  const sinceStart = Math.max(0, now - (ride.startedAt ?? now));
-  if (!isPossible(drivenM, sinceStart + MINUTE)) return asQuoted;
-
-  const { tariff, estDistanceM } = ride;
-  const likeWithLike = ride.estimated && !tariff.lowestPriceApplies;
-  const trip = {
-    distanceM: Math.round(likeWithLike ? Math.max(0, estimatedM(ride, track, measure)) : drivenM),
-    durationS: Math.round(Math.min(last.at - first.at, sinceStart) / SECOND),
-  };
-  const { totalOre, lines } = calculateRideFare(tariff, trip);
-  const changed = (reason: NonNullable<Ride['fareChange']>['reason']): FinalFare => ({
-    fareLines: lines,
-    fareChange: { reason, distanceM: trip.distanceM },
-  });
-
-  if (tariff.lowestPriceApplies)
-    return totalOre < ride.quoteOre ? changed('lowest_price') : asQuoted;
-  const difference = trip.distanceM - estDistanceM;
-  if (100 * Math.abs(difference) <= CHANGE_PERCENT * estDistanceM) return asQuoted;
-  return changed(difference > 0 ? 'longer' : 'shorter');
+  report: Omit<TripReport, 'detourReason'> & { at: number },
+): boolean {
+  const context = { completedAt: report.at, sharedPosition: null, findRoute: () => null };
+  const calculateTotalOre = (detourReason?: DetourReason): number =>
+    sumOfLines(calculateFinalFare(ride, { ...report, detourReason }, context).fareLines);
+  const withReasonOre = calculateTotalOre('rider_request');
+  return withReasonOre > ride.quoteOre && withReasonOre > calculateTotalOre();
 }

@@ -3,6 +3,7 @@ import { idSchema, oreSchema } from '../shared/fields';
 import { rideCodeSchema } from '../booking/fleet';
 import { stopSchema } from '../shared/places';
 import { instantSchema } from '../shared/time';
+import { partyFields } from './party';
 
 /** `offers/{id}`. It holds what its card shows, since the driver cannot read the booking yet. */
 export const offerSchema = z.object({
@@ -14,7 +15,10 @@ export const offerSchema = z.object({
   result: z.enum(['pending', 'accepted', 'declined', 'expired']),
   serviceCode: rideCodeSchema,
   pickup: stopSchema,
+  stops: z.array(stopSchema).default([]),
   dropoff: stopSchema,
+  ...partyFields,
+  note: z.string().default(''),
   scheduledFor: instantSchema.nullable(),
   fareOre: oreSchema,
   distanceM: z.int(),

@@ -12,7 +12,8 @@ const LOOK_BACK = 60;
 const MIN_SHARE_POSSIBLE = 0.8;
 const SMOOTHING_MS = 5 * SECOND;
 const SMOOTHING_POINTS = 5;
-const JITTER_M = 25;
+/** A deviation under `noiseFactor` times the track's noise, within these bounds, is no turn. */
+const JITTER = { noiseFactor: 3, minM: 4, maxM: 25 };
 
 export function isPossible(metres: number, ms: number): boolean {
   return metres <= (TOP_SPEED_M_PER_S * ms) / SECOND;
@@ -51,7 +52,7 @@ export function withoutJumps(track: readonly TrackPoint[]): TrackPoint[] {
 }
 
 /** Averages each point with as many close neighbours before it as after, so the ends stay put. */
-function smoothed(track: readonly TrackPoint[]): TrackPoint[] {
+export function smoothTrack(track: readonly TrackPoint[]): TrackPoint[] {
   return track.map((point, index) => {
     let { lat, lng } = point;
     let count = 1;
@@ -109,8 +110,17 @@ export function corners<P extends Point>(path: readonly P[], toleranceM: number)
   return kept;
 }
 
+/** The median distance from a fix to its smoothed position. */
+function estimateNoiseM(track: readonly Point[], smoothed: readonly Point[]): number {
+  const residualsM = Float64Array.from(track, (fix, index) => distanceM(fix, smoothed[index]!));
+  return residualsM.sort()[Math.floor(track.length / 2)] ?? 0;
+}
+
 /** The fixes at which the vehicle really turned. Smoothing only finds them, since it cuts corners. */
-export function withoutJitter(track: readonly TrackPoint[]): TrackPoint[] {
-  const turns = new Set(corners(smoothed(track), JITTER_M).map(({ at }) => at));
-  return track.filter(({ at }) => turns.has(at));
+export function removeJitter(track: readonly TrackPoint[]): TrackPoint[] {
+  const smoothed = smoothTrack(track);
+  const jitterM = JITTER.noiseFactor * estimateNoiseM(track, smoothed);
+  const toleranceM = Math.min(Math.max(jitterM, JITTER.minM), JITTER.maxM);
+  const turnTimes = new Set(corners(smoothed, toleranceM).map(({ at }) => at));
+  return track.filter(({ at }) => turnTimes.has(at));
 }

@@ -1,5 +1,6 @@
-import { hasJustEnded } from '@domain/booking/booking';
+import { hasJustEnded, type Booking } from '@domain/booking/booking';
 import type { Job } from '@domain/jobs';
+import { buildRideRedaction } from '@domain/ride/redaction';
 import { HOUR } from '@domain/shared/time';
 import type { BookingEffect } from '../core/module';
 import type { Services } from '../core/services';
@@ -14,14 +15,15 @@ export const enqueueRedaction: BookingEffect = (context, before, after) => {
   enqueue(context, { kind: 'redact', bookingId: after.id }, context.now + REDACT_AFTER_MS);
 };
 
-/** Takes away the phone numbers, the driver's access, and the offers with their addresses. */
+/** Removes the phone numbers, the driver's access and whereabouts, and the offers with their addresses. */
 export async function redact(services: Services, { bookingId }: Job<'redact'>): Promise<void> {
   const offers = await services.db.collection('offers').where('bookingId', '==', bookingId).get();
   await transact(services, async context => {
     const booking = await findBooking(context, bookingId);
     for (const offer of offers.docs) context.tx.delete(offer.ref);
     if (!booking) return;
-    updateBooking(context, booking, {
+    updateBooking<Booking>(context, booking, {
+      ...(booking.kind === 'ride' && buildRideRedaction(booking)),
       rider: { ...booking.rider, phone: null },
       driver: booking.driver && { ...booking.driver, phone: null },
       visibleToDriver: null,

@@ -1,30 +1,61 @@
 import type { ServerModule } from '../core/module';
-import { cancelRide } from './cancel';
+import { cancelJob, cancelRide } from './cancel';
+import { changeRide } from './change';
+import { completeTrip, deleteDrivenPath } from './complete';
 import { confirmRide } from './confirm';
 import { freeLocksAtEnd, freeLocksIfUnconfirmed } from './locks';
 import { acceptOffer, declineOffer } from './offers';
+import { syncPendingOffer } from './offerStore';
+import { alertUnreserved, alertUnserved, enqueueOperatorAlerts } from './operatorAlerts';
+import { updatePositionAccess } from './positions';
+import { enqueuePreorderJobs, remindOfRide } from './preorderJobs';
+import { listPreorders } from './preorderList';
 import { quoteRide } from './quote';
-import { continueSearch, expireOfferAtEnd, SEARCH_LEASE_MS } from './search';
-import { cancelJob, completeTrip, markArrived, markOnTheWay, startTrip } from './steps';
+import { REPLACEMENT_LEASE_MS, replaceRide } from './replacement';
+import { checkReservation, releaseRide, reserveRide } from './reservations';
+import { syncDriverSchedule } from './schedules';
+import { continueSearch, SEARCH_LEASE_MS } from './search';
+import { markArrived, markOnTheWay, passStop, startTrip } from './steps';
 import { watchDriver } from './watch';
+
+export { revokeVehicleStatuses } from './positions';
+export { releaseWithdrawnDriver } from './reservations';
 
 export const rides: ServerModule = {
   commands: {
     quoteRide: { run: quoteRide, perMinute: 120 },
     confirmRide: { run: confirmRide, checkRevoked: true },
+    changeRide: { run: changeRide, checkRevoked: true },
     cancelRide: { run: cancelRide },
+    listPreorders: { run: listPreorders },
+    reserveRide: { run: reserveRide },
+    releaseRide: { run: releaseRide },
     acceptOffer: { run: acceptOffer },
     declineOffer: { run: declineOffer },
     markOnTheWay: { run: markOnTheWay },
     markArrived: { run: markArrived },
     startTrip: { run: startTrip },
+    passStop: { run: passStop },
     completeTrip: { run: completeTrip },
     cancelJob: { run: cancelJob },
   },
   jobs: {
     search: { run: continueSearch, leaseMs: SEARCH_LEASE_MS },
     watchDriver: { run: watchDriver },
+    replaceRide: { run: replaceRide, leaseMs: REPLACEMENT_LEASE_MS },
+    remindOfRide: { run: remindOfRide },
+    checkReservation: { run: checkReservation },
+    alertUnreserved: { run: alertUnreserved },
+    alertUnserved: { run: alertUnserved },
+    deleteDrivenPath: { run: deleteDrivenPath },
   },
-  effects: [expireOfferAtEnd, freeLocksAtEnd],
+  effects: [
+    syncPendingOffer,
+    freeLocksAtEnd,
+    updatePositionAccess,
+    syncDriverSchedule,
+    enqueuePreorderJobs,
+    enqueueOperatorAlerts,
+  ],
   rollbacks: [freeLocksIfUnconfirmed],
 };

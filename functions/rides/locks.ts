@@ -2,7 +2,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { hasJustEnded, type Booking } from '@domain/booking/booking';
 import type { WriteContext } from '../core/transact';
 
-/** There while the driver has an offer or a job. The rules follow its `bookingId` to their rider. */
+/** There while the driver has an offer or a job. */
 export function driverLockRef(db: Firestore, driverId: string): DocumentReference {
   return db.doc(`driverLocks/${driverId}`);
 }

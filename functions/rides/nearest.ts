@@ -1,118 +1,178 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { driverProfileSchema } from '@domain/account/driverProfile';
+import type { Ride } from '@domain/booking/booking';
+import type { RideCode } from '@domain/booking/fleet';
 import { MAX_APPROACH_M, MAX_DRIVER_DISTANCE_M } from '@domain/ride/dispatch';
-import { vehicleSchema, type ServiceType, type Vehicle } from '@domain/booking/fleet';
 import type { DriverStatus } from '@domain/ride/driverStatus';
+import { buildCommitment, fitsSchedule } from '@domain/ride/reservation';
 import { distanceM, type Point } from '@domain/shared/geometry';
+import { SECOND } from '@domain/shared/time';
 import { parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
+import type { DriverClaim } from './claims';
 import { driverLockRef } from './locks';
-import { driversAround } from './positions';
-import { routeBy } from './pricing';
+import { isFresh, scanDrivers, type DriverScan } from './positions';
+import { findRoute } from './routing';
+import { getScheduleRef, listOtherCommitments } from './schedules';
+import { parseUsableVehicle } from './vehicles';
 
-/** Dispatch saves reads with small steps. A quote saves time with large ones. */
-export const DISPATCH_RINGS_M = [250, 1000, 3000, MAX_DRIVER_DISTANCE_M];
-export const QUOTE_RINGS_M = [1000, MAX_DRIVER_DISTANCE_M];
-
+const FIRST_SCAN = { minRadiusM: 100, maxRadiusM: 3000 };
 /** Once this many drivers have proved too far by route, their neighbours are not routed. */
-const FAR_SIDE = { drivers: 20, neighbourM: 1000 };
-const MAX_BATCH = 32;
+const FAR_SIDE = { driverCount: 20, neighbourM: 1000 };
+const MAX_BATCH_SIZE = 32;
 
-export interface Need {
-  tariff: ServiceType;
-  pickup: Point;
-}
+/** A ride, booked or only quoted, that needs a driver. */
+export type Demand = Pick<
+  Ride,
+  'serviceCode' | 'pickup' | 'dropoff' | 'scheduledFor' | 'estDurationS' | 'passengers' | 'needs'
+>;
 
 export interface Candidate {
   status: DriverStatus;
   toPickupS: number;
 }
 
-/** The vehicle, if that driver may take new work of that kind with it. */
-export function fitVehicle(
-  services: Pick<Services, 'log'>,
-  document: DocumentSnapshot | undefined,
-  { driverId, serviceCode }: Pick<DriverStatus, 'driverId' | 'serviceCode'>,
-): Vehicle | null {
-  const vehicle = parseDocument(services, vehicleSchema, document);
-  const fit =
-    vehicle?.active && vehicle.driverId === driverId && vehicle.serviceCode === serviceCode;
-  return fit ? vehicle : null;
+export interface SearchOptions {
+  excludedDriverIds: readonly string[];
+  /** Given by a search that will make an offer. It ends up on the driver found. */
+  claim?: DriverClaim;
 }
 
-async function firstFree(services: Services, batch: Candidate[]): Promise<Candidate | undefined> {
-  const { db } = services;
-  const documents = await db.getAll(
-    ...batch.flatMap(({ status }) => [
-      driverLockRef(db, status.driverId),
-      db.doc(`driverProfiles/${status.driverId}`),
-      db.doc(`vehicles/${status.vehicleId}`),
-    ]),
-  );
-  return batch.find(({ status }) => {
-    const [lock, profile, vehicle] = documents.splice(0, 3);
-    const active = parseDocument(services, driverProfileSchema, profile)?.active;
-    return !lock?.exists && active && fitVehicle(services, vehicle, status);
-  });
+function listNearestFirst(
+  demand: Demand,
+  { statuses, radiusM }: DriverScan,
+  now: number,
+): DriverStatus[] {
+  return statuses
+    .filter(status => status.online && !status.visibleToRider && isFresh(status, now))
+    .filter(status => status.serviceCode === demand.serviceCode)
+    .map(status => ({ status, toPickupM: distanceM(status, demand.pickup) }))
+    .filter(({ toPickupM }) => Math.round(toPickupM) <= radiusM)
+    .sort((a, b) => a.toPickupM - b.toPickupM)
+    .map(({ status }) => status);
 }
 
 /** Those with a short enough route, in batches that grow, since the first driver is usually free. */
-function* reachable(
+function* batchReachableDrivers(
   services: Services,
-  { tariff, pickup }: Need,
+  { serviceCode, pickup }: Demand,
   nearestFirst: DriverStatus[],
-): Generator<Candidate[]> {
+  { excludedDriverIds, claim }: SearchOptions,
+): Generator<Candidate[], undefined> {
   const farSide: Point[] = [];
   let batch: Candidate[] = [];
-  let size = 1;
+  let batchSize = 1;
   for (const status of nearestFirst) {
-    const crowded = farSide.length >= FAR_SIDE.drivers;
-    if (crowded && farSide.some(far => distanceM(far, status) < FAR_SIDE.neighbourM)) continue;
+    const { driverId } = status;
+    if (excludedDriverIds.includes(driverId) || claim?.isClaimedByOther(driverId)) continue;
+    const isCrowded = farSide.length >= FAR_SIDE.driverCount;
+    if (isCrowded && farSide.some(far => distanceM(far, status) < FAR_SIDE.neighbourM)) continue;
 
-    const route = routeBy(services.geo(), tariff, status, pickup);
-    if (!route || route.distanceM > MAX_APPROACH_M) farSide.push(status);
-    else batch.push({ status, toPickupS: Math.round(route.durationS) });
-
-    if (batch.length === size) {
+    const route = findRoute(services, serviceCode, status, pickup);
+    if (!route || route.distanceM > MAX_APPROACH_M) {
+      farSide.push(status);
+      continue;
+    }
+    if (batch.length === 0) claim?.tryAcquire(driverId);
+    batch.push({ status, toPickupS: Math.round(route.durationS) });
+    if (batch.length === batchSize) {
       yield batch;
-      [batch, size] = [[], Math.min(size * 4, MAX_BATCH)];
+      [batch, batchSize] = [[], Math.min(batchSize * 4, MAX_BATCH_SIZE)];
     }
   }
   if (batch.length > 0) yield batch;
 }
 
-/** For each need, the nearest free driver by straight line, looked for in widening rings. */
-export async function nearestDrivers(
+function listDriverRefs(db: Firestore, { driverId, vehicleId }: DriverStatus): DocumentReference[] {
+  return [
+    driverLockRef(db, driverId),
+    db.doc(`driverProfiles/${driverId}`),
+    db.doc(`vehicles/${vehicleId}`),
+    getScheduleRef(db, driverId),
+  ];
+}
+
+function isEligible(
   services: Services,
-  needs: Need[],
-  ringsM: number[],
-  exceptIds: string[],
-): Promise<Map<Need, Candidate>> {
-  const found = new Map<Need, Candidate>();
-  const passedOver = new Set(exceptIds);
+  demand: Demand,
+  { status, toPickupS }: Candidate,
+  documentsByPath: Map<string, DocumentSnapshot>,
+  bookingId: string | undefined,
+): boolean {
+  const [lock, profile, vehicle, schedule] = listDriverRefs(services.db, status).map(ref =>
+    documentsByPath.get(ref.path),
+  );
+  if (lock?.exists || !parseDocument(services, driverProfileSchema, profile)?.active) return false;
+  if (!parseUsableVehicle(services, vehicle, status.driverId, demand)) return false;
+  const commitment = buildCommitment(demand, services.clock.now() + toPickupS * SECOND);
+  return fitsSchedule(commitment, listOtherCommitments(schedule, bookingId));
+}
 
-  async function choose(need: Need, around: DriverStatus[], radiusM: number): Promise<void> {
-    const nearestFirst = around
-      .filter(status => status.serviceCode === need.tariff.code && !passedOver.has(status.driverId))
-      .map(status => ({ status, awayM: distanceM(status, need.pickup) }))
-      .filter(({ awayM }) => Math.round(awayM) <= radiusM)
-      .sort((a, b) => a.awayM - b.awayM)
-      .map(({ status }) => status);
-    for (const batch of reachable(services, need, nearestFirst)) {
-      const candidate = await firstFree(services, batch);
-      if (!candidate) continue;
-      found.set(need, candidate);
-      return;
+/** For each demand's service, the nearest eligible driver in `scan`. The demands share their reads. */
+export async function selectDrivers(
+  services: Services,
+  demands: readonly Demand[],
+  scan: DriverScan,
+  options: SearchOptions,
+): Promise<Map<RideCode, Candidate>> {
+  const { db, clock } = services;
+  const { claim } = options;
+  const selected = new Map<RideCode, Candidate>();
+  const queues = demands.map(demand => {
+    const nearestFirst = listNearestFirst(demand, scan, clock.now());
+    return { demand, batches: batchReachableDrivers(services, demand, nearestFirst, options) };
+  });
+
+  for (;;) {
+    const entries = queues
+      .filter(({ demand }) => !selected.has(demand.serviceCode))
+      .flatMap(({ demand, batches }) =>
+        (batches.next().value ?? []).map(candidate => ({ demand, candidate })),
+      );
+    if (entries.length === 0) return selected;
+
+    const refs = entries.flatMap(({ candidate }) => listDriverRefs(db, candidate.status));
+    const documents = new Map((await db.getAll(...refs)).map(each => [each.ref.path, each]));
+    claim?.release();
+    for (const { demand, candidate } of entries) {
+      if (selected.has(demand.serviceCode)) continue;
+      if (!isEligible(services, demand, candidate, documents, claim?.bookingId)) continue;
+      if (claim && !claim.tryAcquire(candidate.status.driverId)) continue;
+      selected.set(demand.serviceCode, candidate);
     }
-    for (const { driverId } of nearestFirst) passedOver.add(driverId);
   }
+}
 
-  for (const radiusM of ringsM) {
-    const unmet = needs.filter(need => !found.has(need));
-    if (unmet.length === 0) break;
-    const [pickups, codes] = [unmet.map(need => need.pickup), unmet.map(need => need.tariff.code)];
-    const around = await driversAround(services, pickups, radiusM, codes);
-    await Promise.all(unmet.map(need => choose(need, around, radiusM)));
+/** For each demand's service, the nearest eligible driver by straight line, in widening scans. */
+export async function findNearestDrivers(
+  services: Services,
+  demands: readonly Demand[],
+  options: SearchOptions,
+): Promise<Map<RideCode, Candidate>> {
+  const found = new Map<RideCode, Candidate>();
+  const excludedDriverIds = [...options.excludedDriverIds];
+  let { minRadiusM, maxRadiusM } = FIRST_SCAN;
+
+  for (;;) {
+    const unmet = demands.filter(({ serviceCode }) => !found.has(serviceCode));
+    const centre = unmet[0]?.pickup;
+    if (!centre) return found;
+    // A vessel's pickup is a quay, a short way from a car's.
+    const marginM = Math.ceil(Math.max(...unmet.map(({ pickup }) => distanceM(centre, pickup))));
+    const { statuses, radiusM } = await scanDrivers(
+      services,
+      unmet.map(({ serviceCode }) => serviceCode),
+      centre,
+      { minRadiusM: minRadiusM + marginM, maxRadiusM: maxRadiusM + marginM },
+    );
+
+    const scan = { statuses, radiusM: radiusM - marginM };
+    const selected = await selectDrivers(services, unmet, scan, { ...options, excludedDriverIds });
+    for (const [serviceCode, candidate] of selected) found.set(serviceCode, candidate);
+    if (scan.radiusM >= MAX_DRIVER_DISTANCE_M) return found;
+
+    const rejected = unmet.flatMap(demand => listNearestFirst(demand, scan, services.clock.now()));
+    excludedDriverIds.push(...rejected.map(({ driverId }) => driverId));
+    [minRadiusM, maxRadiusM] = [2 * scan.radiusM, MAX_DRIVER_DISTANCE_M];
   }
-  return found;
 }

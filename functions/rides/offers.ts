@@ -6,23 +6,23 @@ import { encodePath } from '@domain/shared/geometry';
 import { offerSchema, type Offer } from '@domain/ride/offer';
 import { SECOND } from '@domain/shared/time';
 import { transitionBooking } from '../bookings/transition';
-import { findBooking, updateBooking } from '../bookings/store';
+import { findBooking } from '../bookings/store';
 import { driverSummary, vehicleSummary } from '../fleet/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
-import { enqueue, getJobId } from '../jobs/job';
-import { runJob } from '../jobs/runner';
-import { fitVehicle } from './nearest';
-import { lastPosition } from './positions';
-import { routeBy } from './pricing';
-import { closeOffer, offerRef, searchJob } from './search';
+import { enqueue } from '../jobs/job';
+import { getOfferRef } from './offerStore';
+import { findLastPosition } from './positions';
+import { findRoute } from './routing';
+import { advanceSearch } from './search';
+import { parseUsableVehicle } from './vehicles';
 import { ABANDONED_AFTER_MS, watchJob } from './watch';
 
 type Request = CommandRequest<'acceptOffer' | 'declineOffer'>;
 
-async function ownOffer({ db }: Services, { uid }: Caller, id: string): Promise<Offer> {
-  const document = await offerRef(db, id).get();
+async function requireOwnedOffer({ db }: Services, { uid }: Caller, id: string): Promise<Offer> {
+  const document = await getOfferRef(db, id).get();
   if (!document.exists) throw new CommandError('offer_gone');
   const offer = offerSchema.parse(document.data());
   if (offer.driverId !== uid) throw new CommandError('not_allowed');
@@ -38,17 +38,15 @@ export async function acceptOffer(
   caller: Caller,
   { offerId }: Request,
 ): Promise<TransitionResult> {
-  const offer = await ownOffer(services, caller, offerId);
+  const offer = await requireOwnedOffer(services, caller, offerId);
   const { driverId, vehicleId, bookingId } = offer;
-  const [offered, driver, position, vehicleDocument] = await Promise.all([
-    findBooking(services, bookingId, 'ride'),
+  const [driver, position, vehicleDocument] = await Promise.all([
     driverSummary(services, driverId),
-    lastPosition(services, driverId),
+    findLastPosition(services, driverId),
     services.db.doc(`vehicles/${vehicleId}`).get(),
   ]);
-  const vehicle = fitVehicle(services, vehicleDocument, offer);
-  const route =
-    offered && position && routeBy(services.geo(), offered.tariff, position, offer.pickup);
+  const vehicle = parseUsableVehicle(services, vehicleDocument, driverId, offer);
+  const route = position && findRoute(services, offer.serviceCode, position, offer.pickup);
 
   const { state } = await transact(services, async context => {
     const { db, tx, now } = context;
@@ -57,7 +55,7 @@ export async function acceptOffer(
     if (!awaitsAnswer(ride, offer) || now >= offer.expiresAt) throw new CommandError('offer_gone');
     if (!driver || !vehicle) throw new CommandError('not_allowed');
 
-    tx.update(offerRef(db, offerId), { result: 'accepted' });
+    tx.update(getOfferRef(db, offerId), { result: 'accepted' });
     enqueue(context, watchJob(bookingId), now + ABANDONED_AFTER_MS);
     return transitionBooking<Ride>(context, ride, 'accepted', 'driver', {
       driverId,
@@ -82,15 +80,8 @@ export async function declineOffer(
   caller: Caller,
   { offerId }: Request,
 ): Promise<null> {
-  const offer = await ownOffer(services, caller, offerId);
-  const job = searchJob(offer.bookingId);
-  await transact(services, async context => {
-    const ride = await findBooking(context, offer.bookingId, 'ride');
-    if (!awaitsAnswer(ride, offer)) return;
-    closeOffer(context, offer, 'declined');
-    updateBooking<Ride>(context, ride, { search: { ...ride.search, offer: null } });
-    enqueue(context, job);
-  });
-  await runJob(services, getJobId(job));
+  const offer = await requireOwnedOffer(services, caller, offerId);
+  const ride = await findBooking(services, offer.bookingId, 'ride');
+  if (awaitsAnswer(ride, offer)) await advanceSearch(services, ride, 'declined');
   return null;
 }

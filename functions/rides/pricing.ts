@@ -1,96 +1,128 @@
-import { CommandError } from '@domain/errors';
+import type { Ride } from '@domain/booking/booking';
 import { calculateRideFare } from '@domain/booking/fare';
-import { isOnWater, type RideCode, type ServiceType } from '@domain/booking/fleet';
-import { distanceM, encodePath, type Point } from '@domain/shared/geometry';
-import type { Stop } from '@domain/shared/places';
-import type { NearbyQuay, RideOption } from '@domain/ride/quote';
-import type { Geo, RoadOptions, Route } from '@geo/types';
-import { activeTariffs } from '../fleet/fleet';
+import { isOnWater, rideCodeSchema, type RideCode, type ServiceType } from '@domain/booking/fleet';
+import { CommandError } from '@domain/errors';
+import type { NearbyQuay, UnreachableOption } from '@domain/ride/quote';
+import { isSameWaypoint, listWaypoints, type Itinerary } from '@domain/ride/stops';
+import { encodePath, type Point } from '@domain/shared/geometry';
 import type { Services } from '../core/services';
-import { nearestQuay } from './quays';
+import { findNearestQuays } from './quays';
+import { findRoute } from './routing';
 
-const SAME_PLACE_M = 50;
 const AT_QUAY_M = 200;
+/** The shoreline is coarse, so a stop may seem this far on the wrong side of it. */
+const SHORE_TOLERANCE_M = 200;
 
-interface Trip {
-  pickup: Stop;
-  dropoff: Stop;
+type Trip = Itinerary & Pick<Ride, 'scheduledFor'>;
+
+/** The fields of a ride that its route and tariff decide. */
+export type PricedTrip = Trip &
+  Pick<
+    Ride,
+    | 'path'
+    | 'stopOffsets'
+    | 'estimated'
+    | 'estDistanceM'
+    | 'estDurationS'
+    | 'quoteOre'
+    | 'fareLines'
+  >;
+export type Unavailability = Pick<UnreachableOption, 'reason' | 'instead'>;
+export type Pricing = PricedTrip | Unavailability;
+
+const NOT_BY_ROAD: Unavailability = { reason: 'not_by_road', instead: null };
+const NOT_BY_WATER: Unavailability = { reason: 'not_by_water', instead: null };
+
+function hasEmptyLeg(itinerary: Itinerary): boolean {
+  return listWaypoints(itinerary).some((to, index, all) => isSameWaypoint(to, all[index - 1]));
 }
 
-export interface Priced {
-  tariff: ServiceType;
-  /** Without an ETA. */
-  option: RideOption;
-}
+/** The formula over all legs. Null if one of them has no route. */
+function priceLegs(services: Services, tariff: ServiceType, trip: Trip): PricedTrip | null {
+  const { pickup, stops, dropoff, scheduledFor } = trip;
+  const serviceCode = rideCodeSchema.parse(tariff.code);
+  const departureTime = scheduledFor ?? services.clock.now();
+  const total = { distanceM: 0, durationS: 0, estimated: false, path: [] as Point[] };
+  const offsets: Ride['stopOffsets'] = [];
 
-export function routeBy(
-  geo: Geo,
-  { code }: ServiceType,
-  from: Point,
-  to: Point,
-  options?: RoadOptions,
-): Route | null {
-  return isOnWater(code)
-    ? geo.water(from, to, code === 'yacht' ? 'yacht' : 'boat')
-    : geo.road(from, to, options);
-}
-
-function rowOf({ code, capacity }: ServiceType): Pick<RideOption, 'serviceCode' | 'capacity'> {
-  return { serviceCode: code as RideCode, capacity };
-}
-
-function pricedOption(tariff: ServiceType, { pickup, dropoff }: Trip, route: Route): RideOption {
-  const trip = { distanceM: Math.round(route.distanceM), durationS: Math.round(route.durationS) };
-  const way = { pickup, dropoff, path: encodePath(route.path), estimated: route.estimated };
+  for (const [index, to] of [...stops, dropoff].entries()) {
+    const leg = findRoute(services, serviceCode, stops[index - 1] ?? pickup, to, { departureTime });
+    if (!leg) return null;
+    total.distanceM += Math.round(leg.distanceM);
+    total.durationS += Math.round(leg.durationS);
+    total.estimated ||= leg.estimated;
+    total.path = total.path.concat(leg.path);
+    offsets.push({ pathIndex: total.path.length - 1, durationS: total.durationS });
+  }
+  const { totalOre, lines } = calculateRideFare(tariff, total);
   return {
-    ...rowOf(tariff),
-    ...trip,
-    ...way,
-    available: true,
-    fare: calculateRideFare(tariff, trip),
-    etaS: null,
+    pickup,
+    stops,
+    dropoff,
+    scheduledFor,
+    path: encodePath(total.path),
+    stopOffsets: offsets.slice(0, stops.length),
+    estimated: total.estimated,
+    estDistanceM: total.distanceM,
+    estDurationS: total.durationS,
+    quoteOre: totalOre,
+    fareLines: lines,
   };
 }
 
-function byRoad(tariff: ServiceType, trip: Trip, route: Route | null): RideOption {
-  if (route) return pricedOption(tariff, trip, route);
-  return { ...rowOf(tariff), available: false, reason: 'not_by_road', instead: null };
+function priceByRoad(services: Services, tariff: ServiceType, trip: Trip): Pricing {
+  const isOffshore = (stop: Point): boolean =>
+    services.geo().getOffshoreDistanceM!(stop) > SHORE_TOLERANCE_M;
+  if (trip.stops.some(isOffshore)) return NOT_BY_ROAD;
+  return priceLegs(services, tariff, trip) ?? NOT_BY_ROAD;
 }
 
-function byWater(
-  geo: Geo,
+/** The ends must be at quays. A stop is at a quay or on the water. `quays` follows the waypoints. */
+function priceByWater(
+  services: Services,
   tariff: ServiceType,
-  from?: NearbyQuay | null,
-  to?: NearbyQuay | null,
-): RideOption {
-  const greyed = { ...rowOf(tariff), available: false, reason: 'not_by_water' } as const;
-  const apart = from && to && distanceM(from.quay, to.quay) >= SAME_PLACE_M;
-  const route = apart && routeBy(geo, tariff, from.quay, to.quay);
-  if (!route) return { ...greyed, instead: null };
+  trip: Trip,
+  quays: readonly (NearbyQuay | null)[],
+): Pricing {
+  const [from, to] = [quays[0], quays.at(-1)];
+  const stops = trip.stops.map((stop, index) => {
+    const nearby = quays[index + 1];
+    if (nearby && nearby.distanceM <= AT_QUAY_M) return nearby.quay;
+    return services.geo().getOffshoreDistanceM!(stop) >= -SHORE_TOLERANCE_M ? stop : null;
+  });
+  if (!from || !to || !stops.every(stop => stop !== null)) return NOT_BY_WATER;
 
+  const voyage = { ...trip, pickup: from.quay, stops, dropoff: to.quay };
+  const priced = !hasEmptyLeg(voyage) && priceLegs(services, tariff, voyage);
+  if (!priced) return NOT_BY_WATER;
   const pickup = from.distanceM > AT_QUAY_M ? from : null;
   const dropoff = to.distanceM > AT_QUAY_M ? to : null;
-  if (pickup || dropoff) return { ...greyed, instead: { pickup, dropoff } };
-  return pricedOption(tariff, { pickup: from.quay, dropoff: to.quay }, route);
+  return pickup || dropoff ? { ...NOT_BY_WATER, instead: { pickup, dropoff } } : priced;
 }
 
-/** Prices a trip by each of those services that is on offer. Quote and Confirm both use this. */
-export async function priceTrip(
+/**
+ * Checks `trip`, and resolves to a function that prices it by a tariff of one of `serviceCodes`.
+ * The quote, Confirm and a change all use this.
+ */
+export async function createTripPricer(
   services: Services,
   trip: Trip,
-  codes: readonly RideCode[],
-): Promise<Priced[]> {
-  const geo = services.geo();
-  const ends = [trip.pickup, trip.dropoff] as const;
-  if (!ends.every(end => geo.inNorway(end))) throw new CommandError('outside_service_area');
-  if (distanceM(...ends) < SAME_PLACE_M) throw new CommandError('same_place');
+  serviceCodes: readonly RideCode[],
+): Promise<(tariff: ServiceType) => Pricing> {
+  const waypoints = listWaypoints(trip);
+  if (!waypoints.every(waypoint => services.geo().inNorway(waypoint))) {
+    throw new CommandError('outside_service_area');
+  }
+  if (hasEmptyLeg(trip)) throw new CommandError('same_place');
 
-  const tariffs = await activeTariffs(services, codes);
-  const quayEnds = tariffs.some(({ code }) => isOnWater(code)) ? ends : [];
-  const [from, to] = await Promise.all(quayEnds.map(end => nearestQuay(services, end)));
-  const road = tariffs.some(({ code }) => !isOnWater(code)) ? geo.road(...ends) : null;
-  return tariffs.map(tariff => ({
-    tariff,
-    option: isOnWater(tariff.code) ? byWater(geo, tariff, from, to) : byRoad(tariff, trip, road),
-  }));
+  const quays = serviceCodes.some(isOnWater) ? await findNearestQuays(services, waypoints) : [];
+  return tariff =>
+    isOnWater(tariff.code)
+      ? priceByWater(services, tariff, trip, quays)
+      : priceByRoad(services, tariff, trip);
+}
+
+export function requirePricedTrip(pricing: Pricing): PricedTrip {
+  if ('reason' in pricing) throw new CommandError(pricing.reason);
+  return pricing;
 }

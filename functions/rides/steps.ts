@@ -1,50 +1,66 @@
 import type { BookingState, Ride } from '@domain/booking/booking';
+import { canTransition } from '@domain/booking/transitions';
 import type { CommandRequest } from '@domain/commands';
 import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
-import { finalFare } from '@domain/ride/finalFare';
-import { canTransition } from '@domain/booking/transitions';
+import { isAtWaypoint, isSameWaypoint } from '@domain/ride/stops';
+import { requireOwnedBooking, updateBooking } from '../bookings/store';
 import { transitionBooking } from '../bookings/transition';
-import { requireOwnedBooking } from '../bookings/store';
-import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
-import { transact, type TransactionContext } from '../core/transact';
+import type { Services } from '../core/services';
+import { transact, type WriteContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
-import { routeBy } from './pricing';
-import { isAt, watchJob } from './watch';
+import { watchJob } from './watch';
 
-const PROGRESS: BookingState[] = ['driver_arriving', 'arrived', 'in_progress', 'completed'];
+const STEPS = ['driver_arriving', 'arrived', 'in_progress', 'completed'] as const;
+type Step = (typeof STEPS)[number];
 
-function hasReached({ state }: Ride, step: BookingState): boolean {
-  return (
-    state === step || (PROGRESS.includes(step) && PROGRESS.indexOf(state) > PROGRESS.indexOf(step))
-  );
+function hasReached(state: BookingState, step: Step): boolean {
+  return STEPS.slice(STEPS.indexOf(step)).some(reached => reached === state);
+}
+
+/** The driver's own time for a step, kept between the ride's previous step and the server's clock. */
+export function clampStepTime(ride: Ride, at: number | undefined, now: number): number {
+  const earlierTimes = [ride.approach?.acceptedAt, ride.reachedPickupAt, ride.startedAt];
+  return Math.min(now, Math.max(at ?? now, ...earlierTimes.map(time => time ?? 0)));
 }
 
 /** A step that the ride has taken already, however long ago, changes nothing. */
-async function takeStep(
+export async function takeStep(
   services: Services,
   caller: Caller,
   bookingId: string,
-  step: BookingState,
-  changes: (context: TransactionContext, ride: Ride) => Partial<Ride> = () => ({}),
+  step: Step,
+  buildChanges: (context: WriteContext, ride: Ride) => Partial<Ride> = () => ({}),
 ): Promise<TransitionResult> {
-  const { state } = await transact(services, async context => {
-    const ride = await requireOwnedBooking(context, caller, 'driver', bookingId, 'ride');
-    if (hasReached(ride, step)) return ride;
-    if (!canTransition(ride, step, 'driver')) throw new CommandError('wrong_state');
-    return transitionBooking(context, ride, step, 'driver', changes(context, ride));
-  });
-  return { state };
+  try {
+    const { state } = await transact(services, async context => {
+      const ride = await requireOwnedBooking(context, caller, 'driver', bookingId, 'ride');
+      if (hasReached(ride.state, step)) return ride;
+      if (!canTransition(ride, step, 'driver')) throw new CommandError('wrong_state');
+      return transitionBooking(context, ride, step, 'driver', buildChanges(context, ride));
+    });
+    return { state };
+  } catch (error) {
+    // The app drops a refused step, so this is the only record of a trip driven with no signal.
+    if (error instanceof CommandError) {
+      services.log.warn(
+        `The step ${step} of booking ${bookingId} by driver ${caller.uid} was refused: ${error.code}.`,
+      );
+    }
+    throw error;
+  }
 }
 
-function reachedPickupAt(
-  context: TransactionContext,
+function getPickupArrivalTime(
+  context: WriteContext,
   ride: Ride,
-  request: CommandRequest<'markArrived'>,
+  { at, position, confirmedFar }: CommandRequest<'markArrived' | 'startTrip'>,
 ): number | null {
-  if (isAt(ride.pickup, request.position)) return ride.reachedPickupAt ?? context.now;
-  if (!request.confirmedFar) throw new CommandError('far_from_pickup');
+  if (isAtWaypoint(ride.pickup, position)) {
+    return ride.reachedPickupAt ?? clampStepTime(ride, at, context.now);
+  }
+  if (!confirmedFar) throw new CommandError('far_from_pickup');
   enqueue(context, watchJob(ride.id));
   return ride.reachedPickupAt;
 }
@@ -63,7 +79,7 @@ export function markArrived(
   request: CommandRequest<'markArrived'>,
 ): Promise<TransitionResult> {
   return takeStep(services, caller, request.bookingId, 'arrived', (context, ride) => ({
-    reachedPickupAt: reachedPickupAt(context, ride, request),
+    reachedPickupAt: getPickupArrivalTime(context, ride, request),
   }));
 }
 
@@ -73,34 +89,21 @@ export function startTrip(
   request: CommandRequest<'startTrip'>,
 ): Promise<TransitionResult> {
   return takeStep(services, caller, request.bookingId, 'in_progress', (context, ride) => ({
-    reachedPickupAt: reachedPickupAt(context, ride, request),
-    startedAt: context.now,
+    reachedPickupAt: getPickupArrivalTime(context, ride, request),
+    startedAt: clampStepTime(ride, request.at, context.now),
   }));
 }
 
-export async function completeTrip(
+export async function passStop(
   services: Services,
   caller: Caller,
-  { bookingId, track }: CommandRequest<'completeTrip'>,
-): Promise<TransitionResult> {
-  // Routing can take a while, so the fare is worked out before the booking is locked.
-  const ride = await requireOwnedBooking(services, caller, 'driver', bookingId, 'ride');
-  const fare = finalFare(
-    ride,
-    ride.state === 'in_progress' ? track : [],
-    services.clock.now(),
-    (from, to) =>
-      routeBy(services.geo(), ride.tariff, from, to, { underWay: true })?.distanceM ?? null,
-  );
-  return takeStep(services, caller, bookingId, 'completed', () => fare);
-}
-
-export function cancelJob(
-  services: Services,
-  caller: Caller,
-  { bookingId, reason }: CommandRequest<'cancelJob'>,
-): Promise<TransitionResult> {
-  return takeStep(services, caller, bookingId, 'cancelled_by_driver', () => ({
-    cancelReason: reason,
-  }));
+  { bookingId, stopIndex, stop }: CommandRequest<'passStop'>,
+): Promise<null> {
+  await transact(services, async context => {
+    const ride = await requireOwnedBooking(context, caller, 'driver', bookingId, 'ride');
+    if (stopIndex < ride.passedStopCount || !isSameWaypoint(stop, ride.stops[stopIndex])) return;
+    if (ride.state !== 'in_progress') throw new CommandError('wrong_state');
+    updateBooking(context, ride, { passedStopCount: stopIndex + 1 });
+  });
+  return null;
 }

@@ -1,24 +1,19 @@
 import { hasEnded } from '@domain/booking/booking';
 import { lastHeardAt } from '@domain/ride/cancellation';
 import type { Job } from '@domain/jobs';
-import { AT_PICKUP_M } from '@domain/ride/dispatch';
-import { distanceM, type Point } from '@domain/shared/geometry';
+import { isAtWaypoint } from '@domain/ride/stops';
 import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import { transitionBooking } from '../bookings/transition';
 import { findBooking, updateBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import { transact } from '../core/transact';
-import { isFresh, lastPosition } from './positions';
+import { findLastPosition, isFresh } from './positions';
 
 export const ABANDONED_AFTER_MS = 12 * HOUR;
 const LOOK_EVERY_MS = 10 * SECOND;
 
 export function watchJob(bookingId: string): Job {
   return { kind: 'watchDriver', bookingId };
-}
-
-export function isAt(pickup: Point, position: Point): boolean {
-  return Math.round(distanceM(pickup, position)) <= AT_PICKUP_M;
 }
 
 /**
@@ -33,7 +28,7 @@ export function watchDriver(
     const { now } = context;
     const ride = await findBooking(context, bookingId, 'ride');
     if (!ride?.driverId || hasEnded(ride)) return;
-    const position = await lastPosition(services, ride.driverId);
+    const position = await findLastPosition(services, ride.driverId);
 
     const giveUpAt = lastHeardAt(ride, position?.updatedAt ?? null, now) + ABANDONED_AFTER_MS;
     if (now >= giveUpAt) {
@@ -46,7 +41,7 @@ export function watchDriver(
     const claimsArrival = ride.state === 'arrived' || ride.state === 'in_progress';
     if (!claimsArrival || ride.reachedPickupAt !== null) return giveUpAt;
     if (!position || !isFresh(position, now)) return now + MINUTE;
-    if (!isAt(ride.pickup, position)) return now + LOOK_EVERY_MS;
+    if (!isAtWaypoint(ride.pickup, position)) return now + LOOK_EVERY_MS;
     updateBooking(context, ride, { reachedPickupAt: now });
     return giveUpAt;
   });

@@ -1,4 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
 import { DocumentReference, type Transaction } from 'firebase-admin/firestore';
+
+/** Two transactions can wait for each other. After this long, the emulator resolves it. */
+const DEADLOCK_TIMEOUT_MS = 2000;
 
 /**
  * Makes transactions that read the same document take turns. The emulator reaches the same order
@@ -25,7 +29,10 @@ export class ReadLocks {
           ahead.push(this.lastInLine.get(path));
           this.lastInLine.set(path, released);
         }
-        await Promise.all(ahead);
+        await Promise.race([
+          Promise.all(ahead),
+          setTimeout(DEADLOCK_TIMEOUT_MS, null, { ref: false }),
+        ]);
         return read(...targets);
       };
     }

@@ -5,7 +5,10 @@ export const AKER_BRYGGE = { label: 'Aker Brygge', lat: 59.91, lng: 10.728 };
 export const NESODDTANGEN = { label: 'Nesoddtangen', lat: 59.871, lng: 10.657 };
 export const GREFSEN = { label: 'Grefsen', lat: 59.955, lng: 10.78 };
 export const KARLSTAD = { label: 'Karlstad', lat: 59.38, lng: 13.5 };
+/** The centre of the only open water. */
+export const MID_FJORD = { label: 'Oslofjorden', lat: 59.885, lng: 10.7 };
 
+const FJORD_RADIUS_M = 1000;
 const METRES_PER_SECOND = 10;
 
 function straight(from: Point, to: Point): Route {
@@ -23,6 +26,8 @@ export function flatGeo(): Geo {
   return {
     search: () => [],
     locate: point => ({ label: 'Near Oslo', inNorway: inNorway(point) }),
+    nameDistrict: ({ lat }) => (lat > 59.93 ? 'Nordre Aker, Oslo' : 'Sentrum, Oslo'),
+    getOffshoreDistanceM: point => FJORD_RADIUS_M - distanceM(point, MID_FJORD),
     inNorway,
     harboursNear: (point, withinM) =>
       [AKER_BRYGGE, NESODDTANGEN]

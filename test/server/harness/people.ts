@@ -1,5 +1,4 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { geohashForLocation } from 'geofire-common';
 import { writeDocuments, type Documents } from '../../../dev/admin';
 import { devCardToken } from '../../../dev/functions/documents';
 import { buildUserDocuments } from '../../../dev/sample/people';
@@ -54,7 +53,7 @@ export function onlineAt(
   serviceCode: RideCode,
   updatedAt: number,
 ): DriverStatus {
-  const position = { lat, lng, geohash: geohashForLocation([lat, lng]), heading: 0, updatedAt };
+  const position = { lat, lng, heading: 0, updatedAt };
   return { driverId, online: true, vehicleId: `${driverId}-vehicle`, serviceCode, ...position };
 }
 

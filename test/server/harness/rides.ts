@@ -20,7 +20,8 @@ export async function rideRequest(
   riderId = 'rider',
 ): Promise<Request> {
   const { pickup = AKER_BRYGGE, dropoff = GREFSEN, serviceCode = 'taxi' } = changes;
-  const { options } = await server.call(riderId, 'quoteRide', { pickup, dropoff });
+  const { stops } = changes;
+  const { options } = await server.call(riderId, 'quoteRide', { pickup, stops, dropoff });
   const option = options.find(row => row.serviceCode === serviceCode);
   const seenPriceOre = option?.available ? option.fare.totalOre : 0;
   const trip = { pickup, dropoff, serviceCode, scheduledFor: null, note: '' };
@@ -56,12 +57,12 @@ export async function rideAt(
     riderId = 'rider',
     driverId = 'driver',
     pickup = AKER_BRYGGE,
-    dropoff = GREFSEN,
-  } = {},
+    ...changes
+  }: Partial<Request> & { riderId?: string; driverId?: string } = {},
 ): Promise<Ride> {
   await addRider(server, riderId);
   await addDriver(server, driverId, shifted(pickup, 2000, 0));
-  let reached: BookingState = (await bookRide(server, { bookingId, pickup, dropoff }, riderId))
+  let reached: BookingState = (await bookRide(server, { bookingId, pickup, ...changes }, riderId))
     .state;
   const offer = (await pendingOffers(server)).find(open => open.bookingId === bookingId);
   if (!offer) throw new Error(`Nobody was offered ${bookingId}.`);

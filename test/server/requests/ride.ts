@@ -1,4 +1,4 @@
-import { AKER_BRYGGE, GREFSEN } from '../harness';
+import { AKER_BRYGGE, GREFSEN, NESODDTANGEN } from '../harness';
 import { card, language, ride } from './fields';
 
 const trip = { pickup: AKER_BRYGGE, dropoff: GREFSEN };
@@ -7,7 +7,7 @@ const atPickup = { ...ride, position: AKER_BRYGGE };
 export const rideRequests = {
   searchPlaces: [{ text: 'Bergen', near: null, language }],
   locatePoint: [{ point: AKER_BRYGGE, language }],
-  quoteRide: [trip],
+  quoteRide: [{ ...trip, stops: [], passengers: 2, needs: ['pet'], scheduledFor: null }],
   confirmRide: [
     {
       ...ride,
@@ -20,12 +20,17 @@ export const rideRequests = {
     },
     'rider',
   ],
+  changeRide: [{ ...ride, stops: [], dropoff: NESODDTANGEN, seenPriceOre: 0 }, 'rider'],
   cancelRide: [{ ...ride, seenFeeOre: 50_00 }, 'rider'],
+  listPreorders: [{ position: AKER_BRYGGE }],
+  reserveRide: [{ ...ride, vehicleId: 'driver-vehicle' }, 'driver'],
+  releaseRide: [ride],
   acceptOffer: [{ offerId: 'offer' }, 'driver'],
   declineOffer: [{ offerId: 'offer' }, 'driver'],
   markOnTheWay: [ride, 'driver'],
   markArrived: [atPickup, 'driver'],
   startTrip: [atPickup, 'driver'],
+  passStop: [{ ...ride, stopIndex: 0, stop: GREFSEN }, 'driver'],
   completeTrip: [{ ...ride, track: [] }, 'driver'],
   cancelJob: [{ ...ride, reason: 'other' }, 'driver'],
 };

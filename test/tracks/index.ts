@@ -1,0 +1,3 @@
+export { Random } from './random';
+export { createStreetPath } from './streetPath';
+export { TrackRecorder } from './TrackRecorder';
