@@ -78,7 +78,7 @@ export async function newRider(options: RiderOptions = {}): Promise<Rider> {
   const cardId = cardIdOf(person);
 
   async function book({ serviceCode = 'taxi', ...trip }: Trip): Promise<string> {
-    const quote = await actor.call('quoteRide', { pickup: trip.pickup, dropoff: trip.dropoff });
+    const quote = await actor.call('quoteRide', { ...trip, bookingId: undefined });
     const option = quote.options.find(candidate => candidate.serviceCode === serviceCode);
     if (!option?.available) throw new Error(`No ${serviceCode} goes to ${trip.dropoff.label}.`);
     const payment = { paymentMethodId: cardId, seenPriceOre: option.fare.totalOre };
