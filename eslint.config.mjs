@@ -4,9 +4,9 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { importRules } from './eslint.imports.mjs';
 
 const tests = ['**/*.test.{ts,tsx}'];
-const tooling = ['./dev', './test', './bench', './scripts'];
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', '.cache', '.dev-data', 'geo/pack*', 'test-results']),
@@ -36,23 +36,7 @@ export default defineConfig(
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
-  {
-    files: ['index.js', '{src,domain,geo,functions}/**/*.{ts,tsx}'],
-    ignores: tests,
-    rules: {
-      'import-x/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            { target: ['./index.js', './src'], from: [...tooling, './functions'] },
-            { target: './functions', from: [...tooling, './src'] },
-            { target: './geo', from: [...tooling, './src', './functions'] },
-            { target: './domain', from: [...tooling, './src', './functions', './geo'] },
-          ],
-        },
-      ],
-    },
-  },
+  importRules,
   { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['src/**/*.{ts,tsx}'],
@@ -68,17 +52,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/services/**', 'src/modules/*/*[qQ]ueries.ts', 'src/app/session.ts', ...tests],
-    rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { patterns: [{ regex: '^@?firebase', message: 'Only src/services talks to Firebase.' }] },
-      ],
-    },
-  },
-  {
-    files: ['src/{modules,screens,navigation}/**/*.{ts,tsx}'],
+    files: ['src/{app,modules,navigation}/**/*.{ts,tsx}'],
     ignores: tests,
     rules: {
       'no-restricted-imports': [

@@ -1,8 +1,9 @@
 import '@/phone/polyfills';
 import { AppRegistry } from 'react-native';
-import { name } from './app.json';
+import { App } from '@/app/App';
 import { createRoot } from '@/phone/createRoot';
+import { name } from './app.json';
 
-const Root = createRoot();
+const Root = createRoot(App);
 
 AppRegistry.registerComponent(name, () => Root);

@@ -21,7 +21,10 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts'],
+          include: [
+            '{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts',
+            'test/{lint,native}/*.test.ts',
+          ],
           globalSetup: ['test/setup/pack.ts'],
           testTimeout: 60_000,
           hookTimeout: 120_000,

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 import Config from 'react-native-config';
-import { App } from '@/app/App';
 import type { AppServices } from '@/services/services';
 import { connectFirebase } from '@/services/firebase';
 import { phonePersistence } from '@/services/phonePersistence';
@@ -11,7 +10,7 @@ import { createSocialSignIn } from './socialSignIn';
 import { vendors } from './vendors';
 
 /** The app on its real services, or a page that names the settings it lacks. */
-export function createRoot(): ComponentType {
+export function createRoot(App: ComponentType<{ services: AppServices }>): ComponentType {
   const result = readSettings(Config);
   const root =
     'faults' in result ? (

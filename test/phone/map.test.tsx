@@ -1,17 +1,18 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { distanceM, shifted } from '@domain/shared/geometry';
 import '@/i18n';
 import { fromLngLat } from '@/map/lngLat';
 import { TripMap } from '@/map/TripMap';
 import { PhoneMapView } from '@/phone/PhoneMapView';
 import { ServicesContext } from '@/services/services';
-import { press, settle } from './support/app';
+import { getNativeMap, press, settle } from './support/app';
 
 jest.useFakeTimers();
 // The test renderer has no native views for the camera's commands to be addressed to.
 jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
+const NATIVE_MARKER = Platform.select({ android: 'MLRNMarkerView', ios: 'MLRNPointAnnotation' });
 const quay = { lat: 59.91, lng: 10.73 };
 const { setStop } = NativeModules.MLRNCameraModule;
 const MapView = jest.fn(props => <PhoneMapView {...props} />);
@@ -19,8 +20,7 @@ const services = { MapView };
 const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
 
 const lastMove = () => setStop.mock.lastCall[1];
-const mapSays = (event, nativeEvent) =>
-  fireEvent(screen.UNSAFE_getByType('MLRNMapView'), event, { nativeEvent });
+const mapSays = (event, nativeEvent) => fireEvent(getNativeMap(), event, { nativeEvent });
 
 async function show(props) {
   render(<TripMap focus={[quay]} {...props} />, { wrapper });
@@ -78,7 +78,7 @@ it('glides the vehicle without rendering the map again', async () => {
   };
   await show({ vehicle: { kind: 'car', label: 'Your taxi', subscribe } });
   const drawnM = () =>
-    distanceM(quay, fromLngLat(screen.UNSAFE_getByType('MLRNPointAnnotation').props.lngLat));
+    distanceM(quay, fromLngLat(screen.UNSAFE_getByType(NATIVE_MARKER).props.lngLat));
 
   await settle(() => report({ ...quay, heading: 0, at: 0 }));
   await settle(() => report({ ...shifted(quay, 40, 0), heading: 0, at: 2_000 }));
@@ -88,3 +88,18 @@ it('glides the vehicle without rendering the map again', async () => {
   expect(screen.getByTestId('vehicle-marker')).toHaveAccessibleName('Your taxi');
   expect(MapView).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  it.each([
+    ['me', undefined, 'none'],
+    ['station', () => {}, 'box-none'],
+  ])(
+    'tells the native hit test whether a %s marker takes presses',
+    async (kind, onPress, expected) => {
+      await show({ markers: [{ id: kind, kind, label: kind, point: quay, onPress }] });
+      // The patched MLRNMarkerViewContent.kt reads the view under the library's wrapper.
+      const [, content] = screen.UNSAFE_getByType(NATIVE_MARKER).findAllByType('View');
+      expect(content.props.pointerEvents).toBe(expected);
+    },
+  );
+}

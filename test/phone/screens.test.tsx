@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getAuth } from 'firebase/auth';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { sampleRentals } from '../../dev/sample/rentals';
 import { sampleVehicle } from '../../dev/sample/vehicles';
-import { install, press, recordRerenders, settle, type } from './support/app';
+import { getNativeMap, install, press, recordRerenders, settle, type } from './support/app';
 import { backend, EMAIL, fetchFromBackend, UID } from './support/backend';
-import { emitPosition, setLocationPermission } from './support/phone';
+import { emitPosition, resetPhone } from './support/phone';
 import { pickup, ride, settings, taxiOption, user } from './support/samples';
 
 jest.mock('firebase/firestore', () => ({
@@ -25,7 +25,7 @@ const sees = text => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
 beforeEach(async () => {
   errors.mockClear();
-  setLocationPermission('granted');
+  resetPhone();
   backend.clear();
   backend.put({ [`users/${UID}`]: user, ...rentals });
   backend.reply({
@@ -44,8 +44,8 @@ afterEach(() => expect(errors.mock.calls.map(String)).toEqual([]));
 
 describe('signed out', () => {
   it('offers only the sign-in providers that are set up', () => {
-    sees('Continue with Apple');
-    expect(screen.queryByText('Continue with Google')).toBeNull();
+    const labels = screen.queryAllByText(/^Continue with/).map(({ props }) => props.children);
+    expect(labels).toEqual(Platform.OS === 'ios' ? ['Continue with Apple'] : []);
   });
 
   it.each([
@@ -68,7 +68,7 @@ describe('signed in', () => {
   it('shows Home on a map made of the app’s own assets', async () => {
     sees('Where to?');
     expect(screen.getByTestId('me-marker')).toBeOnTheScreen();
-    const style = JSON.parse(screen.UNSAFE_getByType('MLRNMapView').props.mapStyle);
+    const style = JSON.parse(getNativeMap().props.mapStyle);
     expect(style.sources.base.tiles).toEqual(['asset://map/tiles/base/{z}/{x}/{y}.pbf']);
   });
 

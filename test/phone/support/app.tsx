@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry, NativeModules } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 // The bottom sheet passes dependency lists, which Reanimated warns of on every mount.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+const NATIVE_MAP = Platform.select({ android: 'MLRNAndroidTextureMapView', ios: 'MLRNMapView' });
 
 /** Runs index.js with these settings, and gives the function that opens the app it registers. */
 export function install(settings) {
@@ -32,10 +34,14 @@ export async function settle(change = () => {}) {
 function layOutMaps() {
   const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 760 } };
   for (const map of screen.queryAllByTestId('map')) {
-    if (map.findAllByType('MLRNMapView').length > 0) continue;
+    if (map.findAllByType(NATIVE_MAP).length > 0) continue;
     const waiting = map.findAll(node => node.type === 'View' && node.props.onLayout);
     waiting.forEach(view => fireEvent(view, 'layout', { nativeEvent }));
   }
+}
+
+export function getNativeMap() {
+  return screen.UNSAFE_getByType(NATIVE_MAP);
 }
 
 export function press(label) {

@@ -65,18 +65,18 @@ export const firestore = {
   },
 };
 
-function answer(name) {
-  if (name === 'accounts:signInWithPassword') {
+function createReply(endpoint, body) {
+  if (endpoint === 'accounts:signInWithPassword') {
     const claims = btoa(JSON.stringify({ iat: 0, exp: 3600 }));
     return { localId: UID, idToken: `e30.${claims}.`, refreshToken: 'refresh', expiresIn: '3600' };
   }
-  if (name === 'accounts:lookup') {
+  if (endpoint === 'accounts:lookup') {
     return { users: [{ localId: UID, email: EMAIL, emailVerified: true }] };
   }
-  return { result: { now: Date.now(), result: replies[name] ?? {} } };
+  return { result: { now: Date.now(), result: replies[JSON.parse(body).data.name] ?? {} } };
 }
 
-/** Serves Firebase Authentication and the callable functions. */
-export async function fetchFromBackend(url) {
-  return Response.json(answer(url.split('?')[0].split('/').at(-1)));
+/** Serves Firebase Authentication and the `api` callable. */
+export async function fetchFromBackend(url, { body }) {
+  return Response.json(createReply(url.split('?')[0].split('/').at(-1), body));
 }

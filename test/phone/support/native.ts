@@ -1,6 +1,8 @@
 // Stands in for native code. The libraries' JavaScript runs as it does on a phone, except where a
 // library ships a mock of its own.
-import { Dimensions, NativeModules } from 'react-native';
+import { Dimensions, NativeModules, Platform } from 'react-native';
+import { backgroundActionsModule, geolocationModule } from './phone';
+import { soundModule } from './sound';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
@@ -25,10 +27,11 @@ for (const name of mapModules.split(' ')) NativeModules[`MLRN${name}Module`] = n
 
 Object.assign(NativeModules, {
   RNCConfigModule: nativeModule(),
-  RNCGeolocation: nativeModule(),
-  RNBackgroundActions: nativeModule(),
+  RNCGeolocation: nativeModule(geolocationModule),
+  RNBackgroundActions: nativeModule(backgroundActionsModule),
+  RNSound: nativeModule(soundModule),
   ReactNativeKCKeepAwake: nativeModule(),
-  RNAppleAuthModule: nativeModule({ isSupported: true }),
+  RNAppleAuthModule: Platform.OS === 'ios' ? nativeModule({ isSupported: true }) : undefined,
   RNGoogleSignin: nativeModule({ getConstants: () => ({ SIGN_IN_CANCELLED: 'cancelled' }) }),
 });
 

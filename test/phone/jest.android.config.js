@@ -1,0 +1,7 @@
+const iosConfig = require('./jest.config');
+
+module.exports = {
+  ...iosConfig,
+  displayName: 'android',
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+};

@@ -1,0 +1,21 @@
+// Compiles as Metro does: the project's Babel config, then inline requires.
+const { createTransformer } = require('babel-jest');
+const { inlineRequiresPlugin } = require('metro-transform-plugins');
+const { plugins, presets } = require('../../../babel.config');
+
+const ignoredRequires = ['react', 'react/jsx-dev-runtime', 'react/jsx-runtime', 'react-native'];
+const inlineRequiresPreset = { plugins: [[inlineRequiresPlugin, { ignoredRequires }]] };
+
+const transformer = createTransformer({
+  configFile: false,
+  plugins,
+  // Babel applies presets last to first.
+  presets: [inlineRequiresPreset, ...presets],
+});
+
+module.exports = {
+  ...transformer,
+  // The output is the same for Android and iOS, so Jest's config stays out of the cache key.
+  getCacheKey: (source, file, options) =>
+    transformer.getCacheKey(source, file, { ...options, configString: '' }),
+};
