@@ -9,7 +9,16 @@ import { importRules } from './eslint.imports.mjs';
 const tests = ['**/*.test.{ts,tsx}'];
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'dist', '.cache', '.dev-data', 'geo/pack*', 'test-results']),
+  globalIgnores([
+    'android',
+    'ios',
+    'dist',
+    '.cache',
+    '.dev-data',
+    'geo/pack',
+    'geo/pack-building-*',
+    'test-results',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   importX.flatConfigs.typescript,

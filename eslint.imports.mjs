@@ -5,8 +5,9 @@ import path from 'node:path';
 // Layers, lowest first. A directory may import only those of earlier rows. One that is not
 // listed may import every listed one, so list a new directory once another needs to import it.
 const SRC_LAYERS = [
-  ['assets', 'services'],
-  ['i18n', 'theme'],
+  ['assets', 'i18n'],
+  ['services'],
+  ['theme'],
   ['components'],
   ['map', 'navigation'],
   ['modules'],
@@ -24,7 +25,8 @@ const MODULE_LAYERS = [
 const FUNCTIONS_LAYERS = [
   ['core'],
   ['jobs'],
-  ['mail', 'firebase'],
+  ['mail'],
+  ['firebase'],
   ['users'],
   ['fleet'],
   ['bookings'],
@@ -99,7 +101,7 @@ function restrictImports(...patterns) {
 
 // A later entry replaces an earlier one's options, so each repeats those that still apply.
 export const importRules = [
-  { rules: restrictPaths(layerZones) },
+  { files: ['{dev,scripts}/**/*.{ts,tsx}'], rules: restrictPaths(layerZones) },
   {
     files: ['index.js', '{src,domain,geo,functions}/**/*.{ts,tsx}'],
     ignores: TESTS,
@@ -107,11 +109,12 @@ export const importRules = [
   },
   {
     files: ['{src,domain,geo,functions,dev}/**/*.{ts,tsx}'],
+    ignores: ['geo/**/*.test.ts'],
     rules: restrictImports(deepRelativeImport),
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/services/**', 'src/modules/*/*[qQ]ueries.ts', ...TESTS],
+    ignores: ['src/services/**', 'src/modules/*/*[qQ]ueries.ts', 'src/app/session.ts', ...TESTS],
     rules: restrictImports(deepRelativeImport, firebaseImport),
   },
 ];

@@ -84,7 +84,14 @@ function MeasuredMap({
   const camera = useCamera({ map, focus, viewport, buttons, onCentreChange });
 
   const styleAt = useCallback(
-    (packUrl: string) => mapStyle({ packUrl, colours, language, areas: mapDetail.areas }),
+    (packUrl: string) =>
+      mapStyle({
+        packUrl,
+        colours,
+        language,
+        areas: mapDetail.areas,
+        hasCountryRoads: mapDetail.hasCountryRoads,
+      }),
     [colours, language],
   );
   const overlay = useOverlay(route, markers, colours);

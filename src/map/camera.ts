@@ -33,6 +33,7 @@ const MAINLAND: Point[] = [
 export interface MapDetail {
   areas: readonly Area[];
   places: readonly Point[];
+  hasCountryRoads?: boolean;
 }
 
 export interface Viewport extends MapInsets {
@@ -144,8 +145,8 @@ function margins(
   return {
     left: side,
     right: side + buttons.right,
-    top: Math.min(60, height * 0.2),
-    bottom: Math.min(40, height * 0.21) + buttons.bottom,
+    top: Math.min(52, height * 0.55),
+    bottom: Math.min(36, height * 0.21) + buttons.bottom,
   };
 }
 

@@ -3,7 +3,6 @@ import manifest from '../../geo/pack/app/map.json';
 import directory from '../../geo/pack/app/places.json';
 import type { MapDetail } from './camera';
 
-export const mapDetail: MapDetail = {
-  areas: (manifest as MapManifest).areas,
-  places: directory.places,
-};
+const { areas, hasCountryRoads } = manifest as MapManifest;
+
+export const mapDetail: MapDetail = { areas, hasCountryRoads, places: directory.places };

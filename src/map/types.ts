@@ -3,7 +3,7 @@ import type { Point } from '@domain/shared/geometry';
 export interface MapMarker {
   id: string;
   point: Point;
-  kind: 'me' | 'pickup' | 'searching' | 'destination' | 'station';
+  kind: 'me' | 'pickup' | 'searching' | 'stop' | 'destination' | 'station';
   /** Read by screen readers. */
   label: string;
   selected?: boolean;

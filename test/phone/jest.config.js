@@ -23,6 +23,8 @@ module.exports = {
   transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/phone/support/transformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${publishedAsModules.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/support/native.ts'],
+  // It registers its hooks when it loads, which inline requires would defer into a test.
+  setupFilesAfterEnv: ['@testing-library/react-native'],
   // The first test of a run also waits for React Native to be compiled.
   testTimeout: 420_000,
 };

@@ -45,6 +45,8 @@ function Artwork({ kind, selected }: Pick<MapMarker, 'kind' | 'selected'>): Reac
           <Artwork kind="pickup" />
         </Pulse>
       );
+    case 'stop':
+      return <View style={styles.stop} />;
     case 'destination':
       return <DestinationPin />;
     case 'station':

@@ -18,6 +18,7 @@ export const useStyles = makeStyles(({ colours, dark }) => {
     meHalo: { ...disc(48), position: 'absolute', backgroundColor: me, opacity: 0.18 },
     pickup: { ...disc(28), ...centred, ...raised, backgroundColor: route },
     pickupEye: { ...disc(8), backgroundColor: rim },
+    stop: { ...disc(20), ...raised, backgroundColor: route },
     pulse: { ...disc(PULSE_SIZE), ...centred },
     ripple: { ...disc(PULSE_SIZE), position: 'absolute', backgroundColor: route },
     stillRipple: { opacity: 0.16, transform: [{ scale: 0.6 }] },
