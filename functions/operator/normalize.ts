@@ -18,7 +18,7 @@ function parseNumber(fieldName: string, text: string): number {
 
 /** The possible meanings of `value`, the most literal first. `undefined` omits the field. */
 function listCandidates(fieldName: string, value: unknown): unknown[] {
-  if (Array.isArray(value)) return [value.map(toCode)];
+  if (Array.isArray(value)) return [value, value.map(toCode)];
   if (typeof value === 'number') return [value, String(value)];
   if (typeof value !== 'string') return [value];
 

@@ -3,6 +3,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { driverProfileSchema } from '@domain/account/driverProfile';
 import { rentalCodeSchema, vehicleSchema } from '@domain/booking/fleet';
 import { rentalVehicleSchema } from '@domain/rental/availability';
+import { vehicleDetailFields } from '@domain/rental/details';
 import { stationSchema } from '@domain/rental/station';
 import { strictTariffSchema } from '@domain/booking/tariff';
 import { findUser } from '../users/users';
@@ -12,7 +13,7 @@ import { normalizeFields } from './normalize';
 
 const SCHEMAS = {
   serviceTypes: strictTariffSchema,
-  vehicles: vehicleSchema,
+  vehicles: vehicleSchema.extend(vehicleDetailFields),
   rentalStations: stationSchema,
   driverProfiles: driverProfileSchema,
 };

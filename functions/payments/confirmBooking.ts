@@ -4,7 +4,7 @@ import { CommandError } from '@domain/errors';
 import { hashRequest } from '../core/requestHash';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
-import { transact, type TransactionContext, type WriteContext } from '../core/transact';
+import { transact, type TransactionContext } from '../core/transact';
 import { parseUser } from '../users/users';
 import { beginAttempt, finishAttempt } from './attempts';
 import { ledgerIn, ledgerRef } from './bills';
@@ -49,8 +49,11 @@ export interface ConfirmSteps<B extends Booking> {
   draft(): Promise<Draft<B>>;
   /** Throws if the booking conflicts with the rider's other open ones, concurrent Confirms included. */
   checkConflicts?(draft: Draft<B>, openBookings: Booking[]): void;
-  /** Takes the booking's locks. The module's rollback gives them up. */
-  reserve(context: WriteContext, booking: B): void;
+  /**
+   * Takes the booking's locks, and may read first. It resolves to the booking if it changed any
+   * field. The module's rollback gives the locks up.
+   */
+  reserve(context: TransactionContext, booking: B): void | Promise<B>;
   /** Moves the booking on from `requested`, once it has all its holds. It may read first. */
   promote(context: TransactionContext, booking: B): B | Promise<B>;
 }
@@ -119,12 +122,12 @@ export async function confirmBooking<B extends Booking>(
     if (draft.status === 'rejected') throw draft.reason;
     validateDraft(draft.value, others, request, steps);
 
-    const card = presentCard(context, riderId, cardDocuments);
     const rider = { name: user.name, phone: user.phone };
     const known = { id, riderId, rider, paymentMethodId, createdAt: now, updatedAt: now };
-    const booking = bookingSchema.parse({ ...draft.value, ...UNTOUCHED, ...known }) as B;
+    const drafted = bookingSchema.parse({ ...draft.value, ...UNTOUCHED, ...known }) as B;
+    const booking = (await steps.reserve(context, drafted)) ?? drafted;
+    const card = presentCard(context, riderId, cardDocuments);
     tx.create(bookingRef(db, id), booking);
-    steps.reserve(context, booking);
     ledger.requestHash = requestHash;
     return beginAttempt(
       context,

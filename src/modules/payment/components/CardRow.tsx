@@ -1,13 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCardBrand, formatCardNumber } from '@domain/account/card';
 import { Button, Fill, Icon, Row, Sheet, Text, Touchable, Failure } from '@/components';
 import { useStacked } from '@/theme';
 import { CardOptions } from './CardOptions';
 import { cardName, useAddCard, type CardChoice } from '../hooks/cards';
 import { useStyles } from './styles';
 
+interface Props extends CardChoice {
+  /** Only the brand and the digits, on two lines, to fit beside a button. */
+  compact?: boolean;
+}
+
 /** Shows the card that a booking will use, and changes or adds one without leaving the screen. */
-export function CardRow({ card, onChoose }: CardChoice): ReactElement {
+export function CardRow({ card, onChoose, compact = false }: Props): ReactElement {
   const { t } = useTranslation('payment');
   const styles = useStyles();
   const tight = useStacked();
@@ -34,19 +40,28 @@ export function CardRow({ card, onChoose }: CardChoice): ReactElement {
       <Touchable
         label={t('changeNamed', { card: cardName(card) })}
         onPress={() => setChoosing(true)}
-        style={styles.cardRow}
+        style={[styles.cardRow, compact && styles.compact]}
       >
-        <Row>
-          {!tight && <Icon name="card-outline" />}
-          <Fill>
-            <Row wrap spread>
-              <Text variant="strong">{cardName(card)}</Text>
-              <Text variant="strong" tone="primary">
-                {t('change')}
-              </Text>
-            </Row>
-          </Fill>
-        </Row>
+        {compact ? (
+          <>
+            <Text variant="strong" align="center">
+              {formatCardBrand(card)}
+            </Text>
+            <Text align="center">{formatCardNumber(card)}</Text>
+          </>
+        ) : (
+          <Row>
+            {!tight && <Icon name="card-outline" />}
+            <Fill>
+              <Row wrap spread>
+                <Text variant="strong">{cardName(card)}</Text>
+                <Text variant="strong" tone="primary">
+                  {t('change')}
+                </Text>
+              </Row>
+            </Fill>
+          </Row>
+        )}
       </Touchable>
       <Sheet visible={choosing} title={t('choose')} onClose={() => setChoosing(false)}>
         <CardOptions

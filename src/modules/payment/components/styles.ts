@@ -8,4 +8,5 @@ export const useStyles = makeStyles(({ colours }) => ({
     borderRadius: radii.control,
     backgroundColor: colours.well,
   },
+  compact: { paddingHorizontal: 10, paddingVertical: 0 },
 }));
