@@ -81,9 +81,10 @@ function createStreetSearch(streetIndex: SearchIndex): Search<number> {
     const ranking = new Ranking<number>(options?.limit ?? DEFAULT_LIMIT);
     for (const match of search(text, streetOptions)) ranking.offer(match);
 
-    for (const words of listPlainEndingReadings(wordsOf(text)).slice(0, MAX_READING_COUNT)) {
-      // With typos, "Kirkeveien" would match every street whose stem resembles "Kirke".
-      for (const match of search(words.join(' '), { ...streetOptions, tolerance: 'prefix' })) {
+    for (const reading of listPlainEndingReadings(wordsOf(text)).slice(0, MAX_READING_COUNT)) {
+      // As a prefix, the "stor" of "Storgata" would match Stortingsgata.
+      const readingOptions = { tolerance: 'prefix', wholeWords: reading.parts } as const;
+      for (const match of search(reading.text, { ...streetOptions, ...readingOptions })) {
         ranking.offer({ ...match, cost: match.cost + COST.respelled });
       }
     }

@@ -21,6 +21,8 @@ const MIN_TYPO_LETTERS = { alone: 3, amongOthers: 2 };
 export interface MatchOptions extends SearchOptions {
   /** The default is `typo`. */
   tolerance?: Tolerance;
+  /** Words of the text that match only themselves, whatever `tolerance` is. */
+  wholeWords?: string[];
   /** Adds `COST.distant` where it applies. For names that recur in every town. */
   prefersNearby?: boolean;
 }
@@ -45,14 +47,12 @@ export function createIndexSearch(index: SearchIndex): Search<number> {
   const { arrays } = index;
   const vocabulary = createVocabulary(index);
 
-  return (
-    text,
-    { near, limit = DEFAULT_LIMIT, tolerance = 'typo', prefersNearby = false } = {},
-  ) => {
+  return (text, options = {}) => {
+    const { near, limit = DEFAULT_LIMIT, tolerance = 'typo', wholeWords = [], prefersNearby = false } = options;
     const ranking = new Ranking<number>(limit);
 
     function collectMatches(words: string[], wordTolerance: Tolerance, extraCost = 0): void {
-      const typed = lookUpWords(vocabulary, words, wordTolerance);
+      const typed = lookUpWords(vocabulary, words, wordTolerance, wholeWords);
       forEachCandidate(arrays, typed, entry => {
         const score = scoreEntry(arrays, entry, typed);
         if (!score || score.cost + extraCost > ranking.getCostLimit()) return;
@@ -92,13 +92,14 @@ export function searchedWords(text: string): string[] {
   return words.length > MAX_WORDS ? [] : words;
 }
 
-function lookUpWords(vocabulary: Vocabulary, words: string[], tolerance: Tolerance): TypedWord[] {
+function lookUpWords(vocabulary: Vocabulary, words: string[], tolerance: Tolerance, wholeWords: string[]): TypedWord[] {
   const minLetters = words.length > 1 ? MIN_TYPO_LETTERS.amongOthers : MIN_TYPO_LETTERS.alone;
   // Longest first, so that the "s" of "s stavanger" doesn't take the word that "stavanger" needs.
   const longestFirst = [...words].sort((a, b) => b.length - a.length);
   return longestFirst.map(word => {
     const isTooShort = tolerance === 'typo' && word.length < minLetters;
-    const { ids, costs } = vocabulary.findMeanings(word, isTooShort ? 'prefix' : tolerance);
+    const usualTolerance = isTooShort ? 'prefix' : tolerance;
+    const { ids, costs } = vocabulary.findMeanings(word, wholeWords.includes(word) ? 'word' : usualTolerance);
     return { ids, costs, fillerCost: Math.min(...costs.subarray(0, FILLERS.length)) };
   });
 }

@@ -37,12 +37,13 @@ export function isStreetEnding(word: string): boolean {
  * `words` with one street ending set apart and in its plain form, for each word that may have one.
  * "Storgata", "Storgaten" and "Storgt" all become "stor gate".
  */
-export function listPlainEndingReadings(words: string[]): string[][] {
+export function listPlainEndingReadings(words: string[]): { text: string; parts: string[] }[] {
   return words.flatMap((word, index) =>
     listSplits(word, ALL_FORMS)
       .filter(({ ending }) => ending !== word)
-      .map(({ stem, ending }) =>
-        [...words.slice(0, index), stem, ending, ...words.slice(index + 1)].filter(Boolean),
-      ),
+      .map(({ stem, ending }) => ({
+        text: [...words.slice(0, index), stem, ending, ...words.slice(index + 1)].join(' '),
+        parts: [stem, ending],
+      })),
   );
 }
