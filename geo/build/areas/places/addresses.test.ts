@@ -75,6 +75,10 @@ test.each([
   expect(search(text).places[0]).toMatchObject({ label, match: 'exact' });
 });
 
+test('the stem of a typed street is not taken for the start of another', () => {
+  expect(search('Berggaten 1').places).toEqual([]);
+});
+
 test('a typed range finds its first house', () => {
   expect(search('Verksgata 10–12').places[0].label).toBe('Verksgata 10A');
 });
