@@ -48,7 +48,13 @@ export function createIndexSearch(index: SearchIndex): Search<number> {
   const vocabulary = createVocabulary(index);
 
   return (text, options = {}) => {
-    const { near, limit = DEFAULT_LIMIT, tolerance = 'typo', wholeWords = [], prefersNearby = false } = options;
+    const {
+      near,
+      limit = DEFAULT_LIMIT,
+      tolerance = 'typo',
+      wholeWords = [],
+      prefersNearby = false,
+    } = options;
     const ranking = new Ranking<number>(limit);
 
     function collectMatches(words: string[], wordTolerance: Tolerance, extraCost = 0): void {
@@ -92,14 +98,22 @@ export function searchedWords(text: string): string[] {
   return words.length > MAX_WORDS ? [] : words;
 }
 
-function lookUpWords(vocabulary: Vocabulary, words: string[], tolerance: Tolerance, wholeWords: string[]): TypedWord[] {
+function lookUpWords(
+  vocabulary: Vocabulary,
+  words: string[],
+  tolerance: Tolerance,
+  wholeWords: string[],
+): TypedWord[] {
   const minLetters = words.length > 1 ? MIN_TYPO_LETTERS.amongOthers : MIN_TYPO_LETTERS.alone;
   // Longest first, so that the "s" of "s stavanger" doesn't take the word that "stavanger" needs.
   const longestFirst = [...words].sort((a, b) => b.length - a.length);
   return longestFirst.map(word => {
     const isTooShort = tolerance === 'typo' && word.length < minLetters;
     const usualTolerance = isTooShort ? 'prefix' : tolerance;
-    const { ids, costs } = vocabulary.findMeanings(word, wholeWords.includes(word) ? 'word' : usualTolerance);
+    const { ids, costs } = vocabulary.findMeanings(
+      word,
+      wholeWords.includes(word) ? 'word' : usualTolerance,
+    );
     return { ids, costs, fillerCost: Math.min(...costs.subarray(0, FILLERS.length)) };
   });
 }
