@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { bookings } from './bookings';
 import { cards } from './cards';
 import { favourites } from './favourites';
+import { history } from './history';
 import { notifications } from './notifications';
 import { operator } from './operator';
 import { payments } from './payments';
@@ -24,6 +25,7 @@ const modules: ServerModule[] = [
   cards,
   favourites,
   ratings,
+  history,
   accounts,
 ];
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountCommands } from './account';
 import { bookingCommands } from './booking';
+import { historyCommands } from './history';
 import { rentalCommands } from './rental';
 import { rideCommands } from './ride';
 
@@ -9,6 +10,7 @@ export const commands = {
   ...rideCommands,
   ...rentalCommands,
   ...accountCommands,
+  ...historyCommands,
 };
 
 type Commands = typeof commands;

@@ -39,7 +39,7 @@ export async function findBooking<Kind extends Booking['kind']>(
 }
 
 /** Read outside any transaction, so that a driver's commands do not lock their User. */
-async function hasDriverRole({ db }: Source, uid: string): Promise<boolean> {
+export async function hasDriverRole({ db }: Source, uid: string): Promise<boolean> {
   const user = await findUser({ db }, uid);
   return user?.roles.includes('driver') ?? false;
 }

@@ -15,6 +15,8 @@ import { rideRequests } from './requests/ride';
 /** For each command: a well-formed request, and who alone may send it if it is about their things. */
 const REQUESTS = {
   ping: [{}],
+  listPastJobs: [{}],
+  getWorkSummary: [{}],
   payWithCard: [{ ...done, ...card }, 'rider'],
   ...rideRequests,
   ...rentalRequests,

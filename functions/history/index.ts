@@ -1,0 +1,7 @@
+import type { ServerModule } from '../core/module';
+import { getWorkSummary } from './getWorkSummary';
+import { listPastJobs } from './listPastJobs';
+
+export const history: ServerModule = {
+  commands: { listPastJobs: { run: listPastJobs }, getWorkSummary: { run: getWorkSummary } },
+};
