@@ -33,6 +33,7 @@ export const registry: Registry = {
   commands: Object.assign({}, ...modules.map(({ commands }) => commands)),
   jobs: Object.assign({}, ...modules.map(({ jobs }) => jobs)),
   triggers: Object.assign({}, ...modules.map(({ triggers }) => triggers)),
+  periodicTasks: modules.flatMap(({ periodicTasks = [] }) => periodicTasks),
   effects: modules.flatMap(({ effects = [] }) => effects),
   rollbacks: modules.flatMap(({ rollbacks = [] }) => rollbacks),
 };

@@ -68,6 +68,8 @@ export interface ServerModule {
   jobs?: { [Kind in JobKind]?: JobDefinition<Kind> };
   /** By the name of the function to deploy. */
   triggers?: Record<string, Trigger>;
+  /** Run before each sweep, so about once a minute. They enqueue work that no command causes. */
+  periodicTasks?: readonly ((services: Services) => Promise<void>)[];
   effects?: readonly BookingEffect[];
   rollbacks?: readonly BookingRollback[];
 }

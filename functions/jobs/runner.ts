@@ -96,6 +96,11 @@ export async function runJob(services: Services, id: string): Promise<boolean> {
 export async function sweep(services: Services): Promise<number> {
   const { db, clock, log } = services;
   const deadline = clock.now() + SWEEP_DEADLINE_MS;
+  for (const runTask of services.registry.periodicTasks) {
+    await runTask(services).catch((error: unknown) =>
+      log.warn('A periodic task is left to the next sweep.', error),
+    );
+  }
   const { docs } = await getJobCollection(db)
     .where('dueAt', '<=', clock.now())
     .orderBy('dueAt')

@@ -39,10 +39,15 @@ export async function openDeviceStores(): Promise<void> {
   await Promise.all(DEVICE_STORES.map(store => store.open(DEVICE_PREFIX)));
 }
 
+/** Empties the stores in memory, and leaves their data on the device. */
+export function closeUserStores(): void {
+  for (const store of [useOutbox, ...USER_STORES]) store.close();
+}
+
 /** Opens the stores of `uid`, and deletes every other user's from the device. */
 export async function switchUserStores(uid: string | null): Promise<void> {
   const keyPrefix = `${USERS_PREFIX}${uid}/`;
-  for (const store of [useOutbox, ...USER_STORES]) store.close();
+  closeUserStores();
   await removeFromDevice(key => key.startsWith(USERS_PREFIX) && !key.startsWith(keyPrefix));
   if (!uid) return;
   // The outbox opens first, because a store's migration can add commands to it.

@@ -31,6 +31,10 @@ export function openDirections(destination: Point | string): void {
   toastOnFailure(() => Linking.openURL(url), i18n.t('links.mapsFailed'));
 }
 
+export function openWebPage(url: string): void {
+  toastOnFailure(() => Linking.openURL(url), i18n.t('links.pageFailed', { url }));
+}
+
 export function shareText(message: string): void {
   toastOnFailure(() => Share.share({ message }), i18n.t('links.shareFailed'));
 }

@@ -42,6 +42,7 @@ export const common = defineTexts(
     links: {
       callFailed: 'Could not start the call. Dial {{number}}.',
       mailFailed: 'Could not open a mail app. Write to {{address}}.',
+      pageFailed: 'Could not open {{url}}.',
       mapsFailed: 'Could not open a maps app.',
       settingsFailed: 'Could not open the phone’s settings.',
       shareFailed: 'Could not open sharing.',
@@ -92,6 +93,7 @@ export const common = defineTexts(
     links: {
       callFailed: 'Kunne ikke starte samtalen. Ring {{number}}.',
       mailFailed: 'Kunne ikke åpne en e-postapp. Skriv til {{address}}.',
+      pageFailed: 'Kunne ikke åpne {{url}}.',
       mapsFailed: 'Kunne ikke åpne en kartapp.',
       settingsFailed: 'Kunne ikke åpne innstillingene på telefonen.',
       shareFailed: 'Kunne ikke åpne deling.',

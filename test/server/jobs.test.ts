@@ -24,7 +24,7 @@ const ID = 'redact::one';
 /** A server with one due job, which `handler` runs. */
 async function startWithJob(handler) {
   const server = await testServer({
-    registry: { jobs: { redact: { run: (_, job) => handler(job) } } },
+    registry: { periodicTasks: [], jobs: { redact: { run: (_, job) => handler(job) } } },
   });
   const add = () =>
     server.run(services =>
@@ -96,7 +96,7 @@ test('a job beyond the 30-day limit of Cloud Tasks gets no task, and is run by t
   const handler = vi.fn();
   const functions = { taskQueue: () => ({ enqueue: enqueueTask }) };
   const server = await testServer({
-    registry: { jobs: { redact: { run: handler } } },
+    registry: { periodicTasks: [], jobs: { redact: { run: handler } } },
     scheduler: createTaskScheduler(functions, 'europe-west1', { now: () => START }),
   });
   const dueAt = START + 31 * DAY;
@@ -190,7 +190,7 @@ test('a search whose runner crashed asks the next driver 10 seconds later', asyn
   await new Promise(onCrash => {
     const search = { ...registry.jobs.search, run: () => new Promise(() => onCrash()) };
     void server.run(services =>
-      runJob({ ...services, registry: { jobs: { search } } }, 'search::ride'),
+      runJob({ ...services, registry: { periodicTasks: [], jobs: { search } } }, 'search::ride'),
     );
   });
 
