@@ -43,6 +43,11 @@ export default defineConfig({
       },
       {
         extends: true,
+        // These tests start and stop the emulators themselves.
+        test: { name: 'emulator', include: ['test/emulator/*.test.ts'], testTimeout: 180_000 },
+      },
+      {
+        extends: true,
         test: {
           name: 'server',
           include: ['test/{server,simulation}/**/*.test.ts'],

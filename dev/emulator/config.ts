@@ -9,9 +9,9 @@ export type EmulatorName = 'auth' | 'firestore' | 'functions';
 export const FUNCTIONS_FOLDER = 'functions';
 
 const PORTS_OF: Record<EmulatorName, PortName[]> = {
-  auth: ['auth'],
-  firestore: ['firestore', 'firestoreWebsocket'],
-  functions: ['functions', 'eventarc', 'tasks', 'inspector'],
+  auth: ['auth', 'authInternal'],
+  firestore: ['firestore', 'firestoreInternal', 'firestoreWebsocket'],
+  functions: ['functions', 'functionsInternal', 'eventarc', 'tasks', 'inspector'],
 };
 
 export function portsFor(emulators: readonly EmulatorName[]): PortName[] {
@@ -32,15 +32,19 @@ function writeJson(file: string, value: unknown): void {
 }
 
 /** Writes the CLI's settings into a private folder, and returns the environment that uses them. */
-export function configureCli(workDir: string): NodeJS.ProcessEnv {
+export function configureCli(
+  workDir: string,
+  { isProxied }: { isProxied: boolean },
+): NodeJS.ProcessEnv {
   const at = (name: PortName) => ({ host: HOST, port: PORTS[name] });
+  const getAddress = (name: EmulatorName) => at(isProxied ? `${name}Internal` : name);
   writeJson(path.join(workDir, 'firebase.json'), {
     firestore: { rules: fromRoot('firestore.rules') },
     functions: { source: FUNCTIONS_FOLDER },
     emulators: {
-      auth: at('auth'),
-      firestore: { ...at('firestore'), websocketPort: PORTS.firestoreWebsocket },
-      functions: at('functions'),
+      auth: getAddress('auth'),
+      firestore: { ...getAddress('firestore'), websocketPort: PORTS.firestoreWebsocket },
+      functions: getAddress('functions'),
       eventarc: at('eventarc'),
       tasks: at('tasks'),
       hub: at('hub'),

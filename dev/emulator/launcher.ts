@@ -11,6 +11,7 @@ import { fromRoot } from '../../scripts/root';
 import { ADMIN_ENV, configureCli, FUNCTIONS_FOLDER, portsFor, type EmulatorName } from './config';
 import { PORTS, PROJECT_ID, urlOf } from './ports';
 import { requireFreePorts, requireProgram } from './prerequisites';
+import { startProxy } from './proxy';
 
 export interface EmulatorOptions {
   only: readonly EmulatorName[];
@@ -51,13 +52,16 @@ export async function checkEmulatorsCanStart(only: readonly EmulatorName[]): Pro
 export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
   await checkEmulatorsCanStart(options.only);
 
+  // The emulators accept writes while they export, and lose them. So when the data is kept, clients
+  // connect through proxies in this process, which close before the export starts.
+  const isProxied = options.dataDir !== undefined;
   const workDir = mkdtempSync(path.join(tmpdir(), 'fjordvei-'));
   const stopWatching = await buildFunctions(workDir, options);
   const supervisor = fork(
     fromRoot('dev/emulator/supervisor.cjs'),
     [workDir, ...startArguments(options)],
     {
-      env: configureCli(workDir),
+      env: configureCli(workDir, { isProxied }),
       execArgv: [],
       detached: true,
       stdio: ['ignore', 'pipe', 'ignore', 'ipc'],
@@ -70,14 +74,23 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     processIds: await emulatorProcessIds(),
     saveArguments: saveArguments(options),
   });
+  const stopProxies = isProxied ? await startProxies(options.only) : undefined;
   Object.assign(process.env, ADMIN_ENV);
   return {
     ended,
     async stop() {
+      stopProxies?.();
       if (supervisor.connected) supervisor.disconnect();
       await ended;
     },
   };
+}
+
+async function startProxies(names: readonly EmulatorName[]): Promise<() => void> {
+  const stops = await Promise.all(
+    names.map(name => startProxy(PORTS[name], PORTS[`${name}Internal`])),
+  );
+  return () => stops.forEach(stop => stop());
 }
 
 async function buildFunctions(

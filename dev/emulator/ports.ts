@@ -24,6 +24,10 @@ export const PORTS = {
   hub: 9017 + offset,
   logging: 9018 + offset,
   inspector: 9019 + offset,
+  // Where the emulators listen when a proxy holds their public ports.
+  authInternal: 9021 + offset,
+  firestoreInternal: 9022 + offset,
+  functionsInternal: 9024 + offset,
   smtp: 9025 + offset,
   inbox: 9026 + offset,
 };

@@ -40,13 +40,16 @@ const fare = calculateRideFare(RIDE_TARIFFS.taxi, measures);
 
 export const taxiOption = { ...trip, ...measures, fare, available: true, capacity: 4, etaS: 180 };
 
-/** Every field that is not named here is null. */
+/** Every field that is not named here has its default, or else is null. */
 export function ride({ state, riderId = UID, driverId = 'ola' }) {
   const [rideSchema] = bookingSchema.options;
+  const requiredFields = Object.entries(rideSchema.shape).filter(
+    ([, schema]) => !schema.safeParse(undefined).success,
+  );
   const now = Date.now();
   const vehicle = sampleVehicle(driverId, 'taxi', 1);
   return rideSchema.parse({
-    ...Object.fromEntries(Object.keys(rideSchema.shape).map(field => [field, null])),
+    ...Object.fromEntries(requiredFields.map(([name]) => [name, null])),
     ...trip,
     id: 'ride',
     kind: 'ride',
