@@ -4,6 +4,7 @@ import { connectControls } from '../controls';
 import { FLEET } from '../sample/fleet';
 import { createLogin, driverDocuments } from '../sample/people';
 import { workShift } from './driver';
+import { subscribeToPreorders } from './preorders';
 
 async function hireMissingDrivers(): Promise<void> {
   const { users } = await adminAuth().getUsers(FLEET.map(({ uid }) => ({ uid })));
@@ -18,9 +19,10 @@ async function hireMissingDrivers(): Promise<void> {
 export async function startFleet(): Promise<{ stop(): Promise<void> }> {
   await hireMissingDrivers();
   const stopClock = connectControls().onClock(ms => noteServerTime(Date.now() + ms, Date.now()));
+  const preorders = subscribeToPreorders();
   const closing = new AbortController();
   const shifts = FLEET.map(driver =>
-    workShift(driver, closing.signal).catch((error: unknown) =>
+    workShift(driver, preorders, closing.signal).catch((error: unknown) =>
       console.warn(`The simulated driver ${driver.uid} has stopped. ${String(error)}`),
     ),
   );
@@ -28,6 +30,7 @@ export async function startFleet(): Promise<{ stop(): Promise<void> }> {
     async stop() {
       closing.abort();
       stopClock();
+      preorders.unsubscribe();
       await Promise.all(shifts);
     },
   };

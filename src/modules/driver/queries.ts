@@ -1,5 +1,4 @@
-import { collection, doc, query, setDoc, updateDoc, where } from 'firebase/firestore';
-import { geohashForLocation } from 'geofire-common';
+import { collection, deleteField, doc, query, setDoc, updateDoc, where } from 'firebase/firestore';
 import { bookingSchema, type Ride } from '@domain/booking/booking';
 import { vehicleSchema, type Vehicle } from '@domain/booking/fleet';
 import type { DriverStatus } from '@domain/ride/driverStatus';
@@ -8,18 +7,28 @@ import { SECOND } from '@domain/shared/time';
 import type { FirebaseClient } from '@/services/firebase';
 import { listenToQuery, type Listener, type Unsubscribe } from '@/services/listen';
 
-/** Without a signal this stays pending, so no button may wait for it. */
+/**
+ * Without a signal this stays pending, so no button may wait for it. It merges, to keep the fields
+ * that the server sets.
+ */
 export function writeDriverStatus(
   { db }: FirebaseClient,
-  status: Omit<DriverStatus, 'geohash'>,
+  status: Omit<DriverStatus, 'visibleToRider'>,
 ): Promise<void> {
-  const geohash = geohashForLocation([status.lat, status.lng]);
-  return setDoc(doc(db, 'driverStatus', status.driverId), { ...status, geohash });
+  return setDoc(doc(db, 'driverStatus', status.driverId), status, { merge: true });
 }
 
 /** If this fails, the server passes the driver over once the last position is a minute old. */
 export function writeDriverOffline({ db }: FirebaseClient, driverId: string): Promise<void> {
-  return updateDoc(doc(db, 'driverStatus', driverId), { online: false }).catch(() => undefined);
+  const offline = {
+    online: false,
+    lat: deleteField(),
+    lng: deleteField(),
+    heading: deleteField(),
+    // Only statuses of format version 1 have it.
+    geohash: deleteField(),
+  };
+  return updateDoc(doc(db, 'driverStatus', driverId), offline).catch(() => undefined);
 }
 
 export function listenToOwnVehicles(
@@ -65,7 +74,7 @@ export function listenToJobs(
 export function writeOfflineAtSignOut(firebase: FirebaseClient, driverId: string): Unsubscribe {
   return firebase.auth.beforeAuthStateChanged(async user => {
     if (user) return;
-    const patience = new Promise(resolve => setTimeout(resolve, 2 * SECOND));
-    await Promise.race([writeDriverOffline(firebase, driverId), patience]);
+    const timeout = new Promise(resolve => setTimeout(resolve, 2 * SECOND));
+    await Promise.race([writeDriverOffline(firebase, driverId), timeout]);
   });
 }

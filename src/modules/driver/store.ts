@@ -1,13 +1,17 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { bookingSchema } from '@domain/booking/booking';
+import { rideSchema } from '@domain/booking/booking';
 import { vehicleSchema } from '@domain/booking/fleet';
-import { pointSchema } from '@domain/shared/geometry';
+import type { ErrorCode } from '@domain/errors';
 import type { Offer } from '@domain/ride/offer';
 import type { Fix } from '@/services/ports';
 import { createPersistedStore } from '@/services/persistedStore';
+import { jobStepSchema, STEP_NAMES } from './job/steps';
 
-const [rideSchema] = bookingSchema.options;
+const refusedStepSchema = z.object({
+  name: z.enum(STEP_NAMES),
+  errorCode: z.custom<ErrorCode>(value => typeof value === 'string'),
+});
 
 export const useDriver = createPersistedStore(
   'driver',
@@ -18,30 +22,30 @@ export const useDriver = createPersistedStore(
       vehicleId: z.string().nullable(),
       /** Null until they have loaded. */
       vehicles: z.array(vehicleSchema).nullable(),
-      /** The live ride, or the last one until its outcome has been seen. */
+      /** The server's copy of the live ride, or of the last one until its outcome has been seen. */
       job: rideSchema.nullable(),
+      /** Steps of `job` that the server has accepted. Its reply can arrive before its snapshot. */
+      sentSteps: z.array(jobStepSchema),
+      /** Kept until the driver dismisses them. */
+      refusedSteps: z.array(refusedStepSchema),
+      /** The last `job.changeCount` that the driver has acknowledged. */
+      seenChangeCount: z.int(),
     }),
   },
-  { online: false, vehicleId: null, vehicles: null, job: null },
-);
-
-/** The way driven on a trip, timed by the device's clock. */
-export const useTrack = createPersistedStore(
-  'driverTrack',
   {
-    version: 1,
-    schema: z.object({
-      points: z.array(pointSchema.extend({ at: z.number() })),
-      /** The driver has tapped Completed, whether or not the server knows yet. */
-      finished: z.boolean(),
-    }),
+    online: false,
+    vehicleId: null,
+    vehicles: null,
+    job: null,
+    sentSteps: [],
+    refusedSteps: [],
+    seenChangeCount: 0,
   },
-  { points: [], finished: false },
 );
 
 interface DriverSignals {
   offers: Offer[];
-  /** A vehicle at rest keeps its last heading. */
+  /** The last fix, however old. A vehicle at rest keeps its last heading. */
   position: (Fix & { heading: number }) | null;
   gps: 'finding' | 'found' | 'denied' | 'unavailable';
   /** What became of the last position that was sent. */

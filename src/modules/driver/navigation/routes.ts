@@ -1,1 +1,11 @@
-export type DriverTabParams = Record<'Drive' | 'Hosting' | 'Profile', undefined>;
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+
+export type DriverTabParams = Record<
+  'Drive' | 'Preorders' | 'Hosting' | 'History' | 'Profile',
+  undefined
+>;
+
+export type DriverTabProps<Name extends keyof DriverTabParams> = BottomTabScreenProps<
+  DriverTabParams,
+  Name
+>;

@@ -1,40 +1,100 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, HeroScreen, LoadingState, OfflineState, TextScaleCap } from '@/components';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  LoadingState,
+  MapSheet,
+  MapTop,
+  OfflineState,
+  Text,
+  TextScaleCap,
+} from '@/components';
 import { callNumber } from '@/components/links';
-import { useServices } from '@/services/services';
+import { TripMap } from '@/map/TripMap';
+import type { MapInsets } from '@/map/types';
+import { useMapRoom } from '@/map/useMapRoom';
 import { useOnline } from '@/services/connectionStore';
-import { useDriver } from '../store';
-import { useSession } from '@/modules/auth';
+import { useServices } from '@/services/services';
+import { HomeSummary } from '../components/HomeSummary/HomeSummary';
 import { JobOutcome } from '../components/JobOutcome/JobOutcome';
 import { OnlineToggle } from '../components/OnlineToggle/OnlineToggle';
+import { RefusedSteps } from '../components/RefusedSteps/RefusedSteps';
 import { TroubleBanner } from '../components/TroubleBanner/TroubleBanner';
 import { VehicleChoice } from '../components/VehicleChoice/VehicleChoice';
+import { useOwnPosition } from '../hooks/useOwnPosition';
+import type { DriverTabProps } from '../navigation/routes';
 import { chosenVehicle, rideVehicles } from '../shift/choices';
+import { useDriver } from '../store';
+import { styles } from './styles';
 
-export function DriverHomeScreen(): ReactElement {
-  const { t } = useTranslation('driver');
-  const name = useSession(session => session.user?.name);
+/** The heights of what the collapsed sheet shows, in points. */
+const PEEK = { toggle: 150, summary: 210 };
+
+export function DriverHomeScreen({
+  navigation,
+}: Pick<DriverTabProps<'Drive'>, 'navigation'>): ReactElement {
+  const { t } = useTranslation(['driver', 'common']);
+  const room = useMapRoom();
   const driver = useDriver();
   const vehicle = chosenVehicle(driver);
 
   return (
-    <HeroScreen title={t('home.title')} subtitle={name}>
-      {driver.job && (
-        <JobOutcome job={driver.job} onDismiss={() => useDriver.setState({ job: null })} />
-      )}
-      {vehicle && (
-        <TextScaleCap>
-          <OnlineToggle vehicleId={vehicle.id} />
-        </TextScaleCap>
-      )}
-      <TroubleBanner />
-      {vehicle ? (
-        <VehicleChoice vehicles={rideVehicles(driver.vehicles ?? [])} chosen={vehicle} />
-      ) : (
-        <NoVehicle loaded={driver.vehicles !== null} />
-      )}
-    </HeroScreen>
+    <View style={styles.screen}>
+      <HomeMap {...room.map} />
+      <MapTop {...room.top} />
+      <MapSheet
+        {...room.sheet}
+        peek={PEEK.toggle + PEEK.summary}
+        minPeek={PEEK.toggle}
+        title={
+          <>
+            <Text variant="heading" role="heading">
+              {t('home.title')}
+            </Text>
+            {vehicle && !room.tight && (
+              <Text tone="muted">
+                {t(`common:service.${vehicle.serviceCode}`)} · {vehicle.plateOrName}
+              </Text>
+            )}
+          </>
+        }
+      >
+        <RefusedSteps />
+        {driver.job && (
+          <JobOutcome job={driver.job} onDismiss={() => useDriver.setState({ job: null })} />
+        )}
+        {vehicle && (
+          <TextScaleCap>
+            <OnlineToggle vehicleId={vehicle.id} />
+          </TextScaleCap>
+        )}
+        <TroubleBanner />
+        {vehicle ? (
+          <>
+            <HomeSummary
+              onOpenHistory={() => navigation.navigate('History')}
+              onOpenPreorders={() => navigation.navigate('Preorders')}
+            />
+            <VehicleChoice vehicles={rideVehicles(driver.vehicles ?? [])} chosen={vehicle} />
+          </>
+        ) : (
+          <NoVehicle loaded={driver.vehicles !== null} />
+        )}
+      </MapSheet>
+    </View>
+  );
+}
+
+function HomeMap(props: { insets: MapInsets; controls: boolean }): ReactElement {
+  const { t } = useTranslation('driver');
+  const point = useOwnPosition();
+  return (
+    <TripMap
+      {...props}
+      focus={point ? [point] : []}
+      markers={point ? [{ id: 'me', kind: 'me', point, label: t('job.you') }] : []}
+    />
   );
 }
 

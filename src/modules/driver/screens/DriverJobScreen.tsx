@@ -1,91 +1,71 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BookingState, Ride } from '@domain/booking/booking';
-import {
-  Avatar,
-  Banner,
-  Button,
-  Divider,
-  Fill,
-  LabelValue,
-  MapSheet,
-  MapTop,
-  Row,
-  StopsTimeline,
-  Text,
-} from '@/components';
-import { useFormat } from '@/i18n/format';
-import { callNumber, openDirections } from '@/components/links';
+import { formatStopLabel } from '@domain/shared/places';
+import { Banner, Button, Divider, LabelValue, MapSheet, MapTop, Row, Text } from '@/components';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { callNumber, openDirections } from '@/components/links';
+import { useFormat } from '@/i18n/format';
 import { useMapRoom } from '@/map/useMapRoom';
-import { useTrack } from '../store';
 import { useStacked } from '@/theme';
 import { CancelJob } from '../components/CancelJob/CancelJob';
+import { Itinerary } from '../components/Itinerary/Itinerary';
+import { JobBanner } from '../components/JobBanner/JobBanner';
 import { JobMap } from '../components/JobMap/JobMap';
-import { JobStep, type Leg } from '../components/JobStep/JobStep';
-import { TroubleBanner } from '../components/TroubleBanner/TroubleBanner';
+import { CompleteStep } from '../components/JobStep/CompleteStep';
+import { JobStep } from '../components/JobStep/JobStep';
+import { RefusedSteps } from '../components/RefusedSteps/RefusedSteps';
+import { RiderDetails } from '../components/RiderDetails/RiderDetails';
+import { TravelFacts } from '../components/TravelFacts/TravelFacts';
+import { getNextStepName, getNextWaypoint, type LiveJob } from '../job/steps';
 import { styles } from './styles';
 
-const LEGS: Partial<Record<BookingState, Leg>> = { arrived: 'atPickup', in_progress: 'onTrip' };
+/** The heights of what the collapsed sheet shows, in points. */
+const PEEK = { riderAndActions: 150, note: 90, placedByHand: 160 };
 
-export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
+export function DriverJobScreen({ job }: { job: LiveJob }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const format = useFormat();
-  const tight = useStacked();
+  const isStacked = useStacked();
   const room = useMapRoom();
-  const finished = useTrack(track => track.finished);
 
-  const leg = LEGS[job.state] ?? 'toPickup';
-  const target = leg === 'onTrip' ? job.dropoff : job.pickup;
-  const { name, phone } = job.rider;
-  const showsNote = job.note !== '' && leg !== 'onTrip';
-  const dueAt = job.scheduledFor ?? job.approach?.etaAt;
-  useAnnouncement(t(`job.${leg}`));
+  const stepName = getNextStepName(job);
+  const waypoint = getNextWaypoint(job);
+  const isOnTrip = job.state === 'in_progress';
+  const { phone } = job.rider;
+  const showsNote = job.note !== '' && !isOnTrip;
+  const heading = t(`job.heading.${stepName}`, {
+    number: job.passedStopCount + 1,
+    total: job.stops.length,
+  });
+  useAnnouncement(`${heading}: ${waypoint.label}`);
 
   return (
     <View style={styles.screen}>
-      <JobMap {...room.map} job={job} approaching={leg === 'toPickup'} />
+      <JobMap {...room.map} job={job} />
       <MapTop {...room.top}>
-        {finished ? (
-          <Banner
-            floating
-            status="success"
-            icon="cloud-upload-outline"
-            title={t('job.queued')}
-            message={tight ? undefined : t('job.queuedHelp')}
-          />
-        ) : (
-          <TroubleBanner floating />
-        )}
+        <JobBanner job={job} compact={room.tight} />
       </MapTop>
       <MapSheet
         {...room.sheet}
-        peek={showsNote ? 228 : 142}
+        peek={
+          PEEK.riderAndActions +
+          (showsNote ? PEEK.note : 0) +
+          (waypoint.placedByHand ? PEEK.placedByHand : 0)
+        }
         title={
           <>
             <Text variant="heading" role="heading">
-              {t(`job.${leg}`)}
+              {heading}
             </Text>
-            {!tight && <Text tone="muted">{target.label}</Text>}
+            {!isStacked && <Text tone="muted">{formatStopLabel(waypoint, job.pickup)}</Text>}
           </>
         }
-        footer={<JobStep job={job} leg={leg} />}
+        footer={<JobStep job={job} />}
       >
-        <Row gap="md">
-          {!tight && <Avatar name={name} />}
-          <Fill>
-            <Text variant="strong">{name}</Text>
-            {leg === 'toPickup' && dueAt !== undefined && (
-              <Text tone="muted">
-                {t(job.scheduledFor === null ? 'job.expectedAt' : 'job.bookedFor', {
-                  time: format.time(dueAt),
-                })}
-              </Text>
-            )}
-            {leg === 'atPickup' && <Text tone="muted">{t('job.riderTold')}</Text>}
-          </Fill>
-        </Row>
+        <RefusedSteps />
+        {isStacked && <Text variant="strong">{formatStopLabel(waypoint, job.pickup)}</Text>}
+        <RiderDetails job={job} />
         {showsNote && <Banner icon="chatbubble-outline" title={t('job.note')} message={job.note} />}
         <Row wrap>
           {phone !== null && (
@@ -101,18 +81,31 @@ export function DriverJobScreen({ job }: { job: Ride }): ReactElement {
             variant="outlined"
             icon="navigate-outline"
             label={t('job.directions')}
-            onPress={() => openDirections(target)}
+            onPress={() => openDirections(waypoint)}
             style={styles.action}
           />
         </Row>
+        {waypoint.placedByHand && (
+          <Banner
+            icon="pin-outline"
+            title={t('job.placedByHand')}
+            message={t('job.placedByHandHelp')}
+            action={{
+              label: t('job.searchAddress'),
+              onPress: () => openDirections(formatStopLabel(waypoint, null)),
+            }}
+          />
+        )}
         <Divider />
-        <StopsTimeline
-          pickup={job.pickup.label}
-          destination={job.dropoff.label}
+        <TravelFacts party={job} />
+        <Itinerary
+          trip={job}
+          passedStopCount={job.passedStopCount}
           destinationDetail={`${format.distance(job.estDistanceM)} · ${format.duration(job.estDurationS)}`}
         />
         <LabelValue label={t('job.fare')} value={format.money(job.quoteOre)} />
-        {leg !== 'onTrip' && <CancelJob bookingId={job.id} />}
+        {!isOnTrip && <CancelJob job={job} />}
+        {stepName === 'passStop' && !job.isCompleting && <CompleteStep job={job} />}
       </MapSheet>
     </View>
   );

@@ -1,106 +1,73 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Offer } from '@domain/ride/offer';
-import {
-  Badge,
-  Button,
-  Card,
-  Divider,
-  Fill,
-  Row,
-  Screen,
-  showToast,
-  StopsTimeline,
-  Text,
-  TextScaleCap,
-  VehicleDrawing,
-} from '@/components';
-import { useFormat } from '@/i18n/format';
+import { formatStopLabel } from '@domain/shared/places';
+import { Badge, Banner, Screen, Text, TextScaleCap } from '@/components';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
-import { i18n } from '@/i18n';
-import { errorText } from '@/i18n/errors';
-import { useCommand } from '@/services/useCommand';
-import { useStacked } from '@/theme';
-import { Countdown } from '../components/Countdown/Countdown';
+import { useFormat } from '@/i18n/format';
+import { useMapRoom } from '@/map/useMapRoom';
+import { HEADER_TEXT_SCALE, PINNED_TEXT_SCALE } from '@/theme';
+import { Itinerary } from '../components/Itinerary/Itinerary';
+import { OfferAnswer } from '../components/OfferAnswer/OfferAnswer';
+import { OfferMap } from '../components/OfferMap/OfferMap';
+import { TravelFacts } from '../components/TravelFacts/TravelFacts';
+import { styles } from './styles';
 
+/** The characters of both ends that fit a small screen at `PINNED_TEXT_SCALE`. */
+const MAX_ENDS_LENGTH = 40;
+
+/** An offer leaves no time to scroll, so its text stops growing while both ends are still in view. */
+function getMaxTextScale({ pickup, dropoff }: Offer): number {
+  const length = pickup.label.length + formatStopLabel(dropoff, pickup).length;
+  const isLong = length > MAX_ENDS_LENGTH || pickup.placedByHand || dropoff.placedByHand;
+  return isLong ? HEADER_TEXT_SCALE : PINNED_TEXT_SCALE;
+}
+
+/** On a short screen or with large text, the stops and the map move below the two ends. */
 export function OfferScreen({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const format = useFormat();
-  const tight = useStacked();
-  const answered = useRef(false);
-  const handlers = {
-    onMutate: () => {
-      answered.current = true;
-    },
-    onError: (error: unknown) => showToast(errorText(error), 'danger'),
-  };
-  const accept = useCommand('acceptOffer', handlers);
-  const decline = useCommand('declineOffer', handlers);
-  const [accepting, declining] = [accept, decline].map(
-    answer => answer.isPending || answer.isSuccess,
-  );
-
-  useAnnouncement(`${t('offer.title')}: ${offer.pickup.label}, ${format.money(offer.fareOre)}`);
-  useEffect(
-    () => () => {
-      if (!answered.current) showToast(i18n.t('offer.gone', { ns: 'driver' }), 'warning');
-    },
-    [],
-  );
+  const { tight } = useMapRoom();
+  const { pickup, stops, scheduledFor, note } = offer;
+  const fare = format.money(offer.fareOre);
+  useAnnouncement(`${t('offer.title')}: ${pickup.label}, ${fare}`);
 
   return (
     <Screen
       title={t('offer.title')}
-      footer={
-        <>
-          <Countdown expiresAt={offer.expiresAt} />
-          <Button
-            large
-            icon="checkmark"
-            label={t('offer.accept')}
-            busy={accepting}
-            disabled={declining}
-            onPress={() => accept.mutate({ offerId: offer.id })}
-          />
-          <Button
-            variant="outlined"
-            label={t('offer.decline')}
-            busy={declining}
-            disabled={accepting}
-            onPress={() => decline.mutate({ offerId: offer.id })}
-          />
-        </>
+      action={
+        <Text variant={tight ? 'heading' : 'title'} tone="primary" style={styles.offerFare}>
+          {fare}
+        </Text>
       }
+      footer={<OfferAnswer offer={offer} />}
     >
-      {/* Thirty seconds leave no time to scroll through the largest text. */}
-      <TextScaleCap>
-        <Card>
-          <Row gap="md">
-            <Fill>
-              <Text variant={tight ? 'heading' : 'display'} tone="primary">
-                {format.money(offer.fareOre)}
-              </Text>
-              <Text variant="strong" tone="muted">
-                {t(`common:service.${offer.serviceCode}`)}
-              </Text>
-            </Fill>
-            {!tight && <VehicleDrawing service={offer.serviceCode} />}
-          </Row>
-          {offer.scheduledFor !== null && (
+      <TextScaleCap max={getMaxTextScale(offer)}>
+        {!tight && <OfferMap offer={offer} />}
+        <Itinerary
+          trip={tight ? { ...offer, stops: [] } : offer}
+          pickupDetail={t('offer.away', { time: format.duration(offer.toPickupS) })}
+          destinationDetail={t('offer.trip', { distance: format.distance(offer.distanceM) })}
+        />
+        {tight && stops.length > 0 && (
+          <Text>
+            {t('offer.via', {
+              stops: stops.map(stop => formatStopLabel(stop, pickup)).join(' – '),
+            })}
+          </Text>
+        )}
+        <TravelFacts party={offer}>
+          {scheduledFor !== null && (
             <Badge
               status="warning"
               icon="time-outline"
-              label={t('job.bookedFor', { time: format.time(offer.scheduledFor) })}
+              label={t('job.bookedFor', { time: format.time(scheduledFor) })}
             />
           )}
-          <Divider />
-          <StopsTimeline
-            pickup={offer.pickup.label}
-            pickupDetail={t('offer.away', { time: format.duration(offer.toPickupS) })}
-            destination={offer.dropoff.label}
-            destinationDetail={t('offer.trip', { distance: format.distance(offer.distanceM) })}
-          />
-        </Card>
+          <Badge status="success" label={t(`common:service.${offer.serviceCode}`)} />
+        </TravelFacts>
+        {note !== '' && <Banner icon="chatbubble-outline" title={t('job.note')} message={note} />}
+        {tight && <OfferMap offer={offer} />}
       </TextScaleCap>
     </Screen>
   );

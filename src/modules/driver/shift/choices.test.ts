@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { chosenVehicle, isHost, jobToShow } from './choices';
+import { chosenVehicle, isHost, isHostOnly, jobToShow } from './choices';
 
 const bike = { id: 'bike', serviceCode: 'bike_rental', active: true };
 const retired = { id: 'retired', serviceCode: 'taxi', active: false };
@@ -20,6 +20,17 @@ describe('the vehicle', () => {
   it('makes a host of whoever has one for rent, even if it is withdrawn', () => {
     expect(isHost({ vehicles: [taxi, { ...bike, active: false }] })).toBe(true);
     expect(isHost({ vehicles: [taxi, retired] })).toBe(false);
+  });
+});
+
+describe('a host', () => {
+  it('loses the ride tabs only without an active ride vehicle', () => {
+    expect(isHostOnly({ vehicles: [bike, retired], job: null })).toBe(true);
+    expect(isHostOnly({ vehicles: [bike, taxi], job: null })).toBe(false);
+  });
+
+  it('keeps the ride tabs during a job whose vehicle is withdrawn', () => {
+    expect(isHostOnly({ vehicles: [bike, retired], job: { state: 'arrived' } })).toBe(false);
   });
 });
 

@@ -35,3 +35,12 @@ export function jobToShow(rides: readonly Ride[], shownId: string | undefined): 
 export function liveJob({ job }: { job: Ride | null }): Ride | null {
   return job && !hasEnded(job) ? job : null;
 }
+
+/** A host with no ride vehicle has no use for the ride tabs, unless a last job is still shown. */
+export function isHostOnly(driver: { vehicles: Vehicle[] | null; job: Ride | null }): boolean {
+  return isHost(driver) && rideVehicles(driver.vehicles ?? []).length === 0 && !driver.job;
+}
+
+export function hasUnseenChange(driver: { job: Ride | null; seenChangeCount: number }): boolean {
+  return (liveJob(driver)?.changeCount ?? 0) > driver.seenChangeCount;
+}

@@ -1,70 +1,84 @@
 import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { SEND_EVERY_MS, sendPositions } from './positionSender';
+import { shifted } from '@domain/shared/geometry';
+import { SECOND } from '@domain/shared/time';
+import { sendPositions } from './positionSender';
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));
 afterEach(() => void vi.useRealTimers());
 
-function start({
-  everyMs = SEND_EVERY_MS.onJob,
-  latest = () => ({ at: Date.now() }),
-  answer = () => Promise.resolve(),
-} = {}) {
-  const sent = [];
-  const answers = [];
-  const stop = sendPositions({
-    everyMs,
-    latest,
-    write: ({ at }) => {
-      sent.push(at);
-      return answer();
-    },
-    onAnswer: accepted => answers.push(accepted),
-  });
-  onTestFinished(stop);
-  return { sent, answers, stop };
+/** The last of the fixes that come each second. */
+function getLastFix(speedMPerS) {
+  const elapsedS = Math.floor(Date.now() / SECOND);
+  return { ...shifted({ lat: 60, lng: 10 }, speedMPerS * elapsedS, 0), at: elapsedS * SECOND };
 }
 
-const answerAfter = ms => () => new Promise(resolve => setTimeout(resolve, ms - Date.now()));
+function startSender({
+  activity = 'onJob',
+  getLatest = () => getLastFix(10),
+  respond = () => Promise.resolve(),
+} = {}) {
+  const sentTimes = [];
+  const results = [];
+  const stop = sendPositions({
+    activity,
+    getLatest,
+    subscribe(listener) {
+      const timer = setInterval(listener, SECOND);
+      return () => clearInterval(timer);
+    },
+    write({ at }) {
+      sentTimes.push(at);
+      return respond();
+    },
+    onResult: isAccepted => results.push(isAccepted),
+  });
+  onTestFinished(stop);
+  return { sentTimes, results, stop };
+}
+
+const respondAt = time => () => new Promise(resolve => setTimeout(resolve, time - Date.now()));
 
 it.each([
-  ['onJob', [0, 2000, 4000, 6000, 8000, 10_000]],
-  ['idle', [0, 10_000]],
-])('keeps the pace when %s', async (pace, times) => {
-  const { sent } = start({ everyMs: SEND_EVERY_MS[pace] });
-  await vi.advanceTimersByTimeAsync(10_000);
-  expect(sent).toEqual(times);
+  ['onJob', 10, 3000],
+  ['onJob', 0, 10_000],
+  ['idle', 10, 15_000],
+  ['idle', 0, 40_000],
+])('when %s at %i m/s, writes every %i ms', async (activity, speedMPerS, intervalMs) => {
+  const { sentTimes } = startSender({ activity, getLatest: () => getLastFix(speedMPerS) });
+  await vi.advanceTimersByTimeAsync(2 * intervalMs);
+  expect(sentTimes).toEqual([0, intervalMs, 2 * intervalMs]);
 });
 
 it('sends the first position as soon as there is one, and the same one never again', async () => {
-  const { sent } = start({
-    everyMs: SEND_EVERY_MS.idle,
-    latest: () => (Date.now() < 900 ? null : { at: 900 }),
+  const { sentTimes } = startSender({
+    getLatest: () => (Date.now() < 900 ? null : { lat: 60, lng: 10, at: 900 }),
   });
   await vi.advanceTimersByTimeAsync(1000);
-  expect(sent).toEqual([900]);
+  expect(sentTimes).toEqual([900]);
   await vi.advanceTimersByTimeAsync(60_000);
-  expect(sent).toEqual([900]);
+  expect(sentTimes).toEqual([900]);
 });
 
-it('queues nothing without a signal, and sends a fresh position when it returns', async () => {
-  const { sent } = start({ answer: answerAfter(59_900) });
+it('queues nothing without a signal, and sends the newest position when it returns', async () => {
+  const { sentTimes } = startSender({ respond: respondAt(59_900) });
   await vi.advanceTimersByTimeAsync(61_000);
-  expect(sent).toEqual([0, 60_000]);
+  expect(sentTimes).toEqual([0, 59_000]);
 });
 
-it('waits for the write of the sender before it', async () => {
-  const before = start({ answer: answerAfter(4900) });
-  before.stop();
-  const { sent } = start();
+it('waits for the write of the previous sender', async () => {
+  const previous = startSender({ respond: respondAt(4900) });
+  await vi.advanceTimersByTimeAsync(0);
+  previous.stop();
+  const { sentTimes } = startSender();
   await vi.advanceTimersByTimeAsync(6000);
-  expect(sent).toEqual([5000]);
-  expect(before).toMatchObject({ sent: [0], answers: [] });
+  expect(sentTimes).toEqual([4000]);
+  expect(previous).toMatchObject({ sentTimes: [0], results: [] });
 });
 
 it('reports a refusal and goes on', async () => {
-  const { answers } = start({
-    answer: () => (Date.now() === 0 ? Promise.reject(new Error('refused')) : Promise.resolve()),
+  const { results } = startSender({
+    respond: () => (Date.now() === 0 ? Promise.reject(new Error('refused')) : Promise.resolve()),
   });
-  await vi.advanceTimersByTimeAsync(2000);
-  expect(answers).toEqual([false, true]);
+  await vi.advanceTimersByTimeAsync(3000);
+  expect(results).toEqual([false, true]);
 });

@@ -1,55 +1,60 @@
-import { SECOND } from '@domain/shared/time';
+import { isPositionDue, type POSITION_INTERVAL_MS } from '@domain/ride/driverStatus';
+import type { TrackPoint } from '@domain/ride/track';
 
-export const SEND_EVERY_MS = { onJob: 2 * SECOND, idle: 10 * SECOND };
+export type Activity = keyof typeof POSITION_INTERVAL_MS;
 
-/** How soon to look again while there is nothing new to send. */
-const LOOK_AGAIN_MS = 250;
-
-interface Setup<Position> {
-  everyMs: number;
-  latest(): Position | null;
+interface SenderOptions<Position> {
+  activity: Activity;
+  getLatest(): Position | null;
+  /** Calls `listener` after each fix, until the returned function is called. */
+  subscribe(listener: () => void): () => void;
   write(position: Position): Promise<void>;
-  onAnswer(accepted: boolean): void;
+  onResult(isAccepted: boolean): void;
 }
 
 // Shared by all senders, since a write outlives the sender that started it.
-let inFlight = false;
+let lastWrite: Promise<unknown> = Promise.resolve();
 
 /**
- * Sends the newest position at a steady pace, until the returned function is called. Only one write
- * is in flight: Firestore would queue the rest while offline, and replay a trail of old positions.
+ * Writes each position that is due, until the returned function is called. Only one write is in
+ * flight: Firestore would queue the rest while offline, and replay a trail of old positions.
  */
-export function sendPositions<Position extends { at: number }>({
-  everyMs,
-  latest,
+export function sendPositions<Position extends TrackPoint>({
+  activity,
+  getLatest,
+  subscribe,
   write,
-  onAnswer,
-}: Setup<Position>): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  let sentAt: number | undefined;
-  let stopped = false;
+  onResult,
+}: SenderOptions<Position>): () => void {
+  let written: Position | null = null;
+  let isAwaitingWrite = true;
+  let isStopped = false;
 
-  function answered(accepted: boolean): void {
-    inFlight = false;
-    if (!stopped) onAnswer(accepted);
-  }
-
-  function tick(): void {
-    const position = latest();
-    const ready = position !== null && position.at !== sentAt && !inFlight;
-    timer = setTimeout(tick, ready ? everyMs : LOOK_AGAIN_MS);
-    if (!ready) return;
-    inFlight = true;
-    sentAt = position.at;
-    write(position).then(
-      () => answered(true),
-      () => answered(false),
+  function sendIfDue(): void {
+    const position = getLatest();
+    if (isAwaitingWrite || !position || !isPositionDue(written, position, activity)) return;
+    written = position;
+    isAwaitingWrite = true;
+    lastWrite = write(position).then(
+      () => finishWrite(true),
+      () => finishWrite(false),
     );
   }
 
-  tick();
+  function finishWrite(isAccepted: boolean): void {
+    if (!isStopped) onResult(isAccepted);
+    resumeSending();
+  }
+
+  function resumeSending(): void {
+    isAwaitingWrite = false;
+    if (!isStopped) sendIfDue();
+  }
+
+  const unsubscribe = subscribe(sendIfDue);
+  void lastWrite.then(resumeSending);
   return () => {
-    stopped = true;
-    clearTimeout(timer);
+    isStopped = true;
+    unsubscribe();
   };
 }

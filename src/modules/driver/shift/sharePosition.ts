@@ -1,10 +1,10 @@
 import type { DriverStatus } from '@domain/ride/driverStatus';
 import { call } from '@/services/commands';
-import { writeDriverStatus } from '../queries';
 import type { FirebaseClient } from '@/services/firebase';
-import { serverNow } from '@/services/serverClock';
+import { toServerTime } from '@/services/serverClock';
+import { writeDriverStatus } from '../queries';
 import { useDriver, useDriverSignals } from '../store';
-import { sendPositions } from './positionSender';
+import { sendPositions, type Activity } from './positionSender';
 
 type Identity = Pick<DriverStatus, 'driverId' | 'vehicleId' | 'serviceCode'>;
 
@@ -12,24 +12,21 @@ type Identity = Pick<DriverStatus, 'driverId' | 'vehicleId' | 'serviceCode'>;
 export function sharePosition(
   firebase: FirebaseClient,
   identity: Identity,
-  everyMs: number,
+  activity: Activity,
 ): () => void {
   return sendPositions({
-    everyMs,
-    latest: () => useDriverSignals.getState().position,
+    activity,
+    getLatest() {
+      const { position } = useDriverSignals.getState();
+      return position && { ...position, at: Math.round(toServerTime(position.at)) };
+    },
+    subscribe: useDriverSignals.subscribe,
     write: ({ lat, lng, heading, at }) =>
-      writeDriverStatus(firebase, {
-        ...identity,
-        lat,
-        lng,
-        heading,
-        online: true,
-        updatedAt: Math.round(at + serverNow() - Date.now()),
-      }),
-    onAnswer(accepted) {
-      useDriverSignals.setState({ sharing: accepted ? 'accepted' : 'refused' });
+      writeDriverStatus(firebase, { ...identity, lat, lng, heading, online: true, updatedAt: at }),
+    onResult(isAccepted) {
+      useDriverSignals.setState({ sharing: isAccepted ? 'accepted' : 'refused' });
       const { job } = useDriver.getState();
-      if (!accepted || job?.state !== 'accepted') return;
+      if (!isAccepted || job?.state !== 'accepted') return;
       // If this fails, the next position sends it again.
       call(firebase, 'markOnTheWay', { bookingId: job.id }).catch(() => undefined);
     },

@@ -2,28 +2,29 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { MINUTE, SECOND } from '@domain/shared/time';
 import { i18n } from '@/i18n';
+import { useSession } from '@/modules/auth';
 import { useServices, type AppServices } from '@/services/services';
 import { call } from '@/services/commands';
 import { writeDriverOffline, writeOfflineAtSignOut } from '../queries';
-import { useDriver, useDriverSignals, useTrack } from '../store';
+import { useDriver, useDriverSignals } from '../store';
 import { chosenVehicle, liveJob } from './choices';
-import { sendCompletion } from './completion';
-import { followGps } from './followGps';
-import { followWork } from './followWork';
-import { SEND_EVERY_MS } from './positionSender';
 import { sharePosition } from './sharePosition';
+import { subscribeToGps } from './subscribeToGps';
+import { subscribeToWork } from './subscribeToWork';
 
 /** Holds the GPS, the screen and the background task until the returned function is called. */
 function stayOnDuty({ firebase, location, keepAwake }: AppServices, driverId: string): () => void {
   const releases = [
-    followGps(location),
+    subscribeToGps(location),
     keepAwake(),
     writeOfflineAtSignOut(firebase, driverId),
     location.keepRunningInBackground(i18n.t('notice', { ns: 'driver', returnObjects: true })),
   ];
   return () => {
     releases.forEach(release => release());
-    void writeDriverOffline(firebase, driverId);
+    // Android also unmounts the app when it recreates the activity, which must not end the shift.
+    if (useSession.getState().mode !== 'driver') useDriver.setState({ online: false });
+    if (!useDriver.getState().online) void writeDriverOffline(firebase, driverId);
   };
 }
 
@@ -34,7 +35,7 @@ function useClockIsSet(enabled: boolean): boolean {
     queryKey: ['driverClock'],
     queryFn: () => call(firebase, 'ping', {}).then(() => true),
     enabled,
-    // A finished trip waits on this, so it must not depend on the phone noticing its signal.
+    // Positions wait on this, so it must not depend on the phone noticing its signal.
     networkMode: 'always',
     refetchInterval: ({ state }) => (state.data ? 5 * MINUTE : 3 * SECOND),
     refetchIntervalInBackground: true,
@@ -49,7 +50,6 @@ export function useShift(driverId: string): void {
   const online = useDriver(driver => driver.online);
   const vehicle = useDriver(chosenVehicle);
   const job = useDriver(liveJob);
-  const finished = useTrack(track => track.finished);
   const denied = useDriverSignals(signals => signals.gps === 'denied');
   const clockIsSet = useClockIsSet(online);
 
@@ -58,13 +58,7 @@ export function useShift(driverId: string): void {
   const serviceCode = job?.serviceCode ?? vehicle?.serviceCode;
   const mustStop = online && !job && (denied || !vehicle);
 
-  useEffect(() => {
-    const stop = followWork(firebase, driverId);
-    return () => {
-      stop();
-      useDriver.setState({ online: false });
-    };
-  }, [firebase, driverId]);
+  useEffect(() => subscribeToWork(firebase, driverId), [firebase, driverId]);
 
   useEffect(() => {
     if (mustStop) useDriver.setState({ online: false });
@@ -77,12 +71,6 @@ export function useShift(driverId: string): void {
 
   useEffect(() => {
     if (!online || !clockIsSet || !vehicleId || !serviceCode) return;
-    const everyMs = jobId ? SEND_EVERY_MS.onJob : SEND_EVERY_MS.idle;
-    return sharePosition(firebase, { driverId, vehicleId, serviceCode }, everyMs);
+    return sharePosition(firebase, { driverId, vehicleId, serviceCode }, jobId ? 'onJob' : 'idle');
   }, [firebase, driverId, online, clockIsSet, vehicleId, serviceCode, jobId]);
-
-  useEffect(
-    () => (jobId && finished && clockIsSet ? sendCompletion(firebase, jobId) : undefined),
-    [firebase, jobId, finished, clockIsSet],
-  );
 }

@@ -1,36 +1,30 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { isOnWater } from '@domain/booking/fleet';
 import type { Ride } from '@domain/booking/booking';
+import { listLegs } from '@domain/ride/stops';
 import { decodePath } from '@domain/shared/geometry';
 import { TripMap } from '@/map/TripMap';
-import type { MapInsets, MapMarker, MapVehicle } from '@/map/types';
-import { useDriverSignals } from '../../store';
-
-const followOwnPosition: MapVehicle['subscribe'] = listener => {
-  const { position } = useDriverSignals.getState();
-  if (position) listener(position);
-  return useDriverSignals.subscribe((now, before) => {
-    if (now.position && now.position !== before.position) listener(now.position);
-  });
-};
+import type { MapInsets, MapRoute } from '@/map/types';
+import { useTripMarkers } from '../../hooks/useTripMarkers';
+import { getNextStepName } from '../../job/steps';
 
 interface Props {
   job: Ride;
-  /** Shows the way to the pickup instead of the trip. */
-  approaching: boolean;
   insets: MapInsets;
   controls: boolean;
 }
 
-export function JobMap({ job, approaching, insets, controls }: Props): ReactElement {
-  const { t } = useTranslation(['driver', 'common']);
-  const { path, estimated } = (approaching && job.approach) || job;
-  const route = useMemo(() => ({ path: decodePath(path), estimated }), [path, estimated]);
-  const markers: MapMarker[] = [
-    { id: 'pickup', kind: 'pickup', point: job.pickup, label: t('common:pickup') },
-    { id: 'destination', kind: 'destination', point: job.dropoff, label: t('common:destination') },
-  ];
+/** The way to the pickup, and from there the leg to the next stop or the destination. */
+function getCurrentRoute(job: Ride): MapRoute {
+  const { approach, passedStopCount, estimated } = job;
+  if (approach && getNextStepName(job) === 'markArrived') {
+    return { path: decodePath(approach.path), estimated: approach.estimated };
+  }
+  return { path: listLegs(job)[passedStopCount]?.path ?? [], estimated };
+}
+
+export function JobMap({ job, insets, controls }: Props): ReactElement {
+  const route = useMemo(() => getCurrentRoute(job), [job]);
+  const { markers, vehicle } = useTripMarkers(job);
 
   return (
     <TripMap
@@ -38,12 +32,8 @@ export function JobMap({ job, approaching, insets, controls }: Props): ReactElem
       insets={insets}
       controls={controls}
       route={route}
-      markers={approaching ? markers.slice(0, 1) : markers}
-      vehicle={{
-        kind: isOnWater(job.serviceCode) ? 'boat' : 'car',
-        label: t('job.you'),
-        subscribe: followOwnPosition,
-      }}
+      markers={getNextStepName(job) === 'markArrived' ? markers.slice(0, 1) : markers}
+      vehicle={vehicle}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Fill, OptionCard, Row, Section, Text, VehicleDrawing } from '@/components';
+import { Card, Fill, Row, Section, Text, VehicleDrawing } from '@/components';
 import { useDriver } from '../../store';
 import type { RideVehicle } from '../../shift/choices';
+import { VehicleOptions } from './VehicleOptions';
 
 interface Props {
   vehicles: RideVehicle[];
@@ -13,31 +14,24 @@ export function VehicleChoice({ vehicles, chosen }: Props): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const online = useDriver(driver => driver.online);
   const several = vehicles.length > 1;
-  const describe = (vehicle: RideVehicle): string =>
-    `${t(`common:service.${vehicle.serviceCode}`)} · ${vehicle.model}`;
 
   return (
     <Section title={t('home.vehicle')}>
       {several && !online ? (
-        <Column gap="sm" role="radiogroup" aria-label={t('home.vehicle')}>
-          {vehicles.map(vehicle => (
-            <OptionCard
-              key={vehicle.id}
-              title={vehicle.plateOrName}
-              detail={describe(vehicle)}
-              leading={<VehicleDrawing service={vehicle.serviceCode} />}
-              selected={vehicle.id === chosen.id}
-              onPress={() => useDriver.setState({ vehicleId: vehicle.id })}
-            />
-          ))}
-        </Column>
+        <VehicleOptions
+          vehicles={vehicles}
+          selectedId={chosen.id}
+          onSelect={vehicleId => useDriver.setState({ vehicleId })}
+        />
       ) : (
         <Card>
           <Row stacks gap="md">
-            <VehicleDrawing service={chosen.serviceCode} />
+            <VehicleDrawing service={chosen.serviceCode} colour={chosen.colour} />
             <Fill>
               <Text variant="strong">{chosen.plateOrName}</Text>
-              <Text tone="muted">{describe(chosen)}</Text>
+              <Text tone="muted">
+                {t(`common:service.${chosen.serviceCode}`)} · {chosen.model}
+              </Text>
             </Fill>
           </Row>
         </Card>

@@ -1,34 +1,38 @@
-import { listenToJobs, listenToOffers, listenToOwnVehicles } from '../queries';
+import type { Ride } from '@domain/booking/booking';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
-import { useDriver, useDriverSignals, useTrack } from '../store';
-import type { Ride } from '@domain/booking/booking';
+import { deleteTracksExcept } from '../job/storedTracks';
+import { listenToJobs, listenToOffers, listenToOwnVehicles } from '../queries';
+import { useDriver, useDriverSignals } from '../store';
 import { jobToShow, liveJob } from './choices';
 
-function showJob(rides: Ride[]): void {
+function storeJob(rides: Ride[]): void {
   const shownId = useDriver.getState().job?.id;
   const job = jobToShow(rides, shownId);
-  if (job?.id !== shownId || job?.state !== 'in_progress')
-    useTrack.setState(useTrack.getInitialState());
-  // A job that was taken on another phone puts this one online too.
   const live = liveJob({ job });
-  useDriver.setState(live ? { job, online: true, vehicleId: live.vehicleId } : { job });
+  deleteTracksExcept(live?.id);
+  useDriver.setState({
+    job,
+    ...(job?.id !== shownId && { sentSteps: [], seenChangeCount: job?.changeCount ?? 0 }),
+    // A job that was taken on another phone puts this one online too.
+    ...(live && { online: true, vehicleId: live.vehicleId }),
+  });
 }
 
 /** Keeps the stores up to date with the driver's vehicles, offers and job. */
-export function followWork(firebase: FirebaseClient, driverId: string): Unsubscribe {
-  const stops = [
+export function subscribeToWork(firebase: FirebaseClient, driverId: string): Unsubscribe {
+  const unsubscribers = [
     listenToOwnVehicles(firebase, driverId, {
       onData: vehicles => useDriver.setState({ vehicles }),
     }),
     listenToJobs(firebase, driverId, {
-      onData: showJob,
+      onData: storeJob,
       onLink: listening => useDriverSignals.setState({ listening }),
     }),
     listenToOffers(firebase, driverId, { onData: offers => useDriverSignals.setState({ offers }) }),
   ];
   return () => {
-    stops.forEach(stop => stop());
+    unsubscribers.forEach(unsubscribe => unsubscribe());
     useDriverSignals.setState(useDriverSignals.getInitialState());
   };
 }
