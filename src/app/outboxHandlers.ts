@@ -1,4 +1,8 @@
+import { driverOutboxHandlers } from '@/modules/driver';
 import { favouriteOutboxHandlers } from '@/modules/favourites';
 import type { OutboxHandlers } from '@/services/outbox';
 
-export const outboxHandlers: OutboxHandlers = { ...favouriteOutboxHandlers };
+export const outboxHandlers: OutboxHandlers = {
+  ...driverOutboxHandlers,
+  ...favouriteOutboxHandlers,
+};

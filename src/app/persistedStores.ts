@@ -1,6 +1,6 @@
 import { useSession, useVerificationMail } from '@/modules/auth';
 import { useBookings } from '@/modules/booking';
-import { useDriver, useTrack } from '@/modules/driver';
+import { useDriver, storedTracks } from '@/modules/driver';
 import { useFavouriteStore } from '@/modules/favourites';
 import { useHosted } from '@/modules/host';
 import { useGivenTokens, useNotices } from '@/modules/notifications';
@@ -32,7 +32,7 @@ const USER_STORES: Persisted[] = [
   usePickupCodes,
   useHosted,
   useDriver,
-  useTrack,
+  storedTracks,
 ];
 
 export async function openDeviceStores(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Scenario } from '../runScenario';
 import { visitPlaceSearch, visitServicePicker } from './booking';
-import { visitDriverScreens } from './driver';
+import { visitDriverScreens, visitDriverLists } from './driver';
 import { visitHostScreens } from './host';
 import { visitLiveTrip } from './liveTrip';
 import { visitProfile, visitUncachedLists } from './profile';
@@ -20,4 +20,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   'uncached lists': visitUncachedLists,
   driver: visitDriverScreens,
   host: visitHostScreens,
+  'driver lists': visitDriverLists,
 };
