@@ -112,6 +112,7 @@ test('a trip begun in version 1.0.0 opens offline and completes with its track',
 
   await setOffline(page, false);
   await button(page, 'Completed').click();
+  await button(page, 'Yes, continue').click();
   await expectFareFromTrack(world);
 });
 
