@@ -100,6 +100,24 @@ describe('who is asked', () => {
     expect(await asked()).toEqual(['late']);
   });
 
+  test('the nearest free driver beyond a crowd that has gone silent', async () => {
+    const crowd = Array.from({ length: 30 }, (_, index) => [`crowd-${index}`, 20 * index]);
+    const { server, asked } = await withDrivers(Object.fromEntries(crowd));
+    server.now += 10 * MINUTE;
+    await addDriver(server, 'near', north(-7000));
+    await addDriver(server, 'far', north(7100));
+    await bookRide(server);
+    expect(await asked()).toEqual(['near']);
+  });
+
+  test('each of three drivers, with no search job, when five riders confirm together', async () => {
+    const { server, asked } = await withDrivers({ a: 100, b: 200, c: 300 });
+    const riderIds = ['kari', 'ola', 'per', 'siv', 'tor'];
+    await Promise.all(riderIds.map(id => addRider(server, id)));
+    await Promise.all(riderIds.map(id => bookRide(server, { bookingId: id }, id)));
+    expect((await asked()).sort()).toEqual(['a', 'b', 'c']);
+  });
+
   test('one driver gets one offer or job at a time', async () => {
     const { server, asked, answer } = await withDrivers({ driver: 500 });
     await addRider(server, 'other');

@@ -1,21 +1,17 @@
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { decodePath, shifted } from '@domain/shared/geometry';
+import { describe, expect, test } from 'vitest';
+import { decodePath } from '@domain/shared/geometry';
+import { DAY, MINUTE } from '@domain/shared/time';
 import { packOf } from '../../osm/pack';
 import { gridTown } from '../../osm/town';
-import { AKER_BRYGGE, drive, GREFSEN, north, rideAt, sendPosition, testServer } from '../harness';
+import { TrackRecorder } from '../../tracks';
+import { AKER_BRYGGE, drive, GREFSEN, north, outcomeOf, rideAt, sendPosition, testServer } from '../harness';
+import { createStop } from './support';
 
 const bookingId = 'ride';
 
-async function completeTrip(server, track) {
-  await server.call('driver', 'completeTrip', { bookingId, track });
+async function completeTrip(server, track, detourReason) {
+  await server.call('driver', 'completeTrip', { bookingId, track, detourReason });
   return server.booking(bookingId);
-}
-
-function addGpsNoise(track, seed) {
-  const errorM = fc.noBias(fc.integer({ min: -15, max: 15 }));
-  const errors = fc.sample(fc.tuple(errorM, errorM), { seed, numRuns: track.length });
-  return track.map((point, index) => ({ ...point, ...shifted(point, ...errors[index]) }));
 }
 
 test.each([
@@ -47,7 +43,9 @@ test('a noisy track with a gap along a street route keeps the quote', async () =
   const pickup = { ...town.at([800, 150]), label: 'Pickup' };
   const dropoff = { ...town.at([2400, 2750]), label: 'Destination' };
   const { path, estimated, quoteOre } = await rideAt(server, 'in_progress', { pickup, dropoff });
-  const track = addGpsNoise(drive(server, ...decodePath(path)), 1).toSpliced(60, 50);
+  const recorder = new TrackRecorder({ seed: 1, start: pickup, startAt: server.now });
+  const track = recorder.driveInTraffic(decodePath(path)).track.toSpliced(60, 50);
+  server.now = recorder.now;
 
   expect(estimated).toBe(false);
   expect((await completeTrip(server, track)).finalOre).toBe(quoteOre);
@@ -65,4 +63,57 @@ test('the approach of a driver who tapped Started 2 km from the pickup is not ch
 
   const ride = await completeTrip(server, [...approach, ...drive(server, AKER_BRYGGE, GREFSEN)]);
   expect(ride.finalOre).toBe(quoteOre);
+});
+
+test('Completed 3 minutes into a 55 km trip, with no track, is priced to the last position', async () => {
+  const server = await testServer();
+  await rideAt(server, 'in_progress', { dropoff: createStop(55_000) });
+  server.now += 3 * MINUTE;
+  await sendPosition(server, 'driver', north(2000));
+  expect(await completeTrip(server, [])).toMatchObject({
+    finalOre: 129_00,
+    fareChange: { reason: 'shorter', distanceM: 2000 },
+  });
+});
+
+describe('9 km driven of an estimated 5 km', () => {
+  async function setUpDetour() {
+    const server = await testServer();
+    const { road } = server.geo;
+    server.geo.road = (from, to) => ({ ...road(from, to), estimated: true });
+    const ride = await rideAt(server, 'in_progress', { dropoff: createStop(5000) });
+    return { server, ride, track: drive(server, AKER_BRYGGE, north(-2000), ride.dropoff) };
+  }
+
+  test('costs the quote without a detourReason', async () => {
+    const { server, ride, track } = await setUpDetour();
+    expect((await completeTrip(server, track)).finalOre).toBe(ride.quoteOre);
+  });
+
+  test('has the detourReason and both distances on its receipt', async () => {
+    const { server, track } = await setUpDetour();
+    await completeTrip(server, track, 'rider_request');
+    await server.runJobs();
+    expect(server.mails[0].text).toMatch(/9\.0\skm, not 5\.0\skm.*you asked for the longer route/);
+  });
+
+  test.each([
+    ['diversion', 'ok'],
+    ['rider_request', 'request_conflict'],
+    [undefined, 'request_conflict'],
+  ])('completed for a diversion, then again with %s, gives %s', async (reason, expected) => {
+    const { server, track } = await setUpDetour();
+    await completeTrip(server, track, 'diversion');
+    expect(await outcomeOf(completeTrip(server, track, reason))).toBe(expected);
+  });
+
+  test('keeps its driven path for 30 days', async () => {
+    const { server, track } = await setUpDetour();
+    await completeTrip(server, track, 'diversion');
+    server.now += 30 * DAY - 1;
+    await server.runJobs();
+    expect(decodePath((await server.booking(bookingId)).drivenPath)).toHaveLength(3);
+    await server.advance(1);
+    expect((await server.booking(bookingId)).drivenPath).toBeNull();
+  });
 });

@@ -36,6 +36,13 @@ export async function listAskedDriverIds(server: TestServer): Promise<string[]> 
   return (await pendingOffers(server)).map(({ driverId }) => driverId);
 }
 
+export async function acceptPendingOffer(server: TestServer) {
+  const [offer] = await pendingOffers(server);
+  if (!offer) throw new Error('There is no pending offer.');
+  await server.call(offer.driverId, 'acceptOffer', { offerId: offer.id });
+  return offer;
+}
+
 export function reserveRide(server: TestServer, driverId = 'driver', bookingId = 'ride') {
   const request = { bookingId, vehicleId: `${driverId}-vehicle` };
   return outcomeOf(server.call(driverId, 'reserveRide', request));
