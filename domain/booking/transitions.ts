@@ -16,6 +16,7 @@ const TRANSITIONS: Record<Booking['kind'], Partial<Record<BookingState, Moves>>>
     requested: { scheduled: ['system'], searching: ['system'] },
     scheduled: {
       searching: ['system'],
+      no_driver: ['system'],
       cancelled_by_rider: ['rider', 'system'],
       cancelled_by_driver: ['operator'],
     },

@@ -19,7 +19,7 @@ test('a simulated day breaks no invariant', () => {
 });
 
 test('the day has the requested number of bookings, of both kinds', () => {
-  const { bookings } = day.evidence;
+  const bookings = day.evidence.bookings.filter(booking => !booking.replacesBookingId);
   expect(bookings).toHaveLength(BOOKING_COUNT);
   expect(new Set(bookings.map(({ kind }) => kind))).toEqual(new Set(['ride', 'rental']));
 });
@@ -30,6 +30,10 @@ test.each(['crash', 'wake-up lost', 'wake-up repeated', 'timeout'])(
     expect([...day.tally.keys()]).toContainEqual(expect.stringMatching(`^fault: .*${fault}`));
   },
 );
+
+test.each(['replacement', 'ride reserved', 'to be changed'])('the day includes "%s"', story => {
+  expect([...day.tally.keys()]).toContainEqual(expect.stringMatching(`^story: .*${story}`));
+});
 
 test('a hold left open at the vendor breaks an invariant', () => {
   const evidence = structuredClone(day.evidence);

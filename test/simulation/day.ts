@@ -1,3 +1,4 @@
+import { DRIVEN_PATH_RETENTION_MS } from '@domain/ride/redaction';
 import { DAY, MINUTE, SECOND } from '@domain/shared/time';
 import { START } from '../server/harness/server';
 import { chance, pick, roll, withDice } from './dice';
@@ -9,7 +10,7 @@ import { TARIFFS, Town } from './town';
 /** Bookings come in rushes, which makes them contend and spares the run many near-empty ticks. */
 const RUSH = { bookings: 50, everyMs: 30 * MINUTE };
 /** Whatever has not come to rest by then never will. */
-const HORIZON_MS = 8 * DAY;
+const HORIZON_MS = 8 * DAY + DRIVEN_PATH_RETENTION_MS;
 
 export interface Day {
   evidence: Evidence;

@@ -1,3 +1,4 @@
+import { MAXI_TAXI } from '../../dev/sample/vehicles';
 import type { RideCode } from '@domain/booking/fleet';
 import { shifted, type Point } from '@domain/shared/geometry';
 import { SECOND } from '@domain/shared/time';
@@ -36,6 +37,12 @@ export class Drivers {
     await this.hire(serviceCode);
   }
 
+  listOnlineIds(serviceCode: RideCode): string[] {
+    return [...this.online].flatMap(([id, driver]) =>
+      driver.serviceCode === serviceCode ? id : [],
+    );
+  }
+
   async during<Result>(ride: () => Promise<Result>): Promise<Result> {
     this.liveRides += 1;
     await (this.reporting ??= this.report());
@@ -44,7 +51,9 @@ export class Drivers {
 
   private async hire(serviceCode: RideCode): Promise<void> {
     const [id, at] = [`driver-${this.hired++}`, somewhereInTown()];
+    const isMaxiTaxi = serviceCode === 'taxi' && this.hired % 3 === 0;
     await addDriver(this.server, id, at, serviceCode);
+    if (isMaxiTaxi) await this.server.db.doc(`vehicles/${id}-vehicle`).update(MAXI_TAXI);
     this.online.set(id, { at, serviceCode });
   }
 

@@ -12,6 +12,7 @@ import { cardVendor, type PaymentService } from '../../functions/core/paymentSer
 import { TestServer } from '../server/harness/server';
 import { chance, pick, roll, weighted } from './dice';
 import { ReadLocks } from './readLocks';
+import { createStreetGeo } from './streetGeo';
 import { Timeline } from './timeline';
 
 /** On each side of every commit and outside call. */
@@ -23,6 +24,7 @@ type Step = <Result>(name: string, effect: () => Promise<Result>) => Promise<Res
 
 /** The test server in a world where functions die, queues lose work and vendors fail. */
 export class FaultyServer extends TestServer {
+  override geo = createStreetGeo();
   readonly timeline = new Timeline(this);
   /** How often each fault, and each turn of a story, came about. */
   readonly tally = new Map<string, number>();

@@ -4,6 +4,7 @@ import { sumOfLines } from '@domain/booking/fare';
 import { overlaps, type Span } from '@domain/rental/period';
 import { HALF_HOUR, stepsBetween } from '@domain/shared/time';
 import type { Ledger } from '../../functions/payments/ledger';
+import { gatherRideEvidence, RIDE_INVARIANTS } from './rideInvariants';
 import type { Town } from './town';
 
 /** Nothing may be left in these once the day is over. */
@@ -15,11 +16,13 @@ interface Use extends Span {
 }
 
 /** What the day left behind: in Firestore, at the card vendor and at the mail server. */
-export async function gatherEvidence({ server, agreements }: Town) {
+export async function gatherEvidence(town: Town) {
+  const { server, agreements } = town;
   const byBooking = async <Data extends { bookingId: string }>(collection: string) =>
     new Map((await server.all<Data>(collection)).map(data => [data.bookingId, data]));
   const leftOver = await Promise.all(TEMPORARY.map(name => server.db.collectionGroup(name).get()));
   return {
+    ...(await gatherRideEvidence(town)),
     bookings: await server.all<Booking>('bookings'),
     ledgers: await byBooking<Ledger>('ledgers'),
     receipts: await byBooking<Receipt>('receipts'),
@@ -182,6 +185,8 @@ const INVARIANTS: Record<string, (evidence: Evidence) => Iterable<string>> = {
       if (rider.phone || driver?.phone || visibleToDriver) yield `${id} was not redacted`;
     }
   },
+
+  ...RIDE_INVARIANTS,
 
   'The server logged no error': ({ errors }) => errors,
 };

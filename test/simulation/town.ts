@@ -36,6 +36,8 @@ export class Town {
   readonly time = this.server.timeline;
   readonly drivers = new Drivers(this.server);
   readonly agreements = new Map<string, Agreement>();
+  /** Each price of a ride that its rider saw and accepted, at Confirm or for a change. */
+  readonly agreedQuotes: { bookingId: string; priceOre: number }[] = [];
   readonly riderIds: string[];
   readonly stationIds: string[];
 

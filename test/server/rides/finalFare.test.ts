@@ -4,7 +4,16 @@ import { DAY, MINUTE } from '@domain/shared/time';
 import { packOf } from '../../osm/pack';
 import { gridTown } from '../../osm/town';
 import { TrackRecorder } from '../../tracks';
-import { AKER_BRYGGE, drive, GREFSEN, north, outcomeOf, rideAt, sendPosition, testServer } from '../harness';
+import {
+  AKER_BRYGGE,
+  drive,
+  GREFSEN,
+  north,
+  outcomeOf,
+  rideAt,
+  sendPosition,
+  testServer,
+} from '../harness';
 import { createStop } from './support';
 
 const bookingId = 'ride';

@@ -73,7 +73,10 @@ test("a pre-order's replacement keeps the booked time and searches at once", asy
   await sendPosition(server, 'driver', north(500));
   await server.runJobs();
   await acceptAndCancel(server);
-  expect(await getReplacement(server)).toMatchObject({ state: 'searching', scheduledFor: TOMORROW });
+  expect(await getReplacement(server)).toMatchObject({
+    state: 'searching',
+    scheduledFor: TOMORROW,
+  });
 });
 
 test('no driver who has cancelled the trip is asked again', async () => {

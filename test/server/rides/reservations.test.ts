@@ -69,7 +69,10 @@ describe('reserving', () => {
   test('two overlapping rides at once gives the driver one', async () => {
     const server = await setUpPreorder();
     await bookRide(server, { bookingId: 'next', scheduledFor: TOMORROW + 20 * MINUTE });
-    const outcomes = await Promise.all([reserveRide(server), reserveRide(server, 'driver', 'next')]);
+    const outcomes = await Promise.all([
+      reserveRide(server),
+      reserveRide(server, 'driver', 'next'),
+    ]);
     expect(outcomes.sort()).toEqual(['ok', 'reservation_overlap']);
   });
 

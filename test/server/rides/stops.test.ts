@@ -4,15 +4,11 @@ import { calculateRideFare } from '@domain/booking/fare';
 import { listLegs } from '@domain/ride/stops';
 import { distanceM } from '@domain/shared/geometry';
 import { ensurePack } from '@geo/build/ensurePack';
+import { DEFAULT_FOLDERS } from '@geo/build/folders';
+import { readHarbours } from '@geo/build/places';
+import { readTours } from '@geo/build/tours/list';
 import { openBase } from '@geo/open';
-import {
-  AKER_BRYGGE,
-  KARLSTAD,
-  MID_FJORD,
-  outcomeOf,
-  rideAt,
-  testServer,
-} from '../harness';
+import { AKER_BRYGGE, KARLSTAD, MID_FJORD, outcomeOf, rideAt, testServer } from '../harness';
 import { createStop } from './support';
 
 async function quoteReturnTrip(server, stops) {
@@ -73,11 +69,13 @@ test('passStop counts a stop once, and not one that the rider has replaced', asy
 test('with the real geodata, every listed tour is quoted by boat and by yacht alone', async () => {
   const server = await testServer();
   server.geo = openBase(await ensurePack());
-  const tours = TOURS;
+  const { dataDir } = DEFAULT_FOLDERS;
+  const tours = readTours(dataDir, readHarbours(dataDir));
   expect(tours.length).toBeGreaterThan(15);
-  for (const { name, pickup, stops, dropoff } of tours) {
+  for (const { place } of tours) {
+    const { pickup, stops, dropoff } = place.tour;
     const { options } = await server.call('rider', 'quoteRide', { pickup, stops, dropoff });
     const availableCodes = options.filter(each => each.available).map(each => each.serviceCode);
-    expect.soft(availableCodes, name).toEqual(['boat', 'yacht']);
+    expect.soft(availableCodes, place.name).toEqual(['boat', 'yacht']);
   }
 });
