@@ -70,9 +70,21 @@ function picture(...shapes: string[]): string {
   return `data:image/svg+xml;base64,${btoa(svg)}`;
 }
 
+/** The same `shapes` against each backdrop, beginning with `firstBackdrop`. */
+function drawPictures(
+  firstBackdrop: string[],
+  ...shapes: string[]
+): { photoUrl: string; photoUrls: string[] } {
+  const otherBackdrops = [FJORD, SKERRIES, WHARF].filter(backdrop => backdrop !== firstBackdrop);
+  return {
+    photoUrl: picture(...firstBackdrop, ...shapes),
+    photoUrls: otherBackdrops.map(backdrop => picture(...backdrop, ...shapes)),
+  };
+}
+
 export const PICTURES = {
-  skiff: picture(
-    ...FJORD,
+  skiff: drawPictures(
+    FJORD,
     outboard(72, 96),
     line('M90 96l20-3', DARK, 3),
     fill('M122 106v-7h22v7zM172 104v-7h20v7z', SHADE),
@@ -81,8 +93,8 @@ export const PICTURES = {
     line('M88 105q90 2 152-9', WHITE, 4),
     WAKE,
   ),
-  picnic: picture(
-    ...SKERRIES,
+  picnic: drawPictures(
+    SKERRIES,
     line('M112 104l6-36M178 102l-6-34', WHITE, 2),
     fill('M106 70q39-16 78 0z', '#2f6b5a'),
     line('M92 102h22M180 101h30', '#f0e2c8', 9),
@@ -92,8 +104,8 @@ export const PICTURES = {
     line('M76 106l170-3', TEAK, 4),
     WAKE,
   ),
-  dayCruiser: picture(
-    ...WHARF,
+  dayCruiser: drawPictures(
+    WHARF,
     outboard(48, 92),
     line('M84 98h18M128 100l-3-15', '#e9dcc3', 8),
     fill('M142 100l6-28h12l32 25z', GLASS),
@@ -102,8 +114,8 @@ export const PICTURES = {
     fill('M68 114q110 0 186-10l-6 6q-80 10-179 10z', GLASS),
     WAKE,
   ),
-  cruiser: picture(
-    ...SKERRIES,
+  cruiser: drawPictures(
+    SKERRIES,
     line('M134 62l-4-14m-7 2h16M82 98l4-32', WHITE, 3),
     fill('M104 100V66h68l28 22 40 6z', WHITE),
     fill('M110 71h26v17h-26zM140 71h30l20 17h-50z', GLASS),
@@ -115,8 +127,8 @@ export const PICTURES = {
     fill('M46 123h205l-9 5H46z', GLASS),
     WAKE,
   ),
-  flybridge: picture(
-    ...FJORD,
+  flybridge: drawPictures(
+    FJORD,
     line('M104 58l8-20M152 56l-4-18', SHADE, 4),
     line('M98 37h62', WHITE, 5),
     fill('M66 68l8-13h88l22 13z', WHITE),
@@ -128,6 +140,13 @@ export const PICTURES = {
     fill('M28 123h233l-9 5H28z', DARK),
     WAKE,
   ),
-  cityBike: picture(...SKERRIES, PATH, ...bike('#0b7a5c', fill('M195 62h26l-4 18h-17z', TEAK))),
-  eBike: picture(...FJORD, PATH, ...bike(DARK, line('M167 104l17-17', '#f8c23c', 10))),
+  cityBike: drawPictures(SKERRIES, PATH, ...bike('#0b7a5c', fill('M195 62h26l-4 18h-17z', TEAK))),
+  childBike: drawPictures(
+    WHARF,
+    PATH,
+    '<g transform="translate(45 40) scale(0.72)">',
+    ...bike('#d24b3a', line('M112 112L98 34', DARK, 2) + fill('M98 34l-26 14 30 8z', '#f8c23c')),
+    '</g>',
+  ),
+  eBike: drawPictures(FJORD, PATH, ...bike(DARK, line('M167 104l17-17', '#f8c23c', 10))),
 };

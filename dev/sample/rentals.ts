@@ -1,8 +1,19 @@
-import type { RentalCode, ServiceType, Vehicle } from '@domain/booking/fleet';
+import type { RentalCode, ServiceType } from '@domain/booking/fleet';
+import type { RentalVehicle } from '@domain/rental/availability';
 import type { Station } from '@domain/rental/station';
-import { PICTURES } from './rentalPictures';
+import {
+  CHILD_BIKE,
+  CITY_BIKE,
+  CRUISER,
+  DAY_CRUISER,
+  E_BIKE,
+  FLYBRIDGE,
+  PICNIC,
+  SKIFF,
+  type Model,
+} from './rentalModels';
 
-// Sample data. The harbours and towns are real; prices, hours and vessels are made up.
+// Sample data. The harbours and towns are real; prices, hours, directions, rules and vessels are made up.
 
 function tariff(
   code: RentalCode,
@@ -33,83 +44,25 @@ export const RENTAL_TARIFFS: Record<RentalCode, ServiceType> = {
   bike_rental: tariff('bike_rental', 79, 500, 1),
 };
 
-type Craft = Omit<Vehicle, 'id' | 'driverId' | 'stationId' | 'active' | 'features'>;
-type Model = Omit<Craft, 'plateOrName'>;
-
-const boat = { serviceCode: 'boat_rental', colour: 'White', electric: false } as const;
-const yacht = { ...boat, serviceCode: 'yacht_rental' } as const;
-const bike = { serviceCode: 'bike_rental', seats: 1, lengthM: null, horsepower: null } as const;
-
-const SKIFF: Model = {
-  ...boat,
-  model: 'Pioner 14',
-  photoUrl: PICTURES.skiff,
-  colour: 'Red',
-  seats: 4,
-  lengthM: 4.1,
-  horsepower: 20,
-};
-const PICNIC: Model = {
-  ...boat,
-  model: 'Rand Picnic 18',
-  photoUrl: PICTURES.picnic,
-  seats: 7,
-  lengthM: 5.4,
-  horsepower: 10,
-  electric: true,
-};
-const DAY_CRUISER: Model = {
-  ...boat,
-  model: 'Askeladden C65',
-  photoUrl: PICTURES.dayCruiser,
-  seats: 7,
-  lengthM: 6.4,
-  horsepower: 150,
-};
-const CRUISER: Model = {
-  ...yacht,
-  model: 'Marex 375',
-  photoUrl: PICTURES.cruiser,
-  seats: 10,
-  lengthM: 12,
-  horsepower: 440,
-};
-const FLYBRIDGE: Model = {
-  ...yacht,
-  model: 'Princess F55',
-  photoUrl: PICTURES.flybridge,
-  seats: 12,
-  lengthM: 17.7,
-  horsepower: 1600,
-};
-const CITY_BIKE: Model = {
-  ...bike,
-  model: 'DBS Classic',
-  photoUrl: PICTURES.cityBike,
-  colour: 'Green',
-  electric: false,
-};
-const E_BIKE: Model = {
-  ...bike,
-  model: 'Buddy M1',
-  photoUrl: PICTURES.eBike,
-  colour: 'Black',
-  electric: true,
-};
+type Craft = Model & { plateOrName: string };
 
 function named(model: Model, plateOrName: string): Craft {
   return { ...model, plateOrName };
 }
 
-function bikes(city: number, electric: number): Craft[] {
-  return Array.from({ length: city + electric }, (_, index) =>
-    named(index < city ? CITY_BIKE : E_BIKE, `#${index + 1}`),
-  );
+function bikes(cityCount: number, electricCount: number, childCount = 0): Craft[] {
+  const repeat = (model: Model, count: number): Model[] => Array<Model>(count).fill(model);
+  return [
+    ...repeat(CITY_BIKE, cityCount),
+    ...repeat(E_BIKE, electricCount),
+    ...repeat(CHILD_BIKE, childCount),
+  ].map((model, index) => named(model, `#${index + 1}`));
 }
 
-interface Site extends Omit<Station, 'serviceCodes' | 'active'> {
-  fleet: Craft[];
-}
+const STATION_DEFAULTS = { season: null, directions: null, rules: null, active: true };
+
+type Site = Omit<Station, 'serviceCodes' | keyof typeof STATION_DEFAULTS> &
+  Partial<Station> & { fleet: Craft[] };
 
 const SITES: Site[] = [
   {
@@ -120,13 +73,21 @@ const SITES: Site[] = [
     lng: 10.72916,
     // Never closed, so that a rental can be tried from start to end at any hour.
     openingHours: null,
+    directions: {
+      en: 'Meet your host at the green hut by the clock tower, at the inner end of the pier.',
+      nb: 'Møt verten ved den grønne boden ved klokketårnet, innerst på brygga.',
+    },
+    rules: {
+      en: 'Boats stay north of Drøbak and keep to 5 knots near land. In a strong breeze or fog the host cancels, and you pay nothing.',
+      nb: 'Båtene skal holde seg nord for Drøbak og gå i høyst 5 knop nær land. Ved liten kuling eller tåke avlyser verten, og du betaler ingenting.',
+    },
     fleet: [
       named(SKIFF, 'Terna'),
       named(PICNIC, 'Stilla'),
       named(DAY_CRUISER, 'Havørn'),
       named(CRUISER, 'Solgang'),
       named(FLYBRIDGE, 'Nordlys'),
-      ...bikes(6, 3),
+      ...bikes(6, 3, 3),
     ],
   },
   {
@@ -136,11 +97,19 @@ const SITES: Site[] = [
     lat: 60.39728,
     lng: 5.32252,
     openingHours: null,
+    directions: {
+      en: 'Meet your host on the floating jetty opposite the wooden houses of Bryggen.',
+      nb: 'Møt verten på flytebrygga rett overfor trehusene på Bryggen.',
+    },
+    rules: {
+      en: 'Boats stay in Byfjorden and give way to the express boats. We go out in rain, but not in a strong breeze.',
+      nb: 'Båtene skal holde seg i Byfjorden og vike for hurtigbåtene. Vi går ut i regn, men ikke i liten kuling.',
+    },
     fleet: [
       named(SKIFF, 'Måken'),
       named(DAY_CRUISER, 'Ulriken'),
       named(CRUISER, 'Hansa'),
-      ...bikes(4, 4),
+      ...bikes(4, 4, 2),
     ],
   },
   {
@@ -164,6 +133,7 @@ const SITES: Site[] = [
     lat: 58.1413,
     lng: 7.9962,
     openingHours: { opens: '08:00', closes: '21:00' },
+    season: { from: '01.05', until: '30.09' },
     fleet: [named(SKIFF, 'Blindleia'), named(PICNIC, 'Bris'), ...bikes(3, 0)],
   },
   {
@@ -227,12 +197,14 @@ const SITES: Site[] = [
 ];
 
 /** The rental tariffs, stations and vehicles by document path, all with one host. */
-export function sampleRentals(hostId: string): Record<string, ServiceType | Station | Vehicle> {
-  const documents: Record<string, ServiceType | Station | Vehicle> = {};
+export function sampleRentals(
+  hostId: string,
+): Record<string, ServiceType | Station | RentalVehicle> {
+  const documents: Record<string, ServiceType | Station | RentalVehicle> = {};
   for (const type of Object.values(RENTAL_TARIFFS)) documents[`serviceTypes/${type.code}`] = type;
   for (const { fleet, ...site } of SITES) {
     const serviceCodes = [...new Set(fleet.map(craft => craft.serviceCode))];
-    documents[`rentalStations/${site.id}`] = { ...site, serviceCodes, active: true };
+    documents[`rentalStations/${site.id}`] = { ...STATION_DEFAULTS, ...site, serviceCodes };
     fleet.forEach((craft, index) => {
       const id = `${site.id}-${index + 1}`;
       const placement = { id, driverId: hostId, stationId: site.id };

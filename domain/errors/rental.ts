@@ -4,6 +4,7 @@ export type RentalErrorCode =
   | 'hours_not_whole'
   | 'start_off_half_hour'
   | 'start_passed'
+  | 'out_of_season'
   | 'closed_at_start'
   | 'closed_at_return'
   | 'station_inactive'
@@ -24,4 +25,7 @@ export type RentalErrorCode =
   | 'code_locked'
   | 'licence_unchecked'
   | 'late_hours_too_many'
-  | 'deposit_exceeded';
+  | 'deposit_exceeded'
+  | 'block_invalid'
+  | 'block_meets_booking'
+  | 'too_many_blocks';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
+  countAvailable,
   groupIdentical,
   mergeSpans,
   nearestFreeStart,
@@ -27,13 +28,15 @@ const listing = (changes: Partial<Listing> = {}): Listing => ({
   horsepower: 20,
   host: { name: 'Host', photoUrl: '', rating: null },
   taken: [],
+  blocked: [],
   ...changes,
 });
 
 const calendar = (from: string, until: string) => ({
   day: '2027-06-10',
   vehicles: [listing({ taken: [{ from: at(from), until: at(until) }] })],
-  openingHours: { opens: '08:00', closes: '18:00' },
+  quantity: 1,
+  station: { openingHours: { opens: '08:00', closes: '18:00' }, season: null },
   now: at('07:00'),
 });
 
@@ -75,6 +78,21 @@ it('puts identical bikes on one card and every boat on its own', () => {
     listing({ id: 'e' }),
   ]);
   expect(groups.map(group => group.vehicles.length)).toEqual([2, 1, 1, 1]);
+});
+
+const morning = { from: at('10:00'), until: at('12:00') };
+const afternoon = { from: at('13:00'), until: at('15:00') };
+const midday = { from: at('11:00'), until: at('14:00') };
+
+it('counts a bike as available when two other rentals can share one', () => {
+  expect(
+    countAvailable([listing({ taken: [morning] }), listing({ taken: [afternoon] })], midday),
+  ).toBe(1);
+});
+
+it('does not count a bike whose block would have to move', () => {
+  const bikes = [morning, afternoon].map(span => listing({ taken: [span], blocked: [span] }));
+  expect(countAvailable(bikes, midday)).toBe(0);
 });
 
 it('refuses a rental boat whose licence requirement cannot be known', () => {

@@ -10,7 +10,20 @@ export const MAX_DEPOSIT_REASON_LENGTH = 200;
 export const HOST_CANCEL_REASONS = ['vehicle_problem', 'conditions', 'other'] as const;
 export type HostCancelReason = (typeof HOST_CANCEL_REASONS)[number];
 export const RENTAL_CANCEL_REASONS = [...HOST_CANCEL_REASONS, 'no_show', 'not_collected'] as const;
-export const RENTAL_NOTICE_EVENTS = ['new_rental', 'delayed', 'overdue'] as const;
+export const RENTAL_NOTICE_EVENTS = [
+  'new_rental',
+  'delayed',
+  'overdue',
+  'rental_confirmed',
+  'rental_updated',
+  'rental_changed',
+  'rental_reminder',
+  'rental_cancelled',
+  'rental_swapped',
+  'rental_swapped_away',
+  'rental_withdrawn',
+  'rental_restored',
+] as const;
 
 export const depositKeptSchema = z.object({
   amountOre: oreSchema.min(1),

@@ -8,11 +8,6 @@ export function listingName({ serviceCode, model, plateOrName }: Named): string 
   return serviceCode === 'bike_rental' ? model : plateOrName;
 }
 
-/** Once booked, it matters which of the bikes it is. */
-export function bookedName({ serviceCode, model, plateOrName }: Named): string {
-  return serviceCode === 'bike_rental' ? `${model} ${plateOrName}` : plateOrName;
-}
-
 /** "Terna" or "4 × DBS Classic". It omits the bikes' numbers, which can change until hand-over. */
 export function formatRentalName({
   vehicle,

@@ -1,11 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { DAY, HALF_HOUR, MINUTE, norwegianClock } from '../shared/time';
-import { endOf, periodProblem, soonestStart } from './period';
-import { stationSchema } from './station';
+import { endOf, validatePeriod, soonestStart } from './period';
+import { ALWAYS_OPEN, stationSchema } from './station';
 
 const at = (time: string, day = '2027-06-10') => Date.parse(`${day}T${time}+02:00`);
 const now = at('06:10');
-const daytime = { opens: '08:00', closes: '20:00' };
+const openFrom = (opens: string, closes: string) => ({
+  openingHours: { opens, closes },
+  season: null,
+});
+const daytime = openFrom('08:00', '20:00');
 
 describe('a rental period', () => {
   it.each([
@@ -20,20 +24,20 @@ describe('a rental period', () => {
     ['08:00', 12, null],
     ['19:00', 1, null],
   ])('from %s for %d h gives %s', (time, hours, problem) => {
-    expect(periodProblem({ start: at(time), hours }, daytime, now)).toBe(problem);
+    expect(validatePeriod({ start: at(time), hours }, daytime, now)).toBe(problem);
   });
 
   it('starts between the next half-hour and 30 days ahead', () => {
-    const problem = (start: number) => periodProblem({ start, hours: 1 }, null, now);
+    const problem = (start: number) => validatePeriod({ start, hours: 1 }, ALWAYS_OPEN, now);
     expect(problem(at('06:30'))).toBeNull();
     expect(problem(at('06:00') + 30 * DAY)).toBeNull();
     expect(problem(at('06:00') + 30 * DAY + HALF_HOUR)).toBe('too_far_ahead');
   });
 
   it('follows opening hours that pass midnight', () => {
-    const late = { opens: '08:00', closes: '02:00' };
-    expect(periodProblem({ start: at('22:00'), hours: 4 }, late, now)).toBeNull();
-    expect(periodProblem({ start: at('22:30'), hours: 4 }, late, now)).toBe('closed_at_return');
+    const late = openFrom('08:00', '02:00');
+    expect(validatePeriod({ start: at('22:00'), hours: 4 }, late, now)).toBeNull();
+    expect(validatePeriod({ start: at('22:30'), hours: 4 }, late, now)).toBe('closed_at_return');
   });
 
   it('is first offered when it fits the opening hours, the next morning if need be', () => {
@@ -42,9 +46,9 @@ describe('a rental period', () => {
   });
 
   it('takes 00:00 to 24:00 as always open', () => {
-    const always = { opens: '00:00', closes: '24:00' };
-    expect(periodProblem({ start: at('23:00'), hours: 1 }, always, now)).toBeNull();
-    expect(periodProblem({ start: at('00:00', '2027-06-11'), hours: 1 }, always, now)).toBeNull();
+    const always = openFrom('00:00', '24:00');
+    expect(validatePeriod({ start: at('23:00'), hours: 1 }, always, now)).toBeNull();
+    expect(validatePeriod({ start: at('00:00', '2027-06-11'), hours: 1 }, always, now)).toBeNull();
   });
 
   it.each([
@@ -63,7 +67,9 @@ describe('opening hours from the console', () => {
 
   it('are read however a time is usually written', () => {
     const openingHours = { opens: ' 8.00', closes: '20:00' };
-    expect(stationSchema.parse({ ...station, openingHours }).openingHours).toEqual(daytime);
+    expect(stationSchema.parse({ ...station, openingHours }).openingHours).toEqual(
+      daytime.openingHours,
+    );
   });
 
   it('name the field that is no time', () => {

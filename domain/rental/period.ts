@@ -1,9 +1,11 @@
+import type { Rental } from '../booking/booking';
 import { DAY, HALF_HOUR, HOUR, stepsBetween } from '../shared/time';
-import { handsOutAt, takesBackAt, type OpeningHours } from './station';
+import { isInSeason } from './season';
+import { handsOutAt, takesBackAt, type OpeningTimes } from './station';
 
 export const MIN_HOURS = 1;
 export const MAX_HOURS = 12;
-const RENTAL_HORIZON_MS = 30 * DAY;
+export const RENTAL_HORIZON_DAYS = 30;
 
 export interface Period {
   start: number;
@@ -23,6 +25,7 @@ export type PeriodProblem =
   | 'start_off_half_hour'
   | 'start_passed'
   | 'too_far_ahead'
+  | 'out_of_season'
   | 'closed_at_start'
   | 'closed_at_return';
 
@@ -38,6 +41,25 @@ export function overlaps(a: Span, b: Span): boolean {
   return a.from < b.until && b.from < a.until;
 }
 
+export type HeldPeriod = Pick<Rental, 'scheduledFor' | 'rentalHours' | 'extendingTo'>;
+
+export function getPeriod({ scheduledFor, rentalHours }: HeldPeriod): Period {
+  return { start: scheduledFor, hours: rentalHours };
+}
+
+/** All the time that an open rental holds, a pending extension included. */
+export function getHeldSpan({ scheduledFor, rentalHours, extendingTo }: HeldPeriod): Span {
+  return spanOf({ start: scheduledFor, hours: extendingTo ?? rentalHours });
+}
+
+/** The largest number of `spans` that cover one instant of `window`. */
+export function countPeakOverlap(spans: readonly Span[], window: Span): number {
+  const inside = spans.filter(span => overlaps(span, window));
+  const countCovering = (instant: number): number =>
+    inside.filter(({ from, until }) => from <= instant && instant < until).length;
+  return Math.max(0, ...inside.map(({ from }) => countCovering(Math.max(from, window.from))));
+}
+
 export function nextHalfHour(now: number): number {
   return Math.ceil(now / HALF_HOUR) * HALF_HOUR;
 }
@@ -48,28 +70,25 @@ export function hoursProblem(hours: number): PeriodProblem | null {
   return Number.isInteger(hours) ? null : 'hours_not_whole';
 }
 
-/** Why the period cannot be booked at a station with these hours, whichever vehicle is asked for. */
-export function periodProblem(
+/** Why the period cannot be booked at the station, whichever vehicle is asked for. */
+export function validatePeriod(
   period: Period,
-  openingHours: OpeningHours | null,
+  { openingHours, season }: OpeningTimes,
   now: number,
 ): PeriodProblem | null {
   const wrongLength = hoursProblem(period.hours);
   if (wrongLength) return wrongLength;
   if (period.start % HALF_HOUR !== 0) return 'start_off_half_hour';
   if (period.start < now) return 'start_passed';
-  if (period.start > now + RENTAL_HORIZON_MS) return 'too_far_ahead';
+  if (period.start > now + RENTAL_HORIZON_DAYS * DAY) return 'too_far_ahead';
+  if (!isInSeason(season, period.start)) return 'out_of_season';
   if (!handsOutAt(openingHours, period.start)) return 'closed_at_start';
   return takesBackAt(openingHours, endOf(period)) ? null : 'closed_at_return';
 }
 
 /** The first start that fits the opening hours, or the next half-hour when none ever does. */
-export function soonestStart(
-  hours: number,
-  openingHours: OpeningHours | null,
-  now: number,
-): number {
+export function soonestStart(hours: number, station: OpeningTimes, now: number): number {
   const next = nextHalfHour(now);
-  const fits = (start: number): boolean => !periodProblem({ start, hours }, openingHours, now);
+  const fits = (start: number): boolean => !validatePeriod({ start, hours }, station, now);
   return stepsBetween(next, next + 2 * DAY, HALF_HOUR).find(fits) ?? next;
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { idSchema } from '../shared/fields';
 import { serviceCodeSchema } from '../booking/fleet';
 import { norwegianClock } from '../shared/time';
+import { localizedTextSchema } from './details';
+import { seasonSchema } from './season';
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -22,7 +24,7 @@ function createDegreesSchema(min: number, max: number): z.ZodNumber {
   return z.number().min(min, message).max(max, message);
 }
 
-/** `rentalStations/{id}`, typed by the operator. Without opening hours it never closes. */
+/** `rentalStations/{id}`, typed by the operator. Without opening hours or a season it never closes. */
 export const stationSchema = z.object({
   id: idSchema,
   lat: createDegreesSchema(57, 72),
@@ -31,9 +33,17 @@ export const stationSchema = z.object({
   town: z.string().trim().default(''),
   serviceCodes: z.array(serviceCodeSchema),
   openingHours: openingHoursSchema.nullable().default(null),
+  season: seasonSchema.nullable().default(null),
+  /** The way to the meeting point. */
+  directions: localizedTextSchema,
+  /** Local rules, such as permitted waters and the weather policy. */
+  rules: localizedTextSchema,
   active: z.boolean().default(true),
 });
 export type Station = z.infer<typeof stationSchema>;
+
+export type OpeningTimes = Pick<Station, 'openingHours' | 'season'>;
+export const ALWAYS_OPEN: OpeningTimes = { openingHours: null, season: null };
 
 function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

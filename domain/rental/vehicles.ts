@@ -6,3 +6,12 @@ export function listVehicleIds({
 }: Pick<Rental, 'vehicleId' | 'extraVehicles'>): string[] {
   return [vehicleId, ...extraVehicles.map(({ id }) => id)];
 }
+
+/** Orders "#2" before "#10". */
+export function compareByNumber(a: { plateOrName: string }, b: { plateOrName: string }): number {
+  return a.plateOrName.localeCompare(b.plateOrName, 'nb', { numeric: true });
+}
+
+export function sharesVehicle(a: Rental, b: Rental): boolean {
+  return listVehicleIds(a).some(id => listVehicleIds(b).includes(id));
+}

@@ -1,39 +1,24 @@
-import { rentalSchema } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
-import {
-  availabilityWindow,
-  mergeSpans,
-  rentalVehicleSchema,
-  type Listing,
-} from '@domain/rental/availability';
-import { nextHalfHour } from '@domain/rental/period';
-import { HALF_HOUR } from '@domain/shared/time';
-import { parseDocuments } from '../core/documents';
+import { availabilityWindow, mergeSpans, type Listing } from '@domain/rental/availability';
+import type { Span } from '@domain/rental/period';
+import type { VehicleSpan } from '@domain/rental/pool';
+import { requireOwnedBooking } from '../bookings/store';
 import { driverSummary } from '../fleet/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
-import { findStation, isForRent } from './fleet';
-import { takenSpans, type TakenSpan } from './slots';
-
-const overdueSchema = rentalSchema.pick({ riderId: true, vehicleId: true, endsAt: true });
+import { listBlocks } from './blockStore';
+import { findFleet } from './fleet';
+import { listOutSpans } from './moves';
+import { listReservations } from './slots';
+import { queryRentals, readRentals } from './store';
 
 /** An overdue vehicle is not offered for the next start, though its own renter may still extend. */
-async function overdueSpans({ db, clock }: Services, { uid }: Caller): Promise<TakenSpan[]> {
+async function listOverdueSpans({ db, clock }: Services, { uid }: Caller): Promise<VehicleSpan[]> {
   const now = clock.now();
-  const { docs } = await db
-    .collection('bookings')
-    .where('state', '==', 'active')
-    .where('endsAt', '<=', now)
-    .select('riderId', 'vehicleId', 'endsAt')
-    .get();
-  return docs
-    .map(document => overdueSchema.parse(document.data()))
+  const overdue = await readRentals({ db }, queryRentals(db, 'active').where('endsAt', '<=', now));
+  return overdue
     .filter(({ riderId }) => riderId !== uid)
-    .map(({ vehicleId, endsAt }) => ({
-      vehicleId,
-      from: endsAt,
-      until: nextHalfHour(now) + HALF_HOUR,
-    }));
+    .flatMap(rental => listOutSpans(rental, now));
 }
 
 /** What anyone may see of each host who takes new work. The phone number comes with a booking. */
@@ -51,37 +36,36 @@ async function activeHosts(
   return hosts;
 }
 
+function mergeSpansOf(id: string, spans: readonly VehicleSpan[]): Span[] {
+  return mergeSpans(spans.filter(({ vehicleId }) => vehicleId === id));
+}
+
 export async function rentalAvailability(
   services: Services,
   caller: Caller,
-  { stationId, day }: CommandRequest<'rentalAvailability'>,
+  { stationId, day, bookingId }: CommandRequest<'rentalAvailability'>,
 ): Promise<{ vehicles: Listing[] }> {
-  const { db } = services;
-  const [station, documents, overdue] = await Promise.all([
-    findStation(services, stationId),
-    db.collection('vehicles').where('stationId', '==', stationId).get(),
-    overdueSpans(services, caller),
+  const [fleet, overdue] = await Promise.all([
+    findFleet(services, stationId),
+    listOverdueSpans(services, caller),
+    bookingId && requireOwnedBooking(services, caller, 'rider', bookingId, 'rental'),
   ]);
-  const fleet = parseDocuments(services, rentalVehicleSchema, documents).filter(
-    vehicle => station && isForRent(vehicle, station),
-  );
-  const [hosts, booked] = await Promise.all([
-    activeHosts(
-      services,
-      fleet.map(({ driverId }) => driverId),
-    ),
-    takenSpans(
-      db,
-      fleet.map(({ id }) => id),
-      availabilityWindow(day),
-    ),
+  if (!fleet) return { vehicles: [] };
+
+  const vehicleIds = fleet.vehicles.map(({ id }) => id);
+  const hostIds = fleet.vehicles.map(({ driverId }) => driverId);
+  const [hosts, reservations, blocks] = await Promise.all([
+    activeHosts(services, hostIds),
+    listReservations(services, vehicleIds, availabilityWindow(day)),
+    listBlocks(services, vehicleIds),
   ]);
 
-  const spans = [...booked, ...overdue];
-  const vehicles = fleet.flatMap(vehicle => {
+  const booked = reservations.filter(reservation => reservation.bookingId !== bookingId);
+  const spans = [...booked, ...overdue, ...blocks];
+  const vehicles = fleet.vehicles.flatMap(vehicle => {
     const host = hosts.get(vehicle.driverId);
-    const taken = mergeSpans(spans.filter(({ vehicleId }) => vehicleId === vehicle.id));
-    return host ? [{ ...vehicle, host, taken }] : [];
+    const taken = mergeSpansOf(vehicle.id, spans);
+    return host ? [{ ...vehicle, host, taken, blocked: mergeSpansOf(vehicle.id, blocks) }] : [];
   });
   return { vehicles };
 }

@@ -4,19 +4,21 @@ import type { CommandRequest } from '@domain/commands';
 import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
 import { PICKUP_CODE_LENGTH, type PickupCode } from '@domain/rental/booking';
+import { calculateDepositOre } from '@domain/rental/deposit';
 import { licenceFor, mayOperate } from '@domain/rental/licence';
-import { endOf, periodProblem } from '@domain/rental/period';
-import { handOverFrom, rentalFare } from '@domain/rental/terms';
-import { HOUR, SECOND } from '@domain/shared/time';
+import { validatePeriod } from '@domain/rental/period';
 import { confirmBooking, type Draft } from '../payments/confirmBooking';
 import { transitionBooking } from '../bookings/transition';
 import { activeTariff } from '../fleet/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import type { TransactionContext } from '../core/transact';
-import { enqueue } from '../jobs/job';
-import { assignmentOf, vehicleAtStation } from './fleet';
-import { heldSpan, pickupCodeRef, refuseIfTaken, takeSlots } from './slots';
+import { allocateNewRental } from './allocation';
+import { isConflict, retryOnConflict } from './conflicts';
+import { buildPoolFields, requirePool, type Pool } from './fleet';
+import { checkRiderLimit } from './riderLimit';
+import { pickupCodeRef } from './slots';
+import { buildTerms } from './store';
 
 type Request = CommandRequest<'confirmRental'>;
 
@@ -24,36 +26,34 @@ async function draftRental(
   services: Services,
   { uid }: Caller,
   request: Request,
+  pool: Pool,
 ): Promise<Draft<Rental>> {
-  const { station, vehicle } = await vehicleAtStation(services, request);
-  const problem = periodProblem(request, station.openingHours, services.clock.now());
+  const { station, vehicle } = pool;
+  const { quantity } = request;
+  if (quantity > 1 && vehicle.serviceCode !== 'bike_rental')
+    throw new CommandError('invalid_input');
+  const problem = validatePeriod(request, station, services.clock.now());
   if (problem) throw new CommandError(problem);
   if (!mayOperate(vehicle, request.declaration)) throw new CommandError('licence_needed');
 
-  const [tariff, assignment] = await Promise.all([
+  const [tariff, poolFields] = await Promise.all([
     activeTariff(services, vehicle.serviceCode),
-    assignmentOf(services, vehicle, uid),
+    buildPoolFields(services, pool, uid),
   ]);
-  const { totalOre, lines } = rentalFare(tariff, request.hours);
-  if (tariff.depositOre !== request.seenDepositOre)
-    throw new CommandError('price_changed', totalOre);
+  const terms = buildTerms(tariff, request);
+  if (calculateDepositOre({ tariff, quantity }) !== request.seenDepositOre) {
+    throw new CommandError('price_changed', terms.quoteOre);
+  }
   return {
-    ...assignment,
+    ...poolFields,
+    ...terms,
     kind: 'rental',
     serviceCode: vehicle.serviceCode,
-    stationId: station.id,
-    pickup: { label: station.name, lat: station.lat, lng: station.lng },
+    vehicleId: vehicle.id,
     dropoff: null,
-    scheduledFor: request.start,
-    rentalHours: request.hours,
-    endsAt: endOf(request),
     estDistanceM: 0,
-    estDurationS: (request.hours * HOUR) / SECOND,
     tariff,
-    quoteOre: totalOre,
-    fareLines: lines,
     declaration: licenceFor(vehicle) === 'none' ? null : request.declaration,
-    quantity: 1,
     extraVehicles: [],
     isWithdrawn: false,
     keepsCancelFee: false,
@@ -72,7 +72,6 @@ function newPickupCode(): PickupCode {
 
 function promote(context: TransactionContext, rental: Rental): Rental {
   context.tx.set(pickupCodeRef(context.db, rental), newPickupCode());
-  enqueue(context, { kind: 'watchRental', bookingId: rental.id }, handOverFrom(rental));
   return transitionBooking(context, rental, 'confirmed', 'system');
 }
 
@@ -81,9 +80,22 @@ export function confirmRental(
   caller: Caller,
   request: Request,
 ): Promise<TransitionResult> {
-  return confirmBooking<Rental>(services, caller, request, {
-    draft: () => draftRental(services, caller, request),
-    reserve: (context, rental) => takeSlots(context, rental, heldSpan(rental)),
-    promote,
-  }).catch(refuseIfTaken);
+  return retryOnConflict(async isRetry => {
+    // `draft` sets it, and has succeeded before any slot is taken.
+    let pool!: Pool;
+    try {
+      return await confirmBooking<Rental>(services, caller, request, {
+        async draft() {
+          pool = await requirePool(services, request);
+          return draftRental(services, caller, request, pool);
+        },
+        checkConflicts: checkRiderLimit,
+        reserve: (context, rental) => allocateNewRental(context, pool, rental, isRetry),
+        promote,
+      });
+    } catch (error) {
+      const isOnlyVehicleTaken = isConflict(error) && pool.vehicles.length === 1;
+      throw isOnlyVehicleTaken ? new CommandError('time_taken') : error;
+    }
+  });
 }

@@ -1,44 +1,57 @@
 import { hasEnded, type Booking, type Rental } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
-import type { Span } from '@domain/rental/period';
-import { extensionProblem, rentalFare } from '@domain/rental/terms';
-import { HOUR, SECOND } from '@domain/shared/time';
+import { calculateRentalFare, validateNewPeriod } from '@domain/rental/terms';
+import { listVehicleIds } from '@domain/rental/vehicles';
 import { requireOwnedBooking, updateBooking } from '../bookings/store';
-import { isDriverActive } from '../fleet/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import type { TransactionContext, WriteContext } from '../core/transact';
-import { enqueue } from '../jobs/job';
 import { addHolds } from '../payments/addHolds';
-import { vehicleAtStation } from './fleet';
-import { dropSlots, heldSpan, refuseIfTaken, takeSlots } from './slots';
+import type { ChosenCard } from '../payments/cards';
+import type { Cover } from '../payments/ledger';
+import { applyAllocation } from './allocation';
+import { retryOnConflict } from './conflicts';
+import { requireBookedPool } from './fleet';
+import { planWithinLimit } from './riderLimit';
+import { replaceSlots } from './slots';
+import { buildTerms } from './store';
 
-function addedSpan(rental: Rental): Span {
-  return { from: rental.endsAt, until: heldSpan(rental).until };
+/** Takes the added time, and resolves to what the card must hold for it. Null for a repeat. */
+async function reserveExtension(
+  context: TransactionContext,
+  rental: Rental,
+  hours: number,
+): Promise<{ cover: Cover[]; card: ChosenCard } | null> {
+  const { tariff, quantity, rentalHours, scheduledFor: start } = rental;
+  if (hasEnded(rental)) throw new CommandError('wrong_state');
+  if (hours === rentalHours) return null;
+  const pool = await requireBookedPool(context, rental);
+  const problem = validateNewPeriod(rental, { start, hours }, pool.station, context.now);
+  if (problem) throw new CommandError(problem);
+  if (hours < rentalHours) throw new CommandError('request_conflict');
+  const isInPool = listVehicleIds(rental).every(id => pool.vehicles.some(each => each.id === id));
+  if (rental.state === 'active' && !isInPool) throw new CommandError('vehicle_inactive');
+
+  const { allocation, card } = await planWithinLimit(context, pool, rental, { extendingTo: hours });
+  applyAllocation(context, allocation);
+  const { totalOre } = calculateRentalFare(tariff, { hours: hours - rentalHours, quantity });
+  return { cover: [{ purpose: 'price', amountOre: totalOre }], card };
 }
 
 function applyExtension(context: TransactionContext, rental: Rental): Rental {
-  const hours = rental.extendingTo;
+  const { tariff, quantity, scheduledFor: start, extendingTo: hours } = rental;
   if (hours === null || hasEnded(rental)) throw new CommandError('wrong_state');
-  const { totalOre, lines } = rentalFare(rental.tariff, hours);
-  enqueue(context, { kind: 'watchRental', bookingId: rental.id });
-  return updateBooking(context, rental, {
-    extendingTo: null,
-    rentalHours: hours,
-    endsAt: heldSpan(rental).until,
-    estDurationS: (hours * HOUR) / SECOND,
-    quoteOre: totalOre,
-    fareLines: lines,
-  });
+  const terms = buildTerms(tariff, { start, hours, quantity });
+  return updateBooking(context, rental, { ...terms, extendingTo: null });
 }
 
 /** Gives back the time of an extension that the bank did not cover. */
 export function dropExtension(context: WriteContext, rental: Booking): void {
   if (rental.kind !== 'rental' || rental.extendingTo === null) return;
+  const unextended = updateBooking(context, rental, { extendingTo: null });
   // An ended rental has freed that time already, and it may be another's by now.
-  if (!hasEnded(rental)) dropSlots(context, rental, addedSpan(rental));
-  updateBooking(context, rental, { extendingTo: null });
+  if (!hasEnded(rental)) replaceSlots(context, [rental], [unextended]);
 }
 
 export async function extendRental(
@@ -46,24 +59,14 @@ export async function extendRental(
   caller: Caller,
   { bookingId, hours }: CommandRequest<'extendRental'>,
 ): Promise<null> {
-  const booking = await requireOwnedBooking(services, caller, 'rider', bookingId, 'rental');
-  const { station } = await vehicleAtStation(services, booking);
-  if (!(await isDriverActive(services, booking.driverId)))
-    throw new CommandError('vehicle_inactive');
-  await addHolds<Rental>(services, {
-    bookingId,
-    intent: { kind: 'extend', hours },
-    reserve(context, rental) {
-      if (hasEnded(rental)) throw new CommandError('wrong_state');
-      const problem = extensionProblem(rental, hours, station.openingHours, context.now);
-      if (problem) throw new CommandError(problem);
-      if (hours <= rental.rentalHours) return null;
-
-      takeSlots(context, rental, addedSpan(updateBooking(context, rental, { extendingTo: hours })));
-      const amountOre = rentalFare(rental.tariff, hours - rental.rentalHours).totalOre;
-      return { cover: [{ purpose: 'price', amountOre }] };
-    },
-    promote: applyExtension,
-  }).catch(refuseIfTaken);
+  await requireOwnedBooking(services, caller, 'rider', bookingId, 'rental');
+  await retryOnConflict(() =>
+    addHolds<Rental>(services, {
+      bookingId,
+      intent: { kind: 'extend', hours },
+      reserve: (context, rental) => reserveExtension(context, rental, hours),
+      promote: applyExtension,
+    }),
+  );
   return null;
 }

@@ -1,55 +1,110 @@
-import type { Rental } from '@domain/booking/booking';
+import { rentalSchema, type Rental } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
-import { rentalVehicleSchema, type RentalVehicle } from '@domain/rental/availability';
+import {
+  getPoolKey,
+  rentalVehicleSchema,
+  selectPool,
+  type RentalVehicle,
+} from '@domain/rental/availability';
 import { stationSchema, type Station } from '@domain/rental/station';
-import { parseDocument } from '../core/documents';
-import { driverSummary, vehicleSummary } from '../fleet/fleet';
-import type { Services } from '../core/services';
+import { compareByNumber } from '@domain/rental/vehicles';
+import { parseDocument, parseDocuments } from '../core/documents';
+import { driverSummary, isDriverActive, type Reader } from '../fleet/fleet';
 
-/** The fields of a rental that follow from its vehicle. */
-type Assignment = Pick<Rental, 'vehicleId' | 'vehicle' | 'driverId' | 'visibleToDriver' | 'driver'>;
-
-/** Null for a station that takes no new work. */
-export async function findStation(services: Services, id: string): Promise<Station | null> {
-  const document = await services.db.doc(`rentalStations/${id}`).get();
-  const station = parseDocument(services, stationSchema, document);
-  return station?.active ? station : null;
+/** The vehicles that can serve one rental: a boat, or a station's identical bikes. */
+export interface Pool {
+  station: Station;
+  /** Any one of `vehicles`. */
+  vehicle: RentalVehicle;
+  vehicles: RentalVehicle[];
 }
 
-export function isForRent(vehicle: RentalVehicle, station: Station): boolean {
-  return vehicle.active && station.serviceCodes.includes(vehicle.serviceCode);
+/** The fields of a rental that follow from its pool. */
+type PoolFields = Pick<
+  Rental,
+  'stationId' | 'pickup' | 'vehicle' | 'driverId' | 'visibleToDriver' | 'driver'
+>;
+
+function isForRent(vehicle: RentalVehicle, station: Station): boolean {
+  const isOffered = station.active && station.serviceCodes.includes(vehicle.serviceCode);
+  return isOffered && vehicle.active && vehicle.stationId === station.id;
 }
 
-/** The two, once it is clear that this vehicle is for rent at this station. */
-export async function vehicleAtStation(
-  services: Services,
-  { stationId, vehicleId }: Pick<Rental, 'stationId' | 'vehicleId'>,
-): Promise<{ station: Station; vehicle: RentalVehicle }> {
-  const [station, document] = await Promise.all([
-    findStation(services, stationId),
-    services.db.doc(`vehicles/${vehicleId}`).get(),
+export async function findRentalVehicle(reader: Reader, id: string): Promise<RentalVehicle | null> {
+  const document = await reader.db.doc(`vehicles/${id}`).get();
+  return rentalVehicleSchema.safeParse({ ...document.data(), id }).data ?? null;
+}
+
+/** A station and the vehicles that it rents out, or null if it takes no new work. */
+export async function findFleet(
+  reader: Reader,
+  stationId: string,
+): Promise<Omit<Pool, 'vehicle'> | null> {
+  const [stationDocument, vehicleDocuments] = await Promise.all([
+    reader.db.doc(`rentalStations/${stationId}`).get(),
+    reader.db.collection('vehicles').where('stationId', '==', stationId).get(),
   ]);
-  if (!station) throw new CommandError('station_inactive');
-  if (document.exists && document.get('stationId') !== stationId) {
+  const station = parseDocument(reader, stationSchema, stationDocument);
+  if (!station?.active) return null;
+  const vehicles = parseDocuments(reader, rentalVehicleSchema, vehicleDocuments)
+    .filter(vehicle => isForRent(vehicle, station))
+    .sort(compareByNumber);
+  return { station, vehicles };
+}
+
+/** The pool of `vehicleId`, once it is clear that the vehicle is for rent at `stationId`. */
+export async function requirePool(
+  reader: Reader,
+  { stationId, vehicleId }: Pick<Rental, 'stationId' | 'vehicleId'>,
+): Promise<Pool> {
+  const { db } = reader;
+  const [stationDocument, vehicleDocument] = await db.getAll(
+    db.doc(`rentalStations/${stationId}`),
+    db.doc(`vehicles/${vehicleId}`),
+  );
+  const station = parseDocument(reader, stationSchema, stationDocument);
+  if (!station?.active) throw new CommandError('station_inactive');
+  if (vehicleDocument?.exists && vehicleDocument.get('stationId') !== stationId) {
     throw new CommandError('vehicle_elsewhere');
   }
-  const vehicle = parseDocument(services, rentalVehicleSchema, document);
+  const vehicle = parseDocument(reader, rentalVehicleSchema, vehicleDocument);
   if (!vehicle || !isForRent(vehicle, station)) throw new CommandError('vehicle_inactive');
-  return { station, vehicle };
+  if (vehicle.serviceCode !== 'bike_rental') return { station, vehicle, vehicles: [vehicle] };
+
+  const fleet = (await findFleet(reader, stationId))?.vehicles ?? [];
+  const vehicles = fleet.filter(other => getPoolKey(other) === getPoolKey(vehicle));
+  return { station, vehicle, vehicles };
 }
 
-export async function assignmentOf(
-  services: Services,
-  vehicle: RentalVehicle,
+/** Null if none of the vehicles that could serve `rental` is for rent with an active host. */
+export async function findBookedPool(reader: Reader, rental: Rental): Promise<Pool | null> {
+  const fleet = await findFleet(reader, rental.stationId);
+  const vehicles = selectPool(fleet?.vehicles ?? [], rental);
+  const [vehicle] = vehicles;
+  if (!fleet || !vehicle || vehicle.driverId === rental.riderId) return null;
+  const hasHost = await isDriverActive(reader, vehicle.driverId);
+  return hasHost ? { station: fleet.station, vehicle, vehicles } : null;
+}
+
+export async function requireBookedPool(reader: Reader, rental: Rental): Promise<Pool> {
+  const pool = await findBookedPool(reader, rental);
+  if (!pool) throw new CommandError('vehicle_inactive');
+  return pool;
+}
+
+export async function buildPoolFields(
+  reader: Reader,
+  { station, vehicle }: Pool,
   riderId: string,
-): Promise<Assignment> {
-  const { id: vehicleId, driverId } = vehicle;
+): Promise<PoolFields> {
+  const { driverId } = vehicle;
   if (driverId === riderId) throw new CommandError('own_vehicle');
-  const driver = await driverSummary(services, driverId);
+  const driver = await driverSummary(reader, driverId);
   if (!driver) throw new CommandError('vehicle_inactive');
   return {
-    vehicleId,
-    vehicle: vehicleSummary(vehicle),
+    stationId: station.id,
+    pickup: { label: station.name, lat: station.lat, lng: station.lng },
+    vehicle: rentalSchema.shape.vehicle.parse(vehicle),
     driverId,
     visibleToDriver: driverId,
     driver,

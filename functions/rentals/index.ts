@@ -1,18 +1,31 @@
 import type { ServerModule } from '../core/module';
 import { rentalAvailability } from './availability';
+import { blockVehicle, listHostedVehicles, unblockVehicle } from './blocks';
 import { cancelHosting, cancelRental, markNoShow } from './cancel';
+import { changeRental } from './change';
 import { confirmRental } from './confirm';
-import { endWaiting, enqueueEndWaiting, swapRentalVehicle } from './delays';
 import { dropExtension, extendRental } from './extend';
+import { fleetTriggers } from './fleetTriggers';
 import { handOverRental, takeBackRental } from './handOver';
 import { freeSlotsAtEnd, freeSlotsIfUnconfirmed } from './slots';
-import { watchRental } from './watch';
+import { swapRentalVehicle } from './swap';
+import {
+  endWaiting,
+  enqueueEndWaiting,
+  enqueueReminder,
+  enqueueWatch,
+  remindRenter,
+  watchRental,
+} from './watch';
+
+export { fleetTriggers };
 
 export const rentals: ServerModule = {
   commands: {
     // A list of stations asks once for each row.
     rentalAvailability: { run: rentalAvailability, perMinute: 240 },
     confirmRental: { run: confirmRental, perMinute: 20, checkRevoked: true },
+    changeRental: { run: changeRental, perMinute: 20, checkRevoked: true },
     cancelRental: { run: cancelRental },
     extendRental: { run: extendRental, perMinute: 20, checkRevoked: true },
     swapRentalVehicle: { run: swapRentalVehicle },
@@ -20,8 +33,16 @@ export const rentals: ServerModule = {
     takeBackRental: { run: takeBackRental },
     markNoShow: { run: markNoShow },
     cancelHosting: { run: cancelHosting },
+    listHostedVehicles: { run: listHostedVehicles },
+    blockVehicle: { run: blockVehicle },
+    unblockVehicle: { run: unblockVehicle },
   },
-  jobs: { watchRental: { run: watchRental }, endWaiting: { run: endWaiting } },
-  effects: [freeSlotsAtEnd, enqueueEndWaiting],
+  jobs: {
+    watchRental: { run: watchRental },
+    endWaiting: { run: endWaiting },
+    remindRenter: { run: remindRenter },
+  },
+  triggers: fleetTriggers,
+  effects: [freeSlotsAtEnd, enqueueWatch, enqueueEndWaiting, enqueueReminder],
   rollbacks: [freeSlotsIfUnconfirmed, dropExtension],
 };

@@ -1,56 +1,69 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { hasJustEnded, type Rental } from '@domain/booking/booking';
-import { CommandError } from '@domain/errors';
-import { MAX_HOURS, overlaps, spanOf, type Span } from '@domain/rental/period';
+import { getHeldSpan, MAX_HOURS, overlaps, type Span } from '@domain/rental/period';
+import type { Reservation } from '@domain/rental/pool';
+import { listVehicleIds } from '@domain/rental/vehicles';
 import { HALF_HOUR, HOUR, stepsBetween } from '@domain/shared/time';
-import { alreadyExists } from '../core/documents';
 import type { BookingEffect, BookingRollback } from '../core/module';
-import type { TransactionContext, WriteContext } from '../core/transact';
+import type { Source, WriteContext } from '../core/transact';
+import { readByVehicle } from './store';
 
 const SLOTS = 'slots';
-/** Firestore's limit on the values of one `in` filter. */
-const IDS_PER_QUERY = 30;
 
-const takenSpanSchema = z.object({ vehicleId: z.string(), from: z.int(), until: z.int() });
-export type TakenSpan = z.infer<typeof takenSpanSchema>;
-
-function slotRef(db: Firestore, vehicleId: string, at: number): DocumentReference {
-  return db.doc(`${SLOTS}/${vehicleId}_${at}`);
-}
-
-function slotRefs(db: Firestore, vehicleId: string, { from, until }: Span): DocumentReference[] {
-  return stepsBetween(from, until, HALF_HOUR).map(at => slotRef(db, vehicleId, at));
-}
+/** The first slot of a rental on a vehicle. Format version 1 also began one at each extension. */
+const firstSlotSchema = z.object({
+  bookingId: z.string(),
+  vehicleId: z.string(),
+  from: z.int(),
+  until: z.int(),
+});
 
 export function pickupCodeRef(db: Firestore, { id, riderId }: Rental): DocumentReference {
   return db.doc(`users/${riderId}/pickupCodes/${id}`);
 }
 
-/** All the time that an open rental holds, a pending extension included. */
-export function heldSpan({ scheduledFor, rentalHours, extendingTo }: Rental): Span {
-  return spanOf({ start: scheduledFor, hours: extendingTo ?? rentalHours });
+/**
+ * The slot documents of `rentals` by id, one for each vehicle and half-hour. Only a vehicle's first
+ * carries the span, so that availability costs one read for it.
+ */
+function buildSlots(rentals: readonly Rental[]): Map<string, Partial<Reservation>> {
+  const slots = new Map<string, Partial<Reservation>>();
+  for (const rental of rentals) {
+    const { from, until } = getHeldSpan(rental);
+    for (const vehicleId of listVehicleIds(rental)) {
+      for (const at of stepsBetween(from, until, HALF_HOUR)) {
+        const span = at === from ? { vehicleId, from, until } : {};
+        slots.set(`${vehicleId}_${at}`, { bookingId: rental.id, ...span });
+      }
+    }
+  }
+  return slots;
 }
 
 /**
- * Creates one document for each half-hour. Nothing is read, so contenders never wait on each
- * other's locks: the commit fails at once for all but the first. See `refuseIfTaken`.
+ * Exchanges the slots of `before` for those of `after`. A slot that is gained is created without being
+ * read, so contenders never wait on each other's locks: the commit fails at once for all but the first.
  */
-export function takeSlots({ db, tx }: WriteContext, rental: Rental, span: Span): void {
-  const { id: bookingId, vehicleId } = rental;
-  // Only the first slot carries the span, so that availability costs one read for each rental.
-  slotRefs(db, vehicleId, span).forEach((slot, index) =>
-    tx.create(slot, index === 0 ? { bookingId, vehicleId, ...span } : { bookingId }),
-  );
-}
-
-export function dropSlots({ db, tx }: WriteContext, rental: Rental, span: Span): void {
-  for (const slot of slotRefs(db, rental.vehicleId, span)) tx.delete(slot);
+export function replaceSlots(
+  { db, tx }: WriteContext,
+  before: readonly Rental[],
+  after: readonly Rental[],
+): void {
+  const [held, needed] = [buildSlots(before), buildSlots(after)];
+  const slots = db.collection(SLOTS);
+  for (const id of held.keys()) {
+    if (!needed.has(id)) tx.delete(slots.doc(id));
+  }
+  for (const [id, slot] of needed) {
+    if (held.has(id)) tx.set(slots.doc(id), slot);
+    else tx.create(slots.doc(id), slot);
+  }
 }
 
 /** Gives up a rental's time and pickup code, in the one transaction that ends or abandons it. */
 function freeSlots(context: WriteContext, rental: Rental): void {
-  dropSlots(context, rental, heldSpan(rental));
+  replaceSlots(context, [rental], []);
   context.tx.delete(pickupCodeRef(context.db, rental));
 }
 
@@ -62,35 +75,22 @@ export const freeSlotsIfUnconfirmed: BookingRollback = (context, booking) => {
   if (booking.kind === 'rental' && booking.state === 'requested') freeSlots(context, booking);
 };
 
-/** For the `catch` of a transaction that takes slots. */
-export function refuseIfTaken(error: unknown): never {
-  throw alreadyExists(error) ? new CommandError('time_taken') : error;
-}
-
-export async function isSlotTaken(
-  { db, tx }: TransactionContext,
-  vehicleId: string,
-  at: number,
-): Promise<boolean> {
-  return (await tx.get(slotRef(db, vehicleId, at))).exists;
-}
-
-export async function takenSpans(
-  db: Firestore,
+/** What open rentals hold of `vehicleIds` during `window`. */
+export async function listReservations(
+  source: Source,
   vehicleIds: readonly string[],
   window: Span,
-): Promise<TakenSpan[]> {
-  const answers = await Promise.all(
-    stepsBetween(0, vehicleIds.length, IDS_PER_QUERY).map(first =>
-      db
-        .collection(SLOTS)
-        .where('vehicleId', 'in', vehicleIds.slice(first, first + IDS_PER_QUERY))
-        .where('from', '>', window.from - MAX_HOURS * HOUR)
-        .where('from', '<', window.until)
-        .get(),
-    ),
-  );
-  return answers
-    .flatMap(({ docs }) => docs.map(slot => takenSpanSchema.parse(slot.data())))
-    .filter(span => overlaps(span, window));
+): Promise<Reservation[]> {
+  const query = source.db
+    .collection(SLOTS)
+    .where('from', '>', window.from - MAX_HOURS * HOUR)
+    .where('from', '<', window.until);
+  const reservations = new Map<string, Reservation>();
+  // A vehicle's slots arrive in order of `from`, so an extension follows the span that it continues.
+  for (const document of await readByVehicle(source, query, vehicleIds)) {
+    const slot = firstSlotSchema.parse(document.data());
+    const key = `${slot.bookingId}/${slot.vehicleId}`;
+    reservations.set(key, { ...slot, from: reservations.get(key)?.from ?? slot.from });
+  }
+  return [...reservations.values()].filter(reservation => overlaps(reservation, window));
 }

@@ -4,6 +4,8 @@ import { rentalSchema } from '@domain/booking/booking';
 import { formats } from '@domain/shared/format';
 import { addDays, dayOf, HOUR, MINUTE, norwegianClock, stepsOn } from '@domain/shared/time';
 import { expect, setOffline, test } from './fixtures';
+import { bookRental, handOverRental } from './rentalSteps';
+import { doubleTap, dropNextReply, recordInputs, routeCommand } from './support/commands';
 import { button, shown } from './support/ride';
 import type { World } from './support/world';
 
@@ -63,7 +65,7 @@ test('check 9: a boat for 3 h costs three times the hourly price, and an overlap
 
   // The second rider taps Confirm too, and their request is the slower.
   const held = new Promise<() => Promise<void>>(resolve => {
-    void second.route('**/confirmRental', route => resolve(() => route.continue()), { times: 1 });
+    void routeCommand(second, 'confirmRental', route => resolve(() => route.continue()), 1);
   });
   await button(second, 'Confirm').click();
   const release = await held;
@@ -100,7 +102,8 @@ test('a boat goes out with its code, is extended, and comes back with the deposi
 
   await sees(rider, 'Return by: Today, 12:30');
   await button(rider, 'Extend').click();
-  await inSheet(rider, 'Add 1 hour').click();
+  await dropNextReply(rider, 'extendRental');
+  await doubleTap(inSheet(rider, 'Add 1 hour'));
   await sees(rider, 'Return by: Today, 13:30');
 
   await button(host, 'Take back').click();
@@ -110,7 +113,7 @@ test('a boat goes out with its code, is extended, and comes back with the deposi
   await sees(rider, 'Receipt sent');
 });
 
-test('a yacht needs a licence, and the rider sees why part of the deposit was kept', async ({
+test('a yacht needs a licence, shows why part of the deposit was kept, and is rented again as it was', async ({
   world,
 }) => {
   const rider = await browse(world);
@@ -137,6 +140,12 @@ test('a yacht needs a licence, and the rider sees why part of the deposit was ke
   expect(await rentals(world)).toMatchObject([
     { state: 'completed', finalOre: YACHT.perHourOre * 2 + 120_000 },
   ]);
+
+  await button(rider, 'Rent again').click();
+  await confirm(rider);
+  expect(await rentals(world)).toMatchObject(
+    Array(2).fill({ vehicle: { plateOrName: 'Solgang' }, declaration: 'boating_licence' }),
+  );
 });
 
 test('a bike is found without location, goes out on an ID check and comes back late', async ({
@@ -172,22 +181,15 @@ test('a Confirm whose reply is lost is one booking, with its code at hand offlin
 }) => {
   const rider = await browse(world);
   await button(rider, /^Terna/).click();
-  const sentIds: string[] = [];
-  rider.on('request', request => {
-    if (request.method() === 'POST' && request.url().endsWith('/confirmRental')) {
-      sentIds.push(request.postDataJSON().data.bookingId);
-    }
-  });
+  const sentInputs = recordInputs(rider, 'confirmRental');
   await world.controls.planPayments({ authorise: ['approve', 'decline'] });
   await button(rider, 'Confirm').click();
   await sees(rider, 'declined for the deposit');
 
-  await rider.route('**/confirmRental', route => route.abort(), { times: 1 });
+  await routeCommand(rider, 'confirmRental', route => route.abort(), 1);
   await inSheet(rider, 'Confirm').click();
   await sees(rider, 'No answer yet');
-  await rider.route('**/confirmRental', route => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropNextReply(rider, 'confirmRental');
   await inSheet(rider, 'Try again').click();
   const code = await rider.getByTestId('pickup-code').innerText();
 
@@ -202,5 +204,99 @@ test('a Confirm whose reply is lost is one booking, with its code at hand offlin
   await inSheet(rider, 'Cancel for free').click();
   await sees(rider, 'You were not charged');
   expect(await rentals(world)).toMatchObject([{ state: 'cancelled_by_rider', finalOre: 0 }]);
-  expect(sentIds).toEqual(Array(3).fill(sentIds[0]));
+  expect(sentInputs).toEqual(Array(3).fill(sentInputs[0]));
+});
+
+test('a family books four bikes, moves them an hour, collects them with one code and gets one receipt', async ({
+  world,
+}) => {
+  const rider = await browse(world);
+  await radio(rider, /^Bike/).click();
+  await button(rider, /^DBS Classic/).click();
+  for (let count = 1; count < 4; count++) await button(rider, 'Bikes: more').click();
+  await sees(rider, '4 × DBS Classic · Aker Brygge · Today, 10:30');
+  const code = await confirm(rider);
+
+  await button(rider, /^Change rental/).click();
+  await radio(rider, '11:30').click();
+  await dropNextReply(rider, 'changeRental');
+  await doubleTap(button(rider, 'Save'));
+  await expect(rider.getByTestId('pickup-code')).toBeVisible();
+  await sees(rider, 'Today, 11:30–13:30');
+
+  await world.advanceClock(HOUR);
+  const host = await hostsPhone(world);
+  await button(host, 'Hand over').click();
+  await sees(host, '#1, #2, #3, #4');
+  await host.getByLabel('Pickup code').fill(code);
+  await doubleTap(inSheet(host, 'Hand over'));
+  await button(host, 'Take back').click();
+  await dropNextReply(host, 'takeBackRental');
+  await doubleTap(inSheet(host, 'Complete return'));
+
+  const totalOre = 4 * 2 * BIKE.perHourOre;
+  await sees(host, `Returned · ${money(totalOre)}`);
+  await sees(rider, `Deposit released${money(4 * BIKE.depositOre)}`);
+  await sees(rider, 'Receipt sent');
+  const { docs } = await world.db.collection('receipts').get();
+  expect(docs.map(receipt => receipt.get('totalOre'))).toEqual([totalOre]);
+});
+
+test('a return without a signal outlasts a restart, keeps the time of its tap, and never overrides an earlier one', async ({
+  world,
+}) => {
+  const [hostActor, rider] = await Promise.all([world.host(), world.rider()]);
+  const [terna, stilla] = [
+    await bookRental(world, rider, 'Terna'),
+    await bookRental(world, rider, 'Stilla'),
+  ];
+  for (const bookingId of [terna, stilla]) await handOverRental(hostActor, bookingId);
+  const host = await hostsPhone(world);
+  await button(host, /^Stilla/).click();
+  await setOffline(host, true);
+  await button(host, 'Take back').click();
+  await host.getByRole('checkbox', { name: /Keep part/ }).click();
+  await host.getByLabel('Amount in NOK').fill('300');
+  await host.getByLabel('Reason').fill('Scratches');
+  await inSheet(host, 'Complete return').click();
+  await button(host, 'Back').click();
+  await button(host, 'Take back').click();
+  await inSheet(host, 'Complete return').click();
+  await expect(button(host, /Return not sent yet$/)).toHaveCount(2);
+
+  await hostActor.call('takeBackRental', { bookingId: stilla, lateHours: 0, depositKept: null });
+  const tappedBy = await world.now();
+  await host.reload();
+  await world.advanceClock(30 * MINUTE);
+  await setOffline(host, false);
+  await host.getByRole('tab', { name: 'Rentals' }).click();
+  await sees(host, `Already returned, at ${money(2 * BOAT.perHourOre)}`);
+  await expect(button(host, /^Terna.*Returned/)).toBeVisible();
+  expect((await world.booking(terna)).returnedAt).toBeLessThan(tappedBy + MINUTE);
+});
+
+test('a second rental keeps the day, and says what it overlaps and which boat stands in at another station', async ({
+  world,
+}) => {
+  const rider = await browse(world);
+  const summary = rider.getByTestId('confirm-summary');
+  await button(rider, /^Today, 10:30/).click();
+  await button(rider, 'Next day').click();
+  await radio(rider, '11:00').click();
+  await button(rider, 'Done').click();
+  await button(rider, /^Stilla/).click();
+  await confirm(rider);
+  await button(rider, 'Back').click();
+
+  await button(rider, /^Stilla, Taken/).click();
+  await expect(summary).toContainText('Stilla · Aker Brygge · Tomorrow, 11:00');
+  await expect(summary).toContainText('Stilla is taken at that time');
+  await expect(button(rider, 'Change that rental')).toBeInViewport();
+  await expect(button(rider, /^Move to/)).toBeHidden();
+
+  await button(rider, 'Change station').click();
+  await button(rider, /^Vågen/).click();
+  await expect(shown(rider, 'The closest match is Ulriken, with 7 seats')).toBeInViewport();
+  await expect(summary).toContainText('Ulriken · Vågen');
+  await expect(summary).toContainText('Instead of Stilla');
 });

@@ -99,6 +99,8 @@ describe('Confirm', () => {
         openingHours: { opens: '08:00', closes: '18:00' },
       },
       'rentalStations/shut': { ...QUAY, active: false },
+      'rentalStations/summer': { ...QUAY, season: '1.5–30.9' },
+      'vehicles/laidUp': { ...SKIFF, stationId: 'summer' },
       'vehicles/away': { ...SKIFF, stationId: 'shut' },
       'vehicles/ashore': { ...SKIFF, active: false },
       'vehicles/orphan': { ...SKIFF, driverId: 'nobody' },
@@ -115,6 +117,8 @@ describe('Confirm', () => {
       [{ start: at('19:00') }, 'closed_at_start'],
       [{ start: at('17:00') }, 'closed_at_return'],
       [{ stationId: 'shut', vehicleId: 'away' }, 'station_inactive'],
+      [{ stationId: 'summer', vehicleId: 'laidUp' }, 'out_of_season'],
+      [{ quantity: 2 }, 'invalid_input'],
       [{ vehicleId: 'away' }, 'vehicle_elsewhere'],
       [{ vehicleId: 'ashore' }, 'vehicle_inactive'],
       [{ vehicleId: 'orphan' }, 'vehicle_inactive'],
@@ -170,6 +174,23 @@ describe('availability', () => {
     const { vehicles } = await server.call('ola', 'rentalAvailability', { stationId: 'quay', day });
     expect(vehicles.map(({ id }) => id)).toEqual(['terna']);
     expect(server.logged).toEqual([expect.stringMatching(/vehicles\/spare.*horsepower/)]);
+  });
+
+  it('lists a vehicle’s page as the operator typed it in the console', async () => {
+    const server = await quay();
+    const photoUrls = ['https://example.com/Terna-Bow.JPG', 'https://example.com/b.jpg?w=1,2'];
+    await server.operatorWrites('vehicles/terna', {
+      description: { NO: ' Fin båt ' },
+      equipment: 'Redningsvester, fuel included og kartplotter',
+      photoUrls,
+    });
+    const { vehicles } = await server.call('ola', 'rentalAvailability', { stationId: 'quay', day });
+    expect(vehicles[1]).toMatchObject({
+      description: { nb: 'Fin båt', en: 'Fin båt' },
+      equipment: ['life_jackets', 'fuel_included', 'chart_plotter'],
+      photoUrls,
+    });
+    expect(server.logged).toEqual([]);
   });
 
   it('has something for rent at each sample station', async () => {

@@ -7,6 +7,7 @@ import {
   DEPOSIT_ORE,
   handOver,
   HOUR_ORE,
+  listNoticeEvents,
   QUAY,
   rent,
   SKIFF,
@@ -52,6 +53,12 @@ describe('an extension', () => {
     ]);
     expect([...outcomes].sort()).toEqual(['ok', 'time_taken']);
     expect(server.bank.holds()).toHaveLength(outcomes[0] === 'ok' ? 3 : 4);
+  });
+
+  it('refuses a shorter length after a longer one has gone through', async () => {
+    const server = await out();
+    await extend(server, 4);
+    expect(await extend(server, 3)).toBe('request_conflict');
   });
 
   it('stops at 12 hours, at closing time and at the next renter', async () => {
@@ -150,6 +157,25 @@ describe('the next renter of an overdue boat', () => {
       'time_taken',
     );
     expect(await outcomeOf(rent(server, 'kari', again))).toBe('ok');
+  });
+
+  it('who swaps to another host’s boat has both hosts told', async () => {
+    const server = await waiting();
+    await addDriver(server, 'neighbour');
+    await put(server, { 'vehicles/spare': { ...SKIFF, driverId: 'neighbour' } });
+    await swap(server, 'spare');
+    await server.runJobs();
+    expect(await listNoticeEvents(server, 'host')).toContain('rental_swapped_away');
+    expect(await listNoticeEvents(server, 'neighbour')).toEqual(['new_rental']);
+  });
+
+  it('who swaps between one host’s boats has that host told which', async () => {
+    const server = await waiting();
+    await swap(server, 'spare');
+    await server.runJobs();
+    expect(await server.all('users/host/notices')).toContainEqual(
+      expect.objectContaining({ event: 'rental_swapped', body: expect.stringContaining('Måken') }),
+    );
   });
 
   it('cancels free after the start, even if no job has run', async () => {

@@ -73,6 +73,14 @@ describe('hand-over', () => {
     expect(await server.booking(bookingId)).toMatchObject({ handOver: { checked: 'id' } });
   });
 
+  it('refuses a repeat with other proof', async () => {
+    const server = await outAt('13:00');
+    const { code } = await codes(server);
+    expect(await outcomeOf(handOver(server, bookingId, { proof: { code } }))).toBe(
+      'request_conflict',
+    );
+  });
+
   it('needs the licence ticked off where the boat asks for one', async () => {
     const server = await testServer().then(addQuay);
     await put(server, { 'vehicles/terna': { ...SKIFF, horsepower: 60 } });
@@ -122,12 +130,45 @@ describe('return', () => {
   it('captures the total, releases the deposit and frees the time that is left', async () => {
     const server = await outAt('13:40');
     await takeBack(server, bookingId);
-    await takeBack(server, bookingId, {
-      depositKept: { amountOre: 100, reason: 'Second thoughts' },
-    });
     await expectEnded(server, { state: 'completed', depositKept: null }, 2 * HOUR_ORE);
     expect(server.bank.states()).toEqual(['captured', 'released']);
     expect(await outcomeOf(rent(server, 'ola', { start: at('14:00') }))).toBe('ok');
+  });
+
+  it('succeeds again when it is repeated with the same content', async () => {
+    const server = await outAt('15:30');
+    const content = { lateHours: 1, depositKept: { amountOre: 300_00, reason: 'Lost an oar' } };
+    await takeBack(server, bookingId, content);
+    await waitUntil(server, '15:50');
+    expect(await takeBack(server, bookingId, content)).toEqual({ state: 'completed' });
+    await expectEnded(server, { returnedAt: at('15:30') }, 3 * HOUR_ORE + 300_00);
+  });
+
+  it('refuses a repeat with other content, and names what was charged', async () => {
+    const server = await outAt('13:40');
+    await takeBack(server, bookingId);
+    const depositKept = { amountOre: 300_00, reason: 'Second thoughts' };
+    await expect(takeBack(server, bookingId, { depositKept })).rejects.toMatchObject({
+      code: 'request_conflict',
+      amountOre: 2 * HOUR_ORE,
+    });
+    await expectEnded(server, { depositKept: null }, 2 * HOUR_ORE);
+  });
+
+  it('counts lateness to the time of the tap, not to when the command arrives', async () => {
+    const server = await outAt('17:00');
+    const lateReturn = takeBack(server, bookingId, { returnedAt: at('15:05'), lateHours: 1 });
+    expect(await outcomeOf(lateReturn)).toBe('late_hours_too_many');
+  });
+
+  it.each([
+    ['15:05', '15:05'],
+    ['11:00', '13:00'],
+    ['19:00', '17:00'],
+  ])('that arrives at 17:00 with a tap at %s is recorded at %s', async (tapTime, expected) => {
+    const server = await outAt('17:00');
+    await takeBack(server, bookingId, { returnedAt: at(tapTime) });
+    expect(await server.booking(bookingId)).toMatchObject({ returnedAt: at(expected) });
   });
 
   it('takes what the host keeps from the deposit, and never more than it', async () => {
@@ -208,6 +249,29 @@ describe('cancelling', () => {
     await waitUntil(server, '13:30');
     await noShow();
     await expectEnded(server, { state: 'cancelled_by_rider', cancelReason: 'no_show' }, 5000);
+  });
+
+  it('is not reported as a no-show when the rider had cancelled', async () => {
+    const server = await bookedAt('13:30');
+    await cancel(server, 5000);
+    expect(await outcomeOf(server.call('host', 'markNoShow', { bookingId }))).toBe('wrong_state');
+  });
+
+  it('is not reported as free when the host had marked a no-show', async () => {
+    const server = await bookedAt('13:30');
+    await server.call('host', 'markNoShow', { bookingId });
+    expect(await cancel(server, 0)).toBe('wrong_state');
+  });
+
+  it.each([
+    ['conditions', 'ok'],
+    ['other', 'wrong_state'],
+  ] as const)('for the conditions, repeated with %s, gives %s', async (reason, expected) => {
+    const server = await bookedAt('12:00');
+    await server.call('host', 'cancelHosting', { bookingId, reason: 'conditions' });
+    expect(await outcomeOf(server.call('host', 'cancelHosting', { bookingId, reason }))).toBe(
+      expected,
+    );
   });
 
   it('by the host is free', async () => {

@@ -1,9 +1,19 @@
 import type { RentalErrorCode } from '@domain/errors/rental';
+import { BLOCK_HORIZON_YEARS, MAX_BLOCKS_PER_VEHICLE } from '@domain/rental/blocks';
+import { MAX_HOURS, MIN_HOURS } from '@domain/rental/period';
+import { HAND_OVER_EARLY_MS, NO_SHOW_AFTER_MS } from '@domain/rental/terms';
+import { MINUTE } from '@domain/shared/time';
 import type { Wording } from './wording';
 
 export const rentalErrors: Wording<RentalErrorCode> = {
-  hours_too_few: { en: 'A rental lasts at least 1 hour.', nb: 'En leie varer minst 1 time.' },
-  hours_too_many: { en: 'A rental lasts at most 12 hours.', nb: 'En leie varer høyst 12 timer.' },
+  hours_too_few: {
+    en: `A rental lasts at least ${MIN_HOURS} hour.`,
+    nb: `En leie varer minst ${MIN_HOURS} time.`,
+  },
+  hours_too_many: {
+    en: `A rental lasts at most ${MAX_HOURS} hours.`,
+    nb: `En leie varer høyst ${MAX_HOURS} timer.`,
+  },
   hours_not_whole: { en: 'Rentals go by the whole hour.', nb: 'Du leier for hele timer.' },
   start_off_half_hour: {
     en: 'A rental starts on the hour or half-hour.',
@@ -12,6 +22,10 @@ export const rentalErrors: Wording<RentalErrorCode> = {
   start_passed: {
     en: 'That start time has passed. Choose a later one.',
     nb: 'Starttiden er passert. Velg en senere.',
+  },
+  out_of_season: {
+    en: 'The station is closed for the season on that day.',
+    nb: 'Utleiestedet er stengt for sesongen den dagen.',
   },
   closed_at_start: {
     en: 'The station is closed at that time.',
@@ -38,8 +52,8 @@ export const rentalErrors: Wording<RentalErrorCode> = {
     nb: 'Du er vert for denne, så du kan ikke leie den.',
   },
   time_taken: {
-    en: 'Someone else has booked that time. You have not been charged.',
-    nb: 'Noen andre har bestilt den tiden. Du er ikke belastet.',
+    en: 'That time is no longer free. You have not been charged.',
+    nb: 'Den tiden er ikke lenger ledig. Du er ikke belastet.',
   },
   licence_needed: {
     en: 'This boat has a licence requirement. Say how you meet it.',
@@ -58,12 +72,12 @@ export const rentalErrors: Wording<RentalErrorCode> = {
     nb: 'Banken har ikke svart på forrige forlengelse ennå. Prøv igjen om noen minutter.',
   },
   too_early_to_hand_over: {
-    en: 'You can hand over from 30 minutes before the start.',
-    nb: 'Du kan levere ut fra 30 minutter før start.',
+    en: `You can hand over from ${HAND_OVER_EARLY_MS / MINUTE} minutes before the start.`,
+    nb: `Du kan levere ut fra ${HAND_OVER_EARLY_MS / MINUTE} minutter før start.`,
   },
   too_early_for_no_show: {
-    en: 'You can mark a no-show from 30 minutes after the start.',
-    nb: 'Du kan registrere «ikke møtt» fra 30 minutter etter start.',
+    en: `You can mark a no-show from ${NO_SHOW_AFTER_MS / MINUTE} minutes after the start.`,
+    nb: `Du kan registrere «ikke møtt» fra ${NO_SHOW_AFTER_MS / MINUTE} minutter etter start.`,
   },
   renter_needs_card: {
     en: 'The renter must choose another card in their app first.',
@@ -89,6 +103,18 @@ export const rentalErrors: Wording<RentalErrorCode> = {
   late_hours_too_many: {
     en: 'That is more hours than the rental is late.',
     nb: 'Det er flere timer enn forsinkelsen.',
+  },
+  block_invalid: {
+    en: `A block must end after it starts, in the future and within ${BLOCK_HORIZON_YEARS} years.`,
+    nb: `En sperring må slutte etter at den starter, fram i tid og innen ${BLOCK_HORIZON_YEARS} år.`,
+  },
+  block_meets_booking: {
+    en: 'It is booked in that time, so nothing was blocked.',
+    nb: 'Den er bestilt i det tidsrommet, så ingenting er sperret.',
+  },
+  too_many_blocks: {
+    en: `One boat or bike can have at most ${MAX_BLOCKS_PER_VEHICLE} blocks. Lift one first.`,
+    nb: `Én båt eller sykkel kan ha høyst ${MAX_BLOCKS_PER_VEHICLE} sperringer. Opphev en først.`,
   },
   deposit_exceeded: {
     en: 'You cannot keep more than the deposit.',

@@ -1,2 +1,4 @@
-export { HostScreen } from './screens/HostScreen';
-export { useHosted } from '@/modules/rental';
+export { hostScreens } from './navigation/hostScreens';
+export { hostOutboxHandlers } from './returns';
+export { HostScreen } from './screens/HostScreen/HostScreen';
+export { useHosted } from './store';

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { rentalSchema } from '@domain/booking/booking';
 import type { RentalCode } from '@domain/booking/fleet';
 import { createPersistedStore } from '@/services/persistedStore';
 
@@ -26,11 +25,4 @@ export const usePickupCodes = createPersistedStore(
   'pickupCodes',
   { version: 1, schema: z.object({ byBooking: z.record(z.string(), z.string()) }) },
   { byBooking: {} },
-);
-
-/** Null until the host's list has been read once. */
-export const useHosted = createPersistedStore(
-  'hosted',
-  { version: 1, schema: z.object({ rentals: z.array(rentalSchema).nullable() }) },
-  { rentals: null },
 );

@@ -3,7 +3,7 @@ import { openTab } from '../../e2e/accounts/steps';
 import { setOffline } from '../../e2e/support/phone';
 import { button, shown } from '../../e2e/support/ride';
 import type { Scenario } from '../runScenario';
-import { handOverRental, bookRental } from './rentalSteps';
+import { handOverRental, bookRental } from '../../e2e/rentalSteps';
 import { closeSheet, openDriverMode, getRadio, getSheet, tapButton, tapSheetButton } from './steps';
 
 export const visitHostScreens: Scenario = async (world, captureState) => {
@@ -20,24 +20,46 @@ export const visitHostScreens: Scenario = async (world, captureState) => {
   await tapSheetButton(page, 'Hand over');
   await captureState('host-id-check', shown(page, 'Check the ID'));
   await closeSheet(page);
+  await tapButton(page, /^Solgang/);
+  await captureState('host-booking', shown(page, 'Booked for'));
   await tapButton(page, 'Cancel');
   await captureState('host-cancel', getSheet(page, 'Cancel this rental?'));
   await closeSheet(page);
+  await tapButton(page, 'Back');
+
+  await tapButton(page, 'Fleet');
+  await tapButton(page, /^Havørn/);
+  await tapButton(page, 'Block');
+  await captureState('host-vehicles', shown(page, 'Blocked until'));
+  await tapButton(page, /^Havørn/);
+  await captureState('host-block', button(page, 'Lift the block'));
+  await tapButton(page, 'Lift the block');
+  await button(page, 'Lift the block').waitFor({ state: 'hidden' });
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Solgang/);
+  await tapButton(page, 'Block');
+  await captureState('host-block-refused', shown(page, 'nothing was blocked'));
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
 
   await handOverRental(host, yacht);
   await world.advanceClock(1.5 * HOUR);
   await bookRental(world, await world.rider({ name: 'Per Eksempel' }), 'Terna');
   await world.advanceClock(1.5 * HOUR);
-  await captureState('host-overdue', button(page, 'No-show'));
+  await captureState('host-overdue', shown(page, 'Not collected yet'));
+  await tapButton(page, /^Terna/);
   await tapButton(page, 'No-show');
   await captureState('host-no-show', getSheet(page, 'Mark as no-show?'));
   await closeSheet(page);
+  await tapButton(page, 'Back');
   await tapButton(page, 'Take back');
   const keepDepositCheckbox = page.getByRole('checkbox', { name: /Keep part/ });
   await keepDepositCheckbox.click();
   await captureState('host-take-back', page.getByRole('textbox', { name: 'Reason' }));
   await keepDepositCheckbox.click();
-  await closeSheet(page, 'Complete return');
   await setOffline(page, true);
+  await closeSheet(page, 'Complete return');
   await captureState('host-offline', shown(page, 'Reconnecting'));
+  await tapButton(page, 'Hand over');
+  await captureState('host-hand-over-offline', shown(page, 'A hand-over needs a signal'));
 };

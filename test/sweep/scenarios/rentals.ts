@@ -1,9 +1,10 @@
 import { HOUR, MINUTE } from '@domain/shared/time';
 import { field, openTab } from '../../e2e/accounts/steps';
+import { routeCommand } from '../../e2e/support/commands';
 import { setOffline } from '../../e2e/support/phone';
 import { button, shown } from '../../e2e/support/ride';
 import type { Scenario } from '../runScenario';
-import { handOverRental, bookRental } from './rentalSteps';
+import { handOverRental, bookRental } from '../../e2e/rentalSteps';
 import { closeSheet, getSpinner, getRadio, getSheet, suspendRequests, tapButton } from './steps';
 
 export const visitRentalSearch: Scenario = async (world, captureState) => {
@@ -53,7 +54,7 @@ export const visitRentalSearch: Scenario = async (world, captureState) => {
   await closeSheet(page);
 
   const otherRider = await world.rider();
-  await page.route('**/confirmRental', async route => {
+  await routeCommand(page, 'confirmRental', async route => {
     await bookRental(world, otherRider, 'Solgang', { declaration: 'boating_licence' });
     await route.continue();
   });
@@ -66,7 +67,7 @@ export const visitRentalSearch: Scenario = async (world, captureState) => {
 export const visitBookedRental: Scenario = async (world, captureState) => {
   const [rider, nextRider, host] = await Promise.all([world.rider(), world.rider(), world.host()]);
   const bookingId = await bookRental(world, rider, 'Terna');
-  const { endsAt } = await world.booking(bookingId);
+  const { endsAt, vehicleId } = await world.booking(bookingId);
   const nextBookingId = await bookRental(world, nextRider, 'Terna', { start: endsAt });
 
   const page = await world.open(rider);
@@ -74,6 +75,20 @@ export const visitBookedRental: Scenario = async (world, captureState) => {
   await captureState('rentals-booked', shown(page, 'Nearest free time'));
   await tapButton(page, /^Your rental/);
   await captureState('rental-confirmed', page.getByTestId('pickup-code'));
+  await tapButton(page, /^Change rental/);
+  await tapButton(page, 'Hours: fewer');
+  await captureState('rental-change', shown(page, 'Back by'));
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Add another/);
+  await tapButton(page, /^Terna/);
+  await captureState('rental-form-own', button(page, 'Change that rental'));
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Your rental/);
+  const vehicle = world.db.doc(`vehicles/${vehicleId}`);
+  await vehicle.update({ active: false });
+  await captureState('rental-withdrawn', button(page, 'Take Stilla instead'));
+  await vehicle.update({ active: true });
+  await page.getByTestId('pickup-code').waitFor();
   await tapButton(page, 'Cancel rental');
   await captureState('rental-cancel', getSheet(page, 'Cancel this rental?'));
   await closeSheet(page);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { RentalCode } from '@domain/booking/fleet';
-import { freeDuring } from '@domain/rental/availability';
-import { periodProblem, spanOf, type Period } from '@domain/rental/period';
+import { countAvailable, groupIdentical } from '@domain/rental/availability';
+import { spanOf, validatePeriod, type Period } from '@domain/rental/period';
 import type { Station } from '@domain/rental/station';
 import { dayOf } from '@domain/shared/time';
 import type { BadgeProps } from '@/components';
@@ -21,11 +21,14 @@ export function useAvailabilityBadge({
   now,
 }: AvailabilityQuery & { station: Station }): BadgeProps | undefined {
   const { t } = useTranslation('rental');
-  const closed = periodProblem(period, station.openingHours, now) !== null;
+  const closed = validatePeriod(period, station, now) !== null;
   const fleet = useFleet(closed ? undefined : station.id, serviceCode, dayOf(period.start));
   if (closed) return { label: t('station.closed'), status: 'warning' };
   if (!fleet.data) return fleet.isFetching ? { label: t('station.counting') } : undefined;
-  const free = freeDuring(fleet.data, spanOf(period)).length;
+  const free = groupIdentical(fleet.data).reduce(
+    (sum, { vehicles }) => sum + countAvailable(vehicles, spanOf(period)),
+    0,
+  );
   return {
     label: t('station.free', { free, all: fleet.data.length }),
     status: free > 0 ? 'success' : 'warning',

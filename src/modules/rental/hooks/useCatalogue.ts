@@ -6,11 +6,13 @@ import { readCatalogue, type Catalogue } from '../queries';
 /** The start of every rental query's key. */
 export const RENTAL_QUERIES = 'rentals';
 
-export function useCatalogue(): UseQueryResult<Catalogue> {
+export function useCatalogue({
+  staleTime = 5 * MINUTE,
+}: { staleTime?: number } = {}): UseQueryResult<Catalogue> {
   const { firebase } = useServices();
   return useQuery({
     queryKey: [RENTAL_QUERIES, 'catalogue'],
     queryFn: () => readCatalogue(firebase),
-    staleTime: 5 * MINUTE,
+    staleTime,
   });
 }

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { soonestStart, type Period } from '@domain/rental/period';
-import type { Station } from '@domain/rental/station';
+import { ALWAYS_OPEN, type Station } from '@domain/rental/station';
 import { SECOND } from '@domain/shared/time';
 import type { Catalogue, RentalTariff } from '../queries';
 import { useNow } from '@/services/useNow';
@@ -35,9 +35,7 @@ export function usePlan(): Plan {
   const period = {
     hours,
     start:
-      start !== null && start >= now
-        ? start
-        : soonestStart(hours, station?.openingHours ?? null, now),
+      start !== null && start >= now ? start : soonestStart(hours, station ?? ALWAYS_OPEN, now),
   };
   return { catalogue, tariff, stations, station, period, now };
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RENTAL_HORIZON_DAYS } from '@domain/rental/period';
 import { addDays, dayOf, MINUTE, startOfDay } from '@domain/shared/time';
 import {
   Column,
@@ -17,7 +18,8 @@ import { useNow } from '@/services/useNow';
 import { HEADER_TEXT_SCALE, useStacked } from '@/theme';
 import { useStyles } from './styles';
 
-const DAYS_AHEAD = 30;
+/** Rides can be scheduled as far ahead as rentals. */
+const DAYS_AHEAD = RENTAL_HORIZON_DAYS;
 
 export interface DayChooserProps {
   /** `YYYY-MM-DD` */
@@ -35,6 +37,12 @@ export function DayChooser({ day, onDayChange }: DayChooserProps): ReactElement 
   const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => addDays(dayOf(now), ahead));
   const [previous, next] = [addDays(day, -1), addDays(day, 1)];
   const nameOf = (each: string): string => format.day(startOfDay(each), now);
+
+  const horizonNote = (
+    <Text tone="muted" align="center">
+      {t('day.horizon', { days: DAYS_AHEAD })}
+    </Text>
+  );
 
   function choose(each: string): void {
     setListing(false);
@@ -71,6 +79,7 @@ export function DayChooser({ day, onDayChange }: DayChooserProps): ReactElement 
           />
         </Row>
       </TextScaleCap>
+      {day === days.at(-1) && horizonNote}
       <Sheet visible={listing} title={t('day.title')} onClose={() => setListing(false)}>
         <Column gap="sm" role="radiogroup" aria-label={t('day.title')}>
           {days.map(each => (
@@ -82,6 +91,7 @@ export function DayChooser({ day, onDayChange }: DayChooserProps): ReactElement 
             />
           ))}
         </Column>
+        {horizonNote}
       </Sheet>
     </>
   );

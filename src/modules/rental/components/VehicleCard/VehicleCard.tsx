@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  freeDuring,
+  countAvailable,
   nearestFreeStart,
   type Calendar,
   type Group,
 } from '@domain/rental/availability';
 import { listingName } from '@domain/rental/names';
-import { periodProblem, spanOf, type Period } from '@domain/rental/period';
+import { spanOf, validatePeriod, type Period } from '@domain/rental/period';
 import { Badge, Card, Column, Fill, Row, Text, VehiclePicture } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { useVehicleDescription } from '@/modules/booking';
@@ -38,8 +38,8 @@ export function VehicleCard({
   const [vehicle] = vehicles;
   const facts = useVehicleFacts(vehicle).map(({ label }) => label);
 
-  const closed = periodProblem(period, calendar.openingHours, calendar.now) !== null;
-  const count = closed ? 0 : freeDuring(vehicles, spanOf(period)).length;
+  const closed = validatePeriod(period, calendar.station, calendar.now) !== null;
+  const count = closed ? 0 : countAvailable(vehicles, spanOf(period));
   const freeAt = count === 0 ? nearestFreeStart({ ...calendar, vehicles }, period) : null;
   const free = vehicles.length > 1 ? t('vehicle.freeCount', { count }) : t('vehicle.free');
   const status = count > 0 ? free : t(closed ? 'station.closed' : 'vehicle.taken');
@@ -61,7 +61,11 @@ export function VehicleCard({
 
   return (
     <Card flush label={label} onPress={onPress}>
-      <VehiclePicture service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
+      <VehiclePicture
+        service={vehicle.serviceCode}
+        colour={vehicle.colour}
+        photoUrl={vehicle.photoUrl}
+      >
         <Badge
           label={status}
           status={count > 0 ? 'success' : 'warning'}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nearestFreeStart } from '@domain/rental/availability';
+import { nearestFreeStart, type Group } from '@domain/rental/availability';
 import { licenceFor } from '@domain/rental/licence';
 import { listingName } from '@domain/rental/names';
 import { Button } from '@/components';
@@ -10,11 +10,13 @@ import type { Choice } from './choice';
 
 interface Props {
   choice: Choice;
-  onChooseGroup: (key: string) => void;
+  onChooseGroup: (group: Group) => void;
+  /** Called after either is taken. */
+  onChosen?: () => void;
 }
 
 /** One tap to the nearest free time, or to another vehicle at the same time. */
-export function Alternatives({ choice, onChooseGroup }: Props): ReactElement {
+export function Alternatives({ choice, onChooseGroup, onChosen }: Props): ReactElement {
   const { t } = useTranslation('rental');
   const format = useFormat();
   const { calendar, period, group, freeGroups, vehicle, problem } = choice;
@@ -29,7 +31,10 @@ export function Alternatives({ choice, onChooseGroup }: Props): ReactElement {
           variant="outlined"
           icon="time-outline"
           label={t('clash.moveTo', { time: format.dayTime(start, calendar.now) })}
-          onPress={() => useRentalSearch.setState({ start })}
+          onPress={() => {
+            useRentalSearch.setState({ start });
+            onChosen?.();
+          }}
         />
       )}
       {other && problem === 'time_taken' && (
@@ -37,7 +42,10 @@ export function Alternatives({ choice, onChooseGroup }: Props): ReactElement {
           variant="outlined"
           icon="swap-horizontal"
           label={t('clash.switchTo', { name: listingName(other.vehicles[0]) })}
-          onPress={() => onChooseGroup(other.key)}
+          onPress={() => {
+            onChooseGroup(other);
+            onChosen?.();
+          }}
         />
       )}
     </>

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_OPEN_BOOKINGS } from '@domain/booking/booking';
 import type { ErrorCode } from '@domain/errors';
+import type { Group } from '@domain/rental/availability';
+import { MAX_BIKES, MAX_BOATS } from '@domain/rental/limits';
 import { listingName } from '@domain/rental/names';
-import { Banner, Button, Sheet } from '@/components';
+import { Banner, Button, Sheet, Text } from '@/components';
 import { refusalText } from '@/i18n/errors';
 import { CardOptions, type CardChoice, PaymentNotice } from '@/modules/payment';
 import { useBookings } from '@/modules/booking';
@@ -13,7 +16,7 @@ interface Props {
   refusal: ErrorCode | null;
   choice: Choice;
   payment: CardChoice;
-  onChooseGroup: (key: string) => void;
+  onChooseGroup: (group: Group) => void;
   onConfirm: () => void;
   onRetry: () => void;
   onClose: () => void;
@@ -53,7 +56,7 @@ export function RefusalSheet({
         if (!choice.problem) return { message: t('clash.freeNow'), action: confirm };
         return {
           message: t('clash.justTaken', { name: listingName(choice.vehicle) }),
-          remedy: <Alternatives choice={choice} onChooseGroup={onChooseGroup} />,
+          remedy: <Alternatives choice={choice} onChooseGroup={onChooseGroup} onChosen={onClose} />,
         };
       case 'card_missing':
       case 'card_declined':
@@ -63,6 +66,18 @@ export function RefusalSheet({
         return unpaid
           ? { remedy: <PaymentNotice booking={unpaid} /> }
           : { message: t('refused.settled'), action: confirm };
+      case 'too_many_bookings':
+        return {
+          remedy: (
+            <Text>
+              {t('refused.limits', {
+                boats: MAX_BOATS,
+                bikes: MAX_BIKES,
+                bookings: MAX_OPEN_BOOKINGS,
+              })}
+            </Text>
+          ),
+        };
       case 'unreachable':
       case 'unexpected':
         return { title: t('unanswered.title'), message: t('unanswered.message'), action: retry };

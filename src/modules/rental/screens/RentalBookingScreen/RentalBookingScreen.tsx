@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Declaration } from '@domain/rental/licence';
+import { ALWAYS_OPEN } from '@domain/rental/station';
 import { dayOf, SECOND } from '@domain/shared/time';
 import { EmptyState, Screen, QueryState } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
+import { useConfirmBooking } from '@/modules/booking';
 import { useCardChoice } from '@/modules/payment';
 import { useNow } from '@/services/useNow';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFleet } from '../../hooks/useFleet';
+import { useRefreshRentals } from '../../hooks/useRentalCommand';
+import { createSelection } from '../../selection';
 import { useRentalSearch } from '../../stores';
 import { BookingForm } from './BookingForm';
 import { resolveChoice } from './choice';
@@ -21,10 +24,15 @@ export function RentalBookingScreen({
   const catalogue = useCatalogue();
   const now = useNow(15 * SECOND);
   const search = useRentalSearch();
-  const [groupKey, setGroupKey] = useState(params.groupKey);
   // Kept here, since the form goes while another day or station loads.
   const payment = useCardChoice();
-  const [declaration, setDeclaration] = useState<Declaration | null>(null);
+  const [selection, setSelection] = useState(params.selection);
+  const [quantity, setQuantity] = useState(params.quantity ?? 1);
+  const [declaration, setDeclaration] = useState(params.declaration ?? null);
+  const booking = useConfirmBooking('confirmRental', {
+    onSettled: useRefreshRentals(),
+    onBooked: bookingId => navigation.replace('Rental', { bookingId }),
+  });
 
   // Unlike browsing, nothing here falls back to another kind, station or time unasked.
   const tariff = catalogue.data?.tariffs.find(({ code }) => code === serviceCode);
@@ -35,17 +43,18 @@ export function RentalBookingScreen({
   const calendar = {
     day,
     vehicles: fleet.data ?? [],
-    openingHours: station?.openingHours ?? null,
+    quantity,
+    station: station ?? ALWAYS_OPEN,
     now,
   };
-  const choice = resolveChoice(calendar, period, groupKey);
+  const choice = resolveChoice(calendar, period, selection);
 
   if (!tariff || !station || !choice) {
     const back = { label: t('common:back'), onPress: navigation.goBack };
     return (
       <Screen title={t(`booking.title.${serviceCode}`)} onBack={navigation.goBack}>
-        {station && !fleet.data ? (
-          <QueryState query={fleet} />
+        {!catalogue.data || (station && !fleet.data) ? (
+          <QueryState query={catalogue.data ? fleet : catalogue} />
         ) : (
           <EmptyState
             icon="location-outline"
@@ -60,22 +69,27 @@ export function RentalBookingScreen({
 
   return (
     <BookingForm
+      // Another station starts at the top of the page, where a replaced vehicle is explained.
+      key={station.id}
       tariff={tariff}
       station={station}
       choice={choice}
       payment={payment}
+      booking={booking}
       declaration={declaration}
       onDeclare={setDeclaration}
       onBack={navigation.goBack}
-      onChooseGroup={setGroupKey}
+      onChooseGroup={({ key, vehicles }) => setSelection(createSelection(key, vehicles[0]))}
+      onChangeQuantity={setQuantity}
       onChangeStation={() => navigation.navigate('RentalStations')}
       onChangeTime={() =>
-        navigation.navigate('RentalTime', { start: period.start, groupKey: choice.group.key })
+        navigation.navigate('RentalTime', {
+          start: period.start,
+          groupKey: choice.group.key,
+          quantity,
+        })
       }
-      onBooked={bookingId => {
-        useRentalSearch.setState({ start: null });
-        navigation.replace('Rental', { bookingId });
-      }}
+      onChangeRental={bookingId => navigation.replace('RentalChange', { bookingId })}
     />
   );
 }

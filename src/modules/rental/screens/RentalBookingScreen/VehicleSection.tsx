@@ -1,46 +1,37 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CANCEL_FEE_ORE } from '@domain/booking/cancellation';
+import { countAvailable, type Group } from '@domain/rental/availability';
 import { listingName } from '@domain/rental/names';
-import { Banner, Button, Column, Fill, Row, Sheet, Text, VehiclePicture } from '@/components';
+import { spanOf } from '@domain/rental/period';
+import { Button, Card, Column, Fill, Row, Sheet, Text } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { useVehicleDescription } from '@/modules/booking';
-import { refusalText } from '@/i18n/errors';
-import { ElectricBadge, VehicleFacts } from '../../components/VehicleFacts/VehicleFacts';
-import { Alternatives } from './Alternatives';
+import { BikesStepper } from '../../components/Steppers/Steppers';
+import { VehicleFacts } from '../../components/VehicleFacts/VehicleFacts';
+import { VehicleGallery } from '../../components/VehicleGallery/VehicleGallery';
 import type { Choice } from './choice';
 import { Term } from './Term';
 import { VehicleOption } from './VehicleOption';
 
 interface Props {
   choice: Choice;
-  showProblem: boolean;
-  onChooseGroup: (key: string) => void;
+  onChooseGroup: (group: Group) => void;
+  onChangeQuantity: (quantity: number) => void;
 }
 
-export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): ReactElement {
+export function VehicleSection({ choice, onChooseGroup, onChangeQuantity }: Props): ReactElement {
   const describeVehicle = useVehicleDescription();
   const { t } = useTranslation('rental');
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
-  const { vehicle, group, groups, freeGroups, problem } = choice;
+  const { vehicle, group, groups, period, availableCount, calendar } = choice;
   const name = listingName(vehicle);
   const another = t(`vehicle.another.${vehicle.serviceCode}`);
 
   return (
     <>
-      {showProblem && problem && (
-        <Column gap="sm">
-          <Banner
-            status="warning"
-            title={problem === 'time_taken' ? t('clash.taken', { name }) : refusalText(problem)}
-          />
-          <Alternatives choice={choice} onChooseGroup={onChooseGroup} />
-        </Column>
-      )}
-      <VehiclePicture rounded service={vehicle.serviceCode} photoUrl={vehicle.photoUrl}>
-        <ElectricBadge vehicle={vehicle} />
-      </VehiclePicture>
+      <VehicleGallery key={group.key} vehicle={vehicle} />
       <Row stacks>
         <Fill>
           <Text variant="title" role="heading" aria-level={2}>
@@ -56,7 +47,17 @@ export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): R
           />
         )}
       </Row>
-      <VehicleFacts vehicle={vehicle} />
+      {vehicle.serviceCode === 'bike_rental' ? (
+        <Card>
+          <BikesStepper
+            value={calendar.quantity}
+            availableCount={availableCount}
+            onChange={onChangeQuantity}
+          />
+        </Card>
+      ) : (
+        <VehicleFacts vehicle={vehicle} />
+      )}
       <Term
         icon="checkmark-circle-outline"
         text={t('terms.cancel', { fee: format.money(CANCEL_FEE_ORE) })}
@@ -69,9 +70,9 @@ export function VehicleSection({ choice, showProblem, onChooseGroup }: Props): R
               key={each.key}
               vehicle={each.vehicles[0]}
               selected={each === group}
-              available={freeGroups.includes(each)}
+              available={countAvailable(each.vehicles, spanOf(period)) > 0}
               onPress={() => {
-                onChooseGroup(each.key);
+                onChooseGroup(each);
                 setChoosing(false);
               }}
             />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isBookable } from '@domain/rental/availability';
-import { endOf, MAX_HOURS, MIN_HOURS, periodProblem } from '@domain/rental/period';
-import { Column, LabelValue, ListGroup, ListRow, Section, Stepper, Text } from '@/components';
+import { endOf, MAX_HOURS, validatePeriod } from '@domain/rental/period';
+import { Column, LabelValue, ListGroup, ListRow, Section, Text } from '@/components';
 import { useFormat } from '@/i18n/format';
-import { useRentalWords } from '../../hooks/useRentalWords';
+import { HoursStepper } from '../../components/Steppers/Steppers';
 import { useRentalSearch } from '../../stores';
 import type { Choice } from './choice';
 import { styles } from './styles';
@@ -20,11 +20,11 @@ export function WhenSection({
 }: Props): ReactElement {
   const { t } = useTranslation('rental');
   const format = useFormat();
-  const words = useRentalWords();
-  const { openingHours, now } = calendar;
+  const { station, now } = calendar;
+  const { openingHours } = station;
   const longer = { ...period, hours: period.hours + 1 };
   const canGrow = isBookable({ ...calendar, vehicles: group.vehicles }, longer);
-  const closes = periodProblem(longer, openingHours, now) === 'closed_at_return';
+  const closes = validatePeriod(longer, station, now) === 'closed_at_return';
 
   return (
     <Section divided title={t('when.title')}>
@@ -36,11 +36,8 @@ export function WhenSection({
           onPress={onChangeTime}
         />
         <Column gap="sm" style={styles.hours}>
-          <Stepper
-            label={t('when.length')}
+          <HoursStepper
             value={period.hours}
-            valueText={words.hours(period.hours)}
-            min={MIN_HOURS}
             max={canGrow ? MAX_HOURS : period.hours}
             onChange={hours => useRentalSearch.setState({ hours })}
           />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOnWater } from '@domain/booking/fleet';
 import type { Rental } from '@domain/booking/booking';
-import { bookedName } from '@domain/rental/names';
+import { formatRentalName } from '@domain/rental/names';
 import { isOverdue } from '@domain/rental/terms';
 import { SECOND } from '@domain/shared/time';
 import { Banner, Button, Card, Column, Fill, ProgressBar, Row, Text } from '@/components';
@@ -11,8 +11,9 @@ import { useFormat } from '@/i18n/format';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useVehicleDescription, SafetySheet } from '@/modules/booking';
 import { useNow } from '@/services/useNow';
+import { VehicleRow } from '../../components/VehicleRow/VehicleRow';
 import { useRentalWords } from '../../hooks/useRentalWords';
-import { OpenSections, VehicleRow } from './sections';
+import { OpenSections } from './sections';
 
 interface Props {
   rental: Rental;
@@ -65,7 +66,7 @@ function TimeLeft({ rental }: Props): ReactElement {
         <Banner
           status="danger"
           title={t('active.comeBack')}
-          message={words.lateTerms(rental.tariff)}
+          message={words.lateTerms(rental.tariff, rental.quantity)}
         />
       )}
     </>
@@ -103,7 +104,7 @@ export function RentalSafetySheet({
   const format = useFormat();
   const { vehicle, pickup, endsAt } = rental;
   const details = t('active.shared', {
-    vehicle: `${bookedName(vehicle)} (${describeVehicle(vehicle)})`,
+    vehicle: `${formatRentalName(rental)} (${describeVehicle(vehicle)})`,
     station: pickup.label,
     time: format.dateTime(endsAt),
   });

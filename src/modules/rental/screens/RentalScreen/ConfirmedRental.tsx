@@ -1,68 +1,102 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rental } from '@domain/booking/booking';
-import { Banner, Button, Card, Column, Text, TextScaleCap } from '@/components';
+import { listingName } from '@domain/rental/names';
+import { Banner, Button, Card, Column, ListGroup, ListRow, Text, TextScaleCap } from '@/components';
+import { VehicleRow } from '../../components/VehicleRow/VehicleRow';
 import { usePickupCodes } from '../../stores';
 import { CancelRental } from './CancelRental';
-import { DelayNotice } from './DelayNotice';
-import { Headline, OpenSections, VehicleRow } from './sections';
+import { ReplacementOffer } from './ReplacementOffer';
+import { Headline, OpenSections } from './sections';
 
 /** Any larger, and the digits would not fit one line of a small phone. */
 const CODE_TEXT_SCALE = 2.8;
 
 interface Props {
   rental: Rental;
-  onExtend: () => void;
+  onChange: () => void;
+  /** Opens the Rentals tab at this rental's station and time. */
+  onSearch: () => void;
 }
 
-export function ConfirmedRental({ rental, onExtend }: Props): ReactElement {
+export function ConfirmedRental({ rental, onChange, onSearch }: Props): ReactElement {
   const { t } = useTranslation('rental');
-  const code = usePickupCodes(({ byBooking }) => byBooking[rental.id]);
-  const waiting = rental.delay === 'waiting';
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { isWithdrawn, declaration, serviceCode } = rental;
+  const needsReplacement = isWithdrawn || rental.delay === 'waiting';
+  const cause = isWithdrawn ? 'withdrawn' : 'delay';
+  const cancelButton = (
+    <Button label={t('cancel.action')} variant="danger" onPress={() => setIsCancelling(true)} />
+  );
 
   return (
     <>
-      {waiting ? (
-        <DelayNotice rental={rental} />
+      {needsReplacement ? (
+        <>
+          <Headline
+            rental={rental}
+            title={t(`${cause}.title`, { name: listingName(rental.vehicle) })}
+            icon={isWithdrawn ? 'warning-outline' : 'hourglass-outline'}
+            status="warning"
+          />
+          <Text align="center">{t(`${cause}.message`)}</Text>
+          <ReplacementOffer rental={rental} onSearch={onSearch} />
+          {cancelButton}
+        </>
       ) : (
         <Headline rental={rental} title={t('booked.confirmed')} icon="checkmark" status="success" />
       )}
-      <Card variant="tinted">
-        <Column gap="xs">
-          <Text variant="strong" align="center">
-            {t('booked.code')}
-          </Text>
-          {!!code && (
-            <TextScaleCap max={CODE_TEXT_SCALE}>
-              <Text
-                testID="pickup-code"
-                variant="display"
-                tone="primary"
-                align="center"
-                spaced
-                tabular
-              >
-                {code}
-              </Text>
-            </TextScaleCap>
-          )}
-          <Text tone="muted" align="center">
-            {t(code ? 'booked.codeHint' : 'booked.codeMissing')}
-          </Text>
-        </Column>
-      </Card>
-      {rental.declaration && (
-        <Banner icon="id-card-outline" title={t(`licence.bring.${rental.declaration}`)} />
-      )}
-      <VehicleRow rental={rental} />
+      {!isWithdrawn && <PickupCode bookingId={rental.id} />}
+      {declaration && <Banner icon="id-card-outline" title={t(`licence.bring.${declaration}`)} />}
+      <VehicleRow rental={rental} hidesNumbers />
+      <ListGroup>
+        <ListRow
+          icon="create-outline"
+          title={t('change.title')}
+          detail={t(serviceCode === 'bike_rental' ? 'change.bikeHint' : 'change.hint')}
+          onPress={onChange}
+        />
+        <ListRow
+          icon="add"
+          title={t('booked.addAnother')}
+          detail={t('booked.addAnotherHint')}
+          onPress={onSearch}
+        />
+      </ListGroup>
       <OpenSections rental={rental} />
-      <Button
-        label={t('extend.action')}
-        icon="add-circle-outline"
-        variant="outlined"
-        onPress={onExtend}
-      />
-      {!waiting && <CancelRental rental={rental} />}
+      {!needsReplacement && cancelButton}
+      {isCancelling && <CancelRental rental={rental} onClose={() => setIsCancelling(false)} />}
     </>
+  );
+}
+
+function PickupCode({ bookingId }: { bookingId: string }): ReactElement {
+  const { t } = useTranslation('rental');
+  const code = usePickupCodes(({ byBooking }) => byBooking[bookingId]);
+  return (
+    <Card variant="tinted">
+      <Column gap="xs">
+        <Text variant="strong" align="center">
+          {t('booked.code')}
+        </Text>
+        {!!code && (
+          <TextScaleCap max={CODE_TEXT_SCALE}>
+            <Text
+              testID="pickup-code"
+              variant="display"
+              tone="primary"
+              align="center"
+              spaced
+              tabular
+            >
+              {code}
+            </Text>
+          </TextScaleCap>
+        )}
+        <Text tone="muted" align="center">
+          {t(code ? 'booked.codeHint' : 'booked.codeMissing')}
+        </Text>
+      </Column>
+    </Card>
   );
 }

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rental } from '@domain/booking/booking';
 import { HOST_CANCEL_REASONS } from '@domain/rental/booking';
+import { calculateReleasedDepositOre } from '@domain/rental/deposit';
+import { getReturnTime } from '@domain/rental/terms';
 import { Banner, Button, Column, LabelValue, Section, Text } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { RatingRow, ReceiptRow } from '@/modules/trips';
 import { FareBreakdown } from '@/modules/booking';
-import { Headline, VehicleRow } from './sections';
+import { VehicleRow } from '../../components/VehicleRow/VehicleRow';
+import { Headline } from './sections';
 
 const REASONS = [
   ...HOST_CANCEL_REASONS,
@@ -25,11 +28,12 @@ interface Props {
 export function EndedRental({ rental, onRate, onRentAgain }: Props): ReactElement {
   const { t } = useTranslation('rental');
   const format = useFormat();
-  const { depositKept, fareLines, driver, handOver, endedAt } = rental;
+  const { depositKept, fareLines, driver, handOver } = rental;
+  const returnTime = getReturnTime(rental);
   const returned = rental.state === 'completed';
   const title = t(returned ? 'ended.returned' : 'ended.cancelled');
   const reason = REASONS.find(each => each === rental.cancelReason);
-  const releasedOre = rental.tariff.depositOre - (depositKept?.amountOre ?? 0);
+  const releasedOre = calculateReleasedDepositOre(rental);
 
   return (
     <>
@@ -74,8 +78,8 @@ export function EndedRental({ rental, onRate, onRentAgain }: Props): ReactElemen
           {handOver && (
             <LabelValue label={t('ended.pickedUpAt')} value={format.dateTime(handOver.at)} />
           )}
-          {returned && endedAt !== null && (
-            <LabelValue label={t('ended.returnedAt')} value={format.dateTime(endedAt)} />
+          {returnTime !== null && (
+            <LabelValue label={t('ended.returnedAt')} value={format.dateTime(returnTime)} />
           )}
         </Column>
       </Section>

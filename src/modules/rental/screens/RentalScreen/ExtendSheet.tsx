@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rental } from '@domain/booking/booking';
 import { endOf } from '@domain/rental/period';
-import { extensionProblem, possibleLengths, rentalFare } from '@domain/rental/terms';
+import { calculateRentalFare, listExtensionLengths, validateNewPeriod } from '@domain/rental/terms';
 import { dayOf, MINUTE } from '@domain/shared/time';
 import { Banner, Button, LabelValue, Sheet, showToast, Stepper, QueryState } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { errorText, refusalText } from '@/i18n/errors';
 import { useNow } from '@/services/useNow';
-import { useFleet } from '../../hooks/useFleet';
-import { useCatalogue } from '../../hooks/useCatalogue';
+import { useBookedPool } from '../../hooks/useBookedPool';
 import { useRentalCommand } from '../../hooks/useRentalCommand';
 import { useRentalWords } from '../../hooks/useRentalWords';
 
@@ -23,26 +22,20 @@ export function ExtendSheet({ rental, onClose }: Props): ReactElement {
   const format = useFormat();
   const words = useRentalWords();
   const now = useNow(MINUTE);
-  const catalogue = useCatalogue();
-  // Refetched on every open: a cached conflict would refuse an extension that is now possible.
-  const fleet = useFleet(rental.stationId, rental.serviceCode, dayOf(rental.scheduledFor), {
-    staleTime: 0,
-  });
+  const { vehicles, station, pendingQuery } = useBookedPool(rental, dayOf(rental.scheduledFor));
   const extend = useRentalCommand('extendRental', { onSuccess: () => showToast(t('extend.done')) });
   const [step, setStep] = useState(0);
 
-  const openingHours =
-    catalogue.data?.stations.find(({ id }) => id === rental.stationId)?.openingHours ?? null;
-  const vehicle = catalogue.data && fleet.data?.find(({ id }) => id === rental.vehicleId);
-  const lengths = vehicle ? possibleLengths(rental, vehicle.taken, openingHours, now) : [];
+  const lengths = pendingQuery ? [] : listExtensionLengths(rental, vehicles, station, now);
   const hours = lengths[step] ?? lengths.at(-1);
 
-  function obstacle(): ReactElement {
-    if (!catalogue.data || !fleet.data)
-      return <QueryState query={catalogue.data ? fleet : catalogue} />;
-    const problem = vehicle
-      ? extensionProblem(rental, rental.rentalHours + 1, openingHours, now)
-      : 'vehicle_inactive';
+  function renderObstacle(): ReactElement {
+    if (pendingQuery) return <QueryState query={pendingQuery} />;
+    const oneMoreHour = { start: rental.scheduledFor, hours: rental.rentalHours + 1 };
+    const problem =
+      vehicles.length > 0
+        ? validateNewPeriod(rental, oneMoreHour, station, now)
+        : 'vehicle_inactive';
     return (
       <Banner
         title={t('extend.impossible')}
@@ -63,7 +56,13 @@ export function ExtendSheet({ rental, onClose }: Props): ReactElement {
   );
 
   return (
-    <Sheet visible title={t('extend.title')} footer={footer} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('extend.title')}
+      footer={footer}
+      busy={extend.isPending}
+      onClose={onClose}
+    >
       {extend.error && (
         <Banner
           status="danger"
@@ -73,7 +72,7 @@ export function ExtendSheet({ rental, onClose }: Props): ReactElement {
         />
       )}
       {hours === undefined ? (
-        obstacle()
+        renderObstacle()
       ) : (
         <>
           <Stepper
@@ -91,7 +90,10 @@ export function ExtendSheet({ rental, onClose }: Props): ReactElement {
           <LabelValue
             total
             label={t('extend.cost')}
-            value={format.money(rentalFare(rental.tariff, added).totalOre)}
+            value={format.money(
+              calculateRentalFare(rental.tariff, { hours: added, quantity: rental.quantity })
+                .totalOre,
+            )}
           />
         </>
       )}

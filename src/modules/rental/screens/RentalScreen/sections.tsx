@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Rental } from '@domain/booking/booking';
-import { bookedName } from '@domain/rental/names';
+import { findReturnDarkness } from '@domain/rental/darkness';
+import { calculateDepositOre } from '@domain/rental/deposit';
 import { MINUTE } from '@domain/shared/time';
 import {
   Button,
   Column,
-  Fill,
   IconDisc,
   LabelValue,
   Row,
@@ -18,12 +18,12 @@ import {
 import { useFormat } from '@/i18n/format';
 import { callNumber, openDirections } from '@/components/links';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
-import { useVehicleDescription, FareBreakdown } from '@/modules/booking';
+import { FareBreakdown } from '@/modules/booking';
 import { useNow } from '@/services/useNow';
 import type { Status } from '@/theme';
+import { DarknessWarning } from '../../components/DarknessWarning/DarknessWarning';
 import { HostRow } from '../../components/HostRow/HostRow';
 import { StationCard } from '../../components/StationCard/StationCard';
-import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useRentalWords } from '../../hooks/useRentalWords';
 import { styles } from './styles';
@@ -57,34 +57,18 @@ export function Headline({
   );
 }
 
-export function VehicleRow({ rental: { vehicle } }: Props): ReactElement {
-  const describeVehicle = useVehicleDescription();
-  return (
-    <Row stacks gap="md">
-      <Thumbnail vehicle={vehicle} />
-      <Fill>
-        <Text variant="heading">{bookedName(vehicle)}</Text>
-        <Text tone="muted">{describeVehicle(vehicle)}</Text>
-      </Fill>
-    </Row>
-  );
-}
-
 /** The station, the host and what is held on the card. */
 export function OpenSections({ rental }: Props): ReactElement {
   const { t } = useTranslation(['rental', 'common']);
   const format = useFormat();
   const { pickup, driver, state } = rental;
   const { phone } = driver;
-  const words = useRentalWords();
   const station = useCatalogue().data?.stations.find(({ id }) => id === rental.stationId);
   return (
     <>
+      <DarknessWarning darkness={findReturnDarkness(rental.serviceCode, pickup, rental.endsAt)} />
       <Section divided title={t(state === 'active' ? 'booked.returnTo' : 'booked.pickUp')}>
-        <StationCard
-          stop={pickup}
-          details={station && [words.whereabouts(station), words.openingHours(station)]}
-        >
+        <StationCard stop={pickup} station={station}>
           <Row wrap>
             <Button
               label={t('station.directions')}
@@ -112,7 +96,7 @@ export function OpenSections({ rental }: Props): ReactElement {
         <FareBreakdown lines={rental.fareLines} />
         <LabelValue
           label={t('booked.depositHeld')}
-          value={format.money(rental.tariff.depositOre)}
+          value={format.money(calculateDepositOre(rental))}
         />
         <Text tone="muted">{t('booked.chargedAtReturn')}</Text>
       </Section>

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupIdentical, isBookable } from '@domain/rental/availability';
-import { MAX_HOURS, MIN_HOURS, periodProblem } from '@domain/rental/period';
+import { validatePeriod } from '@domain/rental/period';
+import { ALWAYS_OPEN } from '@domain/rental/station';
 import { dayOf } from '@domain/shared/time';
-import { Button, Screen, Stepper, LiveText, QueryState } from '@/components';
+import { Button, Screen, LiveText, TextScaleCap } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
-import { useStacked } from '@/theme';
-import { DayChooser, DayTimePicker } from '@/modules/booking';
+import { HEADER_TEXT_SCALE } from '@/theme';
+import { StartPicker } from '../../components/StartPicker/StartPicker';
+import { HoursStepper } from '../../components/Steppers/Steppers';
 import { useFleet } from '../../hooks/useFleet';
 import { usePlan } from '../../hooks/usePlan';
 import { useRentalWords } from '../../hooks/useRentalWords';
@@ -18,7 +20,7 @@ export function RentalTimeScreen({
 }: ScreenProps<'RentalTime'>): ReactElement {
   const { t } = useTranslation(['rental', 'common']);
   const words = useRentalWords();
-  const stacked = useStacked();
+  const { quantity = 1 } = params;
   const { tariff, station, period, now } = usePlan();
   const [start, setStart] = useState(params.start);
   const [hours, setHours] = useState(period.hours);
@@ -27,12 +29,12 @@ export function RentalTimeScreen({
 
   const all = fleet.data ?? [];
   const vehicles = groupIdentical(all).find(({ key }) => key === params.groupKey)?.vehicles ?? all;
-  const openingHours = station?.openingHours ?? null;
+  const openingTimes = station ?? ALWAYS_OPEN;
   // With no vehicles to ask about yet, any time that a station could offer may be searched for.
   const allowed = (at: number): boolean =>
     vehicles.length > 0
-      ? isBookable({ day, vehicles, openingHours, now }, { start: at, hours })
-      : periodProblem({ start: at, hours }, openingHours, now) === null;
+      ? isBookable({ day, vehicles, quantity, station: openingTimes, now }, { start: at, hours })
+      : validatePeriod({ start: at, hours }, openingTimes, now) === null;
   const loaded = !station || fleet.data !== undefined;
   const chosen = loaded && dayOf(start) === day && allowed(start);
 
@@ -43,39 +45,27 @@ export function RentalTimeScreen({
 
   const footer = (
     <>
-      {!stacked && (
+      <TextScaleCap max={HEADER_TEXT_SCALE}>
         <LiveText variant="strong" align="center">
           {chosen ? words.period({ start, hours }, now) : t('when.choose')}
         </LiveText>
-      )}
+      </TextScaleCap>
       <Button label={t('common:done')} disabled={!chosen} onPress={done} />
     </>
   );
 
   return (
     <Screen title={t('when.title')} onBack={navigation.goBack} footer={footer}>
-      <Stepper
-        label={t('when.length')}
-        value={hours}
-        valueText={words.hours(hours)}
-        min={MIN_HOURS}
-        max={MAX_HOURS}
-        onChange={setHours}
+      <HoursStepper value={hours} onChange={setHours} />
+      <StartPicker
+        season={openingTimes.season}
+        pendingQuery={loaded ? undefined : fleet}
+        day={day}
+        onDayChange={setDay}
+        value={chosen ? start : null}
+        onChange={setStart}
+        isDisabled={at => !allowed(at)}
       />
-      {loaded ? (
-        <DayTimePicker
-          day={day}
-          onDayChange={setDay}
-          value={chosen ? start : null}
-          onChange={setStart}
-          isDisabled={at => !allowed(at)}
-        />
-      ) : (
-        <>
-          <DayChooser day={day} onDayChange={setDay} />
-          <QueryState query={fleet} />
-        </>
-      )}
     </Screen>
   );
 }

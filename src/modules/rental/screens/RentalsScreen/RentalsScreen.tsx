@@ -3,13 +3,23 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { RentalCode } from '@domain/booking/fleet';
-import { Button, EmptyState, HeroScreen, ListGroup, ListRow, Section, QueryState } from '@/components';
+import type { Group } from '@domain/rental/availability';
+import {
+  Button,
+  EmptyState,
+  HeroScreen,
+  ListGroup,
+  ListRow,
+  Section,
+  QueryState,
+} from '@/components';
+import { NextRental } from '../../components/NextRental/NextRental';
 import { StationRow } from '../../components/StationRow/StationRow';
 import { usePlan } from '../../hooks/usePlan';
 import { useRentalWords } from '../../hooks/useRentalWords';
+import { createSelection } from '../../selection';
 import { useRentalSearch } from '../../stores';
 import { KindPicker } from './KindPicker';
-import { NextRental } from './NextRental';
 import { StationFleet } from './StationFleet';
 
 const STATIONS_SHOWN = 3;
@@ -22,13 +32,14 @@ export function RentalsScreen(): ReactElement {
   const { catalogue, tariff, stations, station, period, now } = usePlan();
   const others = stations.filter(({ id }) => id !== station?.id).slice(0, STATIONS_SHOWN);
 
-  function book(serviceCode: RentalCode, stationId: string, groupKey: string): void {
+  function book(serviceCode: RentalCode, stationId: string, group: Group): void {
     // The station must not follow the rider from here on, and a start that has passed is dropped.
     useRentalSearch.setState(({ start }) => ({
       stationId,
       start: start === period.start ? start : null,
     }));
-    navigation.navigate('RentalBooking', { serviceCode, groupKey, start: period.start });
+    const selection = createSelection(group.key, group.vehicles[0]);
+    navigation.navigate('RentalBooking', { serviceCode, selection, start: period.start });
   }
 
   function showStation(stationId: string): void {
@@ -55,7 +66,7 @@ export function RentalsScreen(): ReactElement {
 
   return (
     <HeroScreen title={t('title')} hero={searchCard} scrollRef={page}>
-      <NextRental now={now} onOpen={bookingId => navigation.navigate('Rental', { bookingId })} />
+      <NextRental onOpen={bookingId => navigation.navigate('Rental', { bookingId })} />
       {!catalogue.data && <QueryState query={catalogue} />}
       {catalogue.data && !tariff && (
         <EmptyState icon="boat-outline" title={t('none.title')} message={t('none.message')} />
@@ -73,7 +84,7 @@ export function RentalsScreen(): ReactElement {
           tariff={tariff}
           period={period}
           now={now}
-          onChoose={groupKey => book(tariff.code, station.id, groupKey)}
+          onChoose={group => book(tariff.code, station.id, group)}
         />
       )}
       {tariff && others.length > 0 && (

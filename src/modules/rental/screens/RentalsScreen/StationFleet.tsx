@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  freeDuring,
+  countAvailable,
   groupIdentical,
   nearestFreeStart,
   type Group,
 } from '@domain/rental/availability';
-import { periodProblem, spanOf, type Period } from '@domain/rental/period';
+import { spanOf, validatePeriod, type Period } from '@domain/rental/period';
 import type { Station } from '@domain/rental/station';
-import { rentalFare } from '@domain/rental/terms';
+import { calculateRentalFare } from '@domain/rental/terms';
 import { dayOf } from '@domain/shared/time';
 import { Banner, Section, QueryState } from '@/components';
 import { useFormat } from '@/i18n/format';
@@ -24,7 +24,7 @@ interface Props {
   tariff: RentalTariff;
   period: Period;
   now: number;
-  onChoose: (groupKey: string) => void;
+  onChoose: (group: Group) => void;
 }
 
 export function StationFleet({ station, tariff, period, now, onChoose }: Props): ReactElement {
@@ -37,10 +37,10 @@ export function StationFleet({ station, tariff, period, now, onChoose }: Props):
   if (fleet.data.length === 0)
     return <Banner title={t(`noneAt.${tariff.code}`)} message={t('tryAnother')} />;
 
-  const calendar = { day, vehicles: fleet.data, openingHours: station.openingHours, now };
-  const isFree = ({ vehicles }: Group): boolean => freeDuring(vehicles, spanOf(period)).length > 0;
+  const calendar = { day, vehicles: fleet.data, quantity: 1, station, now };
+  const isFree = ({ vehicles }: Group): boolean => countAvailable(vehicles, spanOf(period)) > 0;
   const groups = groupIdentical(fleet.data).sort((a, b) => Number(isFree(b)) - Number(isFree(a)));
-  const problem = periodProblem(period, station.openingHours, now);
+  const problem = validatePeriod(period, station, now);
   const start = problem && nearestFreeStart(calendar, period);
   const move =
     start === null
@@ -56,7 +56,11 @@ export function StationFleet({ station, tariff, period, now, onChoose }: Props):
         <Banner
           status="warning"
           title={refusalText(problem)}
-          message={words.openingHours(station)}
+          message={
+            problem === 'out_of_season' && station.season
+              ? words.season(station.season)
+              : words.openingHours(station)
+          }
           action={move}
         />
       )}
@@ -66,8 +70,8 @@ export function StationFleet({ station, tariff, period, now, onChoose }: Props):
           group={group}
           calendar={calendar}
           period={period}
-          totalOre={rentalFare(tariff, period.hours).totalOre}
-          onPress={() => onChoose(group.key)}
+          totalOre={calculateRentalFare(tariff, { hours: period.hours, quantity: 1 }).totalOre}
+          onPress={() => onChoose(group)}
         />
       ))}
     </Section>
