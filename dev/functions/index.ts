@@ -8,9 +8,10 @@ import { createPlatformServices } from '../../functions/firebase/platform';
 import { getJobCollection } from '../../functions/jobs/job';
 import { sweep } from '../../functions/jobs/runner';
 import { createSmtpMailer } from '../../functions/mail/smtp';
-import { validationTriggers } from '../../functions/operator';
+import { CONSOLE_COLLECTIONS } from '../../functions/operator/validate';
 import { registry } from '../../functions/registry';
 import { HOST, PORTS, REGION } from '../emulator/ports';
+import type { ConsoleChanges } from './runDueJobs';
 import { paymentStandIn } from './paymentStandIn';
 import { recordingPushSender, SAMPLE_SELLER, storedClock, storedPaymentBook } from './standIns';
 
@@ -56,9 +57,16 @@ function addRetry({ collection, run }: Trigger): Trigger {
   };
 }
 
-// validationListener.ts replaces the validation triggers.
+/** consoleListener.ts runs these. The driver role stays a real trigger, for `npm run emulators`. */
+function isBatched([name, { collection }]: [string, Trigger]): boolean {
+  return name !== 'onDriverProfile' && CONSOLE_COLLECTIONS.some(each => each === collection);
+}
+
+const batchedTriggers = Object.entries(registry.triggers)
+  .filter(isBatched)
+  .map(([, trigger]) => addRetry(trigger));
 const emulatedTriggers = Object.entries(registry.triggers)
-  .filter(([name]) => !(name in validationTriggers))
+  .filter(entry => !isBatched(entry))
   .map(([name, trigger]): [string, Trigger] => [name, addRetry(trigger)]);
 
 const region = REGION;
@@ -67,6 +75,14 @@ module.exports = {
 
   sweepJobs: onRequest({ region }, async (_request, response) => {
     await sweep(await services());
+    response.sendStatus(204);
+  }),
+  runConsoleTriggers: onRequest({ region }, async (request, response) => {
+    const { collection, ids }: ConsoleChanges = request.body;
+    const current = await services();
+    for (const trigger of batchedTriggers.filter(each => each.collection === collection)) {
+      await Promise.all(ids.map(id => trigger.run(current, id)));
+    }
     response.sendStatus(204);
   }),
   runDueJobs: onRequest({ region }, async (_request, response) => {

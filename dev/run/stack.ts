@@ -9,7 +9,7 @@ import { requireFreePorts } from '../emulator/prerequisites';
 import { adminDb, stackMarker } from '../admin';
 import { startFleet } from '../fleet';
 import { startJobPoller } from '../functions/poller';
-import { startValidationListener } from '../functions/validationListener';
+import { startConsoleListener } from '../functions/consoleListener';
 import { startMailServer } from '../mail/server';
 import { addSampleData } from '../sample';
 import { serveApp, type AppMode } from './app';
@@ -51,7 +51,10 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
       await marker.set({ keepsData: options.dataDir !== undefined });
     }
     running.push({ stop: startJobPoller(adminDb()) });
-    if (app === 'live') running.push({ stop: startValidationListener(adminDb()) });
+    // Tests remove and add all the sample data, many times over.
+    const changeTypes =
+      app === 'live' ? (['added', 'modified', 'removed'] as const) : (['modified'] as const);
+    running.push({ stop: startConsoleListener(adminDb(), changeTypes) });
 
     if (fleet) {
       onProgress?.('Putting the simulated drivers online');

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { renderScreenBoundary, TabBar } from '@/components';
-import { RentalsScreen } from '@/modules/rental';
+import { NearRental, RentalsScreen } from '@/modules/rental';
 import { RidesTab, useFollowRides } from '@/modules/ride';
 import { useServices } from '@/services/services';
 import { ProfileScreen } from '@/modules/profile';
@@ -25,7 +25,15 @@ export function RiderTabs(): ReactElement {
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
       tabBar={props => <TabBar {...props} icons={ICONS} />}
     >
-      <Tabs.Screen name="Rides" component={RidesTab} />
+      <Tabs.Screen name="Rides">
+        {({ navigation }) => (
+          <RidesTab
+            homeSlot={
+              <NearRental onOpen={bookingId => navigation.navigate('Rental', { bookingId })} />
+            }
+          />
+        )}
+      </Tabs.Screen>
       <Tabs.Screen name="Rentals" component={RentalsScreen} />
       <Tabs.Screen name="Trips" component={TripsScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />

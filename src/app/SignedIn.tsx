@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { renderScreenBoundary } from '@/components';
 import { DriverNavigator } from '@/modules/driver';
 import { RentalListeners, rentalScreens } from '@/modules/rental';
-import { HostScreen } from '@/modules/host';
+import { HostScreen, hostScreens } from '@/modules/host';
 import { rideScreens } from '@/modules/ride';
 import { useServices } from '@/services/services';
 import { AccountListeners } from './AccountListeners';
@@ -53,6 +53,7 @@ export function SignedIn({ uid }: { uid: string }): ReactElement {
         {!driving && <Stack.Screen name="Tabs" component={RiderTabs} />}
         {rideScreens}
         {rentalScreens}
+        {hostScreens}
         {tripScreens}
         {favouriteScreens}
         {paymentScreens}
