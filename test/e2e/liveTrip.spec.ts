@@ -1,6 +1,7 @@
 import { shifted } from '@domain/shared/geometry';
 import { MINUTE } from '@domain/shared/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
+import { routeCommand } from './support/commands';
 import {
   ACROSS_THE_FJORD,
   button,
@@ -59,6 +60,7 @@ test('check 5: a driver 2 km away accepts, and the rider follows the car to the 
   await setDevice(wheel, { position: PICKUP });
   await button(wheel, 'Arrived').click();
   await expect(shown(page, 'Your driver has arrived')).toBeVisible();
+  await expect(shown(page, /^Waits for you until \d\d:\d\d/)).toBeVisible();
   await button(wheel, 'Started').click();
   await expect(button(page, 'Help')).toBeVisible();
   await expect(button(page, 'Cancel')).toBeHidden();
@@ -94,10 +96,11 @@ test('the fee is shown before it is charged', async ({ world }) => {
   await expect(button(page, 'Cancel for free')).toBeVisible();
 
   // The free minutes run out while the command is on its way.
-  await page.route(
-    /cancelRide/,
+  await routeCommand(
+    page,
+    'cancelRide',
     route => world.advanceClock(2 * MINUTE).then(() => route.continue()),
-    { times: 1 },
+    1,
   );
   await button(page, 'Cancel for free').click();
   await expect(shown(page, 'nothing was cancelled')).toBeVisible();
@@ -119,7 +122,8 @@ test('on water Safety offers coast radio, and a skipper’s cancel is explained'
   await expect(button(page, /^Call 120/)).toBeVisible();
 
   await driver.call('cancelJob', { bookingId, reason: 'conditions' });
+  await expect(shown(page, 'Your skipper cancelled')).toBeVisible();
   await expect(shown(page, 'were not safe. You have not been charged.')).toBeVisible();
   await button(page, 'Try again').click();
-  await expect(shown(page, 'Finding a skipper')).toBeVisible();
+  await expect(serviceRow(page, 'Boat')).toBeChecked();
 });

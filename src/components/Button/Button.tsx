@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TONE_COLOURS, useStacked, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -15,6 +15,8 @@ const TONES = {
 
 interface Props {
   label: string;
+  /** A second line, such as what the button will book. */
+  detail?: string;
   onPress: () => void;
   variant?: keyof typeof TONES;
   /** Gives way to the label at large text sizes. */
@@ -29,6 +31,7 @@ interface Props {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'filled',
   icon,
@@ -44,7 +47,7 @@ export function Button({
 
   return (
     <Touchable
-      label={label}
+      label={detail ? `${label}, ${detail}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -52,6 +55,7 @@ export function Button({
         styles.button,
         styles[variant],
         large && styles.large,
+        !!detail && styles.withDetail,
         tight && styles.tight,
         disabled && styles.disabled,
         style,
@@ -59,9 +63,16 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colours[TONE_COLOURS[tone]]} />}
       {icon && !busy && !tight && <Icon name={icon} tone={tone} />}
-      <Text variant={large && !tight ? 'heading' : 'strong'} tone={tone} align="center">
-        {label}
-      </Text>
+      <View style={styles.words}>
+        <Text variant={large && !tight ? 'heading' : 'strong'} tone={tone} align="center">
+          {label}
+        </Text>
+        {!!detail && (
+          <Text tone={tone} align="center">
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }

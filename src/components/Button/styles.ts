@@ -17,6 +17,8 @@ export const useStyles = makeStyles(({ colours }) => ({
   danger: { backgroundColor: colours.surface, borderColor: colours.danger },
   plain: {},
   large: { minHeight: 72, borderRadius: radii.card },
+  words: { flexShrink: 1 },
+  withDetail: { paddingVertical: spacing.xs },
   tight: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
   disabled: { backgroundColor: colours.well, borderColor: colours.outline, borderStyle: 'dashed' },
 }));

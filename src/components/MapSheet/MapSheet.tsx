@@ -23,6 +23,7 @@ import { ScrollArea } from '../ScrollArea/ScrollArea';
 import { TextScaleCap } from '../TextScaleCap/TextScaleCap';
 import { getSnapPoints, sheetHeights } from './sheetHeights';
 import { useStyles } from './styles';
+import { useKeepInView, type ViewElement } from './useKeepInView';
 
 interface Props {
   /** Pinned beside the button that expands the sheet. */
@@ -39,6 +40,8 @@ interface Props {
   mapClearance?: number;
   /** The same while expanded. */
   topClearance?: number;
+  /** A view of the content that is scrolled to if it would be hidden. */
+  keptInView?: ViewElement | null;
   /** How much of the map is covered, footer included. */
   onHeightChange?: (height: number, expanded: boolean) => void;
   children: ReactNode;
@@ -57,6 +60,7 @@ export function MapSheet({
   minPeek = 0,
   mapClearance = 200,
   topClearance = spacing.md,
+  keptInView,
   onHeightChange,
   children,
 }: Props): ReactElement {
@@ -68,6 +72,12 @@ export function MapSheet({
   const [handle, measureHandle] = useHeight();
   const [content, measureContent] = useHeight();
   const [base, measureBase] = useHeight();
+  const [visibleHeight, measureVisibleHeight] = useHeight();
+  const { scrollRef, contentRef, onScroll } = useKeepInView(
+    keptInView ?? null,
+    visibleHeight,
+    content,
+  );
   const [snapIndex, setSnapIndex] = useState(0);
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -146,8 +156,13 @@ export function MapSheet({
             accessibilityLabel=""
           >
             <Animated.View style={visiblePart}>
-              <ScrollArea>
-                <View onLayout={measureContent} style={styles.content}>
+              <ScrollArea
+                ref={scrollRef}
+                onLayout={keptInView === undefined ? undefined : measureVisibleHeight}
+                onScroll={onScroll}
+                scrollEventThrottle={100}
+              >
+                <View ref={contentRef} onLayout={measureContent} style={styles.content}>
                   {children}
                 </View>
               </ScrollArea>

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getSnapPoints, sheetHeights } from './sheetHeights';
+import { getRevealOffset, getSnapPoints, sheetHeights } from './sheetHeights';
 
 const phone = {
   area: 700,
@@ -38,4 +38,13 @@ it('converts heights to percentages of the area', () => {
 
 it('returns two distinct snap points for a single height', () => {
   expect(getSnapPoints(400, 100)).toEqual(['25%', '25.25%']);
+});
+
+it.each([
+  ['is in view', { top: 120, bottom: 180 }, 100],
+  ['lies below', { top: 300, bottom: 360 }, 160],
+  ['lies above', { top: 20, bottom: 80 }, 20],
+  ['is taller than the view', { top: 150, bottom: 500 }, 150],
+])('scrolls as little as it can to a range that %s', (_case, range, expectedOffset) => {
+  expect(getRevealOffset(range, 100, 200)).toBe(expectedOffset);
 });

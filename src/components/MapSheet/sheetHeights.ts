@@ -40,3 +40,12 @@ export function getSnapPoints(area: number, low: number, high = low + 1): (numbe
   if (area === 0) return [low, high];
   return [Math.min(low, area - 1), high].map(height => `${(100 * height) / area}%`);
 }
+
+/** The scroll offset nearest to `offset` that shows `range`, or its top if it does not fit. */
+export function getRevealOffset(
+  range: { top: number; bottom: number },
+  offset: number,
+  visibleHeight: number,
+): number {
+  return Math.max(0, Math.min(range.top, Math.max(offset, range.bottom - visibleHeight)));
+}

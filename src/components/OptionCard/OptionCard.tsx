@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../Icon/Icon';
 import { Fill, Row } from '../Row/Row';
 import { Text } from '../Text/Text';
 import { Tick } from '../Tick/Tick';
@@ -16,10 +17,14 @@ interface Props {
   value?: string;
   /** For screen readers, where `besideTitle` adds to the texts above. */
   label?: string;
-  /** A drawing or an icon. Without one, the card starts with a radio mark. */
+  /** A drawing or an icon. Left out, the card starts with a radio mark. False leaves only the words. */
   leading?: ReactNode;
+  /** No padding beyond the minimum target, where several must fit a sheet. */
+  compact?: boolean;
   selected: boolean;
   disabled?: boolean;
+  /** What would make a `disabled` option available. The card stays greyed, and a tap accepts it. */
+  remedy?: string;
   onPress: () => void;
 }
 
@@ -31,25 +36,34 @@ export function OptionCard({
   value,
   label,
   leading,
+  compact,
   selected,
   disabled,
+  remedy,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
 
   return (
     <Touchable
-      label={label ?? [title, value, detail, description].filter(Boolean).join(', ')}
+      label={label ?? [title, value, detail, description, remedy].filter(Boolean).join(', ')}
       role="radio"
       aria-checked={selected}
-      disabled={disabled}
+      disabled={disabled && !remedy}
       onPress={() => onPress()}
-      style={[styles.card, selected && styles.selected, disabled && styles.disabled]}
+      style={[
+        styles.card,
+        selected && styles.selected,
+        compact && (selected ? styles.compactSelected : styles.compact),
+        disabled && styles.disabled,
+      ]}
     >
       <Row stacks style={styles.row}>
-        <View style={disabled && styles.faded}>
-          {leading ?? <Tick on={selected} shape="round" />}
-        </View>
+        {leading !== false && (
+          <View style={disabled && styles.faded}>
+            {leading ?? <Tick on={selected} shape="round" />}
+          </View>
+        )}
         <Fill>
           <Row wrap spread style={styles.titleRow}>
             <Row wrap style={styles.titleRow}>
@@ -66,9 +80,19 @@ export function OptionCard({
           </Row>
           {!!detail && <Text tone="muted">{detail}</Text>}
           {!!description && <Text tone="muted">{description}</Text>}
+          {!!remedy && (
+            <Row gap="xs">
+              <Fill>
+                <Text variant="strong" tone="primary">
+                  {remedy}
+                </Text>
+              </Fill>
+              <Icon name="chevron-forward" size="small" tone="primary" />
+            </Row>
+          )}
         </Fill>
       </Row>
-      {!!leading && selected && (
+      {leading !== undefined && selected && (
         <View style={styles.corner}>
           <Tick on shape="round" />
         </View>

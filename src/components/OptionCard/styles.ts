@@ -15,6 +15,8 @@ export const useStyles = makeStyles(({ colours }) => ({
     borderColor: colours.primary,
     backgroundColor: colours.primaryTint,
   },
+  compact: { paddingVertical: 3 },
+  compactSelected: { paddingVertical: 2 },
   disabled: { borderColor: colours.well, backgroundColor: colours.well },
   row: { gap: 12 },
   titleRow: { rowGap: 0 },

@@ -1,7 +1,7 @@
-import { isOnWater } from '@domain/booking/fleet';
 import type { Ride } from '@domain/booking/booking';
+import { isOnWater } from '@domain/booking/fleet';
 
 /** What to call the one at the wheel. */
-export function crewOf(ride: Ride): 'driver' | 'skipper' {
-  return isOnWater(ride.tariff.code) ? 'skipper' : 'driver';
+export function crewOf({ serviceCode }: Pick<Ride, 'serviceCode'>): 'driver' | 'skipper' {
+  return isOnWater(serviceCode) ? 'skipper' : 'driver';
 }

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { AKER_BRYGGE } from '../../../dev/standIns/deviceState';
 import { shifted } from '@domain/shared/geometry';
+import { DAY, HOUR } from '@domain/shared/time';
 import type { Rider } from './actors';
 import type { PhoneOptions } from './phone';
 import type { World } from './world';
@@ -50,4 +51,17 @@ export async function openPicker(world: World, rider: Rider, options?: PhoneOpti
 export async function bookingsOf(world: World, rider: Rider) {
   const { docs } = await world.db.collection('bookings').where('riderId', '==', rider.uid).get();
   return docs.map(document => document.data());
+}
+
+/** The start of an hour, two days ahead. */
+export async function getPreorderTime(world: World) {
+  return Math.ceil((await world.now()) / HOUR) * HOUR + 2 * DAY;
+}
+
+/** From Place Search: keeps `text` as the destination's label, with the pin on the place `nearby`. */
+export async function placeAddressByHand(page: Page, text: string, nearby: string) {
+  await page.getByRole('textbox', { name: 'Destination' }).fill(text);
+  await button(page, new RegExp(`^Use '${text}'`)).click();
+  await button(page, 'Find a place nearby').click();
+  await searchFor(page, 'Town, district or landmark', nearby, nearby);
 }

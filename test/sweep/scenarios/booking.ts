@@ -1,5 +1,13 @@
 import { setDevice, setOffline } from '../../e2e/support/phone';
-import { button, searchFor, serviceRow, shown } from '../../e2e/support/ride';
+import {
+  button,
+  confirmButton,
+  getPreorderTime,
+  searchFor,
+  serviceRow,
+  shown,
+  TRIP,
+} from '../../e2e/support/ride';
 import type { Scenario } from '../runScenario';
 import {
   closeSheet,
@@ -32,20 +40,27 @@ export const visitPlaceSearch: Scenario = async (world, captureState) => {
   await captureState('search-error', button(page, 'Try again'));
   await page.unrouteAll();
   await searchField.fill('Qxzwq');
-  await captureState('search-empty', shown(page, 'No such place'));
+  await captureState('search-empty', shown(page, 'We could not find it'));
 
-  await tapButton(page, 'Choose on map');
+  await searchField.fill('Thereses gate 20');
+  await tapButton(page, /^Use 'Thereses gate 20'/);
   await captureState(
     'search-on-map',
     page.getByRole('button', { name: 'Take me here', disabled: false }),
   );
+  await tapButton(page, 'Find a place nearby');
+  await page.getByRole('textbox', { name: 'Town, district or landmark' }).fill('Majorstuen');
+  await captureState('search-jump', button(page, /^Majorstuen,/).first());
+  await closeSheet(page);
   await tapButton(page, 'Save as a favourite');
   await captureState('search-save-place', getSheet(page, 'Save as favourite'));
   await closeSheet(page);
   await tapButton(page, 'Back');
 
   await searchFor(page, 'Destination', 'Hovedøya', 'Hovedøya');
-  await captureState('picker-unreachable', button(page, /^Go by water/));
+  await captureState('picker-unreachable', serviceRow(page, 'Boat'));
+  await serviceRow(page, 'Boat').click();
+  await captureState('picker-via-quay', shown(page, 'Board at'));
   await tapButton(page, 'Back');
   await setDevice(page, { locationPermission: 'denied' });
   await page.reload();
@@ -66,7 +81,7 @@ export const visitServicePicker: Scenario = async (world, captureState) => {
   await setOffline(page, true);
   await captureState('home-offline', getOfflineBanner(page));
   await tapButton(page, 'Hytta');
-  await captureState('picker-offline', button(page, 'Confirm'));
+  await captureState('picker-offline', confirmButton(page));
 
   const abortRequests = await suspendRequests(page, 'quoteRide');
   await setOffline(page, false);
@@ -89,6 +104,10 @@ export const visitServicePicker: Scenario = async (world, captureState) => {
   await captureState('picker-note', getSheet(page, 'Note to the driver'));
   await closeSheet(page);
   await tapButton(page, 'Show less');
+  await tapButton(page, /^Passengers and needs/);
+  await tapButton(page, 'Passengers: more');
+  await captureState('picker-party', getSheet(page, 'Passengers and needs'));
+  await closeSheet(page);
 
   await getRadio(page, 'Schedule').click();
   await captureState('schedule', button(page, 'Use this time'));
@@ -104,4 +123,22 @@ export const visitServicePicker: Scenario = async (world, captureState) => {
   await captureState('picker-declined', shown(page, 'The card was declined'));
   await tapButton(page, /^Confirm/);
   await captureState('ride-booked', shown(page, 'Your ride is booked'));
+};
+
+export const visitRideChange: Scenario = async (world, captureState) => {
+  const [rider, driver] = await Promise.all([world.rider(), world.driver({ at: INLAND })]);
+  const bookingId = await rider.book({ ...TRIP, scheduledFor: await getPreorderTime(world) });
+  await driver.call('reserveRide', { bookingId, vehicleId: driver.vehicle.id });
+  const page = await world.open(rider);
+  await tapButton(page, /Reserved by/);
+  await captureState('ride-reserved', shown(page, 'A driver has reserved your ride'));
+  await tapButton(page, /^Change the route/);
+  await tapButton(page, 'Return to the pickup');
+  await captureState('ride-change-route', button(page, 'Remove Stop 1'));
+  await tapButton(page, 'Show the price');
+  await captureState('ride-change-price', shown(page, 'New price'));
+
+  await page.reload();
+  await tapButton(page, /Boat tour/);
+  await captureState('picker-tour', serviceRow(page, 'Boat'));
 };

@@ -1,8 +1,9 @@
 import { runDueJobs } from '../../../dev/functions/runDueJobs';
 import { shifted } from '@domain/shared/geometry';
+import { getSearchStartTime } from '@domain/ride/schedule';
 import { MINUTE } from '@domain/shared/time';
 import { setOffline } from '../../e2e/support/phone';
-import { button, PICKUP, shown, TRIP, TWO_KM_AWAY } from '../../e2e/support/ride';
+import { button, getPreorderTime, PICKUP, shown, TRIP, TWO_KM_AWAY } from '../../e2e/support/ride';
 import type { Scenario } from '../runScenario';
 import {
   closeSheet,
@@ -23,6 +24,7 @@ export const visitLiveTrip: Scenario = async (world, captureState) => {
 
   const skipper = await world.driver({ serviceCode: 'boat', at: shifted(PICKUP, -1500, -1200) });
   await tapButton(page, 'Try again');
+  await tapButton(page, /^Confirm/);
   const boatBookingId = await skipper.accept();
   await captureState('ride-boat', shown(page, 'Your skipper is on the way'));
   await tapButton(page, 'Safety');
@@ -69,4 +71,25 @@ export const visitLiveTrip: Scenario = async (world, captureState) => {
   await page.getByRole('checkbox', { name: 'Scenic' }).click();
   await page.getByRole('textbox').fill('Fin tur langs fjorden!');
   await captureState('ride-rated', shown(page, /^Good$/));
+};
+
+export const visitFailedPreorder: Scenario = async (world, captureState) => {
+  const rider = await world.rider();
+  const scheduledFor = await getPreorderTime(world);
+  await rider.book({ ...TRIP, serviceCode: 'limo', scheduledFor });
+  await world.advanceClock(getSearchStartTime(scheduledFor) - MINUTE - (await world.now()));
+  const driver = await world.driver({ at: TWO_KM_AWAY });
+  const bookingId = await rider.book(TRIP);
+  await driver.accept();
+  const page = await world.open(rider);
+  await button(page, 'Safety').waitFor();
+
+  await driver.call('cancelJob', { bookingId, reason: 'vehicle_problem' });
+  await world.advanceClock(0);
+  await world.advanceClock(MINUTE);
+  await captureState('ride-replaced-and-other', button(page, /^Your ride at/));
+  await tapButton(page, /^Your ride at/);
+  await rider.call('cancelRide', { bookingId, seenFeeOre: 0 });
+  await world.advanceClock(3 * MINUTE);
+  await captureState('ride-failed-preorder', button(page, /^Call /));
 };

@@ -1,27 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import type { Ride } from '@domain/booking/booking';
+import { RIDE_CANCEL_REASONS } from '@domain/ride/booking';
 import { useFormat } from '@/i18n/format';
 import { crewOf } from '../crew';
 
-const EXPLAINED = [
-  'rider_absent',
-  'vehicle_problem',
-  'conditions',
-  'card_failed',
-  'driver_silent',
-  'operator',
-] as const;
+/** With these reasons, neither the rider nor the driver cancelled. */
+const SYSTEM_REASONS = ['driver_silent', 'card_failed', 'operator'] as const;
+const EXPLAINED_REASONS = [...RIDE_CANCEL_REASONS, ...SYSTEM_REASONS];
 
-/** Why a ride did not take place, and what it cost. */
+/** Who ended a ride that did not take place, why, and what it cost. */
 export function useEndingWords(ride: Ride): { title: string; message: string } {
   const { t } = useTranslation('ride');
   const format = useFormat();
-  const reason = EXPLAINED.find(each => each === ride.cancelReason);
-  const cost = ride.finalOre
-    ? t('ending.fee', { fee: format.money(ride.finalOre) })
-    : t('ending.free');
-  return {
-    title: ride.state === 'no_driver' ? t(`${crewOf(ride)}.no_driver`) : t('ending.cancelled'),
-    message: reason ? `${t(`ending.${reason}`)} ${cost}` : cost,
-  };
+  const { state, cancelReason, replacement, finalOre } = ride;
+  const reason = EXPLAINED_REASONS.find(candidate => candidate === cancelReason);
+
+  function getTitle(): string {
+    if (state === 'no_driver') return t(`${crewOf(ride)}.no_driver`);
+    if (SYSTEM_REASONS.some(candidate => candidate === reason)) return t('ending.bySystem');
+    if (cancelReason !== null && !reason) return t('ending.cancelled');
+    return state === 'cancelled_by_rider' ? t('ending.byRider') : t(`${crewOf(ride)}.cancelled`);
+  }
+
+  const message = [
+    reason && t(`ending.${reason}`),
+    replacement?.status === 'declined' && t('ending.replacementDeclined'),
+    replacement?.status === 'failed' && t('ending.replacementFailed'),
+    finalOre ? t('ending.fee', { fee: format.money(finalOre) }) : t('ending.free'),
+    replacement?.status === 'booked' && t('ending.replacementBooked'),
+  ];
+  return { title: getTitle(), message: message.filter(Boolean).join(' ') };
 }

@@ -1,42 +1,22 @@
 import { create } from 'zustand';
-import type { RideCode } from '@domain/booking/fleet';
-import type { LocatedPoint, Stop } from '@domain/shared/places';
+import type { Draft } from '../planning/draft';
+import type { Waypoint } from '../planning/waypoint';
 
-export type End = 'pickup' | 'dropoff';
-export type ChosenPlace = Stop & Partial<LocatedPoint>;
-
-export interface Draft {
-  /** Null follows the rider's position. */
-  pickup: ChosenPlace | null;
-  dropoff: ChosenPlace | null;
-  /** The pickup is the rider's position, held still so that the price does not move as they walk. */
-  pickupIsHeld: boolean;
-  serviceCode: RideCode | null;
-  scheduledFor: number | null;
-  note: string;
+interface DraftState {
+  /** What the Service Picker shows. */
+  draft: Draft | null;
+  /** The pickup that Home shows, if the rider has chosen one. Null follows their position. */
+  homePickup: Waypoint | null;
 }
 
-/** The ride being put together. */
-export const useDraft = create<Draft>(() => ({
-  pickup: null,
-  dropoff: null,
-  pickupIsHeld: false,
-  serviceCode: null,
-  scheduledFor: null,
-  note: '',
-}));
+export const useDraft = create<DraftState>(() => ({ draft: null, homePickup: null }));
 
-export function setEnd(end: End, place: ChosenPlace | null): void {
-  useDraft.setState(end === 'pickup' ? { pickup: place, pickupIsHeld: false } : { dropoff: place });
+export function updateDraft(change: Partial<Draft>): void {
+  useDraft.setState(({ draft }) => ({ draft: draft && { ...draft, ...change } }));
 }
 
-/** A new trip keeps only what the rider typed: their own pickup and their note. */
-export function startDraft(): void {
-  useDraft.setState(({ pickup, pickupIsHeld, note }) => ({
-    ...useDraft.getInitialState(),
-    pickup: pickupIsHeld ? null : pickup,
-    note,
-  }));
+export function setHomePickup(homePickup: Waypoint | null): void {
+  useDraft.setState({ homePickup });
 }
 
 export function clearDraft(): void {

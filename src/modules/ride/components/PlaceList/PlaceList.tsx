@@ -6,7 +6,6 @@ import { IconButton, ListGroup, ListRow, type IconName } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { refusalText } from '@/i18n/errors';
 import { useFavourites } from '@/modules/favourites';
-import { placeKey } from '../../stores/recentPlaces';
 
 const ICONS: Record<PlaceKind, IconName> = {
   town: 'business-outline',
@@ -22,8 +21,13 @@ const ICONS: Record<PlaceKind, IconName> = {
   address: 'location-outline',
 };
 
+function getIcon({ inNorway, tour, kind }: FoundPlace): IconName {
+  if (!inNorway) return 'earth-outline';
+  return tour ? 'boat' : ICONS[kind];
+}
+
 interface Props {
-  places: readonly (FoundPlace & { line?: string })[];
+  places: readonly FoundPlace[];
   /** Distances are measured from here. */
   from: Point | null;
   onChoose: (place: FoundPlace) => void;
@@ -50,19 +54,23 @@ export function PlaceList({ places, from, onChoose }: Props): ReactElement {
     <ListGroup>
       {places.map(place => (
         <ListRow
-          key={placeKey(place)}
-          icon={place.inNorway ? ICONS[place.kind] : 'earth-outline'}
+          key={`${place.label} ${place.lat},${place.lng}`}
+          icon={getIcon(place)}
           title={place.label}
-          detail={[place.municipality, from && format.distance(distanceM(from, place))]
+          detail={[
+            place.tour && t('search.tour'),
+            place.municipality,
+            from && format.distance(distanceM(from, place)),
+          ]
             .filter(Boolean)
             .join(' · ')}
-          description={place.line}
+          description={place.match === 'street' ? t('search.numberNotMapped') : place.line}
           badge={
             place.inNorway
               ? undefined
               : { label: refusalText('outside_service_area'), status: 'danger' }
           }
-          trailing={place.inNorway && starFor(place)}
+          trailing={place.inNorway && !place.tour && place.match !== 'street' && starFor(place)}
           onPress={() => onChoose(place)}
         />
       ))}

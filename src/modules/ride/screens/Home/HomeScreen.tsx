@@ -16,9 +16,11 @@ import {
   RecentPlaces,
   WorthTheTrip,
 } from '../../components/Suggestions/Suggestions';
-import { useChoosePlace } from '../../hooks/useChoosePlace';
-import { useHere, useNamedPoint } from '../../hooks/useNamedPoint';
-import { startDraft, setEnd, useDraft, type ChosenPlace, type End } from '../../stores/draft';
+import { useHere, useNamedPoint, useNamedWaypoint } from '../../hooks/useNamedPoint';
+import { useSubmitRouteForm } from '../../hooks/useSubmitRouteForm';
+import { activateField, createNewTripForm, type RouteForm } from '../../planning/routeForm';
+import type { ChosenPlace } from '../../planning/waypoint';
+import { setHomePickup, useDraft } from '../../stores/draft';
 import { mapScreen } from '../styles';
 import { OpenRides } from './OpenRides';
 import { PickupLine, WhereTo } from './TripFields';
@@ -34,25 +36,23 @@ export function HomeScreen({ slot }: { slot: ReactNode }): ReactElement {
   const room = useMapRoom();
   const name = useSession(state => state.user?.name.split(' ')[0] ?? '');
   const here = useHere();
-  const typedPickup = useDraft(state => (state.pickupIsHeld ? null : state.pickup));
+  const homePickup = useDraft(state => state.homePickup);
+  const typedPickup = useNamedWaypoint(homePickup);
   const pickup = typedPickup ?? here;
-  const choosePlace = useChoosePlace(here);
+  const { choose } = useSubmitRouteForm(openSearch);
   const [pressed, setPressed] = useState<Point | null>(null);
   const pressedPlace = useNamedPoint(pressed, 0);
 
-  function search(end: End): void {
-    startDraft();
-    navigation.navigate('PlaceSearch', { end });
+  function openSearch(form: RouteForm): void {
+    navigation.navigate('PlaceSearch', { form });
   }
 
   function goTo(place: ChosenPlace): void {
-    startDraft();
-    const missing = choosePlace('dropoff', place);
-    if (missing) navigation.navigate('PlaceSearch', { end: missing });
+    choose(createNewTripForm(homePickup), place);
   }
 
   function locate(): void {
-    if (here) setEnd('pickup', null);
+    if (here) setHomePickup(null);
     else showToast(t('home.noPosition'), 'warning', t('home.noPositionHint'));
   }
 
@@ -61,7 +61,7 @@ export function HomeScreen({ slot }: { slot: ReactNode }): ReactElement {
   if (typedPickup)
     markers.push({ id: 'pickup', kind: 'pickup', point: typedPickup, label: typedPickup.label });
 
-  const whereTo = <WhereTo onPress={() => search('dropoff')} />;
+  const whereTo = <WhereTo onPress={() => openSearch(createNewTripForm(homePickup))} />;
   const greeting = (
     <Text variant="heading" role="heading">
       {t('home.greeting', { name })}
@@ -94,7 +94,10 @@ export function HomeScreen({ slot }: { slot: ReactNode }): ReactElement {
         title={room.tight ? whereTo : greeting}
         header={
           <>
-            <PickupLine pickup={pickup} onPress={() => search('pickup')} />
+            <PickupLine
+              pickup={pickup}
+              onPress={() => openSearch(activateField(createNewTripForm(homePickup), 0))}
+            />
             {!room.tight && whereTo}
           </>
         }
@@ -102,8 +105,8 @@ export function HomeScreen({ slot }: { slot: ReactNode }): ReactElement {
         <FavouriteChips onChoose={goTo} />
         <OpenRides onOpen={ride => navigation.navigate('LiveRide', { bookingId: ride.id })} />
         {slot}
-        <RecentPlaces from={pickup} onChoose={goTo} />
-        <WorthTheTrip from={pickup} onChoose={goTo} />
+        <RecentPlaces from={pickup} showsTours onChoose={goTo} />
+        <WorthTheTrip from={pickup} showsTours onChoose={goTo} />
       </MapSheet>
       <SavePlaceSheet place={pressedPlace} onClose={() => setPressed(null)} />
     </View>

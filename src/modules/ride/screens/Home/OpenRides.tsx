@@ -7,6 +7,8 @@ import { useFormat } from '@/i18n/format';
 import { PaymentNotice } from '@/modules/payment';
 import { useNow } from '@/services/useNow';
 import { useBookings } from '@/modules/booking';
+import { useStatusTitle } from '../../hooks/useStatusTitle';
+import { useStopLabel } from '../../hooks/useStopLabel';
 
 const RIDES_SHOWN = 2;
 
@@ -14,6 +16,8 @@ const RIDES_SHOWN = 2;
 export function OpenRides({ onOpen }: { onOpen: (ride: Ride) => void }): ReactElement {
   const { t } = useTranslation('ride');
   const format = useFormat();
+  const getStopLabel = useStopLabel();
+  const getStatusTitle = useStatusTitle();
   const now = useNow(MINUTE);
   const bookings = Object.values(useBookings(state => state.byId));
   const rides = bookings
@@ -35,7 +39,8 @@ export function OpenRides({ onOpen }: { onOpen: (ride: Ride) => void }): ReactEl
                 key={ride.id}
                 icon={at ? 'calendar-outline' : 'navigate-outline'}
                 title={at ? format.dayTime(at, now) : t('home.underWay')}
-                detail={t('to', { place: ride.dropoff.label })}
+                detail={t('to', { place: getStopLabel(ride.dropoff) })}
+                description={getStatusTitle(ride)}
                 onPress={() => onOpen(ride)}
               />
             );

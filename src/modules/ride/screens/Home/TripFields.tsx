@@ -4,7 +4,8 @@ import { Icon, Text, Touchable } from '@/components';
 import { refusalText } from '@/i18n/errors';
 import { usePosition } from '@/modules/booking';
 import { useStacked } from '@/theme';
-import type { ChosenPlace } from '../../stores/draft';
+import { useStopLabel } from '../../hooks/useStopLabel';
+import type { ChosenPlace } from '../../planning/waypoint';
 import { useStyles } from './styles';
 
 export function WhereTo({ onPress }: { onPress: () => void }): ReactElement {
@@ -30,10 +31,12 @@ export function PickupLine({ pickup, onPress }: PickupProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('ride');
   const stacked = useStacked();
+  const getStopLabel = useStopLabel();
   const finding = usePosition(state => state.status === 'finding');
   const outside = pickup?.inNorway === false;
   const known =
-    pickup && (outside ? refusalText('outside_service_area') : t('from', { place: pickup.label }));
+    pickup &&
+    (outside ? refusalText('outside_service_area') : t('from', { place: getStopLabel(pickup) }));
   const label = known ?? t(finding ? 'home.finding' : 'home.enterPickup');
 
   return (

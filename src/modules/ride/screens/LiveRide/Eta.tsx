@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ride } from '@domain/booking/booking';
-import { secondsLeft } from '@domain/ride/eta';
+import { getRiderAbsentTime } from '@domain/ride/cancellation';
+import { POSITION_INTERVAL_MS } from '@domain/ride/driverStatus';
 import { SECOND } from '@domain/shared/time';
 import { Badge, Text } from '@/components';
 import { useFormat } from '@/i18n/format';
@@ -9,11 +10,11 @@ import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useNow } from '@/services/useNow';
 import { useConnection } from '@/services/connectionStore';
 import { useStacked } from '@/theme';
-import { useMapRoute } from '../../hooks/useMapRoute';
 import { useDriverPosition } from '../../stores/driverPosition';
+import { calculateSecondsLeft, listRemainingLegs } from './timeLeft';
 
-/** Positions come every two seconds. This long without one, the link has stalled at either end. */
-const STALLED_MS = 10 * SECOND;
+/** This long without a position, the link has stalled at either end. */
+const STALLED_MS = POSITION_INTERVAL_MS.onJob.stationary + 6 * SECOND;
 
 /** With the marker, the only part of the screen that follows the driver's position. */
 export function Eta({ ride }: { ride: Ride }): ReactElement {
@@ -25,20 +26,26 @@ export function Eta({ ride }: { ride: Ride }): ReactElement {
   const linked = useConnection(state => state.online && state.listening);
   const { approach, state } = ride;
   const aboard = state === 'in_progress';
-  const route = useMapRoute(aboard ? ride : approach);
+  const legs = useMemo(() => listRemainingLegs(ride), [ride]);
   const stalled =
     approach !== null && now - Math.max(position?.at ?? 0, approach.acceptedAt) > STALLED_MS;
 
-  function words(): string | null {
-    if (!approach || !route || state === 'arrived') return null;
-    const wholeS = aboard ? ride.estDurationS : (approach.etaAt - approach.acceptedAt) / SECOND;
-    const leftS = position ? secondsLeft(route.path, wholeS, position) : wholeS;
+  function describeWait(): string | null {
+    const absentAt = getRiderAbsentTime(ride);
+    if (absentAt === null || ride.reachedPickupAt === null) return null;
+    if (now < absentAt) return t('live.waitsUntil', { time: format.time(absentAt) });
+    return t('live.mayLeave', { time: format.duration((now - ride.reachedPickupAt) / SECOND) });
+  }
+
+  function describeTimeLeft(): string | null {
+    if (legs.length === 0) return null;
+    const leftS = calculateSecondsLeft(legs, position);
     const time = format.duration(leftS);
     const remaining = t(aboard ? 'live.toDestination' : 'live.toPickup', { time });
     return remaining + separator + format.time(now + leftS * SECOND);
   }
 
-  const eta = words();
+  const eta = state === 'arrived' ? describeWait() : describeTimeLeft();
   return (
     <>
       {eta && (

@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { hasEnded } from '@domain/booking/booking';
 import { LoadingState, Screen } from '@/components';
-import type { ScreenProps } from '@/navigation/stack';
 import { useBooking } from '@/modules/booking';
-import { BookAgainButton } from '../../components/BookAgainButton/BookAgainButton';
-import { toServicePicker } from '../../navigation/routes';
+import type { ScreenProps } from '@/navigation/stack';
+import { useBookAgain } from '../../hooks/useOpenServicePicker';
+import { isBeingReplaced, isWithdrawn, previewReplacement } from '../../outcome';
+import { createChangeForm } from '../../planning/routeForm';
+import { ChangeRows } from './ChangeRows';
 import { RideBooked } from './RideBooked';
 import { RideFellThrough } from './RideFellThrough';
 import { RideUnderWay } from './RideUnderWay';
@@ -15,36 +18,53 @@ export function LiveRideScreen({
   route,
 }: ScreenProps<'LiveRide'>): ReactElement | null {
   const { bookingId } = route.params;
-  const ride = useBooking(bookingId);
-  const completed = ride?.state === 'completed';
-  const withdrawn = ride?.state === 'cancelled_by_rider' && ride.cancelReason === null;
+  const bookAgain = useBookAgain();
+  const isFocused = useIsFocused();
+  const booking = useBooking(bookingId);
+  const isCompleted = booking?.state === 'completed';
+  const isClosing = booking !== undefined && isWithdrawn(booking);
+  const replacement = booking?.kind === 'ride' ? booking.replacement : null;
+  const replacementId = replacement?.status === 'booked' ? replacement.bookingId : null;
 
   useEffect(() => {
-    if (completed) navigation.replace('RateTrip', { bookingId });
-    if (withdrawn) navigation.goBack();
-  }, [navigation, bookingId, completed, withdrawn]);
+    if (isCompleted) navigation.replace('RateTrip', { bookingId });
+    if (isClosing && isFocused) navigation.goBack();
+    if (replacementId) navigation.setParams({ bookingId: replacementId });
+  }, [navigation, bookingId, isCompleted, isClosing, isFocused, replacementId]);
 
-  if (completed || withdrawn) return null;
-  if (ride?.kind !== 'ride')
+  if (isCompleted || isClosing) return null;
+  if (booking?.kind !== 'ride') {
     return (
       <Screen onBack={navigation.goBack}>
         <LoadingState />
       </Screen>
     );
-  if (ride.state === 'scheduled') return <RideBooked ride={ride} onDone={navigation.goBack} />;
-  if (!hasEnded(ride)) return <RideUnderWay key={ride.id} ride={ride} onBack={navigation.goBack} />;
-  return (
-    <RideFellThrough
-      key={ride.id}
-      ride={ride}
-      tryAgain={
-        <BookAgainButton
-          ride={ride}
-          onBooked={id => navigation.setParams({ bookingId: id })}
-          onReview={() => navigation.dispatch(toServicePicker())}
-        />
+  }
+
+  const ride = isBeingReplaced(booking) ? previewReplacement(booking) : booking;
+  if (hasEnded(ride)) {
+    return (
+      <RideFellThrough ride={ride} onTryAgain={() => bookAgain(ride)} onDone={navigation.goBack} />
+    );
+  }
+
+  const changeRows = (
+    <ChangeRows
+      ride={booking}
+      onChangeRoute={() => navigation.navigate('PlaceSearch', { form: createChangeForm(ride) })}
+      onChangeTime={() =>
+        navigation.navigate('Schedule', { bookingId, scheduledFor: ride.scheduledFor })
       }
-      onDone={navigation.goBack}
+    />
+  );
+  if (ride.state === 'scheduled')
+    return <RideBooked ride={ride} changeRows={changeRows} onDone={navigation.goBack} />;
+  return (
+    <RideUnderWay
+      ride={ride}
+      changeRows={changeRows}
+      onBack={navigation.goBack}
+      onOpenRide={({ id }) => navigation.setParams({ bookingId: id })}
     />
   );
 }

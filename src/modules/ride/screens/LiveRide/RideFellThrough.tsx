@@ -1,18 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ride } from '@domain/booking/booking';
 import { Button, EmptyState, Screen } from '@/components';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { OperatorHelp } from '../../components/RideStatusNotice/OperatorHelp';
 import { useEndingWords } from '../../hooks/useEndingWords';
 import { RideSummary } from './RideSummary';
 
 interface Props {
   ride: Ride;
-  tryAgain: ReactNode;
+  onTryAgain: () => void;
   onDone: () => void;
 }
 
-export function RideFellThrough({ ride, tryAgain, onDone }: Props): ReactElement {
+export function RideFellThrough({ ride, onTryAgain, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const { title, message } = useEndingWords(ride);
   useAnnouncement(title);
@@ -20,7 +21,7 @@ export function RideFellThrough({ ride, tryAgain, onDone }: Props): ReactElement
     <Screen
       footer={
         <>
-          {tryAgain}
+          <Button label={t('retry')} icon="refresh" onPress={onTryAgain} />
           <Button label={t('close')} variant="plain" onPress={onDone} />
         </>
       }
@@ -31,6 +32,7 @@ export function RideFellThrough({ ride, tryAgain, onDone }: Props): ReactElement
         title={title}
         message={message}
       />
+      <OperatorHelp ride={ride} />
       <RideSummary ride={ride} />
     </Screen>
   );

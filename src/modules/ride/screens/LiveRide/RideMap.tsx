@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isOnWater } from '@domain/booking/fleet';
 import type { Ride } from '@domain/booking/booking';
 import { TripMap } from '@/map/TripMap';
 import type { MapInsets, MapMarker, MapVehicle } from '@/map/types';
+import { useItineraryMarkers } from '../../hooks/useItineraryMarkers';
 import { useMapRoute } from '../../hooks/useMapRoute';
 import { onDriverPosition } from '../../stores/driverPosition';
 
@@ -15,8 +15,7 @@ interface Props {
 
 /** The pickup and the driver's way there, then the way to the destination. */
 export function RideMap({ ride, ...map }: Props): ReactElement {
-  const { t } = useTranslation('ride');
-  const { id, state, pickup, dropoff } = ride;
+  const { id, state, pickup } = ride;
   const aboard = state === 'in_progress';
   const route = useMapRoute(aboard ? ride : state === 'arrived' ? null : ride.approach);
   const name = ride.vehicle?.plateOrName;
@@ -26,26 +25,17 @@ export function RideMap({ ride, ...map }: Props): ReactElement {
       name ? { kind, label: name, subscribe: listener => onDriverPosition(id, listener) } : null,
     [id, kind, name],
   );
-  const marker: MapMarker = aboard
-    ? {
-        id: 'dropoff',
-        kind: 'destination',
-        point: dropoff,
-        label: t('to', { place: dropoff.label }),
-      }
-    : {
-        id: 'pickup',
-        kind: state === 'searching' ? 'searching' : 'pickup',
-        point: pickup,
-        label: t('from', { place: pickup.label }),
-      };
+  const pins = useItineraryMarkers(ride);
+  const markers: MapMarker[] = aboard
+    ? [...pins.stops.slice(ride.passedStopCount), pins.dropoff]
+    : [{ ...pins.pickup, kind: state === 'searching' ? 'searching' : 'pickup' }];
 
   return (
     <TripMap
       {...map}
       focus={route?.path ?? [pickup]}
       route={route}
-      markers={[marker]}
+      markers={markers}
       vehicle={vehicle}
     />
   );

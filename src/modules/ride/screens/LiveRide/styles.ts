@@ -12,14 +12,7 @@ export const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.hero,
     boxShadow: `0 2px 12px ${colours.shadow}`,
   },
-  plate: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: 12,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.control,
-    borderWidth: 2,
-    borderColor: colours.text,
-  },
+  otherRide: { paddingVertical: spacing.xs },
   actions: { alignItems: 'stretch' },
   action: {
     flex: 1,

@@ -1,32 +1,45 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@domain/shared/geometry';
-import { Button, IconButton, Screen, LiveText } from '@/components';
+import { Button, Fill, IconButton, LiveText, Row, Screen, Text, TextScaleCap } from '@/components';
 import { refusalText } from '@/i18n/errors';
 import { TripMap } from '@/map/TripMap';
-import type { ScreenProps } from '@/navigation/stack';
 import { SavePlaceSheet } from '@/modules/favourites';
-import { useChoosePlace } from '../../hooks/useChoosePlace';
-import { useHere, useNamedPoint } from '../../hooks/useNamedPoint';
-import { useDraft } from '../../stores/draft';
+import type { ScreenProps } from '@/navigation/stack';
+import { HEADER_TEXT_SCALE } from '@/theme';
+import { useNamedPoint } from '../../hooks/useNamedPoint';
+import { useStopLabel } from '../../hooks/useStopLabel';
+import { useSubmitRouteForm } from '../../hooks/useSubmitRouteForm';
+import { getFieldRole } from '../../planning/routeForm';
+import { JumpSheet } from './JumpSheet';
 
 const REST_MS = 300;
 
 export function PinPickerScreen({ navigation, route }: ScreenProps<'PinPicker'>): ReactElement {
   const { t } = useTranslation('ride');
-  const { end } = route.params;
-  const here = useHere();
-  const choosePlace = useChoosePlace(here);
-  const [start] = useState(() => useDraft.getState()[end] ?? useDraft.getState().pickup ?? here);
-  const [centre, setCentre] = useState<Point | null>(start && { lat: start.lat, lng: start.lng });
-  const [saving, setSaving] = useState(false);
-  const place = useNamedPoint(centre, REST_MS);
-  const outside = place?.inNorway === false;
-  const unusable = !place || outside;
+  const { form, start, typedLabel } = route.params;
+  const getStopLabel = useStopLabel();
+  const { choose } = useSubmitRouteForm(next => navigation.popTo('PlaceSearch', { form: next }));
+  const [jump, setJump] = useState({ point: start, count: 0 });
+  const [centre, setCentre] = useState(start);
+  const [openSheet, setOpenSheet] = useState<'jump' | 'save' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
-  function choose(): void {
-    const missing = choosePlace(end, place);
-    if (missing) navigation.popTo('PlaceSearch', { end: missing });
+  const located = useNamedPoint(centre, REST_MS);
+  const typedPlace =
+    located && typedLabel ? { ...located, label: typedLabel, placedByHand: true } : null;
+  const isOutside = located?.inNorway === false;
+  const isUsable = located !== null && !isOutside;
+  const locatedLabel = located ? getStopLabel(located) : t('pin.hint');
+
+  function jumpTo(point: Point): void {
+    setJump({ point, count: jump.count + 1 });
+    setCentre(point);
+    closeSheet();
+  }
+
+  function choosePin(): void {
+    if (centre) choose(form, typedPlace ?? { ...centre, followsRider: false });
   }
 
   return (
@@ -38,22 +51,41 @@ export function PinPickerScreen({ navigation, route }: ScreenProps<'PinPicker'>)
           icon="star-outline"
           variant="outlined"
           label={t('pin.save')}
-          disabled={unusable}
-          onPress={() => setSaving(true)}
+          disabled={!isUsable}
+          onPress={() => setOpenSheet('save')}
         />
       }
       scroll={false}
       footer={
-        <>
-          <LiveText variant="strong" tone={outside ? 'danger' : 'default'} align="center">
-            {outside ? refusalText('outside_service_area') : (place?.label ?? t('pin.hint'))}
-          </LiveText>
-          <Button label={t(`pin.${end}`)} disabled={unusable} onPress={choose} />
-        </>
+        <TextScaleCap max={HEADER_TEXT_SCALE}>
+          <Row>
+            <Fill>
+              {!!typedLabel && <Text variant="strong">{t('pin.place', { text: typedLabel })}</Text>}
+              <LiveText
+                variant={typedLabel ? 'body' : 'strong'}
+                tone={isOutside ? 'danger' : 'default'}
+              >
+                {isOutside ? refusalText('outside_service_area') : locatedLabel}
+              </LiveText>
+            </Fill>
+            <IconButton
+              icon="search"
+              variant="tinted"
+              label={t('pin.jump')}
+              onPress={() => setOpenSheet('jump')}
+            />
+          </Row>
+          <Button label={t(`pin.${getFieldRole(form)}`)} disabled={!isUsable} onPress={choosePin} />
+        </TextScaleCap>
       }
     >
-      <TripMap focus={start ? [start] : []} onCentreChange={setCentre} />
-      <SavePlaceSheet place={saving ? place : null} onClose={() => setSaving(false)} />
+      {/* The key brings the map back also when the rider jumps to the same place again. */}
+      <TripMap key={jump.count} focus={jump.point ? [jump.point] : []} onCentreChange={setCentre} />
+      {openSheet === 'jump' && <JumpSheet from={centre} onJump={jumpTo} onClose={closeSheet} />}
+      <SavePlaceSheet
+        place={openSheet === 'save' ? (typedPlace ?? located) : null}
+        onClose={closeSheet}
+      />
     </Screen>
   );
 }

@@ -1,111 +1,157 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Point } from '@domain/shared/geometry';
 import type { FoundPlace } from '@domain/shared/places';
-import { Column, IconButton, ListGroup, ListRow, Screen, TextScaleCap } from '@/components';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  TextScaleCap,
+} from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
-import { HEADER_TEXT_SCALE } from '@/theme';
 import {
   FavouriteChips,
   RecentPlaces,
   WorthTheTrip,
 } from '../../components/Suggestions/Suggestions';
-import { useChoosePlace } from '../../hooks/useChoosePlace';
 import { useHere } from '../../hooks/useNamedPoint';
-import { useDraft, type ChosenPlace, type End } from '../../stores/draft';
+import { useSubmitRouteForm } from '../../hooks/useSubmitRouteForm';
+import {
+  addReturn,
+  addStop,
+  canAddReturn,
+  canAddStop,
+  createNewTripForm,
+  getFieldRole,
+  resolveRoute,
+  reverseFields,
+} from '../../planning/routeForm';
+import type { ChosenPlace } from '../../planning/waypoint';
+import { useDraft } from '../../stores/draft';
 import { rememberPlace } from '../../stores/recentPlaces';
-import { EndField } from './EndField';
+import { RouteFields } from './RouteFields';
 import { SearchResults } from './SearchResults';
-import { usePlaceSearch } from './usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 
-const ENDS = ['pickup', 'dropoff'] as const;
-
-export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>): ReactElement {
+export function PlaceSearchScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'PlaceSearch'>): ReactElement {
   const { t } = useTranslation('ride');
-  const { end } = route.params;
   const here = useHere();
-  const draft = useDraft();
-  const trip = { pickup: draft.pickup ?? here, dropoff: draft.dropoff };
-  const choosePlace = useChoosePlace(here);
-  const [typed, setTyped] = useState<string | null>(null);
-  const text = typed?.trim() ?? '';
-  const from = end === 'pickup' ? (here ?? trip.dropoff) : trip.pickup;
-  const search = usePlaceSearch(text, from);
+  const [givenForm, setGivenForm] = useState(params?.form);
+  const [form, setForm] = useState(
+    () => givenForm ?? createNewTripForm(useDraft.getState().homePickup),
+  );
+  // The pin picker hands the form back with one more field filled in.
+  if (params && params.form !== givenForm) {
+    setGivenForm(params.form);
+    setForm(params.form);
+  }
+  const { submit, choose } = useSubmitRouteForm(setForm);
 
-  function edit(next: End): void {
-    setTyped(null);
-    navigation.setParams({ end: next });
+  function getFieldPoint(index: number): Point | null {
+    const value = form.fields.at(index)?.value ?? null;
+    return value === 'position' ? here : value;
   }
 
-  function choose(place: ChosenPlace | null): void {
-    const missing = choosePlace(end, place);
-    if (missing) edit(missing);
+  const role = getFieldRole(form);
+  const isNewRide = form.lockedCount === 0;
+  const showsTours = isNewRide && role === 'dropoff';
+  const text = form.fields[form.activeIndex]?.text?.trim().replace(/\s+/g, ' ') ?? '';
+  const from = role === 'pickup' ? (here ?? getFieldPoint(-1)) : getFieldPoint(0);
+  const search = usePlaceSearch(text, from, showsTours);
+  const completeRoute = resolveRoute(form, here);
+
+  function openPinPicker(point: Point | null, typedLabel?: string): void {
+    const start = point && { lat: point.lat, lng: point.lng };
+    navigation.navigate('PinPicker', { form, start, typedLabel });
+  }
+
+  function choosePlace(place: ChosenPlace): void {
+    choose(form, place);
   }
 
   function chooseResult(place: FoundPlace): void {
+    if (place.match === 'street') return openPinPicker(place, text);
     rememberPlace(place);
-    choose(place);
+    choosePlace(place);
   }
 
-  function swap(): void {
-    useDraft.setState({ dropoff: trip.pickup });
-    const missing = choosePlace('pickup', trip.dropoff);
-    if (missing) edit(missing);
+  function chooseExactMatch(): void {
+    const [first] = search.places;
+    if (first?.match === 'exact' && !first.tour) chooseResult(first);
   }
 
   return (
     <Screen
-      title={t('search.title')}
+      title={t(isNewRide ? 'search.title' : 'change.route')}
       onBack={navigation.goBack}
       action={
-        <IconButton
-          icon="swap-vertical"
-          variant="outlined"
-          label={t('search.swap')}
-          disabled={!trip.dropoff}
-          onPress={swap}
-        />
+        isNewRide && (
+          <IconButton
+            icon="swap-vertical"
+            variant="outlined"
+            label={t('search.swap')}
+            disabled={!getFieldPoint(-1)}
+            onPress={() => submit(reverseFields(form))}
+          />
+        )
+      }
+      footer={
+        completeRoute && <Button label={t('search.showPrice')} onPress={() => submit(form)} />
       }
     >
-      {/* Capped, so that the first result is visible while typing. */}
-      <TextScaleCap max={HEADER_TEXT_SCALE}>
-        <Column gap="sm">
-          {ENDS.map(each => (
-            <EndField
-              key={each}
-              end={each}
-              place={trip[each]}
-              active={each === end}
-              typed={each === end ? typed : null}
-              onType={setTyped}
-              onActivate={() => edit(each)}
-            />
-          ))}
-        </Column>
-      </TextScaleCap>
-      {text !== '' && <SearchResults search={search} from={from} onChoose={chooseResult} />}
-      <ListGroup>
-        {end === 'pickup' && here && (
+      <RouteFields form={form} here={here} onChange={setForm} onEnter={chooseExactMatch} />
+      {text !== '' && (
+        <SearchResults
+          text={text}
+          search={search}
+          from={from}
+          onChoose={chooseResult}
+          onUseText={() => openPinPicker(search.pinStart ?? here ?? from, text)}
+        />
+      )}
+      {role === 'pickup' && here && (
+        <ListGroup>
           <ListRow
             icon="locate-outline"
             title={t('myPosition')}
             detail={here.label}
-            onPress={() => choose(null)}
+            onPress={() => choose(form, 'position')}
           />
-        )}
-        <ListRow
-          icon="map-outline"
-          title={t('search.onMap')}
-          onPress={() => {
-            setTyped(null);
-            navigation.navigate('PinPicker', { end });
-          }}
-        />
-      </ListGroup>
+        </ListGroup>
+      )}
+      <TextScaleCap>
+        <ChipRow>
+          <Chip
+            icon="map-outline"
+            label={t('search.onMap')}
+            onPress={() => openPinPicker(getFieldPoint(form.activeIndex) ?? from)}
+          />
+          {text === '' && canAddStop(form) && (
+            <Chip icon="add" label={t('search.addStop')} onPress={() => setForm(addStop(form))} />
+          )}
+          {completeRoute && canAddReturn(form, completeRoute) && (
+            <Chip
+              icon="repeat"
+              label={t('search.addReturn')}
+              onPress={() => setForm(addReturn(form))}
+            />
+          )}
+        </ChipRow>
+      </TextScaleCap>
       {text === '' && (
         <>
-          <FavouriteChips onChoose={choose} />
-          <RecentPlaces from={from} onChoose={choose} />
-          {end === 'dropoff' && <WorthTheTrip from={from} onChoose={choose} />}
+          <FavouriteChips onChoose={choosePlace} />
+          <RecentPlaces from={from} showsTours={showsTours} onChoose={choosePlace} />
+          {role !== 'pickup' && (
+            <WorthTheTrip from={from} showsTours={showsTours} onChoose={choosePlace} />
+          )}
         </>
       )}
     </Screen>

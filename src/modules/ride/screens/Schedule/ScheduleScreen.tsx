@@ -27,7 +27,7 @@ import type { ScreenProps } from '@/navigation/stack';
 import { useNow } from '@/services/useNow';
 import { HEADER_TEXT_SCALE } from '@/theme';
 import { DayTimePicker } from '@/modules/booking';
-import { useDraft } from '../../stores/draft';
+import { updateDraft } from '../../stores/draft';
 
 const STEP = 5 * MINUTE;
 
@@ -42,16 +42,18 @@ function sameTimeOn(day: string, instant: number): number {
   return stepsOn(day, STEP).find(each => shown(each) >= shown(instant)) ?? startOfDay(day);
 }
 
-export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactElement {
+export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactElement {
   const { t } = useTranslation('ride');
   const format = useFormat();
   const now = useNow(10 * SECOND);
-  const [picked, setTime] = useState(useDraft.getState().scheduledFor);
+  const { bookingId, scheduledFor } = route.params;
+  const [picked, setTime] = useState(scheduledFor);
   const time = picked ?? firstSuggestion(now);
   const problem = scheduleProblem(time, now);
 
-  function keep(): void {
-    useDraft.setState({ scheduledFor: time });
+  function submitTime(): void {
+    if (bookingId) return navigation.navigate('ChangeRide', { bookingId, scheduledFor: time });
+    updateDraft({ scheduledFor: time, adjustment: null });
     navigation.goBack();
   }
 
@@ -65,7 +67,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactEl
             <IconButton
               icon="remove"
               variant="outlined"
-              label={t('schedule.earlier')}
+              label={t('schedule.earlier', { minutes: STEP / MINUTE })}
               disabled={time - STEP <= now}
               onPress={() => setTime(time - STEP)}
             />
@@ -77,13 +79,13 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactEl
             <IconButton
               icon="add"
               variant="outlined"
-              label={t('schedule.later')}
+              label={t('schedule.later', { minutes: STEP / MINUTE })}
               disabled={problem === 'too_far_ahead'}
               onPress={() => setTime(time + STEP)}
             />
           </Row>
           {problem && <FieldError message={refusalText(problem)} />}
-          <Button label={t('schedule.keep')} onPress={keep} />
+          <Button label={t('schedule.keep')} disabled={problem !== null} onPress={submitTime} />
         </TextScaleCap>
       }
     >
@@ -94,6 +96,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactEl
         onChange={setTime}
         isDisabled={slot => slot + HALF_HOUR <= now}
       />
+      {!bookingId && <Text tone="muted">{t('schedule.howItWorks')}</Text>}
       <Text tone="muted">{t('schedule.zone')}</Text>
     </Screen>
   );

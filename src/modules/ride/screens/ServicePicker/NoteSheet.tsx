@@ -1,29 +1,30 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '@domain/commands/ride';
 import { Button, Sheet, TextField } from '@/components';
-import { useDraft } from '../../stores/draft';
+import { updateDraft } from '../../stores/draft';
 
-export function NoteSheet({
-  visible,
-  onClose,
-}: {
-  visible: boolean;
-  onClose: () => void;
-}): ReactElement {
+/** Mount it to open it. Closing it in any way keeps the text. */
+export function NoteSheet({ note, onClose }: { note: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['ride', 'common']);
-  const note = useDraft(state => state.note);
+  const [text, setText] = useState(note);
+
+  function saveNote(): void {
+    updateDraft({ note: text.trim() });
+    onClose();
+  }
+
   return (
     <Sheet
-      visible={visible}
+      visible
       title={t('note.title')}
-      onClose={onClose}
-      footer={<Button label={t('common:done')} onPress={onClose} />}
+      onClose={saveNote}
+      footer={<Button label={t('common:done')} onPress={saveNote} />}
     >
       <TextField
         label={t('note.label')}
-        value={note}
-        onChangeText={text => useDraft.setState({ note: text })}
+        value={text}
+        onChangeText={setText}
         maxLength={MAX_NOTE_LENGTH}
         multiline
         counter

@@ -1,55 +1,69 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconButton, ListGroup, ListRow, MapSheet, MapTop, Row, Text } from '@/components';
+import { Column, MapSheet, MapTop, Text } from '@/components';
+import { useHeight } from '@/components/hooks/useHeight';
 import { useMapRoom } from '@/map/useMapRoom';
-import { TripMap } from '@/map/TripMap';
-import { CardRow, useCardChoice, PaymentNotice } from '@/modules/payment';
 import { useBookings } from '@/modules/booking';
-import { useStacked } from '@/theme';
-import { useMapRoute } from '../../hooks/useMapRoute';
-import { clearDraft, useDraft, type ChosenPlace } from '../../stores/draft';
-import { mapScreen } from '../styles';
+import { CardRow, PaymentNotice, useCardChoice } from '@/modules/payment';
+import { spacing, useStacked } from '@/theme';
+import { useNamedRoute } from '../../hooks/useNamedPoint';
+import type { Draft } from '../../planning/draft';
+import { activateField, addStop, createDraftForm } from '../../planning/routeForm';
+import { buildItinerary } from '../../planning/serviceRows';
+import { flattenRoute } from '../../planning/waypoint';
+import { clearDraft, useDraft } from '../../stores/draft';
 import { ConfirmBar } from './ConfirmBar';
-import { RideDetails } from './RideDetails';
+import { NoteSheet } from './NoteSheet';
+import { PartySheet } from './PartySheet';
+import { PickerMap } from './PickerMap';
+import { PriceSheet } from './PriceSheet';
+import { RideControls, RideDetailRows, type DetailSheet } from './RideControls';
 import { ServiceRows } from './ServiceRows';
-import { styles } from './styles';
-import { useQuote } from './useQuote';
-import { NowOrSchedule, ScheduledTime } from './When';
+import { useStyles } from './styles';
+import { TripHeader } from './TripHeader';
+import { useFollowRider } from './useFollowRider';
+import { useServiceChoice } from './useServiceChoice';
 
-const FOUR_ROWS = 360;
+/** Also kept while the prices load, so that the sheet and the map stay still when they come. */
+const FOUR_ROWS_HEIGHT = 268;
 const MIN_LIST_HEIGHT = 120;
 
 export function ServicePickerScreen(): ReactElement | null {
-  const pickup = useDraft(state => state.pickup);
-  const dropoff = useDraft(state => state.dropoff);
-  return pickup && dropoff && <ServicePicker pickup={pickup} dropoff={dropoff} />;
+  const draft = useDraft(state => state.draft);
+  // The key gives each trip its own card choice and booking id.
+  return draft && <ServicePicker key={draft.id} draft={draft} />;
 }
 
-function ServicePicker(trip: { pickup: ChosenPlace; dropoff: ChosenPlace }): ReactElement {
+function ServicePicker({ draft }: { draft: Draft }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation('ride');
   const navigation = useNavigation();
   const room = useMapRoom();
-  const stacked = useStacked();
+  const isStacked = useStacked();
   const payment = useCardChoice();
-  const quote = useQuote(trip.pickup, trip.dropoff, useIsFocused());
-  const wanted = useDraft(state => state.serviceCode);
-  const unpaid = useBookings(state =>
-    Object.values(state.byId).find(each => each.paymentStatus === 'due'),
+  const unpaid = useBookings(({ byId }) =>
+    Object.values(byId).find(({ paymentStatus }) => paymentStatus === 'due'),
   );
+  const [rowsHeight, measureRows] = useHeight();
+  const [selectedRow, setSelectedRow] = useState<ComponentRef<typeof View> | null>(null);
+  const [openSheet, setOpenSheet] = useState<DetailSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
-  const priced = quote.data?.filter(each => each.available) ?? [];
-  const option = priced.find(each => each.serviceCode === wanted) ?? priced[0];
-  const { pickup, dropoff } = option ?? trip;
-  const route = useMapRoute(option);
-  const [from, to] = [t('from', { place: pickup.label }), t('to', { place: dropoff.label })];
+  useFollowRider();
+  const places = useNamedRoute(draft.route);
+  const choice = useServiceChoice(draft);
+  const { option } = choice;
+  const itinerary = buildItinerary(places, option);
 
-  const schedule = (): void => navigation.navigate('Schedule');
-  const changePlaces = (): void =>
+  function changePlaces(): void {
+    const form = createDraftForm(draft.route);
+    const outsideIndex = flattenRoute(places).findIndex(({ inNorway }) => inNorway === false);
     navigation.navigate('PlaceSearch', {
-      end: trip.pickup.inNorway === false ? 'pickup' : 'dropoff',
+      form: outsideIndex === -1 ? form : activateField(form, outsideIndex),
     });
+  }
 
   function showBooking(bookingId: string): void {
     navigation.navigate('LiveRide', { bookingId }, { pop: true });
@@ -57,80 +71,85 @@ function ServicePicker(trip: { pickup: ChosenPlace; dropoff: ChosenPlace }): Rea
     clearDraft();
   }
 
-  // Where height is scarce these two scroll with the rows, unless a card has yet to be added.
-  const when = <NowOrSchedule onSchedule={schedule} />;
-  const cardIsPinned = !room.tight || !payment.card;
+  const controls = (
+    <RideControls
+      draft={draft}
+      onSchedule={() => navigation.navigate('Schedule', { scheduledFor: draft.scheduledFor })}
+      onOpenSheet={setOpenSheet}
+    />
+  );
 
   return (
-    <View style={mapScreen}>
-      <TripMap
-        {...room.map}
-        controls={false}
-        focus={route?.path ?? [pickup, dropoff]}
-        route={route}
-        markers={[
-          { id: 'pickup', kind: 'pickup', point: pickup, label: from },
-          { id: 'dropoff', kind: 'destination', point: dropoff, label: to },
-        ]}
+    <View style={styles.screen}>
+      <PickerMap
+        itinerary={itinerary}
+        option={option}
+        isPricing={choice.status === 'pricing'}
+        insets={room.map.insets}
       />
       <MapTop {...room.top}>
-        <Row>
-          <IconButton
-            icon="arrow-back"
-            variant="floating"
-            label={t('back', { ns: 'common' })}
-            onPress={navigation.goBack}
-          />
-          {!stacked && (
-            <Card
-              variant="floating"
-              label={`${from}, ${to}, ${t('picker.changePlaces')}`}
-              style={styles.trip}
-              onPress={changePlaces}
-            >
-              {!room.tight && <Text tone="muted">{from}</Text>}
-              <Text variant="strong">{to}</Text>
-            </Card>
-          )}
-        </Row>
+        <TripHeader
+          itinerary={itinerary}
+          tourName={draft.tourName}
+          isTight={room.tight}
+          onBack={navigation.goBack}
+          onPress={changePlaces}
+        />
       </MapTop>
       <MapSheet
         {...room.sheet}
-        peek={FOUR_ROWS}
+        peek={Math.max(rowsHeight, FOUR_ROWS_HEIGHT) + spacing.md}
         minPeek={MIN_LIST_HEIGHT}
+        keptInView={selectedRow}
         title={
-          stacked ? (
+          isStacked ? (
             <Text variant="strong" role="heading">
               {t('picker.title')}
             </Text>
           ) : (
-            when
+            controls
           )
         }
         footer={
           <ConfirmBar
-            trip={trip}
-            option={quote.isError ? undefined : option}
-            card={payment.card}
+            draft={draft}
+            itinerary={itinerary}
+            choice={choice}
+            payment={payment}
+            hasPaymentDue={unpaid !== undefined}
             onBooked={showBooking}
-            onStaleQuote={() => void quote.refetch()}
-          >
-            {cardIsPinned && <CardRow {...payment} />}
-          </ConfirmBar>
+          />
         }
       >
-        {unpaid && <PaymentNotice booking={unpaid} />}
-        <ScheduledTime onSchedule={schedule} />
-        <ServiceRows quote={quote} chosen={option?.serviceCode} onChangePlaces={changePlaces} />
-        {stacked && when}
-        {room.tight && (
-          <ListGroup>
-            <ListRow title={to} detail={from} onPress={changePlaces} />
-          </ListGroup>
-        )}
-        {!cardIsPinned && <CardRow {...payment} />}
-        {option && <RideDetails option={option} />}
+        <View onLayout={measureRows}>
+          <Column gap="sm">
+            {unpaid && <PaymentNotice booking={unpaid} />}
+            <ServiceRows
+              choice={choice}
+              scheduledFor={draft.scheduledFor}
+              selectedRowRef={setSelectedRow}
+              onChangePlaces={changePlaces}
+            />
+          </Column>
+        </View>
+        {isStacked && controls}
+        {isStacked && payment.card && <CardRow {...payment} />}
+        <RideDetailRows
+          draft={draft}
+          option={option}
+          itinerary={room.tight ? itinerary : null}
+          onChangePlaces={changePlaces}
+          onAddStop={() =>
+            navigation.navigate('PlaceSearch', { form: addStop(createDraftForm(draft.route)) })
+          }
+          onOpenSheet={setOpenSheet}
+        />
       </MapSheet>
+      {openSheet === 'party' && <PartySheet party={draft} onClose={closeSheet} />}
+      {openSheet === 'note' && <NoteSheet note={draft.note} onClose={closeSheet} />}
+      {openSheet === 'price' && option && (
+        <PriceSheet itinerary={itinerary} option={option} onClose={closeSheet} />
+      )}
     </View>
   );
 }

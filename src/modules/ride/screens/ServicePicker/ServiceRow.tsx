@@ -1,50 +1,75 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PricedOption, RideOption } from '@domain/ride/quote';
+import { HOUR, SECOND } from '@domain/shared/time';
 import { Icon, OptionCard, Row, Text, VehicleDrawing } from '@/components';
-import { useFormat } from '@/i18n/format';
 import { refusalText } from '@/i18n/errors';
+import { useFormat } from '@/i18n/format';
+import { useStacked } from '@/theme';
+import type { Quays } from '../../planning/serviceRows';
+import { updateDraft } from '../../stores/draft';
+
+/** Beyond this, a time of day does not tell the day of arrival. */
+const LONG_TRIP_MS = 12 * HOUR;
 
 interface Props {
   option: RideOption;
-  selected: boolean;
-  /** A driver's ETA says nothing about a ride that is booked ahead. */
-  scheduled: boolean;
-  onPress: () => void;
+  isSelected: boolean;
+  scheduledFor: number | null;
+  now: number;
 }
 
-export function ServiceRow({ option, selected, scheduled, onPress }: Props): ReactElement {
+/** A greyed water row with a quay nearby offers that quay, and a tap on it accepts. */
+export function ServiceRow({ option, isSelected, scheduledFor, now }: Props): ReactElement {
   const { t } = useTranslation(['ride', 'common']);
   const format = useFormat();
+  const isStacked = useStacked();
 
-  function timesOf({ etaS, durationS }: PricedOption): string {
-    const trip = t('picker.tripTime', { time: format.duration(durationS) });
-    if (scheduled) return trip;
-    return `${etaS === null ? t('picker.noneNear') : t('picker.eta', { time: format.duration(etaS) })} · ${trip}`;
+  function describeTimes({ etaS, durationS }: PricedOption): string {
+    const tripTime = t('picker.tripTime', { time: format.duration(durationS) });
+    if (scheduledFor === null && etaS === null) return `${t('picker.noneNear')} · ${tripTime}`;
+    const arrivesAt = (scheduledFor ?? now) + ((etaS ?? 0) + durationS) * SECOND;
+    const time =
+      durationS * SECOND > LONG_TRIP_MS ? format.dayTime(arrivesAt, now) : format.time(arrivesAt);
+    const start = etaS === null ? tripTime : t('picker.eta', { time: format.duration(etaS) });
+    return `${start} · ${t('picker.arrival', { time })}`;
   }
 
-  const title = t(`common:service.${option.serviceCode}`);
+  function describeOffer({ pickup, dropoff }: Quays): string {
+    if (pickup)
+      return t('picker.offerFromQuay', {
+        quay: pickup.quay.label,
+        distance: format.distance(pickup.distanceM),
+      });
+    return t('picker.offerToQuay', { quay: dropoff?.quay.label ?? '' });
+  }
+
+  const { serviceCode, capacity } = option;
+  const title = t(`common:service.${serviceCode}`);
   const price = option.available ? format.money(option.fare.totalOre) : undefined;
-  const detail = option.available ? timesOf(option) : refusalText(option.reason);
+  const detail = option.available ? describeTimes(option) : refusalText(option.reason);
+  const offer = !option.available && option.instead ? describeOffer(option.instead) : undefined;
 
   return (
     <OptionCard
+      compact
       title={title}
       value={price}
       detail={detail}
-      label={[title, price, detail, t('picker.seats', { count: option.capacity })]
+      remedy={offer}
+      label={[title, price, detail, offer, t('picker.seats', { count: capacity })]
         .filter(Boolean)
         .join(', ')}
-      leading={<VehicleDrawing service={option.serviceCode} width={68} />}
+      leading={isStacked ? false : <VehicleDrawing service={serviceCode} width={68} />}
       besideTitle={
         <Row gap="xs">
           <Icon name="person-outline" size="small" tone="muted" />
-          <Text tone="muted">{option.capacity}</Text>
+          <Text tone="muted">{capacity}</Text>
         </Row>
       }
-      selected={selected}
+      selected={isSelected}
       disabled={!option.available}
-      onPress={onPress}
+      onPress={() => updateDraft(offer ? { serviceCode, usesQuays: true } : { serviceCode })}
     />
   );
 }

@@ -1,44 +1,42 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ErrorCode } from '@domain/errors';
-import type { RideCode } from '@domain/booking/fleet';
-import { Banner, LoadingState } from '@/components';
+import { SECOND } from '@domain/shared/time';
+import { Banner, Column, LoadingState, TextScaleCap } from '@/components';
 import { errorText } from '@/i18n/errors';
 import { useOnline } from '@/services/connectionStore';
-import { useDraft } from '../../stores/draft';
-import { QuayOffer } from './QuayOffer';
-import { styles } from './styles';
+import { useNow } from '@/services/useNow';
 import { ServiceRow } from './ServiceRow';
-import type { Quote } from './useQuote';
+import type { ServiceChoice } from './useServiceChoice';
 
 /** Asking again cannot help with these. */
-const WRONG_PLACES: ErrorCode[] = ['outside_service_area', 'same_place'];
+const PLACE_ERROR_CODES: ErrorCode[] = ['outside_service_area', 'same_place'];
 
 interface Props {
-  quote: Quote;
-  chosen: RideCode | undefined;
+  choice: ServiceChoice;
+  scheduledFor: number | null;
+  selectedRowRef: Ref<ComponentRef<typeof View>>;
   onChangePlaces: () => void;
 }
 
-export function ServiceRows({ quote, chosen, onChangePlaces }: Props): ReactElement {
+export function ServiceRows({
+  choice,
+  scheduledFor,
+  selectedRowRef,
+  onChangePlaces,
+}: Props): ReactElement {
   const { t } = useTranslation(['ride', 'common']);
-  const online = useOnline();
-  const scheduled = useDraft(state => state.scheduledFor !== null);
-  const { data: options, error } = quote;
-  const nearQuay = options?.find(option => !option.available && option.instead);
-  // Rendered first when no service is available, since it is then the only way to continue.
-  const quayOffer = nearQuay?.available === false && <QuayOffer option={nearQuay} />;
-  const retry = {
-    label: t('common:retry'),
-    onPress: () => void quote.refetch(),
-    busy: quote.isFetching,
-  };
+  const isOnline = useOnline();
+  const now = useNow(30 * SECOND);
+  const { status, rows, error } = choice;
+  const retry = { label: t('common:retry'), onPress: choice.refetch, busy: choice.isFetching };
   const change = { label: t('picker.changePlaces'), onPress: onChangePlaces };
 
   return (
-    <>
-      {!online && (
+    // Capped, so that the selected row fits in view.
+    <TextScaleCap>
+      {!isOnline && (
         <Banner
           status="warning"
           icon="cloud-offline-outline"
@@ -46,32 +44,34 @@ export function ServiceRows({ quote, chosen, onChangePlaces }: Props): ReactElem
           message={t('offline.message')}
         />
       )}
-      {online && error && (
+      {isOnline && error && (
         <Banner
           status="danger"
           title={errorText(error)}
-          action={WRONG_PLACES.includes(error.code) ? change : retry}
+          action={PLACE_ERROR_CODES.includes(error.code) ? change : retry}
         />
       )}
-      {online && quote.isPending && <LoadingState rows={4} label={t('picker.pricing')} />}
-      {options?.length === 0 && (
+      {isOnline && status === 'pricing' && <LoadingState rows={4} label={t('confirm.pricing')} />}
+      {status === 'no_service' && rows.length === 0 && (
         <Banner status="warning" title={t('picker.closed')} action={retry} />
       )}
-      {chosen === undefined && quayOffer}
-      {!!options?.length && (
-        <View role="radiogroup" aria-label={t('picker.title')} style={styles.rows}>
-          {options.map(option => (
-            <ServiceRow
+      {rows.length > 0 && (
+        <Column gap="sm" role="radiogroup" aria-label={t('picker.title')}>
+          {rows.map(option => (
+            <View
               key={option.serviceCode}
-              option={option}
-              selected={option.serviceCode === chosen}
-              scheduled={scheduled}
-              onPress={() => useDraft.setState({ serviceCode: option.serviceCode })}
-            />
+              ref={option === choice.option ? selectedRowRef : undefined}
+            >
+              <ServiceRow
+                option={option}
+                isSelected={option === choice.option}
+                scheduledFor={scheduledFor}
+                now={now}
+              />
+            </View>
           ))}
-        </View>
+        </Column>
       )}
-      {chosen !== undefined && quayOffer}
-    </>
+    </TextScaleCap>
   );
 }

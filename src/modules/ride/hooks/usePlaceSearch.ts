@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import type { Point } from '@domain/shared/geometry';
-import type { FoundPlace } from '@domain/shared/places';
+import { summarizeSearch, type SearchSummary } from '@domain/shared/places';
 import { SECOND } from '@domain/shared/time';
 import { searchOnDevice } from '@geo/device';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -10,10 +10,9 @@ import { useServices } from '@/services/services';
 import { call } from '@/services/commands';
 
 const DEBOUNCE_MS = 300;
-const PATIENCE_MS = 6 * SECOND;
+const TIMEOUT_MS = 6 * SECOND;
 
-export interface PlaceSearch {
-  places: FoundPlace[];
+export interface PlaceSearch extends SearchSummary {
   server: 'waiting' | 'answered' | 'unreachable';
   retry: () => void;
 }
@@ -22,14 +21,18 @@ export interface PlaceSearch {
  * The device's matches show at once, and the server's take over when they come. Answers are kept
  * by their text, so a slow one can never replace a newer one.
  */
-export function usePlaceSearch(text: string, from: Point | null): PlaceSearch {
+export function usePlaceSearch(
+  text: string,
+  from: Point | null,
+  includesTours: boolean,
+): PlaceSearch {
   const { firebase } = useServices();
   const language = useLanguage();
   const [settled] = useDebounce(text, DEBOUNCE_MS);
   const near = from && { lat: from.lat, lng: from.lng };
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['search', text, near, language],
-    queryFn: () => call(firebase, 'searchPlaces', { text, near, language }, PATIENCE_MS),
+    queryFn: () => call(firebase, 'searchPlaces', { text, near, language }, TIMEOUT_MS),
     enabled: text !== '' && text === settled,
     networkMode: 'always',
     refetchOnReconnect: true,
@@ -40,8 +43,9 @@ export function usePlaceSearch(text: string, from: Point | null): PlaceSearch {
     [text, from, language],
   );
 
+  const results = (data?.places ?? onDevice).filter(place => includesTours || !place.tour);
   return {
-    places: data?.places ?? onDevice,
+    ...summarizeSearch(results),
     server: data ? 'answered' : isError && !isFetching ? 'unreachable' : 'waiting',
     retry: () => void refetch(),
   };

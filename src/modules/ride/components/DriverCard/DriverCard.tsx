@@ -14,8 +14,9 @@ type Vehicle = NonNullable<Ride['vehicle']>;
 const MAX_TITLE_LENGTH = 10;
 
 /** The number plate or the vessel's name, to be read at arm's length. */
-export function Plate({ vehicle, tight }: { vehicle: Vehicle; tight: boolean }): ReactElement {
+export function Plate({ vehicle, tight }: { vehicle: Vehicle; tight?: boolean }): ReactElement {
   const styles = useStyles();
+  const stacked = useStacked();
   const variant = vehicle.plateOrName.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <Row>
@@ -28,7 +29,9 @@ export function Plate({ vehicle, tight }: { vehicle: Vehicle; tight: boolean }):
           </TextScaleCap>
         </View>
       </Fill>
-      {!tight && <VehicleDrawing service={vehicle.serviceCode} />}
+      {!tight && !stacked && (
+        <VehicleDrawing service={vehicle.serviceCode} colour={vehicle.colour} />
+      )}
     </Row>
   );
 }
@@ -37,7 +40,7 @@ export function DriverCard({
   driver,
   vehicle,
 }: {
-  driver: NonNullable<Ride['driver']>;
+  driver: Omit<NonNullable<Ride['driver']>, 'phone'>;
   vehicle: Vehicle;
 }): ReactElement {
   const describeVehicle = useVehicleDescription();
