@@ -1,8 +1,8 @@
 import type { Scenario } from '../runScenario';
-import { visitPlaceSearch, visitServicePicker } from './booking';
+import { visitPlaceSearch, visitServicePicker, visitRideChange } from './booking';
 import { visitDriverScreens, visitDriverLists } from './driver';
 import { visitHostScreens } from './host';
-import { visitLiveTrip } from './liveTrip';
+import { visitFailedPreorder, visitLiveTrip } from './liveTrip';
 import { visitProfile, visitUncachedLists } from './profile';
 import { visitBookedRental, visitRentalSearch } from './rentals';
 import { visitSignIn } from './signIn';
@@ -13,6 +13,8 @@ export const SCENARIOS: Record<string, Scenario> = {
   'place search': visitPlaceSearch,
   'service picker': visitServicePicker,
   'live trip': visitLiveTrip,
+  'ride change': visitRideChange,
+  'failed pre-order': visitFailedPreorder,
   'rental search': visitRentalSearch,
   'booked rental': visitBookedRental,
   trips: visitTrips,
