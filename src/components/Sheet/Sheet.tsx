@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_TEXT_SCALE, spacing } from '@/theme';
 import { Button } from '../Button/Button';
 import { Footer } from '../Footer/Footer';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { IconButton } from '../IconButton/IconButton';
 import { ScrollArea } from '../ScrollArea/ScrollArea';
 import { Text } from '../Text/Text';
@@ -51,7 +51,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   // A modal belongs to no screen, so it would stay on top of the next one.
-  const isShown = useIsFocused() && visible;
+  const isShown = useIsScreenFocused() && visible;
   const [asking, setAsking] = useState(false);
   if (asking && !visible) setAsking(false);
 
