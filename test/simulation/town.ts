@@ -9,6 +9,7 @@ import { QUAY, SKIFF } from '../server/harness/rentals';
 import { chance, weighted } from './dice';
 import { Drivers } from './drivers';
 import { FaultyServer } from './faultyServer';
+import type { PlacedBlock } from './rentalInvariants';
 
 /** What the rider was shown or has done, by which the charge is judged afterwards. */
 export interface Agreement {
@@ -38,6 +39,7 @@ export class Town {
   readonly agreements = new Map<string, Agreement>();
   /** Each price of a ride that its rider saw and accepted, at Confirm or for a change. */
   readonly agreedQuotes: { bookingId: string; priceOre: number }[] = [];
+  readonly blocks: PlacedBlock[] = [];
   readonly riderIds: string[];
   readonly stationIds: string[];
 
@@ -120,8 +122,12 @@ export class Town {
     const driverId = `${stationId}-host`;
     const vehicles = RENTAL_CODES.flatMap(serviceCode => {
       const lengthM = serviceCode === 'yacht_rental' ? 12 : SKIFF.lengthM;
+      const vehicleCount = serviceCode === 'bike_rental' ? 6 : 2;
       const vehicle = { ...SKIFF, serviceCode, stationId, driverId, lengthM };
-      return named(`vehicles/${stationId}-${serviceCode}`, 2).map(path => [path, vehicle]);
+      return named(`vehicles/${stationId}-${serviceCode}`, vehicleCount).map(path => [
+        path,
+        vehicle,
+      ]);
     });
     await addDriver(this.server, driverId);
     await put(this.server, {

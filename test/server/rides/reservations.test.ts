@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '@domain/shared/time';
-import { addRider, bookRide, north, outcomeOf, pendingOffers, sendPosition } from '../harness';
+import { addRider, bookRide, north, pendingOffers, sendPosition } from '../harness';
 import {
   acceptPendingOffer,
   changeRide,
