@@ -74,7 +74,9 @@ async function blockVehicle(town: Town, bookingId: string): Promise<void> {
   const { refusal } = await town.send(driverId, 'blockVehicle', block);
   if (refusal) return;
   town.server.count('story: vehicle blocked');
+  const placedAt = town.server.now;
   await town.time.until(from + HALF_HOUR);
+  town.blocks.push({ ...block, lifetime: { from: placedAt, until: town.server.now } });
   await town.insist(driverId, 'unblockVehicle', block);
 }
 
