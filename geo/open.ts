@@ -3,7 +3,8 @@ import { areaFiles } from './storage/areaFiles';
 import { readArrays } from './storage/arrayFiles';
 import { readJson } from './storage/jsonFiles';
 import { lazy } from './lazy';
-import { openGazetteer, openLocalPlaces } from './places/gazetteer';
+import { openGazetteer } from './places/gazetteer';
+import { openLocalPlaces } from './places/local';
 import { roadRouter, type DrivingArrays } from './routing/mesh/road';
 import { openTerrain, routingDir } from './routing/mesh/terrain';
 import { measureOffshoreDistanceM, waterRouter } from './routing/mesh/water';
@@ -17,17 +18,18 @@ export function openGeo(packDir: string): Geo {
   const files = areaFiles(packDir);
   if (!existsSync(files.dir)) return base;
 
+  const localPlaces = openLocalPlaces(packDir);
   const road = lazy(() =>
     createStreetRouter({
       graph: readArrays<StreetGraph>(files.graph),
       areas: readJson(files.list),
       estimate: base.road,
-      findStreetAccess: () => undefined,
+      findStreetAccess: localPlaces.findStreetAccess,
     }),
   );
   return {
     ...base,
-    ...openGazetteer(packDir, openLocalPlaces(packDir)),
+    ...openGazetteer(packDir, localPlaces),
     road: (from, to, options) => road()(from, to, options),
   };
 }

@@ -23,7 +23,7 @@ export interface Gazetteer {
   search(text: string, options?: SearchOptions): FoundPlace[];
   locate(point: Point, language?: Language): LocatedPoint;
   /** The nearest district, village, town or airport, and never a street: "Grünerløkka, Oslo". */
-  nameDistrict?(point: Point): string;
+  nameDistrict(point: Point): string;
   inNorway(point: Point): boolean;
   /** Nearest first. */
   harboursNear(point: Point, withinM: number): Stop[];
@@ -46,7 +46,7 @@ export interface Routers {
   road(from: Point, to: Point, options?: RoadOptions): Route | null;
   water(from: Point, to: Point, vessel: Vessel): Route | null;
   /** Metres from the coarse shore, at most 2,000: positive on water and negative on land. */
-  getOffshoreDistanceM?(point: Point): number;
+  getOffshoreDistanceM(point: Point): number;
 }
 
 export type Geo = Gazetteer & Routers;

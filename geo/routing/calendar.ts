@@ -14,3 +14,8 @@ export function getDayIndex(instant: number): number {
   const clock = norwegianClock(instant);
   return toDayIndex(clock.month(), clock.date());
 }
+
+/** `seasonDays` has `DAYS_PER_YEAR` values for each season, which are 1 on its closed days. */
+export function isClosedOn(seasonDays: Uint8Array, season: number, dayIndex?: number): boolean {
+  return dayIndex !== undefined && seasonDays[season * DAYS_PER_YEAR + dayIndex] === 1;
+}

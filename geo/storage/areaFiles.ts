@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-type AreaFiles = Record<'dir' | 'list' | 'graph' | 'houses' | 'streets' | 'named', string>;
+type AreaFiles = Record<'dir' | 'list' | 'graph', string>;
 
 /** Where a pack keeps the server's part of the areas. Without an extract, there is no `dir`. */
 export function areaFiles(packDir: string): AreaFiles {
@@ -9,8 +9,5 @@ export function areaFiles(packDir: string): AreaFiles {
     dir,
     list: join(dir, 'areas.json'),
     graph: join(dir, 'graph'),
-    houses: join(dir, 'houses'),
-    streets: join(dir, 'streets.json'),
-    named: join(dir, 'named.json'),
   };
 }

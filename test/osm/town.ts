@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import type { Point } from '@domain/shared/geometry';
 import type { Tags } from '@geo/build/areas/pbf';
 import { Sketch, type Spot } from './sketch';
 
@@ -20,8 +21,8 @@ const nameOf = (number: number, ending: string) =>
  * A made-up square town of so many blocks, with main roads, one-way streets, gaps, turn
  * restrictions, taxi lanes, seasonal closures and a house with an address in each block.
  */
-export function gridTown(blocks: number, seed: number): Sketch {
-  const town = new Sketch();
+export function gridTown(blocks: number, seed: number, origin?: Point): Sketch {
+  const town = new Sketch(origin);
   const side = Math.round(Math.sqrt(blocks));
   const dice = fc.sample(fc.nat(99), { numRuns: 4 * (side + 1) ** 2, seed, unbiased: true });
   const corner = (column: number, row: number): Spot => [BLOCK_M * column, BLOCK_M * row];

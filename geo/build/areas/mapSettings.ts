@@ -14,7 +14,6 @@ export const TOWNS_FILE = 'street-towns.csv';
 export const BUDGET_FILE = 'map-budget.json';
 
 const RADIUS_KM = { default: 5, min: 0.5, max: 30 };
-const BUDGET_MB = { min: 1, max: 2000 };
 /** Places of one name that are further apart than this are different towns. */
 const SAME_TOWN_M = 10_000;
 
@@ -28,7 +27,7 @@ const townRowSchema = z.object({
     )
     .optional(),
 });
-const budgetSchema = z.object({ budgetMb: z.number().min(BUDGET_MB.min).max(BUDGET_MB.max) });
+const budgetSchema = z.object({ budgetMb: z.number().positive() });
 
 export interface Town extends Area {
   name: string;
@@ -86,7 +85,6 @@ function readBudgetMb(file: string): number {
   try {
     return budgetSchema.parse(JSON.parse(text)).budgetMb;
   } catch {
-    const range = `a number from ${BUDGET_MB.min} to ${BUDGET_MB.max}`;
-    throw new InputError(`${BUDGET_FILE} must read { "budgetMb": 100 }, with ${range}.`);
+    throw new InputError(`${BUDGET_FILE} must read { "budgetMb": 100 }, with a number above 0.`);
   }
 }

@@ -8,8 +8,11 @@ import { routingDir } from '../../routing/mesh/terrain';
 import type { BuildContext } from '../../types';
 import { readBorder, readPlaces } from '../places';
 import { readLakes, readSea } from '../terrain';
+import { applyClosures } from './closures';
+import { measureLandmarkCosts } from './landmarks';
 import { latticeOver } from './lattice';
 import { drivableBodies, linkWays } from './links';
+import { bridgeNarrows } from './narrows';
 import { projected, shoresOf } from './shores';
 import { triangulate } from './triangulate';
 import { weave } from './weave';
@@ -26,26 +29,31 @@ export function buildRoutes({ dataDir, outDir, report }: BuildContext): void {
 
   const roadless = { mesh, network: weave(mesh, []) };
   const links = linkWays(join(dataDir, 'road-links.csv'), roadless, border);
-  const network = weave(mesh, links);
+  const towns = readPlaces(dataDir).filter(
+    place => !place.foreign && ['town', 'district', 'village'].includes(place.kind),
+  );
+  const network = weave(mesh, [
+    ...applyClosures(join(dataDir, 'seasonal-roads.csv'), links),
+    ...bridgeNarrows(roadless, towns.map(toXy)),
+  ]);
+  const landmarkCosts = measureLandmarkCosts({ mesh, network });
   const drivable = drivableBodies(mesh, links);
 
   writeArrays(routingDir(outDir, 'mesh'), mesh.arrays);
-  writeArrays(routingDir(outDir, 'network'), network.arrays);
+  writeArrays(routingDir(outDir, 'network'), { ...network.arrays, landmarkCosts });
   writeArrays<DrivingArrays>(routingDir(outDir, 'driving'), {
     drivable,
-    ...builtUpAreas(readPlaces(dataDir)),
+    ...builtUpAreas(towns),
   });
   const islands = drivable.filter(Boolean).length - 1;
   report(`Routes: ${links.length} road links, which reach ${islands} islands`);
 }
 
-function builtUpAreas(places: Place[]): Pick<DrivingArrays, 'towns' | 'townIndex'> {
-  const circles = places
-    .filter(place => !place.foreign && ['town', 'district', 'village'].includes(place.kind))
-    .map(place => ({
-      ...toXy(place),
-      radius: 1000 * Math.sqrt(place.size / PEOPLE_PER_KM2 / Math.PI),
-    }));
+function builtUpAreas(towns: Place[]): Pick<DrivingArrays, 'towns' | 'townIndex'> {
+  const circles = towns.map(place => ({
+    ...toXy(place),
+    radius: 1000 * Math.sqrt(place.size / PEOPLE_PER_KM2 / Math.PI),
+  }));
   const index = new Flatbush(circles.length);
   for (const { x, y, radius } of circles) index.add(x - radius, y - radius, x + radius, y + radius);
   index.finish();

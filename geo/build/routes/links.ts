@@ -54,13 +54,17 @@ export function linkWays(file: string, terrain: Terrain, border: Border): Way[] 
 
     if (isOverland(kind)) {
       const road = layRoad(terrain, from, to);
-      return { kind, line: road ?? refuse('crosses water. Give the crossing a row of its own.') };
+      return {
+        name,
+        kind,
+        line: road ?? refuse('crosses water. Give the crossing a row of its own.'),
+      };
     }
     if (kind === 'ferry') {
       const crossing = sailingLine(terrain, from, to) ?? refuse('has no water between its ends');
-      return { kind, line: [from, ...crossing, to] };
+      return { name, kind, line: [from, ...crossing, to] };
     }
-    return { kind, line: [from, to] };
+    return { name, kind, line: [from, to] };
   });
 }
 

@@ -2,11 +2,14 @@ import { triangleOf, type Mesh, type Spot } from '../../routing/mesh/mesh';
 import { Network } from '../../routing/mesh/network';
 import { gapM, lineLengthM } from '../../routing/mesh/plane';
 import { DRIVING, FERRY_WAIT_COST, WAY_KINDS, type WayKind } from '../../routing/mesh/ways';
+import { SeasonTable, type Season } from '../seasons';
 
 /** A road or link. A car can join or leave it at each of its spots that is on land. */
 export interface Way {
   kind: WayKind;
   line: Spot[];
+  name?: string;
+  closedSeason?: Season;
 }
 
 /** Makes the graph of a mesh and the ways across it. */
@@ -29,7 +32,9 @@ export function weave(mesh: Mesh, ways: Way[]): Network {
     }
   });
 
-  const arcs = ways.flatMap(({ kind, line }) => {
+  const seasons = new SeasonTable();
+  const arcs = ways.flatMap(({ kind, line, closedSeason }) => {
+    const season = seasons.getIndex(closedSeason);
     // A ferry's points at sea belong to no triangle, which keeps cars and boats apart.
     const nodes = line.map(spot =>
       addNode(mesh.isWet(spot.triangle) ? { ...spot, triangle: -1 } : spot, -1),
@@ -40,8 +45,8 @@ export function weave(mesh: Mesh, ways: Way[]): Network {
       const from = nodes[index]!;
       const cost = metreCost * gapM(line[index]!, line[index + 1]!);
       return [
-        { from, to, cost, kind },
-        { from: to, to: from, cost, kind },
+        { from, to, cost, kind, season },
+        { from: to, to: from, cost, kind, season },
       ];
     });
   });
@@ -60,6 +65,9 @@ export function weave(mesh: Mesh, ways: Way[]): Network {
     arcTargets: outgoing.order.map(arc => arcs[arc]!.to),
     arcCosts: Float32Array.from(outgoing.order, arc => arcs[arc]!.cost),
     arcKinds: Uint8Array.from(outgoing.order, arc => WAY_KINDS.indexOf(arcs[arc]!.kind)),
+    arcSeasons: Uint16Array.from(outgoing.order, arc => arcs[arc]!.season),
+    seasonDays: seasons.toDays(),
+    landmarkCosts: new Float32Array(),
   });
 }
 

@@ -9,7 +9,8 @@ const geo = openBase(DEFAULT_FOLDERS.outDir);
 const places = readPlaces(DEFAULT_FOLDERS.dataDir).filter(place => !place.foreign);
 const towns = places.filter(place => place.kind === 'town');
 const named = name => places.find(place => place.name === name) ?? expect.unreachable(`No ${name}`);
-const trip = (from, to) => geo.road(named(from), named(to));
+const trip = (from, to, day = '2027-07-15') =>
+  geo.road(named(from), named(to), { departureTime: Date.parse(day) });
 const kmh = route => (3.6 * route.distanceM) / route.durationS;
 
 describe('road routes', () => {
@@ -24,12 +25,31 @@ describe('road routes', () => {
     ['under the sea', 'Stavanger', 'Tau', 25],
     ['under the sea', 'Drammen', 'Drøbak', 42],
     ['under the sea', 'Molde', 'Kristiansund', 73],
+    ['over an inlet', 'Molde', 'Vestnes hurtigbåtkai', 16],
     ['by ferry', 'Moss', 'Horten', 12],
     ['by ferry', 'Stavanger', 'Bergen', 209],
     ['by ferry', 'Bodø', 'Narvik', 303],
     ['up a valley', 'Oslo', 'Geilo', 220],
-  ])('go %s from %s to %s, within 25%% of %i km', (_, from, to, km) => {
+  ])('go %s from %s to %s, within a quarter of %i km', (_, from, to, km) => {
     expect(Math.abs(trip(from, to).distanceM / 1000 / km - 1)).toBeLessThan(0.25);
+  });
+
+  it.each([
+    ['Trollstigen', 'Valldal', 'Åndalsnes'],
+    ['Sognefjellet', 'Fossbergom', 'Gaupne'],
+  ])('go round %s while it is closed for the winter', (_, from, to) => {
+    expect(trip(from, to, '2027-01-15').distanceM).toBeGreaterThan(2 * trip(from, to).distanceM);
+  });
+
+  it.each([
+    ['Sykkylven', named('Sykkylven'), named('Ikornnes')],
+    ['Sørreisa', { lat: 69.1436, lng: 18.1535 }, { lat: 69.1442, lng: 18.1545 }],
+  ])('cross the narrow water at %s, and do not go 10 km round it', (_, from, to) => {
+    expect(geo.road(from, to).distanceM).toBeLessThan(5000);
+  });
+
+  it('are the same all year where no road closes', () => {
+    expect(trip('Oslo', 'Trondheim', '2027-01-15')).toEqual(trip('Oslo', 'Trondheim'));
   });
 
   it('allow for the blocks on a trip of 300 m', () => {

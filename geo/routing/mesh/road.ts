@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import type { Routers } from '../../types';
+import { getDayIndex, isClosedOn } from '../calendar';
 import type { Mesh, Spot } from './mesh';
 import type { Step } from './network';
 import { gapM, lineLengthM, subdivided, toPath, towards, toXy, type Xy } from './plane';
@@ -34,11 +35,11 @@ const STREETS = { reachM: 5000, winding: 1.4 };
 export function roadRouter(terrain: Terrain, arrays: DrivingArrays): Routers['road'] {
   const inTown = townTest(arrays);
 
-  return sameBothWays((from, to) => {
+  const findRoute = sameBothWays((from, to, dayIndex) => {
     const ends = [toXy(from), toXy(to)] as const;
     const [start, end] = ends.map(place => roadside(terrain.mesh, arrays.drivable, place));
     if (!start || !end) return null;
-    const routes = alternatives(terrain, start, end, inTown).map(stretches => {
+    const routes = alternatives(terrain, start, end, inTown, dayIndex).map(stretches => {
       // The shore is what is wrong when an end lies at sea, so the trip runs from the end itself.
       stretches[0]!.line.splice(0, 1, { ...start, ...ends[0] });
       stretches.at(-1)!.line.splice(-1, 1, { ...end, ...ends[1] });
@@ -47,6 +48,8 @@ export function roadRouter(terrain: Terrain, arrays: DrivingArrays): Routers['ro
     });
     return routes.sort((a, b) => a.distanceM - b.distanceM)[0] ?? null;
   });
+  return (from, to, { departureTime = Date.now() } = {}) =>
+    findRoute(from, to, getDayIndex(departureTime));
 }
 
 /** Where a car can stop for a place. Null at sea and on car-free islands. */
@@ -59,11 +62,17 @@ function roadside(mesh: Mesh, drivable: Uint8Array, place: Xy): Spot | null {
   return mesh.shoreSpots(place, reachM, 'land').find(hasRoads) ?? null;
 }
 
-function alternatives(terrain: Terrain, from: Spot, to: Spot, inTown: TownTest): Stretch[][] {
+function alternatives(
+  terrain: Terrain,
+  from: Spot,
+  to: Spot,
+  inTown: TownTest,
+  dayIndex?: number,
+): Stretch[][] {
   if (gapM(from, to) <= LOCAL_TRIP_M && terrain.mesh.sightLine(from, to)) {
     return [[{ kind: 'open', line: [from, to] }]];
   }
-  const found = [byKnownRoads(terrain, from, to), byStreets(terrain, from, to, inTown)];
+  const found = [byKnownRoads(terrain, from, to, dayIndex), byStreets(terrain, from, to, inTown)];
   return found.filter(stretches => stretches !== null);
 }
 
@@ -74,8 +83,17 @@ function byStreets(terrain: Terrain, from: Spot, to: Spot, inTown: TownTest): St
   return line && subdivided(line, 1000).every(inTown) ? [{ kind: 'open', line }] : null;
 }
 
-function byKnownRoads({ mesh, network }: Terrain, from: Spot, to: Spot): Stretch[] | null {
-  const steps = network.cheapest(from, to, 'any');
+function byKnownRoads(
+  { mesh, network }: Terrain,
+  from: Spot,
+  to: Spot,
+  dayIndex?: number,
+): Stretch[] | null {
+  const isClosed = ({ season = 0 }: Step) =>
+    isClosedOn(network.arrays.seasonDays, season, dayIndex);
+  let steps = network.cheapest(from, to, { by: 'any' });
+  if (steps?.some(isClosed))
+    steps = network.cheapest(from, to, { by: 'any', detourDayIndex: dayIndex });
   if (!steps) return null;
   const stretches = toStretches(mesh, steps);
   const lengthM = lineLengthM(stretches.flatMap(stretch => stretch.line));

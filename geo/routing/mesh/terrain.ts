@@ -29,6 +29,8 @@ export function lineRoundShore(
 ): Spot[] | null {
   if (mesh.bodyOf(from.triangle) !== mesh.bodyOf(to.triangle)) return null;
   if (mesh.sightLine(from, to)) return [from, to];
-  const zigzag = network.cheapest(from, to, 'open', searchLimitM)?.map(step => step.spot);
+  const zigzag = network
+    .cheapest(from, to, { by: 'open', costLimit: searchLimitM })
+    ?.map(step => step.spot);
   return zigzag ? tighten(mesh, zigzag) : null;
 }

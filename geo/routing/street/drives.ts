@@ -46,7 +46,7 @@ export function createDriveFinder(topology: Topology, hierarchy: Hierarchy): Dri
     const endsByLane = new Map<number, LaneSpot[]>();
     for (const end of ends) addTo(endsByLane, end.lane, end);
 
-    search.reset(createGoal(endSpots, minCostPerM));
+    search.reset(createGoal(endSpots, [...endsByLane.keys()], minCostPerM));
     for (const { lane } of starts) search.openCellsAt(lane);
     for (const { lane } of ends) search.openCellsAt(reverseOf(lane));
     starts.forEach(({ lane, share, extraS }, index) => {
@@ -54,12 +54,12 @@ export function createDriveFinder(topology: Topology, hierarchy: Hierarchy): Dri
     });
 
     let best = findSingleLaneDrive(rules, starts, endsByLane);
-    for (let state; (state = search.settleNext(best?.cost)) >= 0;) {
+    for (let state; (state = search.takeNext(best?.cost)) >= 0;) {
       const lane = topology.getLane(state);
       const startCost = search.costs[state]!;
       const laneCost = rules.getLaneCost(lane);
       search.expand(rules, state, startCost + laneCost, state);
-      if (!endsByLane.has(lane)) continue;
+      if (!search.isGoalLane[lane]) continue;
       for (const { share, extraS } of endsByLane.get(lane)!) {
         const cost = startCost + share * laneCost + extraS;
         if (!best || cost < best.cost)
@@ -103,7 +103,7 @@ function findSingleLaneDrive(
 }
 
 /** Steers towards the cheapest end, with an offset that keeps the estimate low for the others. */
-function createGoal(ends: StreetSpot[], costPerM: number): Goal {
+function createGoal(ends: StreetSpot[], lanes: number[], costPerM: number): Goal {
   const cheapest = ends.reduce((best, end) =>
     (end.extraS ?? 0) < (best.extraS ?? 0) ? end : best,
   );
@@ -111,5 +111,5 @@ function createGoal(ends: StreetSpot[], costPerM: number): Goal {
     (least, end) => Math.min(least, (end.extraS ?? 0) - costPerM * gapM(end, cheapest)),
     Infinity,
   );
-  return { x: cheapest.x, y: cheapest.y, costPerM, offset };
+  return { x: cheapest.x, y: cheapest.y, costPerM, offset, lanes };
 }

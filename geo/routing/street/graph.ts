@@ -29,6 +29,8 @@ export interface Restrictions {
 export interface LaneGraph extends Geometry, Restrictions {
   /** `EDGE` bits. */
   edgeFlags: Uint8Array;
+  /** From 0 for a trunk road to 6 for a service road. */
+  edgeRank: Uint8Array;
   /** `LANE` bits of each lane, for an ordinary car and for a taxi. */
   carFlags: Uint8Array;
   taxiFlags: Uint8Array;
@@ -37,7 +39,6 @@ export interface LaneGraph extends Geometry, Restrictions {
   /** The season in which an edge, or the barrier at a node, is closed. Season 0 is never. */
   edgeSeason: Uint16Array;
   nodeSeason: Uint16Array;
-  /** For each season, `DAYS_PER_YEAR` values that are 1 on its days. */
   seasonDays: Uint8Array;
 }
 

@@ -1,4 +1,4 @@
-import { DAYS_PER_YEAR } from '../calendar';
+import { isClosedOn } from '../calendar';
 import { FERRY_WAIT_S } from '../mesh/ways';
 import { EDGE, LANE, linkSiblingLanes, NO_STATE, type LaneGraph } from './graph';
 
@@ -12,11 +12,13 @@ export interface Profile {
 }
 
 /** A route's cost is its time plus this for each metre, since the rider pays for both. */
-export const DISTANCE_COST_S_PER_M = 0.09;
+export const DISTANCE_COST_S_PER_M = 0.14;
+/** Multiplies that cost, by `edgeRank`: drivers do not cut through side streets to save a little. */
+const RANK_FACTORS = [1, 1.05, 1.2, 1.4, 1.55, 1.7, 2];
 
 const DELAY_S = { right: 4, left: 8, uTurn: 25 };
 /** Added to a route's cost, and not to its time. */
-const PENALTY_S = { uTurnInTraffic: 60, enterLocalRoad: 1800 };
+const PENALTY_S = { uTurnInTraffic: 300, enterLocalRoad: 5000 };
 /** 40 degrees, in the units of `laneBearing`. */
 const MAX_STRAIGHT_ANGLE = 28;
 
@@ -69,8 +71,13 @@ export class TrafficRules {
   }
 
   getLaneCost(lane: number): number {
-    const { edgeLengthM, lanePace } = this.graph;
-    return edgeLengthM[lane >> 1]! * (lanePace[lane]! + DISTANCE_COST_S_PER_M);
+    const { edgeLengthM, edgeRank, lanePace } = this.graph;
+    const edge = lane >> 1;
+    return (
+      edgeLengthM[edge]! *
+      (lanePace[lane]! + DISTANCE_COST_S_PER_M) *
+      RANK_FACTORS[edgeRank[edge]!]!
+    );
   }
 
   /** The state after turning from `state`, on `lane`, onto `next`. `NO_STATE` if that is illegal. */
@@ -83,6 +90,13 @@ export class TrafficRules {
     const offset = this.topology.transitionOffsets.get(state * this.topology.laneCount + next);
     if (offset === undefined) return next;
     return this.graph.transitions[offset + 2 + VEHICLES.indexOf(this.profile.vehicle)]!;
+  }
+
+  /** Whether no sign, barrier or ban on U-turns applies at the end of `state`. */
+  allowsEveryTurn(state: number): boolean {
+    if (state >= this.topology.laneCount) return false;
+    const limits = isRestricted | isExitClosed | isExitLocal | isSeasonal;
+    return !(this.laneFlags[state]! & limits) && this.canTurnRound(state);
   }
 
   getTurnDelayS(lane: number, next: number): number {
@@ -121,7 +135,6 @@ export class TrafficRules {
   }
 
   private isInSeason(season: number): boolean {
-    const { dayIndex } = this.profile;
-    return dayIndex !== undefined && this.graph.seasonDays[season * DAYS_PER_YEAR + dayIndex] === 1;
+    return isClosedOn(this.graph.seasonDays, season, this.profile.dayIndex);
   }
 }

@@ -12,7 +12,13 @@ const areas = [{ bounds: [10.7, 59.9, 10.8, 59.95] }];
 
 it.each([false, true])("passes MapLibre's validator with a trip on it (dark: %s)", dark => {
   const colours = mapColours(dark);
-  const style = mapStyle({ packUrl: 'asset://map/', colours, language: 'nb', areas });
+  const style = mapStyle({
+    packUrl: 'asset://map/',
+    colours,
+    language: 'nb',
+    areas,
+    hasCountryRoads: true,
+  });
   const { id, data, layers } = tripOverlay({ path, estimated: true }, path, colours);
 
   const whole = {
@@ -23,4 +29,13 @@ it.each([false, true])("passes MapLibre's validator with a trip on it (dark: %s)
   expect(validateStyleMin(whole)).toEqual([]);
   expect(JSON.stringify(whole)).not.toContain('http');
   expect(style.layers.map(layer => layer.id)).toContain(layers[0].beforeId);
+});
+
+it('replaces the schematic roads with the real ones only where the pack has those', () => {
+  const options = { packUrl: '/', colours: mapColours(false), language: 'en', areas: [] };
+  const styles = [false, true].map(hasCountryRoads => mapStyle({ ...options, hasCountryRoads }));
+  expect(styles.map(({ sources }) => 'roads' in sources)).toEqual([false, true]);
+  expect(
+    styles.map(({ layers }) => layers.find(({ id }) => id === 'base-ways-main').maxzoom),
+  ).toEqual([14, 9]);
 });

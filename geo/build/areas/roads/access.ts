@@ -1,6 +1,12 @@
 import type { Vehicle } from '@geo/routing/street/trafficRules';
 import type { Tags } from '../pbf';
-import { createSeason, parseSeasonalRules, parseUnmaintainedDays, type Season } from './seasons';
+import {
+  createSeason,
+  parseSeasonalRules,
+  parseUnmaintainedDays,
+  type Season,
+  type SeasonalRule,
+} from '../../seasons';
 
 // Who OpenStreetMap's tags let through, and when. Rules for certain hours are not used: a quote
 // would pay for their detours all the rest of the day.
@@ -77,14 +83,14 @@ export function onlyDirection(tags: Tags, vehicle: Vehicle = 'car'): Direction |
 
 /** Stated dates come before what `snowplowing` or `seasonal` imply. Undefined for all-year roads. */
 export function getClosedSeason(tags: Tags): Season | undefined {
-  const rules = listSeasonalRules(tags).reverse(); // The last rule that applies decides.
+  const rules = listSeasonalRules(tags);
   if (rules.length === 0) {
     const isUnmaintained = parseUnmaintainedDays(tags);
     return isUnmaintained && createSeason(isUnmaintained);
   }
   // "yes @ (Jun-Sep)" alone would say nothing unless the road were closed for the rest of the year.
   const onlyOpens = rules.every(({ value }) => parseAccess(value, 'car') === 'open');
-  const usual = findValue(tags, KEYS.car.forward) ?? (onlyOpens ? 'no' : 'yes');
+  const usual = onlyOpens ? (findValue(tags, KEYS.car.forward) ?? 'no') : 'yes';
   return createSeason(dayIndex => {
     const value = rules.find(({ appliesOn }) => appliesOn(dayIndex))?.value ?? usual;
     return parseAccess(value, 'car') === 'closed';
@@ -99,9 +105,10 @@ function getStatedAccess(tags: Tags, vehicle: Vehicle, direction: Direction): Ac
   return values.map(one => parseAccess(one, vehicle)).find(one => one !== 'closed') ?? 'closed';
 }
 
-function listSeasonalRules(tags: Tags) {
-  const conditional = findValue(tags, CONDITIONAL_KEYS);
-  return conditional ? parseSeasonalRules(conditional) : [];
+/** The first that applies decides. Within one tag, that is the last one written. */
+function listSeasonalRules(tags: Tags): SeasonalRule[] {
+  const keys = CONDITIONAL_KEYS.filter(key => tags[key]);
+  return keys.flatMap(key => parseSeasonalRules(tags[key]!).reverse());
 }
 
 function parseAccess(value: string, vehicle: Vehicle): Access {

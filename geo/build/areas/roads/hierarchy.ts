@@ -1,5 +1,5 @@
 import { addTo } from '@geo/groups';
-import { DAYS_PER_YEAR } from '@geo/routing/calendar';
+import { DAYS_PER_YEAR, isClosedOn } from '@geo/routing/calendar';
 import { edgeOf, LANE, reverseOf, type Hierarchy } from '@geo/routing/street/graph';
 import { LaneSearch } from '@geo/routing/street/laneSearch';
 import { TrafficRules, type Profile, type Topology } from '@geo/routing/street/trafficRules';
@@ -102,14 +102,15 @@ class Level {
     if (!rules.isOpen(topology.getLane(entry))) return;
     const cell = this.getEndCell(topology.getLane(entry));
     const searchNumber = ++this.searchCount;
+    const exits: number[] = [];
     search.reset();
     search.expand(rules, entry, 0, -1);
-    for (let state; (state = search.settleNext()) >= 0;) {
+    for (let state; (state = search.takeNext()) >= 0;) {
       const lane = topology.getLane(state);
-      if (this.getEndCell(lane) === cell) {
-        search.expand(rules, state, search.costs[state]! + rules.getLaneCost(lane), state);
-        continue;
-      }
+      if (this.getEndCell(lane) !== cell) exits.push(state);
+      else search.expand(rules, state, search.costs[state]! + rules.getLaneCost(lane), state);
+    }
+    for (let state of exits) {
       for (; state >= 0 && tracedIn[state] !== searchNumber; state = search.parents[state]!) {
         tracedIn[state] = searchNumber;
         this.isThroughEdge[edgeOf(topology.getLane(state))] = 1;
@@ -150,7 +151,7 @@ class Level {
 function listDistinctDays(seasons: number[], seasonDays: Uint8Array): (number | undefined)[] {
   const days = new Map<string, number | undefined>([['', undefined]]);
   for (let dayIndex = 0; seasons.length > 0 && dayIndex < DAYS_PER_YEAR; dayIndex++) {
-    const key = seasons.filter(season => seasonDays[season * DAYS_PER_YEAR + dayIndex]).join();
+    const key = seasons.filter(season => isClosedOn(seasonDays, season, dayIndex)).join();
     if (!days.has(key)) days.set(key, dayIndex);
   }
   return [...days.values()];

@@ -11,6 +11,8 @@ const MAX_RAMP_M = { walkable: 1000, gap: 50 };
 const RAMP_RULES = { ...streetRules({ highway: 'service' })!, canStop: false };
 /** How far from a landing its queue lanes may start. */
 const MAX_QUEUE_M = 1500;
+/** This near a landing, the way to its queue lanes may be a road of any class. */
+const TERMINAL_M = 300;
 
 /** A ramp from each end of a car ferry that meets no road, to the nearest road. */
 export function createRamps({ roads, nodes, getWalkableSets }: RoadSurvey): Road[] {
@@ -69,7 +71,7 @@ export function findFerryApproaches(layout: Layout, edgeLengthM: Float32Array): 
     for (const next of layout.listLanesAfter(lane)) {
       const { isService, directions } = layout.getRoad(next).rules;
       const isApproach = isService || directions.some(({ car }) => car === 'local');
-      if (distancesM.has(next) || !(isApproach || fromLandingM === 0)) continue;
+      if (distancesM.has(next) || !(isApproach || fromLandingM < TERMINAL_M)) continue;
       distancesM.set(next, fromLandingM + edgeLengthM[edgeOf(next)]!);
     }
   }

@@ -5,7 +5,7 @@ import { findFerryApproaches } from './landings';
 import type { Layout } from './layout';
 import { buildRestrictions } from './restrictions';
 import type { RoadRules } from './rules';
-import { NEVER, type Season } from './seasons';
+import { SeasonTable } from '../../seasons';
 import type { RoadSurvey } from './survey';
 
 /** The average wait at a traffic light, green ones included. */
@@ -55,6 +55,7 @@ export function buildLaneGraph(survey: RoadSurvey, layout: Layout): LaneGraph {
     edgeFlags: new Uint8Array(laneCount / 2).map((_, edge) =>
       getEdgeFlags(layout.getRoad(2 * edge).rules),
     ),
+    edgeRank: new Uint8Array(laneCount / 2).map((_, edge) => layout.getRoad(2 * edge).rules.rank),
     carFlags: new Uint8Array(laneCount).map((_, lane) => getLaneFlags(lane, 'car')),
     taxiFlags: new Uint8Array(laneCount).map((_, lane) => getLaneFlags(lane, 'taxi')),
     lanePace: new Float32Array(laneCount).map((_, lane) => getPace(lane)),
@@ -74,20 +75,12 @@ function buildSeasons(
   { barriers }: RoadSurvey,
   layout: Layout,
 ): Pick<LaneGraph, 'edgeSeason' | 'nodeSeason' | 'seasonDays'> {
-  const indexes = new Map([[NEVER, 0]]);
-
-  function getIndex(season?: Season): number {
-    if (!season) return 0;
-    if (!indexes.has(season)) indexes.set(season, indexes.size);
-    return indexes.get(season)!;
-  }
-
+  const seasons = new SeasonTable();
   const edgeSeason = new Uint16Array(layout.laneCount / 2).map((_, edge) =>
-    getIndex(layout.getRoad(2 * edge).rules.closedSeason),
+    seasons.getIndex(layout.getRoad(2 * edge).rules.closedSeason),
   );
   const nodeSeason = Uint16Array.from(layout.sourceNodes, node =>
-    getIndex(barriers.get(node)?.closedSeason),
+    seasons.getIndex(barriers.get(node)?.closedSeason),
   );
-  const seasonDays = Uint8Array.from([...indexes.keys()].join(''), Number);
-  return { edgeSeason, nodeSeason, seasonDays };
+  return { edgeSeason, nodeSeason, seasonDays: seasons.toDays() };
 }

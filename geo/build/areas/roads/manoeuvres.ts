@@ -1,7 +1,7 @@
+import { addTo } from '@geo/groups';
 import { reverseOf } from '@geo/routing/street/graph';
 import type { Vehicle } from '@geo/routing/street/trafficRules';
 import type { Restriction } from '../features';
-import { addTo } from '../groups';
 import type { Tags } from '../pbf';
 import { findValue, MODES } from './access';
 import type { Layout } from './layout';

@@ -9,11 +9,13 @@ import {
   type Access,
   type Direction,
 } from './access';
-import type { Season } from './seasons';
+import type { Season } from '../../seasons';
 
 export interface RoadRules {
   /** Along the way, and against it. */
   directions: [Passage, Passage];
+  /** As `edgeRank` in the graph. */
+  rank: number;
   closedSeason?: Season;
   isFerry?: boolean;
   /** A road that links districts or towns. */
@@ -29,19 +31,19 @@ export interface Passage extends Record<Vehicle, Access> {
   kmh: number;
 }
 
-/** The limit where none is mapped, and the most that such a road allows whatever its signs say. */
-const LIMITS_KMH = new Map(
+/** `usual` is the limit in km/h where none is mapped, and `top` the most, whatever the signs say. */
+const HIGHWAYS = new Map(
   Object.entries({
-    motorway: { usual: 90, top: 110 },
-    trunk: { usual: 70, top: 100 },
-    primary: { usual: 60, top: 90 },
-    secondary: { usual: 50, top: 80 },
-    tertiary: { usual: 50, top: 70 },
-    unclassified: { usual: 40, top: 60 },
-    residential: { usual: 30, top: 50 },
-    road: { usual: 30, top: 50 },
-    service: { usual: 20, top: 30 },
-    living_street: { usual: 12, top: 20 },
+    motorway: { rank: 0, usual: 90, top: 110 },
+    trunk: { rank: 0, usual: 70, top: 100 },
+    primary: { rank: 1, usual: 60, top: 90 },
+    secondary: { rank: 2, usual: 50, top: 80 },
+    tertiary: { rank: 3, usual: 50, top: 70 },
+    unclassified: { rank: 4, usual: 40, top: 60 },
+    residential: { rank: 5, usual: 30, top: 50 },
+    road: { rank: 5, usual: 30, top: 50 },
+    service: { rank: 6, usual: 20, top: 30 },
+    living_street: { rank: 6, usual: 12, top: 20 },
   }),
 );
 const NAMED_LIMITS_KMH: Partial<Record<string, number>> = {
@@ -54,17 +56,19 @@ const UNPAVED = { surfaces: /^(unpaved|gravel|fine_gravel|compacted|dirt|ground)
 const MAIN = /^(motorway|trunk|primary|secondary|tertiary)/;
 
 /** Closed to cars, and open to taxis only where a tag says so. */
-const TAXI_LIMITS_KMH = new Map(
-  Object.entries({ busway: { usual: 50, top: 80 }, pedestrian: { usual: 12, top: 20 } }),
+const TAXI_HIGHWAYS = new Map(
+  Object.entries({
+    busway: { rank: 2, usual: 50, top: 80 },
+    pedestrian: { rank: 6, usual: 12, top: 20 },
+  }),
 );
 /** These ships take cars, but call once a day and sell cabins. */
 const COASTAL_SHIPS = /hurtigrut|kystrut|havila/i;
 
 /** Every value of `highway` that a route may use. */
-export const DRIVABLE_HIGHWAYS: string[] = [
-  ...LIMITS_KMH.keys(),
-  ...TAXI_LIMITS_KMH.keys(),
-].flatMap(highway => (MAIN.test(highway) ? [highway, `${highway}_link`] : highway));
+export const DRIVABLE_HIGHWAYS: string[] = [...HIGHWAYS.keys(), ...TAXI_HIGHWAYS.keys()].flatMap(
+  highway => (MAIN.test(highway) ? [highway, `${highway}_link`] : highway),
+);
 
 /** The share of the limit that traffic keeps. Low limits mean crossings, parked cars and queues. */
 const flowAt = (limitKmh: number) => (limitKmh <= 50 ? 0.75 : limitKmh <= 60 ? 0.8 : 0.9);
@@ -72,13 +76,16 @@ const flowAt = (limitKmh: number) => (limitKmh <= 50 ? 0.75 : limitKmh <= 60 ? 0
 /** Undefined for a way that neither a car nor a taxi may use. */
 export function streetRules(tags: Tags): RoadRules | undefined {
   const { highway = '' } = tags;
-  const taxiLimits = admitsTaxis(tags) ? TAXI_LIMITS_KMH.get(highway) : undefined;
-  const limits = taxiLimits ?? LIMITS_KMH.get(highway.replace(/_link$/, ''));
+  const taxiClass = admitsTaxis(tags) ? TAXI_HIGHWAYS.get(highway) : undefined;
+  const roadClass = taxiClass ?? HIGHWAYS.get(highway.replace(/_link$/, ''));
   const isOnIce = isSet(tags.ice_road) || isSet(tags.winter_road) || tags.surface === 'ice';
-  if (!limits || tags.area === 'yes' || isOnIce) return undefined;
+  if (!roadClass || tags.area === 'yes' || isOnIce) return undefined;
 
-  const usual = highway.endsWith('_link') ? SLIP_ROAD_KMH : limits.usual;
-  const top = Math.min(limits.top, UNPAVED.surfaces.test(tags.surface ?? '') ? UNPAVED.kmh : 999);
+  const usual = highway.endsWith('_link') ? SLIP_ROAD_KMH : roadClass.usual;
+  const top = Math.min(
+    roadClass.top,
+    UNPAVED.surfaces.test(tags.surface ?? '') ? UNPAVED.kmh : 999,
+  );
   const limitKmh = (direction: Direction) => Math.min(signedKmh(tags, direction) ?? usual, top);
   const isExpressway =
     highway.startsWith('motorway') ||
@@ -86,11 +93,12 @@ export function streetRules(tags: Tags): RoadRules | undefined {
     (tags.oneway === 'yes' && (signedKmh(tags, 'forward') ?? 0) >= 70);
   const canStop = !isExpressway && !isUnderground(tags) && !isSet(tags.bridge);
 
-  const accessTags = taxiLimits ? { ...tags, motorcar: 'no' } : tags;
+  const accessTags = taxiClass ? { ...tags, motorcar: 'no' } : tags;
   const directions = getPassages(accessTags, way => limitKmh(way) * flowAt(limitKmh(way)));
   return (
     directions && {
       directions,
+      rank: roadClass.rank,
       closedSeason: getClosedSeason(tags),
       isMain: MAIN.test(highway),
       isService: highway === 'service',
@@ -103,11 +111,17 @@ export function streetRules(tags: Tags): RoadRules | undefined {
 
 /** Most ferries take only passengers, so one counts only if it is mapped as taking cars. */
 export function ferryRules(tags: Tags, kmh: number): RoadRules | undefined {
-  const takesCars = findValue(tags, MODES.car) !== undefined || LIMITS_KMH.has(tags.ferry ?? '');
+  const takesCars = findValue(tags, MODES.car) !== undefined || HIGHWAYS.has(tags.ferry ?? '');
   const isCoastalShip = COASTAL_SHIPS.test([tags.name, tags.operator, tags.network].join());
   const directions = takesCars && !isCoastalShip ? getPassages(tags, () => kmh) : undefined;
   return (
-    directions && { directions, closedSeason: getClosedSeason(tags), isFerry: true, isMain: true }
+    directions && {
+      directions,
+      rank: 0,
+      closedSeason: getClosedSeason(tags),
+      isFerry: true,
+      isMain: true,
+    }
   );
 }
 

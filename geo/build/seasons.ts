@@ -1,12 +1,12 @@
-import { DAYS_PER_YEAR, toDayIndex } from '@geo/routing/calendar';
-import type { Tags } from '../pbf';
+import { DAYS_PER_YEAR, toDayIndex } from '../routing/calendar';
+import type { Tags } from './areas/pbf';
 
 /** One character for each day index: 1 on a day when the road is closed, and 0 otherwise. */
 export type Season = string;
 
 type DayTest = (dayIndex: number) => boolean;
 
-export const NEVER: Season = '0'.repeat(DAYS_PER_YEAR);
+const NEVER: Season = '0'.repeat(DAYS_PER_YEAR);
 
 const MONTHS = 'jan feb mar apr ma[yi] jun jul aug sep o[ck]t nov de[cs]'
   .split(' ')
@@ -42,6 +42,22 @@ export function parseUnmaintainedDays(tags: Tags): DayTest | undefined {
   if (isOpen) return dayIndex => !isOpen(dayIndex);
   const isUnploughed = tags.snowplowing === 'no' || tags.winter_service === 'no';
   return isUnploughed ? parsePeriods('winter') : undefined;
+}
+
+/** Numbers the distinct seasons. Number 0 is for what is never closed. */
+export class SeasonTable {
+  private readonly indexes = new Map([[NEVER, 0]]);
+
+  getIndex(season?: Season): number {
+    if (!season) return 0;
+    if (!this.indexes.has(season)) this.indexes.set(season, this.indexes.size);
+    return this.indexes.get(season)!;
+  }
+
+  /** The table that `isClosedOn` reads. */
+  toDays(): Uint8Array {
+    return Uint8Array.from([...this.indexes.keys()].join(''), Number);
+  }
 }
 
 export function createSeason(isClosed: DayTest): Season {
