@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { favouriteAt, favouriteSchema, freeLabel, refusalOfEdit, withEdit } from './favourites';
+import { favouriteSchema, findFavourite, freeLabel, refusalOfEdit, withEdit } from './favourites';
 
 const place = (label: string, id = label) => ({ id, label, address: '', lat: 60, lng: 5 });
 
@@ -44,7 +44,17 @@ it('gives the same list when an edit is applied twice', () => {
   expect(edits.reduce(withEdit, once)).toEqual(once);
 });
 
-it('knows a starred place by where it is, and not its neighbour', () => {
-  expect(favouriteAt([place('Hjem')], { lat: 60.00001, lng: 5 })?.label).toBe('Hjem');
-  expect(favouriteAt([place('Hjem')], { lat: 60.0001, lng: 5 })).toBeUndefined();
+const BRYGGEN = { ...place('Renamed'), address: 'Bryggen, Bergen' };
+
+it.each([
+  ['the place it was saved from', { label: 'Bryggen', lat: 60.00001 }, BRYGGEN],
+  [
+    'its name in another language',
+    { label: 'Wharf', labels: { en: 'Wharf', nb: 'Bryggen' } },
+    BRYGGEN,
+  ],
+  ['another place at the same position', { label: 'Bryggen kai' }, undefined],
+  ['a neighbour of the same name', { label: 'Bryggen', lat: 60.0001 }, undefined],
+])('matches a favourite by position and name: %s', (_title, fields, expected) => {
+  expect(findFavourite([BRYGGEN], { lat: 60, lng: 5, ...fields })).toBe(expected);
 });

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import type { ErrorCode } from '../errors';
 import { idSchema } from '../shared/fields';
-import { distanceM, pointSchema, type Point } from '../shared/geometry';
+import { pointSchema } from '../shared/geometry';
+import { isSamePlace, stopSchema, type ListedPlace } from '../shared/places';
 import { nameOfAtMost, singleLine } from './profile';
 
 export const MAX_FAVOURITES = 20;
 export const MAX_LABEL_LENGTH = 40;
 const MAX_ADDRESS_LENGTH = 240;
-/** Less than the gap between two doors in one street. */
-const SAME_SPOT_M = 3;
 
 export const favouriteSchema = pointSchema.extend({
   id: idSchema,
   label: nameOfAtMost(MAX_LABEL_LENGTH),
   address: z.string().overwrite(singleLine).max(MAX_ADDRESS_LENGTH),
+  placedByHand: stopSchema.shape.placedByHand,
 });
 /** The part of a Place that the rider gives. */
 export type Favourite = z.infer<typeof favouriteSchema>;
@@ -54,8 +54,14 @@ export function withEdit(places: readonly Favourite[], edit: FavouriteEdit): rea
   }
 }
 
-export function favouriteAt(places: readonly Favourite[], point: Point): Favourite | undefined {
-  return places.find(place => distanceM(place, point) < SAME_SPOT_M);
+/** The favourite that was saved from `place`, whatever it has been renamed to. */
+export function findFavourite(
+  favourites: readonly Favourite[],
+  place: Pick<ListedPlace, 'lat' | 'lng' | 'label' | 'labels'>,
+): Favourite | undefined {
+  return favourites.find(favourite =>
+    isSamePlace({ ...favourite, label: favourite.address }, place),
+  );
 }
 
 function shortened(text: string, length: number): string {

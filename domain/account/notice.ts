@@ -4,7 +4,12 @@ import { RIDE_NOTICE_EVENTS } from '../ride/booking';
 import { createOpenEnum, idSchema } from '../shared/fields';
 import { instantSchema } from '../shared/time';
 
-export const BOOKING_NOTICE_EVENTS = ['cancelled', 'needs_card', 'receipt_sent'] as const;
+export const BOOKING_NOTICE_EVENTS = [
+  'cancelled',
+  'needs_card',
+  'payment_due',
+  'receipt_sent',
+] as const;
 
 export const noticeEventSchema = z.enum([
   ...BOOKING_NOTICE_EVENTS,
@@ -24,6 +29,8 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-/** `users/{uid}/pushTokens/{the token, URI-encoded}` */
+export const MAX_PUSH_TOKENS = 10;
+
+/** `users/{uid}/pushTokens/{id}` */
 export const pushTokenSchema = z.object({ token: z.string(), updatedAt: z.number() });
 export type PushToken = z.infer<typeof pushTokenSchema>;

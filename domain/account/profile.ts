@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { User } from './user';
 
 export const MAX_NAME_LENGTH = 80;
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TYPED_PHONE_LENGTH = 40;
@@ -88,3 +88,11 @@ export const detailsSchema = contactSchema.extend({ receiptEmail: emailSchema })
 export type ProfileEdit = Partial<
   Pick<User, 'name' | 'phone' | 'receiptEmail' | 'textScale' | 'language'>
 >;
+
+type Details = z.output<typeof detailsSchema>;
+
+/** The fields of `edited` that differ from `original`. */
+export function getChangedDetails(original: Details, edited: Details): ProfileEdit {
+  const fields = detailsSchema.keyof().options.filter(field => edited[field] !== original[field]);
+  return Object.fromEntries(fields.map(field => [field, edited[field]]));
+}

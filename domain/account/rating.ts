@@ -6,7 +6,7 @@ import { DAY, instantSchema } from '../shared/time';
 
 export const RATING_TAGS = ['clean', 'on_time', 'friendly', 'scenic'] as const;
 export const MAX_COMMENT_LENGTH = 500;
-const RATING_PERIOD = 7 * DAY;
+export const RATING_PERIOD_DAYS = 7;
 const RATINGS_COUNTED = 100;
 const RATINGS_BEFORE_SHOWN = 5;
 
@@ -25,6 +25,14 @@ export const ratingSchema = z.object({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
+type RatingContent = Pick<Rating, 'stars' | 'tags' | 'comment'>;
+
+/** The order of the tags does not matter. */
+export function isSameRating(a: RatingContent, b: RatingContent): boolean {
+  const hasSameTags = RATING_TAGS.every(tag => a.tags.includes(tag) === b.tags.includes(tag));
+  return a.stars === b.stars && a.comment === b.comment && hasSameTags;
+}
+
 /** Why the rider cannot rate a booking now, or null if they can. */
 export function refusalOfRating(
   booking: Pick<Booking, 'state' | 'isRated' | 'endedAt'>,
@@ -32,7 +40,7 @@ export function refusalOfRating(
 ): ErrorCode | null {
   if (booking.state !== 'completed' || booking.endedAt === null) return 'wrong_state';
   if (booking.isRated) return 'already_rated';
-  return now > booking.endedAt + RATING_PERIOD ? 'rating_closed' : null;
+  return now > booking.endedAt + RATING_PERIOD_DAYS * DAY ? 'rating_closed' : null;
 }
 
 /** The stars that count towards a driver's rating, oldest first, after one more is given. */

@@ -11,10 +11,16 @@ const sellerSchema = z.object({
 });
 export type Seller = z.infer<typeof sellerSchema>;
 
+export const MAX_RESENDS_PER_DAY = 5;
+
 /** `receipts/{bookingId}`. It holds all that bookkeeping needs, since it outlives the account. */
 export const receiptSchema = z.object({
   bookingId: idSchema,
   riderId: idSchema,
+  /** The driver or host, or null where that was not recorded. */
+  driverId: idSchema.nullable().default(null),
+  /** The booking's reference, or empty where that was not recorded. */
+  reference: z.string().default(''),
   number: z.int().min(1),
   issuedAt: instantSchema,
   seller: sellerSchema,
@@ -27,6 +33,8 @@ export const receiptSchema = z.object({
   /** Empty until the first mail has gone, and again once the account is deleted. */
   sentTo: z.string(),
   sentAt: instantSchema.nullable(),
+  /** What the latest mail stated as unpaid. Null if no mail has stated it. */
+  unpaidOre: oreSchema.nullable().default(null),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -25,6 +25,7 @@ export const placeSchema = pointSchema.extend({
   userId: idSchema,
   label: z.string(),
   address: z.string(),
+  placedByHand: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type Place = z.infer<typeof placeSchema>;

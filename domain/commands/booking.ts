@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { BookingState } from '../booking/booking';
+import type { Booking, BookingState } from '../booking/booking';
 import { idSchema } from '../shared/fields';
 import { command } from './define';
 
@@ -11,5 +11,7 @@ export const bookingCommands = {
   /** Does nothing. Its reply, like every other, carries the server's time. */
   ping: command()(z.object({})),
   /** Settles a payment due, or replaces a card whose hold could not be renewed. */
-  payWithCard: command()(z.object({ bookingId: idSchema, paymentMethodId: idSchema })),
+  payWithCard: command<Pick<Booking, 'paymentStatus'>>()(
+    z.object({ bookingId: idSchema, paymentMethodId: idSchema }),
+  ),
 };

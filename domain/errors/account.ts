@@ -7,6 +7,7 @@ export type AccountErrorCode =
   | 'email_unverified'
   | 'mail_not_sent'
   | 'account_in_use'
+  | 'recent_sign_in_required'
   | 'too_many_favourites'
   | 'label_taken'
   | 'too_many_cards'

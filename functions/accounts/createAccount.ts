@@ -5,8 +5,9 @@ import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
 import { findLogin } from '../core/logins';
+import { getErasureRef } from './erasure';
 import { rolesOf } from './roles';
-import { findUser, userRef } from '../users/users';
+import { userRef } from '../users/users';
 
 export async function createAccount(
   services: Services,
@@ -19,7 +20,12 @@ export async function createAccount(
   if (!email || !emailVerified) throw new CommandError('email_unverified');
 
   await transact(services, async context => {
-    if (await findUser(context, uid)) return;
+    const [existing, erasure] = await context.tx.getAll(
+      userRef(context.db, uid),
+      getErasureRef(context.db, uid),
+    );
+    if (existing?.exists) return;
+    if (erasure?.exists) throw new CommandError('signed_out');
     const user: User = {
       ...given,
       id: uid,

@@ -1,7 +1,8 @@
 import type { ServerModule } from '../core/module';
 import { createAccount } from './createAccount';
 import { deleteAccount } from './deleteAccount';
-import { answerResetRequest, RESET_REQUESTS, sendPasswordReset, sendVerification } from './links';
+import { eraseAccount } from './erasure';
+import { mailPasswordReset, sendPasswordReset, sendVerification } from './links';
 import { syncDriverRole } from './roles';
 
 export const accounts: ServerModule = {
@@ -11,8 +12,8 @@ export const accounts: ServerModule = {
     createAccount: { run: createAccount, allowUnverified: true },
     deleteAccount: { run: deleteAccount },
   },
+  jobs: { mailPasswordReset: { run: mailPasswordReset }, eraseAccount: { run: eraseAccount } },
   triggers: {
     onDriverProfile: { collection: 'driverProfiles', run: syncDriverRole },
-    onPasswordReset: { collection: RESET_REQUESTS, run: answerResetRequest },
   },
 };

@@ -1,18 +1,47 @@
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { VERIFICATION_COOLDOWN_MS } from '@domain/account/signIn';
 import { commands, type CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
 import { HOUR } from '@domain/shared/time';
-import { consumeRateLimit, type RateLimit } from '../core/limits';
-import type { Services } from '../core/services';
-import type { Caller, Visitor } from '../core/module';
-import { composeMail } from '../mail/compose';
-import { linkLetter } from './linkLetters';
+import { limitRef, recordRateLimitUse, type RateLimit } from '../core/limits';
 import { findLogin } from '../core/logins';
-
-export const RESET_REQUESTS = 'passwordResets';
+import type { Caller, JobHandler, Visitor } from '../core/module';
+import type { Services } from '../core/services';
+import { transact, type TransactionContext } from '../core/transact';
+import { enqueue } from '../jobs/job';
+import { sendWithRetries } from '../jobs/retries';
+import { composeMail } from '../mail/compose';
+import { buildLinkContent } from './linkContent';
 
 const LINKS_TO_ONE_EMAIL: RateLimit = { max: 5, windowMs: HOUR };
+const VERIFICATION_COOLDOWN: RateLimit = { max: 1, windowMs: VERIFICATION_COOLDOWN_MS };
 /** A mobile network puts many people behind one address. */
 const RESETS_FROM_ONE_IP: RateLimit = { max: 60, windowMs: HOUR };
+
+function getResetRequests(db: Firestore): CollectionReference {
+  return db.collection('passwordResets');
+}
+
+/** Counts one use against each limit, by key. If one of them refuses, none is counted. */
+async function consumeRateLimits(
+  context: TransactionContext,
+  limits: Record<string, RateLimit>,
+): Promise<void> {
+  const counters = await Promise.all(
+    Object.entries(limits).map(async ([key, limit]) => ({
+      counter: await context.tx.get(limitRef(context.db, key)),
+      limit,
+    })),
+  );
+  for (const { counter, limit } of counters) recordRateLimitUse(context, counter, limit);
+}
+
+/** The Admin SDK has no code for Authentication's throttling, and reports it as an internal error. */
+function rethrowLinkError(error: unknown): never {
+  const isThrottled =
+    error instanceof Error && error.message.includes('TOO_MANY_ATTEMPTS_TRY_LATER');
+  throw isThrottled ? new CommandError('rate_limited') : error;
+}
 
 export async function sendVerification(
   services: Services,
@@ -23,11 +52,17 @@ export async function sendVerification(
   if (!login?.email) throw new CommandError('signed_out');
   if (login.emailVerified) return null;
 
-  await consumeRateLimit(services, `verify:${login.email}`, LINKS_TO_ONE_EMAIL);
-  const link = await services.auth.generateEmailVerificationLink(login.email);
+  const { email } = login;
+  await transact(services, context =>
+    consumeRateLimits(context, {
+      [`verify:${email}`]: LINKS_TO_ONE_EMAIL,
+      [`verifyCooldown:${uid}`]: VERIFICATION_COOLDOWN,
+    }),
+  );
+  const link = await services.auth.generateEmailVerificationLink(email).catch(rethrowLinkError);
   const mail = composeMail(
-    { name: '', address: login.email },
-    linkLetter('verify', link, language),
+    { name: '', address: email },
+    buildLinkContent('verify', link, language),
   );
   await services.mailer.send(mail).catch((error: unknown) => {
     services.log.warn('A verification mail was not sent.', error);
@@ -36,26 +71,34 @@ export async function sendVerification(
   return null;
 }
 
-/** Only notes the request, so that neither the answer nor its delay tells who has an account. */
+/** Only stores the request, so that neither the answer nor its delay tells who has an account. */
 export async function sendPasswordReset(
   services: Services,
   { ip }: Visitor,
   request: CommandRequest<'sendPasswordReset'>,
 ): Promise<null> {
-  await consumeRateLimit(services, `resetFrom:${ip}`, RESETS_FROM_ONE_IP);
-  await consumeRateLimit(services, `reset:${request.email}`, LINKS_TO_ONE_EMAIL);
-  await services.db.collection(RESET_REQUESTS).add(request);
+  await transact(services, async context => {
+    await consumeRateLimits(context, {
+      [`resetFrom:${ip}`]: RESETS_FROM_ONE_IP,
+      [`reset:${request.email}`]: LINKS_TO_ONE_EMAIL,
+    });
+    const ref = getResetRequests(context.db).doc();
+    context.tx.create(ref, request);
+    enqueue(context, { kind: 'mailPasswordReset', requestId: ref.id });
+  });
   return null;
 }
 
-export async function answerResetRequest(services: Services, id: string): Promise<void> {
-  const document = await services.db.collection(RESET_REQUESTS).doc(id).get();
+export const mailPasswordReset: JobHandler<'mailPasswordReset'> = async (services, job) => {
+  const document = await getResetRequests(services.db).doc(job.requestId).get();
   if (!document.exists) return;
   const { email, language } = commands.sendPasswordReset.input.parse(document.data());
+  await sendWithRetries(services, job, async () => {
+    if (!(await findLogin(services, { email }))) return;
+    const link = await services.auth.generatePasswordResetLink(email);
+    await services.mailer.send(
+      composeMail({ name: '', address: email }, buildLinkContent('reset', link, language)),
+    );
+  });
   await document.ref.delete();
-  if (!(await findLogin(services, { email }))) return;
-  const link = await services.auth.generatePasswordResetLink(email);
-  await services.mailer.send(
-    composeMail({ name: '', address: email }, linkLetter('reset', link, language)),
-  );
-}
+};

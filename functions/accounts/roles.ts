@@ -4,6 +4,7 @@ import { queryOpenBookingsOfDriver } from '../bookings/store';
 import { parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
+import { releaseWithdrawnDriver } from '../rides';
 import { findUser, userRef } from '../users/users';
 
 export async function rolesOf(context: TransactionContext, uid: string): Promise<User['roles']> {
@@ -35,4 +36,5 @@ export async function syncDriverRole(services: Services, uid: string): Promise<v
     return true;
   });
   if (lostRole) await logOpenBookings(services, uid);
+  await releaseWithdrawnDriver(services, uid);
 }

@@ -1,26 +1,20 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import type { Booking } from '@domain/booking/booking';
+import { MAX_CARDS } from '@domain/account/card';
+import { bookingSchema, type Booking } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import { CommandError } from '@domain/errors';
 import { HOUR } from '@domain/shared/time';
 import { paymentMethodSchema, type PaymentMethod } from '@domain/account/user';
-import { requireUser } from '../users/users';
+import { findUser, requireUser } from '../users/users';
 import { consumeRateLimit, type RateLimit } from '../core/limits';
 import type { Services } from '../core/services';
-import type { Caller } from '../core/module';
+import type { Caller, JobHandler } from '../core/module';
 import { transact, type TransactionContext } from '../core/transact';
 import { cardVendor } from '../core/paymentService';
 
-const MAX_CARDS = 10;
 const CARDS_ADDED: RateLimit = { max: 20, windowMs: HOUR };
-export const UNSETTLED: Booking['paymentStatus'][] = [
-  'pending',
-  'held',
-  'needs_card',
-  'settling',
-  'due',
-];
+const UNSETTLED: Booking['paymentStatus'][] = ['pending', 'held', 'needs_card', 'settling', 'due'];
 
 export function cardsOf(db: Firestore, uid: string): Query {
   return db.collection('paymentMethods').where('userId', '==', uid);
@@ -39,7 +33,7 @@ async function readCards({ db, tx }: TransactionContext, uid: string): Promise<P
   return docs.map(document => paymentMethodSchema.parse(document.data()));
 }
 
-function ownCard(cards: PaymentMethod[], id: string): PaymentMethod {
+function requireCard(cards: PaymentMethod[], id: string): PaymentMethod {
   const card = cards.find(each => each.id === id);
   if (!card) throw new CommandError('not_found');
   return card;
@@ -86,10 +80,16 @@ export async function addCard(
       throw new CommandError('payment_timeout');
     });
 
-  const card = await transact(services, async context => {
-    const cards = await readCards(context, userId);
+  const result = await transact(services, async context => {
+    const [cards, user] = await Promise.all([
+      readCards(context, userId),
+      findUser(context, userId),
+    ]);
+    // The account may have been deleted while the vendor was asked.
+    if (!user) return 'not_allowed';
     const known = cards.find(each => each.providerId === providerId);
-    if (known || cards.length >= MAX_CARDS) return known;
+    if (known) return known;
+    if (cards.length >= MAX_CARDS) return 'too_many_cards';
     const ref = context.db.collection('paymentMethods').doc();
     const added: PaymentMethod = {
       id: ref.id,
@@ -102,9 +102,9 @@ export async function addCard(
     context.tx.create(ref, added);
     return added;
   });
-  if (card) return card;
+  if (typeof result !== 'string') return result;
   await tellVendor(services, 'remove', { userId, providerId });
-  throw new CommandError('too_many_cards');
+  throw new CommandError(result);
 }
 
 export async function setDefaultCard(
@@ -114,7 +114,7 @@ export async function setDefaultCard(
 ): Promise<null> {
   const card = await transact(services, async context => {
     const cards = await readCards(context, uid);
-    const chosen = ownCard(cards, paymentMethodId);
+    const chosen = requireCard(cards, paymentMethodId);
     markDefault(context, cards, chosen);
     return chosen;
   });
@@ -127,32 +127,40 @@ export async function removeCard(
   { uid }: Caller,
   { paymentMethodId }: CommandRequest<'removeCard'>,
 ): Promise<null> {
-  const { card, heir } = await transact(services, async context => {
-    const cards = await readCards(context, uid);
-    const card = ownCard(cards, paymentMethodId);
-    const { docs } = await context.tx.get(unsettledBookings(context.db, uid));
+  const removal = await transact(services, async context => {
+    const { db, tx } = context;
+    const [document, cards, { docs }] = await Promise.all([
+      tx.get(db.doc(`paymentMethods/${paymentMethodId}`)),
+      readCards(context, uid),
+      tx.get(unsettledBookings(db, uid)),
+    ]);
+    // An earlier call, whose reply was lost, has removed it.
+    if (!document.exists) return null;
+    const card = requireCard(cards, paymentMethodId);
     // A payment due is settled with any card, so it holds on to none.
-    const inUse = docs.some(
-      booking =>
-        booking.get('paymentMethodId') === card.id && booking.get('paymentStatus') !== 'due',
-    );
+    const inUse = docs
+      .map(booking => bookingSchema.parse(booking.data()))
+      .some(booking => booking.paymentMethodId === card.id && booking.paymentStatus !== 'due');
     if (inUse) throw new CommandError('card_in_use');
 
-    context.tx.delete(context.db.doc(`paymentMethods/${card.id}`));
+    tx.delete(document.ref);
     const others = cards.filter(other => other !== card);
-    const heir = card.isDefault ? others[0] : undefined;
-    if (heir) markDefault(context, others, heir);
-    return { card, heir };
+    const newDefault = card.isDefault ? others[0] : undefined;
+    if (newDefault) markDefault(context, others, newDefault);
+    return { card, newDefault };
   });
-  await tellVendor(services, 'remove', card);
-  if (heir) await tellVendor(services, 'setDefault', heir);
+  if (removal) await tellVendor(services, 'remove', removal.card);
+  if (removal?.newDefault) await tellVendor(services, 'setDefault', removal.newDefault);
   return null;
 }
 
 /** Goes by the vendor's own list, which also holds any card whose removal it missed. */
-export async function forgetCardsAtVendor({ payments }: Services, userId: string): Promise<void> {
+export const removeVendorCards: JobHandler<'removeVendorCards'> = async (
+  { payments },
+  { userId },
+) => {
   if (!payments) return;
   for (const { providerId } of await payments.listMethods(userId)) {
     await payments.remove({ key: randomUUID(), userId, providerId });
   }
-}
+};

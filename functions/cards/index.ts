@@ -1,5 +1,5 @@
 import type { ServerModule } from '../core/module';
-import { addCard, removeCard, setDefaultCard } from './cards';
+import { addCard, removeCard, removeVendorCards, setDefaultCard } from './cards';
 
 export const cards: ServerModule = {
   commands: {
@@ -7,4 +7,5 @@ export const cards: ServerModule = {
     setDefaultCard: { run: setDefaultCard },
     removeCard: { run: removeCard },
   },
+  jobs: { removeVendorCards: { run: removeVendorCards } },
 };

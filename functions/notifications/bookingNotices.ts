@@ -1,40 +1,22 @@
 import type { BOOKING_NOTICE_EVENTS } from '@domain/account/notice';
 import type { Booking } from '@domain/booking/booking';
-import { notifyWhen, type NoticeDefinitions, type NoticeFacts, type Recipient } from './definition';
-
-/** Whoever cancelled is not told. */
-function getCancellationRecipients(before: Booking, after: Booking): Recipient[] {
-  const { state, cancelReason, driverId } = after;
-  const isCancelled = state === 'cancelled_by_rider' || state === 'cancelled_by_driver';
-  if (!isCancelled || state === before.state) return [];
-  const isImposed = cancelReason === 'operator' || cancelReason === 'driver_silent';
-  const recipients: Recipient[] = [];
-  if (state === 'cancelled_by_driver' || cancelReason !== null) recipients.push({ party: 'rider' });
-  if (driverId && (state === 'cancelled_by_rider' || isImposed))
-    recipients.push({ party: 'driver' });
-  return recipients;
-}
-
-function describeCancellation({ booking, party, language, summary, amount }: NoticeFacts): string {
-  if (party === 'driver') return `${summary}.`;
-  const { cardFailed, free, fee } = {
-    en: {
-      cardFailed: 'We could not reserve the price on your card.',
-      free: 'You have not been charged.',
-      fee: `The fee is ${amount}.`,
-    },
-    nb: {
-      cardFailed: 'Vi fikk ikke reservert beløpet på kortet.',
-      free: 'Du er ikke belastet.',
-      fee: `Gebyret er ${amount}.`,
-    },
-  }[language];
-  const reason = booking.cancelReason === 'card_failed' ? [cardFailed] : [];
-  return [`${summary}.`, ...reason, booking.finalOre ? fee : free].join(' ');
-}
+import { formats } from '@domain/shared/format';
+import { cancellationNotice } from './cancellationNotice';
+import { notifyWhen, type NoticeDefinitions, type NoticeFacts } from './definition';
 
 function needsCard({ paymentStatus }: Booking): boolean {
   return paymentStatus === 'needs_card';
+}
+
+function isPaymentDue({ paymentStatus }: Booking): boolean {
+  return paymentStatus === 'due';
+}
+
+/** Unlike `summary`, this also dates a ride that was booked for now. */
+function describePastTrip({ booking, service, language }: NoticeFacts): string {
+  const { pickup, dropoff, scheduledFor, createdAt } = booking;
+  const places = dropoff ? `${pickup.label} – ${dropoff.label}` : pickup.label;
+  return `${service}, ${places}, ${formats[language].dateTime(scheduledFor ?? createdAt)}`;
 }
 
 function isReceiptSent({ receiptStatus }: Booking): boolean {
@@ -42,15 +24,7 @@ function isReceiptSent({ receiptStatus }: Booking): boolean {
 }
 
 export const bookingNotices: NoticeDefinitions<typeof BOOKING_NOTICE_EVENTS> = {
-  cancelled: {
-    getRecipients: getCancellationRecipients,
-    isCurrent: () => true,
-    mail: 'if_scheduled',
-    text: {
-      en: facts => ['Booking cancelled', describeCancellation(facts)],
-      nb: facts => ['Bestillingen er avlyst', describeCancellation(facts)],
-    },
-  },
+  cancelled: cancellationNotice,
   needs_card: {
     getRecipients: notifyWhen('rider', needsCard),
     isCurrent: needsCard,
@@ -63,6 +37,21 @@ export const bookingNotices: NoticeDefinitions<typeof BOOKING_NOTICE_EVENTS> = {
       nb: ({ summary }) => [
         'Bestillingen trenger et annet kort',
         `${summary}. Vi fikk ikke fornyet reservasjonen på kortet. Velg et annet under Turer, ellers avbestilles den gratis.`,
+      ],
+    },
+  },
+  payment_due: {
+    getRecipients: notifyWhen('rider', isPaymentDue),
+    isCurrent: isPaymentDue,
+    mail: 'always',
+    text: {
+      en: facts => [
+        'A trip is unpaid',
+        `${describePastTrip(facts)}. ${formats.en.money(facts.booking.dueOre)} is left to pay. Settle it under Trips before you book again.`,
+      ],
+      nb: facts => [
+        'En tur er ikke betalt',
+        `${describePastTrip(facts)}. ${formats.nb.money(facts.booking.dueOre)} gjenstår. Gjør opp under Turer før du bestiller igjen.`,
       ],
     },
   },

@@ -1,6 +1,7 @@
 import type { Booking, Party } from '@domain/booking/booking';
 import { serviceName } from '@domain/booking/wording';
 import type { NoticeRequest } from '@domain/jobs/notice';
+import { formatRentalVehicles } from '@domain/rental/names';
 import { formats } from '@domain/shared/format';
 import type { Language } from '@domain/shared/language';
 
@@ -45,8 +46,13 @@ export function notifyWhen(
   return (before, after) => (condition(after) && !condition(before) ? [{ party }] : []);
 }
 
+function describeVehicle(booking: Booking): string {
+  if (booking.kind === 'rental') return formatRentalVehicles(booking);
+  return booking.vehicle ? `${booking.vehicle.model}, ${booking.vehicle.plateOrName}` : '';
+}
+
 export function buildFacts(booking: Booking, party: Party, language: Language): NoticeFacts {
-  const { serviceCode, pickup, scheduledFor, vehicle } = booking;
+  const { serviceCode, pickup, scheduledFor } = booking;
   const format = formats[language];
   const service = serviceName(serviceCode, language);
   const when = scheduledFor === null ? [] : [format.dateTime(scheduledFor)];
@@ -57,7 +63,7 @@ export function buildFacts(booking: Booking, party: Party, language: Language): 
     service,
     summary: [service, pickup.label, ...when].join(', '),
     driver: booking.driver?.name ?? '',
-    vehicle: vehicle ? `${vehicle.model}, ${vehicle.plateOrName}` : '',
+    vehicle: describeVehicle(booking),
     amount: format.money(booking.finalOre ?? booking.quoteOre),
   };
 }

@@ -1,4 +1,5 @@
-import { pushTokenSchema, type Notice } from '@domain/account/notice';
+import type { Notice } from '@domain/account/notice';
+import { getBookingReference } from '@domain/account/reference';
 import type { User } from '@domain/account/user';
 import type { Booking } from '@domain/booking/booking';
 import type { Job } from '@domain/jobs';
@@ -11,8 +12,9 @@ import { sendWithRetries } from '../jobs/retries';
 import { buildCalendarFile } from './calendar';
 import { buildFacts } from './definition';
 import { NOTICES } from './events';
+import { listPushTokens } from './pushTokens';
 
-const MAX_DEVICES = 10;
+const REFERENCE_LABEL = { en: 'Reference', nb: 'Referanse' };
 
 async function prepareNotice(
   services: Services,
@@ -36,16 +38,10 @@ async function pushToDevices(
   notice: Notice,
 ): Promise<void> {
   if (!push) return;
-  const { docs } = await userRef(db, userId)
-    .collection('pushTokens')
-    .orderBy('updatedAt', 'desc')
-    .limit(MAX_DEVICES)
-    .get();
-  if (docs.length === 0) return;
+  const tokens = await listPushTokens({ db }, userId);
+  if (tokens.length === 0) return;
 
-  const refs = new Map(
-    docs.map(document => [pushTokenSchema.parse(document.data()).token, document.ref]),
-  );
+  const refs = new Map(tokens.map(({ token, ref }) => [token, ref]));
   const { id: noticeId, event, bookingId, title, body } = notice;
   const { expiredTokens } = await push.send([...refs.keys()], {
     title,
@@ -72,9 +68,13 @@ export const mailNotice: JobHandler<'mailNotice'> = async (services, job) => {
   const attachments = NOTICES[job.event].calendar
     ? [buildCalendarFile(prepared.booking, language)]
     : [];
+  const reference = {
+    label: REFERENCE_LABEL[language],
+    value: getBookingReference(prepared.booking),
+  };
   const mail = composeMail(
     { name, address: email },
-    { language, subject: title, heading: title, blocks: [body], attachments },
+    { language, subject: title, heading: title, blocks: [body, [reference]], attachments },
   );
   await sendWithRetries(services, job, () => services.mailer.send(mail));
 };

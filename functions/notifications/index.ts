@@ -1,10 +1,13 @@
 import type { ServerModule } from '../core/module';
 import { mailNotice, sendNotice } from './deliver';
 import { enqueueNotices } from './events';
-import { forgetPushToken } from './forgetPushToken';
+import { forgetPushToken, savePushToken } from './pushTokens';
 
 export const notifications: ServerModule = {
-  commands: { forgetPushToken: { run: forgetPushToken, public: true } },
+  commands: {
+    savePushToken: { run: savePushToken },
+    forgetPushToken: { run: forgetPushToken, public: true },
+  },
   jobs: { sendNotice: { run: sendNotice }, mailNotice: { run: mailNotice } },
   effects: [enqueueNotices],
 };

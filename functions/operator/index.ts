@@ -1,5 +1,9 @@
 import type { ServerModule, Trigger } from '../core/module';
+import { enqueueDailyJobs } from './dailyJobs';
+import { mailDailySummary } from './dailySummary';
+import { mailReport, reportProblem } from './reports';
 import { answerOperatorRequest } from './requests';
+import { deleteExpiredDocuments } from './retention';
 import { CONSOLE_COLLECTIONS, validateDocument } from './validate';
 
 export const validationTriggers: Record<string, Trigger> = Object.fromEntries(
@@ -9,8 +13,15 @@ export const validationTriggers: Record<string, Trigger> = Object.fromEntries(
   ]),
 );
 
-/** Triggers on the documents that the operator writes in the console. */
+/** What the operator writes in the console, and what they are sent by mail. */
 export const operator: ServerModule = {
+  commands: { reportProblem: { run: reportProblem } },
+  jobs: {
+    mailReport: { run: mailReport },
+    mailDailySummary: { run: mailDailySummary },
+    deleteExpiredDocuments: { run: deleteExpiredDocuments },
+  },
+  periodicTasks: [enqueueDailyJobs],
   triggers: {
     ...validationTriggers,
     onOperatorRequest: { collection: 'operatorRequests', run: answerOperatorRequest },

@@ -8,6 +8,13 @@ test.each([
   ['kind', 'RENTAL', 'rental', serviceTypeSchema],
   ['perHourOre', '45 000', 45000, serviceTypeSchema],
   ['active', 'False', false, vehicleSchema],
+  [
+    'features',
+    'Barnesete, rullestol og kjæledyr',
+    ['child_seat', 'wheelchair', 'pet'],
+    vehicleSchema,
+  ],
+  ['features', ['Child seat', 'Pets;', 'pet'], ['child_seat', 'pet'], vehicleSchema],
   ['stationId', ' Flåm\u00a0', 'Flåm', vehicleSchema],
   ['lengthM', '5,4', 5.4, vehicleSchema],
   ['plateOrName', 12, '12', vehicleSchema],
@@ -24,6 +31,7 @@ test.each([
   ['depositOre', '2.000', serviceTypeSchema],
   ['horsepower', '10 hk', vehicleSchema],
   ['model', 'True', vehicleSchema],
+  ['features', 'child seat, jacuzzi', vehicleSchema],
   ['aktiv', 'false', vehicleSchema],
 ])('%s: %j is unchanged', (field, input, schema) => {
   expect(normalizeFields(schema, { [field]: input })).toStrictEqual({ [field]: input });

@@ -1,56 +1,95 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { emailSchema } from '@domain/account/profile';
 import { idSchema } from '@domain/shared/fields';
-import { canTransition } from '@domain/booking/transitions';
-import { transitionBooking } from '../bookings/transition';
+import { daySchema } from '@domain/shared/time';
+import { closeAccount, startErasure } from '../accounts/erasure';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
-import { findBill, saveLedger } from '../payments/bills';
-import { holdsJob } from '../payments/ledger';
-import { shares } from '../payments/settlement';
+import { findUser } from '../users/users';
+import { executeBookingRequest } from './bookingRequests';
 import { normalizeFields } from './normalize';
 
-const requestSchema = z.object({ action: z.enum(['close', 'waive']), bookingId: idSchema });
+/** `operatorRequests/{id}`, typed by the operator. Which fields it needs depends on its action. */
+const requestSchema = z.object({
+  action: z.enum(['find', 'close', 'waive', 'erase', 'summary']),
+  bookingId: idSchema.optional(),
+  reference: idSchema.optional(),
+  userId: idSchema.optional(),
+  uid: idSchema.optional(),
+  email: emailSchema.optional(),
+  day: daySchema.optional(),
+});
+type OperatorRequest = z.infer<typeof requestSchema>;
 
-/** Returns the `result` text, which the operator reads in the console. */
-async function executeRequest(
+const answerSchema = z.object({ result: z.unknown().optional() });
+
+const USAGE =
+  'A request needs an action: find, close or waive with a bookingId or reference, erase with a userId or email, or summary with a day.';
+
+interface Outcome {
+  result: string;
+  closedUserId?: string;
+}
+
+/** Also finds a disabled login, and a User whose login was deleted in the console. */
+async function findUserId(
+  services: Services,
+  request: OperatorRequest,
+): Promise<string | undefined> {
+  const uid = request.userId ?? request.uid;
+  if (uid && (await findUser(services, uid))) return uid;
+  const identifier = uid ? { uid } : request.email && { email: request.email };
+  if (!identifier) return undefined;
+  return (await services.auth.getUsers([identifier])).users[0]?.uid;
+}
+
+async function executeErasure(
+  services: Services,
   context: TransactionContext,
-  request: z.infer<typeof requestSchema>,
-): Promise<string> {
-  const bill = await findBill(context, request.bookingId);
-  if (!bill) return 'No booking has that id.';
-  const { booking, ledger } = bill;
+  request: OperatorRequest,
+): Promise<Outcome> {
+  const userId = await findUserId(services, request);
+  if (!userId) return { result: 'No account has that userId or email.' };
+  if (await closeAccount(context, userId)) return { result: 'Done.', closedUserId: userId };
+  return { result: 'The account has an open booking or payment. Close or waive it first.' };
+}
 
-  if (request.action === 'waive') {
-    if (booking.paymentStatus !== 'due') return 'Nothing is due on that booking.';
-    // A capture with an unknown outcome may have succeeded, and a waiver would not refund it.
-    if (shares(bill).some(({ amountOre }) => amountOre > 0)) {
-      return 'The card vendor has not yet said whether it took the money. Ask again in an hour.';
-    }
-    saveLedger(context, { booking, ledger: { ...ledger, waived: true } });
-    enqueue(context, holdsJob(booking.id));
-    return 'Done.';
+async function executeRequest(
+  services: Services,
+  context: TransactionContext,
+  request: OperatorRequest,
+): Promise<Outcome> {
+  const { action, day } = request;
+  if (action === 'erase') return executeErasure(services, context, request);
+  if (action === 'summary') {
+    if (!day) return { result: USAGE };
+    if (!services.operatorEmail) return { result: 'OPERATOR_EMAIL is not set.' };
+    enqueue(context, { kind: 'mailDailySummary', day });
+    return { result: 'Done.' };
   }
-
-  if (!canTransition(booking, 'cancelled_by_driver', 'operator')) {
-    return `The booking is ${booking.state}, and cannot be closed.`;
-  }
-  transitionBooking(context, booking, 'cancelled_by_driver', 'operator', {
-    cancelReason: 'operator',
-  });
-  return 'Done.';
+  const idOrReference = request.bookingId ?? request.reference;
+  return {
+    result: idOrReference ? await executeBookingRequest(context, action, idOrReference) : USAGE,
+  };
 }
 
 /** Acts once on `operatorRequests/{id}`, and writes its `result`. */
-export function answerOperatorRequest(services: Services, id: string): Promise<void> {
-  return transact(services, async context => {
+export async function answerOperatorRequest(services: Services, id: string): Promise<void> {
+  const closedUserId = await transact(services, async context => {
     const document = await context.tx.get(context.db.doc(`operatorRequests/${id}`));
-    if (!document.exists || document.get('result')) return;
-    const fields = normalizeFields(requestSchema, document.data() ?? {});
-    const { data: request } = requestSchema.safeParse(fields);
-    const result = request
-      ? await executeRequest(context, request)
-      : 'A request needs an action (close or waive) and a bookingId.';
-    context.tx.update(document.ref, { result, answeredAt: new Date(context.now) });
+    const fields = document.data();
+    if (!fields || answerSchema.parse(fields).result) return undefined;
+    const { data: request } = requestSchema.safeParse(normalizeFields(requestSchema, fields));
+    const outcome = request ? await executeRequest(services, context, request) : { result: USAGE };
+    context.tx.update(document.ref, {
+      result: outcome.result,
+      answeredAt: new Date(context.now),
+      // The request must not keep what it erased.
+      ...(outcome.closedUserId && { userId: outcome.closedUserId, email: FieldValue.delete() }),
+    });
+    return outcome.closedUserId;
   });
+  if (closedUserId) await startErasure(services, closedUserId);
 }

@@ -9,6 +9,7 @@ import { strictTariffSchema } from '@domain/booking/tariff';
 import { findUser } from '../users/users';
 import { parseDocument } from '../core/documents';
 import type { Reader } from '../fleet/fleet';
+import { revokeVehicleStatuses } from '../rides';
 import { normalizeFields } from './normalize';
 
 const SCHEMAS = {
@@ -54,6 +55,8 @@ export async function validateDocument(
     const normalized = normalizeFields(schema, stored);
     if (!isDeepStrictEqual(normalized, stored)) tx.set(ref, normalized);
   });
+
+  if (collection === 'vehicles') await revokeVehicleStatuses(reader, id);
 
   const document = await ref.get();
   if (!parseDocument(reader, schema, document)) return;

@@ -4,7 +4,7 @@ import { CommandError } from '@domain/errors';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import { beginAttempt, finishAttempt, type Promote } from './attempts';
-import { findBill } from './bills';
+import { requireBill } from './bills';
 import type { ChosenCard } from './cards';
 import type { PaymentIntent } from './intent';
 import { openAttempt, type Cover, type Ledger } from './ledger';
@@ -40,8 +40,7 @@ export async function addHolds<B extends Booking>(
 ): Promise<void> {
   cardVendor(services);
   const ledger = await transact(services, async context => {
-    const bill = await findBill(context, bookingId);
-    if (!bill) throw new CommandError('not_found');
+    const bill = await requireBill(context, bookingId);
     const underWay = openAttempt(bill.ledger);
     if (isDeepStrictEqual(underWay?.intent, intent)) return bill.ledger;
     if (underWay) throw new CommandError('payment_timeout');

@@ -124,8 +124,9 @@ function closeAttempt(
     ledger.attempts[index] = attempt;
     if (booking && attempt.outcome === 'kept') ledger.renewAt = getRenewalTime({ booking, ledger });
     saveLedger(context, { booking, ledger });
-    // After a first Confirm that went well there is nothing to capture or release.
-    if (attempt.outcome !== 'kept' || index > 0) enqueue(context, holdsJob(bookingId));
+    // A first Confirm leaves nothing to capture or release, and `payWithCard` captures for itself.
+    const leavesWork = index > 0 && attempt.intent.kind !== 'settle';
+    if (attempt.outcome !== 'kept' || leavesWork) enqueue(context, holdsJob(bookingId));
     return resultOf(attempt, booking);
   });
 }

@@ -1,8 +1,9 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { hasEnded, type Booking } from '@domain/booking/booking';
+import { CommandError } from '@domain/errors';
 import { parseBooking, bookingRef, updateBooking } from '../bookings/store';
 import type { Source, WriteContext } from '../core/transact';
-import { ledgerSchema, type Bill, type Ledger } from './ledger';
+import { ledgerSchema, listCardPayments, type Bill, type Ledger } from './ledger';
 import { getPaymentStatus } from './settlement';
 
 /** A bill whose booking may have been abandoned or deleted. */
@@ -38,12 +39,19 @@ export async function findBill(source: Source, id: string): Promise<Bill | null>
   return booking && { booking, ledger };
 }
 
-/** Writes the ledger, and shows on an ended booking where its payment now stands. */
+export async function requireBill(source: Source, id: string): Promise<Bill> {
+  const bill = await findBill(source, id);
+  if (!bill) throw new CommandError('not_found');
+  return bill;
+}
+
+/** Writes the ledger, and shows on an ended booking where its payment stands and which card paid. */
 export function saveLedger(context: WriteContext, { booking, ledger }: Records): void {
-  context.tx.set(ledgerRef(context.db, ledger.bookingId), ledger);
+  context.tx.set(ledgerRef(context.db, ledger.bookingId), { ...ledger, updatedAt: context.now });
   if (!booking || !hasEnded(booking)) return;
   const { paymentStatus, dueOre } = getPaymentStatus({ booking, ledger });
   if (paymentStatus !== booking.paymentStatus || dueOre !== booking.dueOre) {
-    updateBooking(context, booking, { paymentStatus, dueOre });
+    const card = listCardPayments(ledger).at(-1)?.card ?? booking.card;
+    updateBooking(context, booking, { paymentStatus, dueOre, card });
   }
 }

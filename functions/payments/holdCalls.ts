@@ -3,7 +3,14 @@ import type { Services } from '../core/services';
 import { transact } from '../core/transact';
 import { authorise } from './attempts';
 import { readRecords, saveLedger } from './bills';
-import { holdsIn, MAX_TRIES, type Attempt, type Hold, type Ledger } from './ledger';
+import {
+  holdsIn,
+  isSettlementHold,
+  MAX_TRIES,
+  type Attempt,
+  type Hold,
+  type Ledger,
+} from './ledger';
 import { cardVendor } from '../core/paymentService';
 import type { Share } from './settlement';
 
@@ -48,8 +55,10 @@ export async function capture(
     await cardVendor(services).capture({ key, holdId: hold.holdId, amountOre });
   } catch (error) {
     const declinedCaptures = hold.declinedCaptures + Number(errorCodeOf(error) === 'card_declined');
+    // A rider who settles is told of a decline at once, so that hold must not be charged later.
+    const maxDeclines = isSettlementHold(ledger, hold) ? 1 : MAX_TRIES;
     await note(services, ledger, hold, {
-      status: declinedCaptures < MAX_TRIES ? 'held' : 'spare',
+      status: declinedCaptures < maxDeclines ? 'held' : 'spare',
       failedCaptures: hold.failedCaptures + 1,
       declinedCaptures,
     });

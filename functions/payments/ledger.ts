@@ -56,6 +56,8 @@ export const ledgerSchema = z.object({
   renewAt: z.int().nullable(),
   /** The operator has let off whatever is not captured. */
   waived: z.boolean(),
+  /** Its retention period counts from here. */
+  updatedAt: z.int().optional(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
@@ -70,6 +72,29 @@ export function holdsJob(bookingId: string): Job {
 
 export function holdsIn({ attempts }: Ledger, status: Hold['status']): Hold[] {
   return attempts.flatMap(({ holds }) => holds).filter(hold => hold.status === status);
+}
+
+/** True for a hold that the rider asked for, to settle a payment due. */
+export function isSettlementHold({ attempts }: Ledger, { key }: Hold): boolean {
+  return attempts.some(
+    ({ intent, holds }) => intent.kind === 'settle' && holds.some(hold => hold.key === key),
+  );
+}
+
+export interface CardPayment extends Pick<Attempt, 'paymentMethodId' | 'card'> {
+  amountOre: number;
+}
+
+/** What has been captured from each card, in the order that the cards were first charged. */
+export function listCardPayments({ attempts }: Ledger): CardPayment[] {
+  const payments = new Map<string, CardPayment>();
+  for (const { paymentMethodId, card, holds } of attempts) {
+    for (const { capturedOre } of holds.filter(({ status }) => status === 'captured')) {
+      const amountOre = (payments.get(paymentMethodId)?.amountOre ?? 0) + capturedOre;
+      payments.set(paymentMethodId, { paymentMethodId, card, amountOre });
+    }
+  }
+  return [...payments.values()];
 }
 
 export function openAttempt({ attempts }: Ledger): Attempt | undefined {

@@ -1,20 +1,54 @@
-import { hasEnded, type Booking } from '@domain/booking/booking';
-import type { CommandRequest } from '@domain/commands';
+import { hasEnded } from '@domain/booking/booking';
+import type { CommandRequest, CommandResult } from '@domain/commands';
 import { CommandError } from '@domain/errors';
 import { requireOwnedBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
-import { getJobId } from '../jobs/job';
-import { runJob } from '../jobs/runner';
+import { transact } from '../core/transact';
+import { enqueue } from '../jobs/job';
 import { addHolds } from './addHolds';
+import { requireBill } from './bills';
 import { cardRefs, presentCard } from './cards';
-import { fullCover, holdsJob, type Cover } from './ledger';
+import { capture } from './holdCalls';
+import { fullCover, holdsIn, holdsJob, isSettlementHold, type Bill, type Cover } from './ledger';
+import { findNextCapture, getUnpaidOre } from './settlement';
 
-function missingCover(booking: Booking): Cover[] | null {
-  if (booking.paymentStatus === 'due') return [{ purpose: 'rest', amountOre: booking.dueOre }];
+type PaymentResult = CommandResult<'payWithCard'>;
+
+function getMissingCover({ booking, ledger }: Bill): Cover[] | null {
   if (booking.paymentStatus === 'needs_card') return fullCover(booking);
   if (booking.finalOre === 0) throw new CommandError('wrong_state');
-  return null;
+  const isAuthorised = holdsIn(ledger, 'held').some(hold => isSettlementHold(ledger, hold));
+  if (booking.paymentStatus !== 'due' || isAuthorised) return null;
+  return [{ purpose: 'rest', amountOre: booking.dueOre }];
+}
+
+/** Tries the next capture. Resolves to whether that paid the booking and left no hold. */
+async function tryNextCapture(services: Services, bill: Bill): Promise<boolean> {
+  const share = findNextCapture(bill);
+  if (!share) return false;
+  try {
+    await capture(services, bill.ledger, share);
+  } catch (error) {
+    services.log.warn(`The payment due on booking ${bill.booking.id} was not captured.`, error);
+    return false;
+  }
+  return share.amountOre === getUnpaidOre(bill) && holdsIn(bill.ledger, 'held').length === 1;
+}
+
+/** Captures before it answers, so that the answer is true. The holds job does whatever is left. */
+async function captureDuePayment(services: Services, bookingId: string): Promise<PaymentResult> {
+  if (await tryNextCapture(services, await requireBill(services, bookingId))) {
+    return { paymentStatus: 'paid' };
+  }
+  const bill = await transact(services, async context => {
+    const current = await requireBill(context, bookingId);
+    enqueue(context, holdsJob(bookingId));
+    return current;
+  });
+  const { paymentStatus } = bill.booking;
+  if (paymentStatus !== 'due') return { paymentStatus };
+  throw new CommandError(findNextCapture(bill) ? 'payment_timeout' : 'card_declined');
 }
 
 /** Settles a payment due, or replaces a card whose holds could not be renewed. */
@@ -22,13 +56,13 @@ export async function payWithCard(
   services: Services,
   caller: Caller,
   { bookingId, paymentMethodId }: CommandRequest<'payWithCard'>,
-): Promise<null> {
-  const settling = hasEnded(await requireOwnedBooking(services, caller, 'rider', bookingId));
+): Promise<PaymentResult> {
+  const isSettling = hasEnded(await requireOwnedBooking(services, caller, 'rider', bookingId));
   await addHolds(services, {
     bookingId,
-    intent: { kind: settling ? 'settle' : 'new_card' },
-    async reserve(context, booking) {
-      const cover = missingCover(booking);
+    intent: { kind: isSettling ? 'settle' : 'new_card' },
+    async reserve(context, booking, ledger) {
+      const cover = getMissingCover({ booking, ledger });
       if (!cover) return null;
       const documents = await context.tx.getAll(
         ...cardRefs(context.db, caller.uid, paymentMethodId),
@@ -36,10 +70,9 @@ export async function payWithCard(
       return { cover, card: presentCard(context, caller.uid, documents) };
     },
     promote(_context, booking) {
-      if (!settling && hasEnded(booking)) throw new CommandError('wrong_state');
+      if (!isSettling && hasEnded(booking)) throw new CommandError('wrong_state');
       return booking;
     },
   });
-  await runJob(services, getJobId(holdsJob(bookingId)));
-  return null;
+  return isSettling ? captureDuePayment(services, bookingId) : { paymentStatus: 'held' };
 }

@@ -12,7 +12,7 @@ import { readRecords, saveLedger, type Records } from './bills';
 import { capture, release, trace } from './holdCalls';
 import { holdsIn, holdsJob, shouldRetry, type Bill } from './ledger';
 import { askForCard, cancelIfCardless, cardDeadline, renewHolds } from './renewal';
-import { chargeableOre, shares, getPaymentStatus } from './settlement';
+import { chargeableOre, findNextCapture, shares, getPaymentStatus } from './settlement';
 
 interface Step {
   /** A step is tried at most once in a run of the job. */
@@ -68,13 +68,11 @@ function chargeRest(services: Services, bookingId: string): Promise<void> {
 
 function* settlingSteps(services: Services, bill: Bill): Generator<Step> {
   const { booking, ledger } = bill;
-  const all = shares(bill);
-  for (const { hold } of all.filter(({ amountOre }) => amountOre === 0)) {
+  for (const { hold } of shares(bill).filter(({ amountOre }) => amountOre === 0)) {
     yield { name: `release ${hold.key}`, run: () => release(services, ledger, hold) };
   }
 
-  // One capture at a time: while its outcome is unknown, the next could charge the rider twice.
-  const next = all.find(({ amountOre }) => amountOre > 0);
+  const next = findNextCapture(bill);
   if (next) {
     yield { name: `capture ${next.hold.key}`, run: () => capture(services, ledger, next) };
   } else if (chargeableOre(bill) > 0) {

@@ -1,9 +1,16 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { receiptSchema, vatIncluded, type Receipt } from '@domain/account/receipt';
+import { z } from 'zod';
+import {
+  MAX_RESENDS_PER_DAY,
+  receiptSchema,
+  vatIncluded,
+  type Receipt,
+} from '@domain/account/receipt';
+import { getBookingReference } from '@domain/account/reference';
 import type { Booking } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import { errorCodeOf, CommandError } from '@domain/errors';
-import { DAY } from '@domain/shared/time';
+import { DAY, SECOND } from '@domain/shared/time';
 import { findUser } from '../users/users';
 import { findBooking, requireOwnedBooking, updateBooking } from '../bookings/store';
 import { recordRateLimitUse, limitRef, type RateLimit } from '../core/limits';
@@ -11,14 +18,26 @@ import type { Services } from '../core/services';
 import type { Caller, JobHandler } from '../core/module';
 import { transact, type WriteContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
-import { composeMail } from '../mail/compose';
 import { sendWithRetries } from '../jobs/retries';
-import { receiptLetter } from './receiptLetter';
+import { findBill } from '../payments/bills';
+import { holdsIn, type Bill } from '../payments/ledger';
+import { getUnpaidOre } from '../payments/settlement';
+import { sendReceipt } from './sendReceipt';
 
-const RESENDS: RateLimit = { max: 5, windowMs: DAY };
+const RESENDS: RateLimit = { max: MAX_RESENDS_PER_DAY, windowMs: DAY };
+/** How long a new receipt waits for the vendor's first answer before it goes out as unpaid. */
+const CAPTURE_WAIT_MS = 15 * SECOND;
 
-function receiptRef(db: Firestore, bookingId: string): DocumentReference {
+/** `counters/receipts` */
+const counterSchema = z.object({ last: z.int().default(0) });
+
+export function receiptRef(db: Firestore, bookingId: string): DocumentReference {
   return db.doc(`receipts/${bookingId}`);
+}
+
+export async function findReceipt({ db }: Services, bookingId: string): Promise<Receipt | null> {
+  const document = await receiptRef(db, bookingId).get();
+  return document.exists ? receiptSchema.parse(document.data()) : null;
 }
 
 /** The booking carries a copy of the status, so that the app needs no second listener. */
@@ -35,6 +54,10 @@ export function enqueueReceipt(context: WriteContext, before: Booking, after: Bo
   if (before.receiptStatus === null && after.receiptStatus === 'queued') {
     enqueue(context, { kind: 'issueReceipt', bookingId: after.id });
   }
+  const hasOutcome = after.paymentStatus === 'paid' || after.paymentStatus === 'due';
+  if (hasOutcome && after.paymentStatus !== before.paymentStatus) {
+    enqueue(context, { kind: 'mailReceipt', bookingId: after.id });
+  }
 }
 
 /** The number is drawn in the transaction that creates the receipt, so none is skipped or shared. */
@@ -44,7 +67,7 @@ export async function issueReceipt(
 ): Promise<void> {
   const booking = await findBooking(services, bookingId);
   if (!booking?.finalOre) return;
-  const { riderId, serviceCode, fareLines, finalOre, tariff } = booking;
+  const { riderId, driverId, serviceCode, fareLines, finalOre, tariff } = booking;
 
   await transact(services, async context => {
     const { db, tx, now } = context;
@@ -54,7 +77,9 @@ export async function issueReceipt(
     const receipt: Receipt = {
       bookingId,
       riderId,
-      number: (counter?.get('last') ?? 0) + 1,
+      driverId,
+      reference: getBookingReference(booking),
+      number: counterSchema.parse(counter?.data() ?? {}).last + 1,
       issuedAt: now,
       seller: services.seller,
       serviceCode,
@@ -65,6 +90,7 @@ export async function issueReceipt(
       status: 'queued',
       sentTo: '',
       sentAt: null,
+      unpaidOre: null,
     };
     tx.set(counterRef, { last: receipt.number });
     tx.create(receiptRef(db, bookingId), receipt);
@@ -72,28 +98,39 @@ export async function issueReceipt(
   });
 }
 
+function isAwaitingCapture(bill: Bill): boolean {
+  const hasFailed = holdsIn(bill.ledger, 'held').some(hold => hold.failedCaptures > 0);
+  return bill.booking.paymentStatus === 'settling' && getUnpaidOre(bill) > 0 && !hasFailed;
+}
+
+/** A receipt goes out when it is queued, and again once what it stated as unpaid has been paid. */
+function shouldMail(receipt: Receipt, { booking }: Bill): boolean {
+  const isNewlyPaid = booking.paymentStatus === 'paid' && receipt.unpaidOre !== 0;
+  return booking.receiptStatus === 'queued' || isNewlyPaid;
+}
+
 export const mailReceipt: JobHandler<'mailReceipt'> = async (services, job) => {
-  const booking = await findBooking(services, job.bookingId);
-  const rider = booking?.receiptStatus === 'queued' && (await findUser(services, booking.riderId));
+  const { bookingId } = job;
+  const [receipt, bill] = await Promise.all([
+    findReceipt(services, bookingId),
+    findBill(services, bookingId),
+  ]);
+  if (!receipt || !bill || !shouldMail(receipt, bill)) return;
+  const waitUntil = receipt.issuedAt + CAPTURE_WAIT_MS;
+  if (isAwaitingCapture(bill) && services.clock.now() < waitUntil) return waitUntil;
+  const rider = await findUser(services, receipt.riderId);
   if (!rider) return;
 
-  const receipt = receiptSchema.parse((await receiptRef(services.db, booking.id).get()).data());
-  const mail = composeMail(
-    { name: rider.name, address: rider.receiptEmail },
-    receiptLetter(receipt, booking, rider.language),
+  const isSent = await sendWithRetries(services, job, () =>
+    sendReceipt(services, receipt, bill, rider),
   );
-  const sent = await sendWithRetries(services, job, () => services.mailer.send(mail));
-
   await transact(services, async context => {
-    const current = await findBooking(context, booking.id);
-    if (!current) return;
-    if (sent)
-      setStatus(context, current, {
-        status: 'sent',
-        sentTo: rider.receiptEmail,
-        sentAt: context.now,
-      });
-    else setStatus(context, current, { status: 'failed' });
+    const booking = await findBooking(context, bookingId);
+    if (!booking) return;
+    const outcome = isSent
+      ? { status: 'sent' as const, sentTo: rider.receiptEmail, sentAt: context.now }
+      : { status: 'failed' as const };
+    setStatus(context, booking, { ...outcome, unpaidOre: getUnpaidOre(bill) });
   });
 };
 

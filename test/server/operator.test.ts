@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { sampleDocuments } from '../../dev/sample';
+import { getBookingReference } from '@domain/account/reference';
 import { DAY, MINUTE } from '@domain/shared/time';
 import { fromRoot } from '../../scripts/root';
 import { addRider, bookRide, north, outcomeOf, put, rideAt, testServer } from './harness';
@@ -83,6 +84,41 @@ describe('the examples in docs/operator.md', () => {
       expect(await server.booking('BOOKING_ID')).toMatchObject({ paymentStatus, dueOre: 0 });
     },
   );
+});
+
+describe('a booking reference in a request', () => {
+  test.each(['bookingId', 'reference'])('is accepted as %s, however it is typed', async field => {
+    const server = await testServer();
+    await rideAt(server, 'completed', { bookingId: 'other' });
+    const ride = await rideAt(server, 'accepted');
+    const typed = ` ${getBookingReference(ride).toLowerCase().replace('-', ' ')}`;
+    await server.operatorWrites('operatorRequests/one', { action: 'close', [field]: typed });
+    expect((await server.booking('ride')).cancelReason).toBe('operator');
+  });
+
+  test('is resolved to the booking and its rider by find', async () => {
+    const server = await testServer();
+    const reference = getBookingReference(await rideAt(server, 'accepted'));
+    await server.operatorWrites('operatorRequests/one', { action: 'find', reference });
+    expect(await server.all('operatorRequests')).toMatchObject([
+      { result: `${reference} is bookings/ride, made by users/rider.` },
+    ]);
+  });
+
+  test('that two bookings share closes neither', async () => {
+    const server = await testServer();
+    const ride = await rideAt(server, 'accepted');
+    const reference = getBookingReference(ride);
+    let index = 0;
+    while (getBookingReference({ ...ride, id: `twin${index}` }) !== reference) index++;
+    await put(server, { [`bookings/twin${index}`]: { ...ride, id: `twin${index}` } });
+    await server.operatorWrites('operatorRequests/one', { action: 'close', reference });
+
+    expect((await readDocument(server, 'operatorRequests/one')).result).toContain(
+      `ride, twin${index}`,
+    );
+    expect((await server.booking('ride')).state).toBe('accepted');
+  });
 });
 
 describe('validation of console documents', () => {

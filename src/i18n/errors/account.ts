@@ -1,3 +1,7 @@
+import { MAX_CARDS } from '@domain/account/card';
+import { MAX_FAVOURITES } from '@domain/account/favourites';
+import { RATING_PERIOD_DAYS } from '@domain/account/rating';
+import { MAX_RESENDS_PER_DAY } from '@domain/account/receipt';
 import type { AccountErrorCode } from '@domain/errors/account';
 import type { Wording } from './wording';
 
@@ -34,17 +38,21 @@ export const accountErrors: Wording<AccountErrorCode> = {
     en: 'A booking or a payment is still open. Finish it before you delete your account.',
     nb: 'En bestilling eller betaling er fortsatt åpen. Fullfør den før du sletter kontoen.',
   },
+  recent_sign_in_required: {
+    en: 'Confirm that it is you before the account is deleted.',
+    nb: 'Bekreft at det er deg før kontoen slettes.',
+  },
   too_many_favourites: {
-    en: 'You can have at most 20 favourites. Delete one first.',
-    nb: 'Du kan ha høyst 20 favoritter. Slett en først.',
+    en: `You can have at most ${MAX_FAVOURITES} favourites. Delete one first.`,
+    nb: `Du kan ha høyst ${MAX_FAVOURITES} favoritter. Slett en først.`,
   },
   label_taken: {
     en: 'You already have a favourite with that name.',
     nb: 'Du har allerede en favoritt med det navnet.',
   },
   too_many_cards: {
-    en: 'You can have at most 10 cards. Remove one first.',
-    nb: 'Du kan ha høyst 10 kort. Fjern ett først.',
+    en: `You can have at most ${MAX_CARDS} cards. Remove one first.`,
+    nb: `Du kan ha høyst ${MAX_CARDS} kort. Fjern ett først.`,
   },
   card_in_use: {
     en: 'An open booking relies on this card, so it cannot be removed yet.',
@@ -55,11 +63,11 @@ export const accountErrors: Wording<AccountErrorCode> = {
     nb: 'Du har allerede vurdert denne turen.',
   },
   rating_closed: {
-    en: 'A trip can be rated for 7 days, and that time has passed.',
-    nb: 'En tur kan vurderes i 7 dager, og fristen er ute.',
+    en: `A trip can be rated for ${RATING_PERIOD_DAYS} days, and that time has passed.`,
+    nb: `En tur kan vurderes i ${RATING_PERIOD_DAYS} dager, og fristen er ute.`,
   },
   resend_limit: {
-    en: 'A receipt can be resent 5 times a day. Try again tomorrow.',
-    nb: 'En kvittering kan sendes på nytt 5 ganger i døgnet. Prøv igjen i morgen.',
+    en: `A receipt can be resent ${MAX_RESENDS_PER_DAY} times a day. Try again tomorrow.`,
+    nb: `En kvittering kan sendes på nytt ${MAX_RESENDS_PER_DAY} ganger i døgnet. Prøv igjen i morgen.`,
   },
 };

@@ -68,3 +68,12 @@ it('says so when no card vendor is set up', async () => {
   await addRider(server, 'rider');
   expect(await outcomeOf(server.call('rider', 'addCard', MASTERCARD))).toBe('payments_not_set_up');
 });
+
+it('succeeds when a removal is repeated after a lost reply, and removes no other card', async () => {
+  const server = await testServer();
+  await addRider(server, 'rider');
+  await server.call('rider', 'addCard', MASTERCARD);
+  const remove = () => outcomeOf(server.call('rider', 'removeCard', FIRST));
+  expect([await remove(), await remove()]).toEqual(['ok', 'ok']);
+  expect(await wallet(server)).toEqual({ 4444: true });
+});

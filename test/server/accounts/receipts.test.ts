@@ -1,12 +1,31 @@
 import { expect, it } from 'vitest';
 import type { Receipt } from '@domain/account/receipt';
+import { getBookingReference } from '@domain/account/reference';
+import { formats } from '@domain/shared/format';
 import { DAY, MINUTE, SECOND } from '@domain/shared/time';
 import { sweep } from '../../../functions/jobs/runner';
 import { issueReceipt, mailReceipt } from '../../../functions/receipts/receipts';
-import { addDriver, north, outcomeOf, put, rideAt, sendPosition, testServer } from '../harness';
+import {
+  addDriver,
+  AKER_BRYGGE,
+  drive,
+  GREFSEN,
+  north,
+  outcomeOf,
+  put,
+  rideAt,
+  sendPosition,
+  testServer,
+} from '../harness';
 import { testSmtp } from './smtp';
 
 const RIDE = { bookingId: 'ride' };
+const EMPTY_MAIL = {
+  to: { name: '', address: 'rider@example.com' },
+  subject: '',
+  text: '',
+  html: '',
+};
 
 async function rideWithSmtp(state: Parameters<typeof rideAt>[1] = 'completed') {
   const smtp = await testSmtp();
@@ -36,6 +55,8 @@ it('mails the route, time, driver, vehicle, fare, VAT, number and seller as text
     ['Base fare', `NOK ${ride.tariff.baseOre / 100}`],
     ['Total', `NOK ${total}`],
     ['Of which VAT 12%', `NOK ${vat.replace('.00', '')}`],
+    ['Reference', getBookingReference(ride)],
+    ['Paid with Visa •• 4242', `NOK ${total}`],
     ['Seller', 'Eksempel Skyss AS'],
     ['Address', 'Eksempelveien 1, 0150 Oslo'],
     ['Organisation number', '999 999 999'],
@@ -88,10 +109,48 @@ it('keeps a name or label with markup, quotes or a line break as text', async ()
   expect(html).toContain('&lt;b&gt;Åse&lt;/b&gt; &quot;Q&quot; &amp; co');
 });
 
+it('names stops, passengers, a distant town, a place put by hand and a replaced ride', async () => {
+  const server = await testServer();
+  const dropoff = {
+    ...north(30_000),
+    label: 'Storgata 5',
+    municipality: 'Lunner',
+    placedByHand: true,
+  };
+  const stops = [{ ...north(2000), label: 'Bislett', municipality: 'Oslo' }];
+  await rideAt(server, 'completed', { dropoff, stops, passengers: 3 });
+  await server.db.doc('bookings/ride').update({ replacesBookingId: 'earlier' });
+  await server.runJobs();
+
+  const [{ text }] = server.mails;
+  expect(text).toContain('Via: Bislett\nTo: Storgata 5, Lunner (placed by hand)\nPassengers: 3\n');
+  expect(text).toContain('This ride replaced one that its driver cancelled');
+});
+
+it('says why a fare rose, with both distances and the driver’s reason', async () => {
+  const server = await testServer();
+  await rideAt(server, 'in_progress');
+  const track = drive(server, AKER_BRYGGE, north(-1500), AKER_BRYGGE, GREFSEN);
+  await server.call('driver', 'completeTrip', { ...RIDE, track, detourReason: 'diversion' });
+  await server.runJobs();
+
+  const { fareChange, estDistanceM } = await server.booking('ride', 'ride');
+  const { distance } = formats.en;
+  expect(server.mails[0].text).toContain(
+    `${distance(fareChange.distanceM)}, not ${distance(estDistanceM)}`,
+  );
+  expect(server.mails[0].text).toContain('diversion');
+});
+
+it('greets the mail server with the sender’s domain', async () => {
+  const smtp = await testSmtp();
+  await smtp.mailer.send(EMPTY_MAIL);
+  expect(smtp.mails).toMatchObject([{ greeting: 'example.com' }]);
+});
+
 it('sends no password to a mail server that cannot encrypt', async () => {
   const { mailer } = await testSmtp('user:secret@');
-  const mail = { to: { name: '', address: 'rider@example.com' }, subject: '', text: '', html: '' };
-  await expect(mailer.send(mail)).rejects.toThrow(/TLS/);
+  await expect(mailer.send(EMPTY_MAIL)).rejects.toThrow(/TLS/);
 });
 
 it('delivers once through a server that fails three times, with growing pauses', async () => {

@@ -9,7 +9,7 @@ export async function testSmtp(login = '') {
   const state = {
     failuresLeft: 0,
     tries: 0,
-    mails: [] as (ParsedMail & { recipients: string[] })[],
+    mails: [] as (ParsedMail & { recipients: string[]; greeting: string })[],
   };
   const server = new SMTPServer({
     authOptional: true,
@@ -17,12 +17,16 @@ export async function testSmtp(login = '') {
     onAuth: ({ username }, _session, done) => done(null, { user: username }),
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope }, done) {
+    async onData(stream, { envelope, hostNameAppearsAs }, done) {
       const mail = await simpleParser(stream);
       state.tries += 1;
       if (state.failuresLeft-- > 0)
         return done(Object.assign(new Error('Busy'), { responseCode: 451 }));
-      state.mails.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
+      state.mails.push({
+        ...mail,
+        greeting: hostNameAppearsAs,
+        recipients: envelope.rcptTo.map(({ address }) => address),
+      });
       done();
     },
   });

@@ -5,6 +5,7 @@ export const accountRequests = {
   sendPasswordReset: [{ language, email: 'kari@example.com' }],
   createAccount: [{ language, name: 'Kari', phone: '+4740612345' }],
   deleteAccount: [{}],
+  savePushToken: [{ token: 'phone' }],
   forgetPushToken: [{ userId: 'rider', token: 'phone' }],
   editFavourite: [{ action: 'delete', id: 'home' }],
   addCard: [{ token: 'dev:Visa:4242' }],
@@ -12,4 +13,5 @@ export const accountRequests = {
   removeCard: [card, 'rider'],
   rateTrip: [{ ...done, stars: 1, tags: [], comment: '' }, 'rider'],
   resendReceipt: [done, 'rider'],
+  reportProblem: [{ ...done, reportId: 'report', category: 'other', text: 'Late' }, 'rider'],
 };

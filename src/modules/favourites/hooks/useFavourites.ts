@@ -1,9 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useMemo } from 'react';
-import { favouriteAt, freeLabel, type Favourite } from '@domain/account/favourites';
+import { findFavourite, freeLabel, type Favourite } from '@domain/account/favourites';
 import type { ErrorCode } from '@domain/errors';
-import type { Point } from '@domain/shared/geometry';
-import type { Stop } from '@domain/shared/places';
+import { formatStopLabel, type ListedPlace, type Stop } from '@domain/shared/places';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
 import { refusalText } from '@/i18n/errors';
@@ -11,23 +10,28 @@ import { useOutbox } from '@/services/outbox';
 import { applyQueuedEdits, editFavourites, useFavouriteStore } from '../store';
 
 /** A search result or a located point. */
-export interface Starrable extends Stop {
-  municipality?: string;
-  inNorway?: boolean;
-}
+export type Starrable = Stop & Partial<Pick<ListedPlace, 'inNorway' | 'labels'>>;
 
 interface Favourites {
   favourites: readonly Favourite[];
-  isStarred(point: Point): boolean;
+  isStarred(place: Starrable): boolean;
   /** Stars or unstars, and tells the outcome in a toast. */
   toggleStar(place: Starrable): void;
 }
 
 export function addFavourite(place: Starrable, label: string): ErrorCode | null {
   if (place.inNorway === false) return 'outside_service_area';
-  const { lat, lng } = place;
-  const address = [...new Set([place.label, place.municipality])].filter(Boolean).join(', ');
-  const refusal = editFavourites({ action: 'add', id: nanoid(), label, address, lat, lng });
+  const { lat, lng, placedByHand } = place;
+  const address = formatStopLabel(place, null);
+  const refusal = editFavourites({
+    action: 'add',
+    id: nanoid(),
+    label,
+    address,
+    lat,
+    lng,
+    placedByHand,
+  });
   if (!refusal) showToast(i18n.t('favourites:saved', { label }));
   return refusal;
 }
@@ -44,9 +48,9 @@ export function useFavourites(): Favourites {
     const favourites = applyQueuedEdits(saved, entries);
     return {
       favourites,
-      isStarred: point => favouriteAt(favourites, point) !== undefined,
+      isStarred: place => findFavourite(favourites, place) !== undefined,
       toggleStar(place) {
-        const starred = favouriteAt(favourites, place);
+        const starred = findFavourite(favourites, place);
         if (starred) return deleteFavourite(starred);
         const refusal = addFavourite(place, freeLabel(favourites, place.label, place.municipality));
         if (refusal) showToast(refusalText(refusal), 'danger');

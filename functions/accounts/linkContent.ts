@@ -36,7 +36,7 @@ const SMALL_PRINT = {
 /** Firebase's names for the languages of the page that a link opens. */
 const PAGE_LANGUAGES = { en: 'en', nb: 'no' };
 
-export function linkLetter(
+export function buildLinkContent(
   purpose: keyof typeof TEXTS,
   link: string,
   language: Language,
