@@ -2,6 +2,7 @@ import type { BookingState } from '@domain/booking/booking';
 import { showToast } from '@/components';
 import { navigationRef } from '@/navigation/stack';
 import { useBookings } from '@/modules/booking';
+import { liveJob, useDriver } from '@/modules/driver';
 import type { Message } from '@/modules/notifications';
 
 /** News of the driver would mislead once the ride has left these states. */
@@ -17,6 +18,7 @@ function isOutdated({ event, bookingId }: Message): boolean {
 }
 
 function isOnScreen({ event, bookingId }: Message): boolean {
+  if (event === 'ride_changed') return liveJob(useDriver.getState())?.id === bookingId;
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   return (
     route?.name === 'LiveRide' &&

@@ -18,7 +18,7 @@ export const account = defineTexts(
       phone_invalid: 'Enter a number such as 406 12 345, or +46 70 123 45 67 from abroad.',
       email_invalid: 'Enter an address such as kari@example.no.',
       password_missing: 'Enter your password.',
-      password_short: 'Use at least 8 characters.',
+      password_short: 'Use at least {{length}} characters.',
     },
     signIn: {
       title: 'Norway by road and water',
@@ -35,7 +35,7 @@ export const account = defineTexts(
     signUp: {
       title: 'Create account',
       intro: 'We will email you a link to confirm that the address is yours.',
-      passwordHint: 'At least 8 characters.',
+      passwordHint: 'At least {{length}} characters.',
       submit: 'Sign up',
     },
     reset: {
@@ -47,16 +47,21 @@ export const account = defineTexts(
     },
     verify: {
       title: 'Check your inbox',
-      message: 'Open the link we sent to {{email}}. This screen moves on by itself.',
+      unsentTitle: 'Confirm your email',
+      sending: 'We are sending a link to {{email}}.',
+      failed: 'You need a link to confirm that {{email}} is yours.',
+      sent: 'Open the link we sent to {{email}}. This screen moves on by itself.',
       check: 'I have opened the link',
       resend: 'Send a new link',
+      resendIn: 'Send a new link in {{seconds}} s',
       resent: 'A new link is on its way',
     },
-    newcomer: {
+    onboarding: {
       title: 'Welcome aboard',
       subtitle: 'Your driver or host sees your name and number only around a booking.',
       submit: 'Continue',
     },
+    legal: { terms: 'Terms of use', privacy: 'Privacy notice' },
     otherAccount: 'Use another account',
   },
   {
@@ -76,7 +81,7 @@ export const account = defineTexts(
       phone_invalid: 'Skriv et nummer som 406 12 345, eller +46 70 123 45 67 fra utlandet.',
       email_invalid: 'Skriv en adresse som kari@example.no.',
       password_missing: 'Skriv passordet ditt.',
-      password_short: 'Bruk minst 8 tegn.',
+      password_short: 'Bruk minst {{length}} tegn.',
     },
     signIn: {
       title: 'Norge på vei og vann',
@@ -93,7 +98,7 @@ export const account = defineTexts(
     signUp: {
       title: 'Opprett konto',
       intro: 'Vi sender deg en lenke på e-post for å bekrefte at adressen er din.',
-      passwordHint: 'Minst 8 tegn.',
+      passwordHint: 'Minst {{length}} tegn.',
       submit: 'Registrer deg',
     },
     reset: {
@@ -105,16 +110,21 @@ export const account = defineTexts(
     },
     verify: {
       title: 'Sjekk innboksen',
-      message: 'Åpne lenken vi sendte til {{email}}. Da kommer du videre av deg selv.',
+      unsentTitle: 'Bekreft e-posten',
+      sending: 'Vi sender en lenke til {{email}}.',
+      failed: 'Du trenger en lenke for å bekrefte at {{email}} er din.',
+      sent: 'Åpne lenken vi sendte til {{email}}. Da kommer du videre av deg selv.',
       check: 'Jeg har åpnet lenken',
       resend: 'Send ny lenke',
+      resendIn: 'Send ny lenke om {{seconds}} s',
       resent: 'En ny lenke er på vei',
     },
-    newcomer: {
+    onboarding: {
       title: 'Velkommen om bord',
       subtitle: 'Sjåføren eller verten ser navn og nummer bare i forbindelse med en bestilling.',
       submit: 'Fortsett',
     },
+    legal: { terms: 'Vilkår', privacy: 'Personvern' },
     otherAccount: 'Bruk en annen konto',
   },
 );

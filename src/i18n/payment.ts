@@ -15,6 +15,8 @@ export const payment = defineTexts(
     removed: 'Card removed',
     offline: 'Cards can be changed when you are back online.',
     choose: 'Choose card',
+    card: 'Card',
+    paidWith: 'Paid with',
     change: 'Change',
     changeNamed: '{{card}}, Change card',
     due: {
@@ -23,6 +25,7 @@ export const payment = defineTexts(
       action: 'Pay now',
       confirm: 'Pay {{amount}}',
       done: 'Paid. Thank you!',
+      pending: 'We are waiting for the bank. You will not pay twice.',
     },
     needs_card: {
       title: 'This booking needs another card',
@@ -47,6 +50,8 @@ export const payment = defineTexts(
     removed: 'Kortet er fjernet',
     offline: 'Du kan endre kort når du er på nett igjen.',
     choose: 'Velg kort',
+    card: 'Kort',
+    paidWith: 'Betalt med',
     change: 'Bytt',
     changeNamed: '{{card}}, Bytt kort',
     due: {
@@ -55,6 +60,7 @@ export const payment = defineTexts(
       action: 'Betal nå',
       confirm: 'Betal {{amount}}',
       done: 'Betalt. Takk!',
+      pending: 'Vi venter på banken. Du betaler ikke to ganger.',
     },
     needs_card: {
       title: 'Bestillingen trenger et annet kort',

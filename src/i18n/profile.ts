@@ -29,10 +29,16 @@ export const profile = defineTexts(
         'Your profile, trips, favourites and cards are removed for good. We keep only the receipts, without your name, for bookkeeping.',
       confirm: 'Delete for good',
       done: 'Your account is deleted',
+      signIn: {
+        apple: 'Apple will ask you to sign in.',
+        google: 'Google will ask you to sign in.',
+        elsewhere: 'Sign out and in again, then come back here.',
+      },
     },
     credits: {
       title: 'Data credits',
-      intro: 'The map, places and routes are built from open data.',
+      intro:
+        'The map, places and routes are built from open data. We have selected and adapted the data. The sources do not endorse Fjordvei.',
       openStreetMap: 'Coast, lakes, borders, streets, addresses, stations and sights',
       geoNames: 'Towns and municipalities',
       kartverket: 'Harbour positions',
@@ -75,10 +81,16 @@ export const profile = defineTexts(
         'Profil, turer, favoritter og kort slettes for godt. Vi beholder bare kvitteringene, uten navnet ditt, til regnskapet.',
       confirm: 'Slett for godt',
       done: 'Kontoen er slettet',
+      signIn: {
+        apple: 'Apple ber deg logge inn.',
+        google: 'Google ber deg logge inn.',
+        elsewhere: 'Logg ut og inn igjen, og kom så tilbake hit.',
+      },
     },
     credits: {
       title: 'Datakilder',
-      intro: 'Kart, steder og ruter er laget av åpne data.',
+      intro:
+        'Kart, steder og ruter er laget av åpne data. Vi har valgt ut og tilpasset dataene. Kildene står ikke bak Fjordvei.',
       openStreetMap: 'Kyst, innsjøer, grenser, gater, adresser, stasjoner og severdigheter',
       geoNames: 'Byer og kommuner',
       kartverket: 'Havner',

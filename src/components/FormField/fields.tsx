@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FIELD_PROBLEMS, MAX_NAME_LENGTH } from '@domain/account/profile';
+import { FIELD_PROBLEMS, MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '@domain/account/profile';
 import { FormField, IconButton } from '..';
 import { i18n } from '@/i18n';
 
@@ -13,7 +13,7 @@ type Props<Values extends FieldValues> = Omit<
 /** Words a schema's code. Any other message is in words already. */
 export function problemText(message: string): string {
   const problem = FIELD_PROBLEMS.find(code => code === message);
-  return problem ? i18n.t(`account:problems.${problem}`) : message;
+  return problem ? i18n.t(`account:problems.${problem}`, { length: MIN_PASSWORD_LENGTH }) : message;
 }
 
 export function EmailField<Values extends FieldValues>(

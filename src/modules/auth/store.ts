@@ -6,9 +6,9 @@ import { createPersistedStore } from '@/services/persistedStore';
 interface SignIn {
   /**
    * Between `signedOut` and `signedIn` lie `unverified` (the emailed link has not been opened),
-   * `opening` (the User has not arrived yet) and `newcomer` (no name and phone number given yet).
+   * `opening` (the User has not arrived yet) and `onboarding` (no name and phone number given yet).
    */
-  status: 'starting' | 'signedOut' | 'unverified' | 'opening' | 'newcomer' | 'signedIn';
+  status: 'starting' | 'signedOut' | 'unverified' | 'opening' | 'onboarding' | 'signedIn';
   uid: string | null;
 }
 
@@ -31,6 +31,6 @@ export const useSession = createPersistedStore(
 /** Kept on the device, so that a restart sends no second link. */
 export const useVerificationMail = createPersistedStore(
   'verification',
-  { version: 1, schema: z.object({ sent: z.boolean() }) },
-  { sent: false },
+  { version: 1, schema: z.object({ sent: z.boolean(), cooldownEndsAt: z.number() }) },
+  { sent: false, cooldownEndsAt: 0 },
 );

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { errorCodeOf, isTransientError } from '@domain/errors';
 import { MINUTE } from '@domain/shared/time';
 import type { PushService } from '@/services/ports';
 import { call } from '@/services/commands';
 import { createPersistedStore } from '@/services/persistedStore';
 import type { FirebaseClient } from '@/services/firebase';
 import type { Unsubscribe } from '@/services/listen';
-import { savePushToken } from './queries';
+import { queryClient } from '@/services/queryClient';
 import { useConnection } from '@/services/connectionStore';
 import { messageSchema, receiveNotice, useNotices } from './store';
 import { useSignIn } from '@/modules/auth';
@@ -35,7 +36,12 @@ export function followPushes(
       const others = tokens.filter(given => given.userId !== userId || given.token !== token);
       return { tokens: [...others, { userId, token }] };
     });
-    await savePushToken(firebase, userId, token);
+    // The query waits for a network, and ends with the cache at sign-out.
+    await queryClient.fetchQuery({
+      queryKey: ['savePushToken', userId, token],
+      queryFn: () => call(firebase, 'savePushToken', { token }),
+      retry: (_failureCount, error) => isTransientError(errorCodeOf(error)),
+    });
   }
 
   register().catch((error: unknown) => console.warn('Pushes are not set up.', error));

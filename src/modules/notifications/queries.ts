@@ -1,8 +1,7 @@
-import { collection, deleteDoc, doc, orderBy, query, setDoc } from 'firebase/firestore';
-import { noticeSchema, type Notice, type PushToken } from '@domain/account/notice';
+import { collection, deleteDoc, doc, orderBy, query } from 'firebase/firestore';
+import { noticeSchema, type Notice } from '@domain/account/notice';
 import type { FirebaseClient } from '@/services/firebase';
 import { listenToQuery, type Listener, type Unsubscribe } from '@/services/listen';
-import { serverNow } from '@/services/serverClock';
 
 export function listenToNotices(
   { db }: FirebaseClient,
@@ -15,9 +14,4 @@ export function listenToNotices(
 
 export function deleteNotice({ db }: FirebaseClient, uid: string, id: string): Promise<void> {
   return deleteDoc(doc(db, 'users', uid, 'notices', id));
-}
-
-export function savePushToken({ db }: FirebaseClient, uid: string, token: string): Promise<void> {
-  const saved: PushToken = { token, updatedAt: serverNow() };
-  return setDoc(doc(db, 'users', uid, 'pushTokens', encodeURIComponent(token)), saved);
 }

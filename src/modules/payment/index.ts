@@ -1,3 +1,4 @@
+export { BookingCard } from './components/BookingCard';
 export { CardOptions } from './components/CardOptions';
 export { CardRow } from './components/CardRow';
 export { PaymentNotice } from './components/PaymentNotice';

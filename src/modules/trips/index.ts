@@ -1,4 +1,5 @@
 export { tripScreens } from './navigation/tripScreens';
+export { BookingHelp } from './screens/BookingHelp';
 export { RatingRow } from './screens/RatingRow';
 export { ReceiptRow } from './screens/ReceiptRow';
 export { TripsScreen } from './screens/TripsScreen';

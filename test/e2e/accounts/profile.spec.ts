@@ -1,5 +1,7 @@
+import { devCardToken } from '../../../dev/functions/documents';
 import { HOUR, MINUTE } from '@domain/shared/time';
 import { expect, setOffline, test } from '../fixtures';
+import { doubleTap } from '../support/commands';
 import {
   button,
   confirmSheet,
@@ -37,6 +39,20 @@ test('a profile edit made offline survives a restart and is sent later', async (
     });
 });
 
+test('saving a name keeps what another device changed meanwhile', async ({ world }) => {
+  const rider = await world.rider();
+  const user = world.db.doc(`users/${rider.uid}`);
+  const page = await world.open(rider);
+  await openFromProfile(page, /^Full name/);
+  await field(page, 'Full name').fill('Åse Ødegård');
+  const otherEdit = { phone: '+4791234567', receiptEmail: 'regnskap@example.no' };
+  await user.update(otherEdit);
+  await confirmSheet(page, 'Save');
+  await expect
+    .poll(async () => (await user.get()).data())
+    .toMatchObject({ name: 'Åse Ødegård', ...otherEdit });
+});
+
 test('adds a card and makes it the default, and removes a card only once no booking needs it', async ({
   world,
 }) => {
@@ -44,8 +60,12 @@ test('adds a card and makes it the default, and removes a card only once no book
   const bookingId = await rider.book({ ...TRIP, scheduledFor: (await world.now()) + 2 * HOUR });
   const page = await world.open(rider);
   await openFromProfile(page, 'Payment methods');
+  await world.controls.planPayments({ addMethod: ['timeout_after'] });
   await button(page, 'Add card').click();
   await button(page, /Mastercard 4444/).click();
+  await expect(text(page, 'The bank did not answer')).toBeVisible();
+  // The retry sends the same token, with no second sheet.
+  await doubleTap(button(page, 'Add card'));
   await button(page, 'Make default').click();
   const cards = world.db.collection('paymentMethods').where('userId', '==', rider.uid);
   async function getDefaultCardDigits() {
@@ -64,7 +84,9 @@ test('adds a card and makes it the default, and removes a card only once no book
   expect((await cards.get()).size).toBe(1);
 });
 
-test('settles a payment due with a card that is added on the spot', async ({ world }) => {
+test('settles a payment due with the new default card, after one added on the spot is declined', async ({
+  world,
+}) => {
   const rider = await world.rider();
   const { driver, bookingId } = await startRide(world, rider);
   await world.controls.planPayments({ capture: Array(4).fill('decline'), authorise: ['decline'] });
@@ -75,12 +97,21 @@ test('settles a payment due with a card that is added on the spot', async ({ wor
 
   const page = await world.open(rider);
   await openTab(page, 'Trips');
-  await button(page, /Payment due/).click();
+  await button(page, /Payment due.*NOK \d+ is unpaid/).click();
   await button(page, 'Pay now').click();
   await button(page, 'Add card').click();
   await button(page, /Mastercard 4444/).click();
   await expect(page.getByRole('radio', { name: /Mastercard/ })).toBeChecked();
+  await world.controls.planPayments({ capture: ['decline'] });
   await button(page, /^Pay NOK/).click();
-  await expect.poll(paymentStatus).toBe('paid');
+  await expect(text(page, 'The card was declined')).toBeVisible();
+
+  const newDefault = await rider.call('addCard', { token: devCardToken('visa', '1111') });
+  await rider.call('setDefaultCard', { paymentMethodId: newDefault.id });
+  await expect(page.getByRole('radio', { name: /1111/ })).toBeChecked();
+  await button(page, /^Pay NOK/).click();
+  await expect(text(page, 'Paid. Thank you!')).toBeVisible();
+  expect(await paymentStatus()).toBe('paid');
   await expect(button(page, 'Pay now')).toBeHidden();
+  await expect(text(page, /Visa ••\s1111/)).toBeVisible();
 });

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
+import type { CommandName } from '@domain/commands';
+import type { ErrorCode } from '@domain/errors';
 import { expect } from '../fixtures';
 import type { Rider } from '../support/actors';
+import { routeCommand } from '../support/commands';
 import type { World } from '../support/world';
 
 export const TRIP = {
@@ -46,4 +49,10 @@ export async function completeRide(world: World, rider: Rider) {
   const ride = await startRide(world, rider);
   await ride.driver.complete(ride.bookingId);
   return ride;
+}
+
+/** Answers the next call of the command with the error that the server would send. */
+export function refuseNextCall(page: Page, name: CommandName, code: ErrorCode) {
+  const json = { error: { status: 'FAILED_PRECONDITION', message: code, details: { code } } };
+  return routeCommand(page, name, route => route.fulfill({ status: 400, json }), 1);
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { field, openFromProfile, openTab } from '../../e2e/accounts/steps';
+import { field, openFromProfile, openTab, refuseNextCall } from '../../e2e/accounts/steps';
 import { setOffline } from '../../e2e/support/phone';
 import { ACROSS_THE_FJORD, button, shown } from '../../e2e/support/ride';
 import { urlOf } from '../../../dev/emulator/ports';
@@ -26,6 +26,9 @@ export const visitProfile: Scenario = async (world, captureState) => {
   await closeSheet(page);
   await tapButton(page, 'Delete account');
   await captureState('profile-delete', getSheet(page, 'Delete your account?'));
+  await refuseNextCall(page, 'deleteAccount', 'recent_sign_in_required');
+  await tapSheetButton(page, 'Delete for good');
+  await captureState('profile-delete-password', field(page, 'Password'));
   await closeSheet(page);
   await tapButton(page, 'Data credits');
   await captureState('profile-credits', shown(page, 'built from open data'));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { renderScreenBoundary } from '@/components';
 import { useSignIn } from '../store';
-import { NewcomerScreen } from '../screens/NewcomerScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { OpeningScreen } from '../screens/OpeningScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -22,8 +22,8 @@ export function AuthFlow(): ReactElement {
         </>
       ) : status === 'unverified' ? (
         <AuthStack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
-      ) : status === 'newcomer' ? (
-        <AuthStack.Screen name="Newcomer" component={NewcomerScreen} />
+      ) : status === 'onboarding' ? (
+        <AuthStack.Screen name="Onboarding" component={OnboardingScreen} />
       ) : (
         <AuthStack.Screen name="Opening" component={OpeningScreen} />
       )}

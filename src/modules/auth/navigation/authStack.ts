@@ -10,7 +10,7 @@ type AuthParams = {
   ResetPassword: { email: string };
   VerifyEmail: undefined;
   Opening: undefined;
-  Newcomer: undefined;
+  Onboarding: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<

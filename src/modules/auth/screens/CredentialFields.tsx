@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Credentials } from '@domain/account/profile';
+import { MIN_PASSWORD_LENGTH, type Credentials } from '@domain/account/profile';
 import { EmailField, PasswordField } from '@/components/FormField/fields';
 
 interface Props {
@@ -24,7 +24,7 @@ export function CredentialFields({ form, newPassword, onSubmit }: Props): ReactE
         control={form.control}
         name="password"
         autoComplete={newPassword ? 'new-password' : 'current-password'}
-        hint={newPassword ? t('signUp.passwordHint') : undefined}
+        hint={newPassword ? t('signUp.passwordHint', { length: MIN_PASSWORD_LENGTH }) : undefined}
         onSubmitEditing={() => onSubmit()}
       />
     </>

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +13,11 @@ import {
   Text,
   TextScaleCap,
   Wordmark,
-  type IconName, Failure
+  type IconName,
+  Failure,
 } from '@/components';
 import { useServices } from '@/services/services';
+import { useAction } from '@/services/useAction';
 import { signIn } from '../queries';
 import type { AuthScreenProps } from '../navigation/authStack';
 import { CredentialFields } from './CredentialFields';
@@ -30,7 +31,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const attempt = useMutation({ mutationFn: (login: Credentials) => signIn(firebase, login) });
+  const attempt = useAction({ mutationFn: (login: Credentials) => signIn(firebase, login) });
   const submit = form.handleSubmit(login => attempt.mutate(login));
   const open = (screen: 'SignUp' | 'ResetPassword'): void =>
     navigation.navigate(screen, { email: form.getValues('email') });

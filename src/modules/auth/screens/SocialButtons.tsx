@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Divider, Fill, Row, Text, Failure } from '@/components';
 import type { SocialProvider } from '@/services/ports';
 import { useServices } from '@/services/services';
+import { useAction } from '@/services/useAction';
 import { signInWithProvider } from '../queries';
 
 const PROVIDERS: SocialProvider[] = ['apple', 'google'];
@@ -12,7 +12,7 @@ const PROVIDERS: SocialProvider[] = ['apple', 'google'];
 export function SocialButtons(): ReactElement | null {
   const { t } = useTranslation('account');
   const { firebase, socialSignIn } = useServices();
-  const attempt = useMutation({
+  const attempt = useAction({
     mutationFn: (provider: SocialProvider) => signInWithProvider(firebase, socialSignIn, provider),
   });
   const configured = PROVIDERS.filter(provider => socialSignIn[provider]);

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCard } from '@domain/account/card';
 import { Button, Column, OptionCard, Text, Failure, UnloadedList } from '@/components';
 import { useCards } from '../store';
-import { cardName, useAddCard, type CardChoice } from '../hooks/cards';
+import { useAddCard, type CardChoice } from '../hooks/cards';
 
 /** The rider's cards to choose from. A card added here is chosen at once. */
 export function CardOptions({ card, onChoose }: CardChoice): ReactElement {
@@ -20,7 +21,7 @@ export function CardOptions({ card, onChoose }: CardChoice): ReactElement {
           {cards.map(each => (
             <OptionCard
               key={each.id}
-              title={cardName(each)}
+              title={formatCard(each)}
               detail={each.isDefault ? t('default') : undefined}
               selected={each.id === card?.id}
               onPress={() => onChoose(each)}

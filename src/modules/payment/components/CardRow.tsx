@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCardBrand, formatCardNumber } from '@domain/account/card';
+import { formatCard, formatCardBrand, formatCardNumber } from '@domain/account/card';
 import { Button, Fill, Icon, Row, Sheet, Text, Touchable, Failure } from '@/components';
 import { useStacked } from '@/theme';
 import { CardOptions } from './CardOptions';
-import { cardName, useAddCard, type CardChoice } from '../hooks/cards';
+import { useAddCard, type CardChoice } from '../hooks/cards';
 import { useStyles } from './styles';
 
 interface Props extends CardChoice {
@@ -38,7 +38,7 @@ export function CardRow({ card, onChoose, compact = false }: Props): ReactElemen
   return (
     <>
       <Touchable
-        label={t('changeNamed', { card: cardName(card) })}
+        label={t('changeNamed', { card: formatCard(card) })}
         onPress={() => setChoosing(true)}
         style={[styles.cardRow, compact && styles.compact]}
       >
@@ -54,7 +54,7 @@ export function CardRow({ card, onChoose, compact = false }: Props): ReactElemen
             {!tight && <Icon name="card-outline" />}
             <Fill>
               <Row wrap spread>
-                <Text variant="strong">{cardName(card)}</Text>
+                <Text variant="strong">{formatCard(card)}</Text>
                 <Text variant="strong" tone="primary">
                   {t('change')}
                 </Text>

@@ -27,9 +27,11 @@ function OpenPayment({
   const [paying, setPaying] = useState(false);
   const { card, onChoose } = useCardChoice();
   const pay = useCommand('payWithCard', {
-    onSuccess() {
+    locksInput: true,
+    onSuccess({ paymentStatus }) {
       setPaying(false);
-      showToast(t(`${need}.done`));
+      if (paymentStatus === 'settling') showToast(t('due.pending'), 'neutral');
+      else if (paymentStatus !== 'released') showToast(t(`${need}.done`));
     },
   });
 

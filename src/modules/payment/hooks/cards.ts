@@ -1,9 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
-import { CommandError } from '@domain/errors';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import type { PaymentMethod } from '@domain/account/user';
-import { useServices } from '@/services/services';
+import { CommandError, errorCodeOf } from '@domain/errors';
 import { call } from '@/services/commands';
+import { useServices } from '@/services/services';
+import { useAction } from '@/services/useAction';
 import { rememberCard, useCards } from '../store';
 
 export interface CardChoice {
@@ -12,32 +13,46 @@ export interface CardChoice {
   onChoose: (card: PaymentMethod) => void;
 }
 
-export function cardName({ brand, last4 }: PaymentMethod): string {
-  return `${brand.charAt(0).toUpperCase()}${brand.slice(1)} ••\u00A0${last4}`;
-}
-
-/** The card for one booking: the default, until the rider chooses another. */
+/** The card for one booking: the default, or the card that the rider has chosen since it was set. */
 export function useCardChoice(): CardChoice {
   const cards = useCards(state => state.cards);
-  const [chosen, onChoose] = useState<PaymentMethod>();
-  const card =
-    cards?.find(({ id }) => id === chosen?.id) ?? cards?.find(({ isDefault }) => isDefault);
-  return { card, onChoose };
+  const defaultCard = cards?.find(({ isDefault }) => isDefault);
+  const [choice, setChoice] = useState<{ cardId: string; defaultId: string | undefined }>();
+  if (choice && choice.defaultId !== defaultCard?.id) setChoice(undefined);
+  return {
+    card: cards?.find(({ id }) => id === choice?.cardId) ?? defaultCard,
+    onChoose: card => setChoice({ cardId: card.id, defaultId: defaultCard?.id }),
+  };
 }
 
-/** Opens the vendor's sheet and saves the card. Backing out of the sheet adds nothing. */
+function getCardCount(): number {
+  return useCards.getState().cards?.length ?? 0;
+}
+
+/**
+ * Opens the vendor's sheet and saves the card. Backing out of the sheet adds nothing. After a call
+ * with an unknown outcome, the next try sends the same token, unless the card has been listed since.
+ */
 export function useAddCard(
   onAdded: (card: PaymentMethod) => void,
 ): UseMutationResult<void, Error, void> {
   const { firebase, cardSheet } = useServices();
-  return useMutation({
+  const unanswered = useRef<{ token: string; cardCount: number }>(null);
+  return useAction({
     async mutationFn() {
       if (!cardSheet) throw new CommandError('payments_not_set_up');
-      const token = await cardSheet.present();
+      const cardCount = getCardCount();
+      const earlier = unanswered.current;
+      const token = earlier?.cardCount === cardCount ? earlier.token : await cardSheet.present();
       if (token === null) return;
+      unanswered.current = { token, cardCount };
       const card = await call(firebase, 'addCard', { token });
       rememberCard(card);
       onAdded(card);
+    },
+    onSettled(_result, error) {
+      const code = error && errorCodeOf(error);
+      if (code !== 'unreachable' && code !== 'payment_timeout') unanswered.current = null;
     },
   });
 }

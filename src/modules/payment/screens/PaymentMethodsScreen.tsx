@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCard } from '@domain/account/card';
 import type { PaymentMethod } from '@domain/account/user';
 import {
   Badge,
@@ -15,7 +16,9 @@ import {
   Row,
   Screen,
   showToast,
-  Text, Failure, UnloadedList
+  Text,
+  Failure,
+  UnloadedList,
 } from '@/components';
 import { errorText } from '@/i18n/errors';
 import type { ScreenProps } from '@/navigation/stack';
@@ -23,7 +26,7 @@ import { useCommand } from '@/services/useCommand';
 import { useCards } from '../store';
 import { useOnline } from '@/services/connectionStore';
 import { useStacked } from '@/theme';
-import { cardName, useAddCard } from '../hooks/cards';
+import { useAddCard } from '../hooks/cards';
 
 export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods'>): ReactElement {
   const { t } = useTranslation('payment');
@@ -84,17 +87,17 @@ function SavedCard({ card, disabled }: { card: PaymentMethod; disabled: boolean 
         <Row gap="md">
           {!stacked && <IconDisc icon="card-outline" />}
           <Fill>
-            <Text variant="strong">{cardName(card)}</Text>
+            <Text variant="strong">{formatCard(card)}</Text>
           </Fill>
           <IconButton
             icon="trash-outline"
             tone="danger"
-            label={t('removeNamed', { card: cardName(card) })}
+            label={t('removeNamed', { card: formatCard(card) })}
             disabled={disabled}
             onPress={askToRemove}
           />
         </Row>
-        <Failure error={makeDefault.error} />
+        {!card.isDefault && <Failure error={makeDefault.error} />}
         {card.isDefault ? (
           <Badge status="success" icon="checkmark" label={t('default')} />
         ) : (
@@ -111,7 +114,7 @@ function SavedCard({ card, disabled }: { card: PaymentMethod; disabled: boolean 
         visible={removing}
         danger
         title={t('removeTitle')}
-        message={cardName(card)}
+        message={formatCard(card)}
         confirmLabel={t('remove')}
         busy={remove.isPending || remove.isSuccess}
         error={remove.error ? errorText(remove.error) : undefined}

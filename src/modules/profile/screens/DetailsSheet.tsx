@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { detailsSchema, formatPhone } from '@domain/account/profile';
+import { detailsSchema, formatPhone, getChangedDetails } from '@domain/account/profile';
 import type { User } from '@domain/account/user';
 import { Button, Sheet } from '@/components';
 import { useServices } from '@/services/services';
@@ -20,8 +20,11 @@ export function DetailsSheet({ user, onClose }: { user: User; onClose: () => voi
       receiptEmail: user.receiptEmail,
     },
   });
+  // Another device may change the other fields while the sheet is open.
+  const [userAtOpen] = useState(user);
   const submit = handleSubmit(details => {
-    editProfile(firebase, details);
+    const edit = getChangedDetails(userAtOpen, details);
+    if (Object.keys(edit).length > 0) editProfile(firebase, edit);
     onClose();
   });
 

@@ -6,7 +6,7 @@ import { Avatar, Button, Column, ListGroup, ListRow, Screen, Section, Text } fro
 import { callNumber, writeMail } from '@/components/links';
 import { liveJob, useDriver } from '@/modules/driver';
 import { useServices } from '@/services/services';
-import { useSession } from '@/modules/auth';
+import { LegalLinks, useSession } from '@/modules/auth';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { DisplaySettings } from './DisplaySettings';
@@ -94,6 +94,7 @@ export function ProfileScreen(): ReactElement | null {
           />
         </ListGroup>
       </Section>
+      <LegalLinks />
       <ListGroup>
         <ListRow
           icon="log-out-outline"

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmSheet } from '@/components';
 import { useServices } from '@/services/services';
+import { useAction } from '@/services/useAction';
 import { signOut, useSession } from '@/modules/auth';
 import { useOutbox } from '@/services/outbox';
 
@@ -16,7 +16,7 @@ export function SignOutSheet({ onJob, onClose }: Props): ReactElement {
   const { firebase } = useServices();
   const unsentCommands = useOutbox(state => state.entries.length > 0);
   const unsentProfile = useSession(state => state.unsent !== null);
-  const leaving = useMutation({ mutationFn: () => signOut(firebase) });
+  const leaving = useAction({ mutationFn: () => signOut(firebase) });
 
   return (
     <ConfirmSheet

@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigationState,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +22,10 @@ import {
   Row,
   Screen,
   showToast,
-  Text, Failure
+  Text,
+  Failure,
 } from '@/components';
+import { errorText } from '@/i18n/errors';
 import type { ScreenProps } from '@/navigation/stack';
 import { useCommand } from '@/services/useCommand';
 import { useBooking } from '@/modules/booking';
@@ -46,13 +53,20 @@ export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): 
   const tags = useController({ control, name: 'tags' }).field;
   const commented = useWatch({ control, name: 'comment' }).trim() !== '';
 
-  const rate = useCommand('rateTrip', { onSuccess: () => showToast(t('rating.thanks')) });
+  const rate = useCommand('rateTrip', {
+    locksInput: true,
+    onSuccess: () => showToast(t('rating.thanks')),
+    onError: error => error.code === 'already_rated' && showToast(errorText(error), 'neutral'),
+  });
+  const isRated = rate.isSuccess || rate.error?.code === 'already_rated';
+  // At the end of a ride this screen replaces Trip Live, and only the tabs lie under it.
+  const hasParentScreen = useNavigationState(state => state.index > 1);
   const submit = handleSubmit(rating => rate.mutate({ bookingId, ...rating }));
-  const [heldBack, holdBack] = useState<NavigationAction | null>(null);
-  usePreventRemove(commented && !rate.isSuccess, ({ data }) => holdBack(data.action));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(commented && !isRated, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
-    if (rate.isSuccess) navigation.dispatch(GO_HOME);
-  }, [navigation, rate.isSuccess]);
+    if (isRated) navigation.dispatch(GO_HOME);
+  }, [navigation, isRated]);
 
   const footer = (
     <>
@@ -78,7 +92,11 @@ export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): 
   );
 
   return (
-    <Screen title={t('rating.title')} footer={footer}>
+    <Screen
+      title={t('rating.title')}
+      onBack={hasParentScreen ? navigation.goBack : undefined}
+      footer={footer}
+    >
       {booking?.driver ? (
         <>
           <FinalFare booking={booking} />
@@ -123,13 +141,13 @@ export function RateTripScreen({ navigation, route }: ScreenProps<'RateTrip'>): 
         <LoadingState />
       )}
       <ConfirmSheet
-        visible={heldBack !== null}
+        visible={blockedAction !== null}
         danger
         title={t('common:unsaved.question')}
         confirmLabel={t('common:unsaved.discard')}
         cancelLabel={t('common:unsaved.keep')}
-        onConfirm={() => heldBack && navigation.dispatch(heldBack)}
-        onClose={() => holdBack(null)}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
       />
     </Screen>
   );

@@ -34,6 +34,8 @@ export function RatingRow({ booking, onRate }: Props): ReactElement | null {
           icon="star"
           title={t('rating.given')}
           value={rating ? t('rating.stars', { count: rating.stars }) : t('rating.submitted')}
+          detail={rating?.tags.map(tag => t(`rating.tags.${tag}`)).join(', ')}
+          description={rating?.comment}
         />
       ) : (
         <ListRow icon="star-outline" title={t('rating.invite')} onPress={onRate} />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@domain/booking/booking';
+import { formatRentalName } from '@domain/rental/names';
+import { formatStopLabel } from '@domain/shared/places';
 import { HOUR, SECOND } from '@domain/shared/time';
 import { serviceName } from '@domain/booking/wording';
 import {
@@ -29,41 +31,59 @@ interface Props {
 }
 
 export function TripCard({ booking, now, onPress }: Props): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'payment']);
   const styles = useStyles();
   const format = useFormat();
   const language = useLanguage();
   const tight = useStacked();
 
-  const { serviceCode, pickup, dropoff, vehicle } = booking;
+  const { serviceCode, pickup, dropoff, dueOre } = booking;
   const ore = booking.finalOre ?? booking.quoteOre;
   const price = ore > 0 ? format.money(ore) : t('noCharge');
-  const length = booking.rentalHours && format.duration((booking.rentalHours * HOUR) / SECOND);
   const when = format.dayTime(tripTime(booking), now);
   const status = t(`status.${tripStatus(booking, now).name}`);
+  const from = formatStopLabel(pickup, dropoff ?? pickup);
+  const stops =
+    booking.kind === 'ride' ? booking.stops.map(stop => formatStopLabel(stop, pickup)) : [];
+  const to = dropoff && formatStopLabel(dropoff, pickup);
+  const rented =
+    booking.kind === 'rental' &&
+    `${formatRentalName(booking)}, ${format.duration((booking.rentalHours * HOUR) / SECOND)}`;
+  const warnings = [
+    ...(dueOre > 0 ? [t('payment:due.title', { amount: format.money(dueOre) })] : []),
+    ...(booking.receiptStatus === 'failed' ? [t('receipt.failed')] : []),
+  ];
   const spoken = [
     serviceName(serviceCode, language),
     status,
-    pickup.label,
-    dropoff?.label,
+    from,
+    ...stops,
+    to,
+    rented,
     when,
     price,
+    ...warnings,
   ];
 
   return (
     <Card flush label={spoken.filter(Boolean).join(', ')} onPress={onPress}>
-      <Column style={styles.band}>
+      <Column gap="xs" style={styles.band}>
         <TripHeading booking={booking} now={now} />
+        {warnings.map(warning => (
+          <Text key={warning} variant="strong" tone="warning">
+            {warning}
+          </Text>
+        ))}
       </Column>
       <Divider />
       <Row style={styles.band}>
         <Fill>
-          {dropoff ? (
-            <StopsTimeline pickup={pickup.label} destination={dropoff.label} />
+          {to ? (
+            <StopsTimeline pickup={from} stops={stops.map(name => ({ name }))} destination={to} />
           ) : (
             <>
-              <Text variant="strong">{pickup.label}</Text>
-              <Text tone="muted">{[vehicle?.model, length].filter(Boolean).join(', ')}</Text>
+              <Text variant="strong">{from}</Text>
+              <Text tone="muted">{rented}</Text>
             </>
           )}
         </Fill>

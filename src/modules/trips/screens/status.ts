@@ -4,7 +4,7 @@ import type { IconName } from '@/components';
 import type { Status } from '@/theme';
 
 interface TripStatus {
-  name: BookingState | 'due' | 'needs_card' | 'overdue';
+  name: BookingState | 'due' | 'needs_card' | 'overdue' | 'withdrawn' | 'reserved' | 'replaced';
   status: Status;
   icon: IconName;
 }
@@ -17,6 +17,15 @@ export function tripStatus(booking: Booking, now: number): TripStatus {
   }
   if (booking.kind === 'rental' && isOverdue(booking, now)) {
     return { name: 'overdue', status: 'danger', icon: 'alarm-outline' };
+  }
+  if (booking.kind === 'rental' && name === 'confirmed' && booking.isWithdrawn) {
+    return { name: 'withdrawn', status: 'warning', icon: 'warning-outline' };
+  }
+  if (booking.kind === 'ride' && name === 'scheduled' && booking.reservation) {
+    return { name: 'reserved', status: 'success', icon: 'checkmark-circle-outline' };
+  }
+  if (booking.kind === 'ride' && booking.replacement?.status === 'booked') {
+    return { name: 'replaced', status: 'neutral', icon: 'swap-horizontal' };
   }
   switch (name) {
     case 'requested':
@@ -37,6 +46,6 @@ export function tripStatus(booking: Booking, now: number): TripStatus {
 
 /** When the trip started, or was meant to. */
 export function tripTime(booking: Booking): number {
-  const startedAt = booking.kind === 'ride' ? booking.startedAt : null;
+  const startedAt = booking.kind === 'ride' ? booking.startedAt : booking.handOver?.at;
   return startedAt ?? booking.scheduledFor ?? booking.createdAt;
 }

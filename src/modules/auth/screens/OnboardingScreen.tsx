@@ -6,12 +6,13 @@ import { contactSchema } from '@domain/account/profile';
 import { Button, Column, HeroScreen, Wordmark, Failure } from '@/components';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useServices } from '@/services/services';
+import { LegalLinks } from '../components/LegalLinks';
 import { nameFromProvider } from '../queries';
 import { useCommand } from '@/services/useCommand';
 import { NameField, PhoneField } from '@/components/FormField/fields';
 import { OtherAccountButton } from './OtherAccountButton';
 
-export function NewcomerScreen(): ReactElement {
+export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { firebase } = useServices();
   const language = useLanguage();
@@ -25,20 +26,21 @@ export function NewcomerScreen(): ReactElement {
   return (
     <HeroScreen
       top={<Wordmark onHero />}
-      title={t('newcomer.title')}
-      subtitle={t('newcomer.subtitle')}
+      title={t('onboarding.title')}
+      subtitle={t('onboarding.subtitle')}
     >
       <NameField control={control} name="name" onSubmitEditing={() => setFocus('phone')} />
       <PhoneField control={control} name="phone" onSubmitEditing={() => submit()} />
       <Column gap="sm">
         <Failure error={create.error} />
         <Button
-          label={t('newcomer.submit')}
+          label={t('onboarding.submit')}
           busy={create.isPending || create.isSuccess}
           onPress={submit}
         />
         <OtherAccountButton />
       </Column>
+      <LegalLinks />
     </HeroScreen>
   );
 }
