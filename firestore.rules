@@ -64,15 +64,9 @@ service cloud.firestore {
         allow read: if isUser(uid);
       }
 
+      // Written through a command, which limits their number.
       match /pushTokens/{id} {
-        function isPushToken(entry) {
-          return entry.keys().hasOnly(['token', 'updatedAt'])
-            && isText(entry.token, 1024)
-            && entry.updatedAt is int;
-        }
-
         allow read, delete: if isUser(uid);
-        allow create, update: if isUser(uid) && isPushToken(request.resource.data);
       }
     }
 

@@ -30,8 +30,6 @@ const TABLE = {
   'users/owner/pushTokens/phone': {
     get: owner,
     list: owner,
-    create: owner,
-    update: owner,
     delete: owner,
   },
   'driverStatus/driver': { get: ['owner', 'driver'], create: driver, update: driver },
@@ -60,6 +58,9 @@ const TABLE = {
   'operatorRequests/owner': {},
   'passwordResets/owner': {},
   'ratingWindows/driver': {},
+  'reports/owner': {},
+  'erasures/owner': {},
+  'schedules/owner': {},
   'jobs/owner': {},
   'counters/owner': {},
   'dev/owner': {},

@@ -1,4 +1,4 @@
-import type { Locator, Page, Request, Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Request, type Route } from '@playwright/test';
 import type { CommandName } from '@domain/commands';
 
 export function isCommandRequest(request: Request, name: CommandName): boolean {
@@ -42,4 +42,30 @@ export async function doubleTap(control: Locator): Promise<void> {
     element.click();
     element.click();
   });
+}
+
+/**
+ * Double-taps the button of a command whose reply is then lost. Fails unless the app sent the command
+ * once and the server accepted it. The caller checks what the user sees next.
+ */
+export async function doubleTapAndDropReply(
+  page: Page,
+  name: CommandName,
+  control: Locator,
+): Promise<void> {
+  const inputs = recordInputs(page, name);
+  let outcome;
+  await routeCommand(
+    page,
+    name,
+    async route => {
+      const response = await route.fetch();
+      const callCount = inputs.length;
+      await route.abort();
+      outcome = { callCount, status: response.status() };
+    },
+    1,
+  );
+  await doubleTap(control);
+  await expect.poll(() => outcome, name).toEqual({ callCount: 1, status: 200 });
 }
