@@ -2,8 +2,6 @@ import { join } from 'node:path';
 import { readJson } from '../storage/jsonFiles';
 import { createDirectory, type Directory, type LocalPlaces } from './directory';
 
-export { openLocalPlaces } from './local';
-
 /** Reads nothing until it is asked, and for `inNorway` only the border. */
 export function openGazetteer(packDir: string, local?: LocalPlaces): Directory {
   return createDirectory({

@@ -7,8 +7,8 @@ import { wordsOf } from './words';
 
 const TRAILING_COUNTRY = /\b(norge|noreg|norway)\W*$/i;
 /** A comma, or the space between a house number and the next word. */
-const PART_SEPARATOR = /,|(?<=\d ?\p{L}?) (?=\p{L}{2})/u;
-const STREET_AND_NUMBER = /\p{L}.*\d/u;
+const PART_SEPARATOR = /,|(?<=\d ?[a-zà-ž]?) (?=[a-zà-ž]{2})/i;
+const STREET_AND_NUMBER = /[a-zà-ž].*\d/i;
 /** The maximum distance from a district's centre to an address in it. */
 const DISTRICT_RADIUS_M = 2500;
 /** Each part costs one search. */

@@ -2,12 +2,12 @@ import { COST } from './costs';
 
 /** "10", "10 B", "10-12" or "12/345". The letter may instead be the "i" of "10 i Oslo". */
 const NUMBER =
-  /(?<!\d)([1-9]\d{0,3})(?!\d)( ?\p{L}(?!\p{L}))?( ?[-/] ?\d{1,3}\p{L}?(?![\d\p{L}]))?/gu;
+  /(?<!\d)([1-9]\d{0,3})(?!\d)( ?[a-zà-ž](?![a-zà-ž]))?( ?[-/] ?\d{1,3}[a-zà-ž]?(?![\da-zà-ž]))?/gi;
 /** An entrance letter that is set apart from its number: "35-B", "35, oppg. B". */
-const DETACHED_LETTER = /(?<=\d)(?:-|,? (?:oppg|inng)(?:ang)?[. ]+)(\p{L})(?!\p{L})/giu;
+const DETACHED_LETTER = /(?<=\d)(?:-|,? (?:oppg|inng)(?:ang)?[. ]+)([a-zà-ž])(?![a-zà-ž])/gi;
 /** What tells a courier the way in, but not where the house is: "H0203", "3. etg", "nr.". */
 const INSIDE_THE_HOUSE =
-  /\b([hulk]\d{4}|\d+\.? ?(etg|etasje)|(leil|leilighet|oppg|oppgang|inngang)\.? (\d+|\p{L})|nr)\b\.?/giu;
+  /\b([hulk]\d{4}|\d+\.? ?(etg|etasje)|(leil|leilighet|oppg|oppgang|inngang)\.? (\d+|[a-zà-ž])|nr)\b\.?/gi;
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const RANGE = /^(\d+)\D?-(\d+)\D?$/;

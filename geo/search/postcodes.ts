@@ -25,7 +25,7 @@ export function searchWithoutPostcode(
   if (!found) return [];
   const before = text.slice(0, found.index);
   const remainder = `${before},${text.slice(found.index + found[0].length)}`;
-  const mayBeHouseNumber = /^[1-9]/.test(found[0]) && /\p{L}\.? *$/u.test(before);
+  const mayBeHouseNumber = /^[1-9]/.test(found[0]) && /[a-zà-ž]\.? *$/i.test(before);
 
   return search(remainder, options)
     .filter(({ row }) => isInRegion(row, found[1]!) || isTownNamed(row, remainder))

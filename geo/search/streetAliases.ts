@@ -12,7 +12,7 @@ const REGNAL_NUMBERS = [
   ['VII', '7', 'den syvende', 'den sjuende'],
 ];
 /** "IVs", "VII's" or "5.s" between a monarch's name and the street ending. */
-const REGNAL_GENITIVE = /(?<=\p{L} )([IV]+|\d)[.'’]?s(?= )/u;
+const REGNAL_GENITIVE = /(?<=[a-zà-ž] )([IV]+|\d)[.'’]?s(?= )/;
 
 /** Words of a street's name with their abbreviations. Either may be mapped, and either typed. */
 // prettier-ignore

@@ -8,7 +8,7 @@ import { createTypoFinder, swapsOf } from './typos';
 const MIN_LETTERS = { halfTypedTypo: 5, twoTypos: 8 };
 /** fuse.js cuts a pattern above 32 characters into parts, and lets any part match. */
 const MAX_LETTERS = 30;
-const TYPO_CACHE_SIZE = 32;
+const CACHE_SIZE = 32;
 
 /** What a typed word may match: only itself, also a word that it begins, or also with a typo. */
 export type Tolerance = 'word' | 'prefix' | 'typo';
@@ -30,7 +30,7 @@ export function createVocabulary({ spellings, arrays }: SearchIndex): Vocabulary
   const wordCount = getListCount(arrays.namePostings);
   const getTypoFinder = lazy(() => createTypoFinder(spellings));
   /** One address is read in several ways, which share most of their words. */
-  const typoCache = new Map<string, Meanings>();
+  const cache = new Map<string, Meanings>();
 
   /** The index of the first spelling that does not sort before `text`. */
   function findLowerBound(text: string): number {
@@ -85,13 +85,18 @@ export function createVocabulary({ spellings, arrays }: SearchIndex): Vocabulary
   }
 
   function findMeanings(typed: string, tolerance: Tolerance): Meanings {
+    const key = `${tolerance} ${typed}`;
+    const cached = cache.get(key);
+    if (cached) return cached;
+
     // A wrong digit is another house, not a typo.
-    if (tolerance !== 'typo' || typed.length > MAX_LETTERS || /\d/.test(typed)) {
-      return findLiteralMeanings(typed, tolerance !== 'word');
-    }
-    if (typoCache.size > TYPO_CACHE_SIZE) typoCache.clear();
-    if (!typoCache.has(typed)) typoCache.set(typed, findMeaningsWithTypos(typed));
-    return typoCache.get(typed)!;
+    const allowTypos = tolerance === 'typo' && typed.length <= MAX_LETTERS && !/\d/.test(typed);
+    const meanings = allowTypos
+      ? findMeaningsWithTypos(typed)
+      : findLiteralMeanings(typed, tolerance !== 'word');
+    if (cache.size >= CACHE_SIZE) cache.clear();
+    cache.set(key, meanings);
+    return meanings;
   }
 
   return {
