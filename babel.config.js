@@ -1,8 +1,11 @@
-// The same aliases as `paths` in tsconfig.json.
+// The same aliases as `paths` in tsconfig.base.json.
 const alias = { '@': './src', '@domain': './domain', '@geo': './geo' };
 
+// Without the version, Babel copies its newer helpers into every file that uses them.
+const enableBabelRuntime = require('@babel/runtime/package.json').version;
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime }]],
   plugins: [
     ['module-resolver', { cwd: __dirname, alias }],
     // zod uses `export * as`, which the preset leaves alone.

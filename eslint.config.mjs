@@ -39,7 +39,10 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['dev/browser/public/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['dev/browser/public/*.js', 'bench/launch/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
   {
     files: ['{src,domain,geo,functions,dev,scripts,bench}/**/*.{ts,tsx}'],
     ignores: tests,

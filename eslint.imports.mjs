@@ -31,7 +31,7 @@ const FUNCTIONS_LAYERS = [
   ['fleet'],
   ['bookings'],
   ['payments', 'notifications'],
-  ['receipts', 'ratings', 'favourites', 'places', 'history', 'reports'],
+  ['receipts', 'ratings', 'favourites', 'places', 'history'],
   ['cards'],
   ['rides', 'rentals'],
   ['accounts'],
@@ -114,7 +114,7 @@ export const importRules = [
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/services/**', 'src/modules/*/*[qQ]ueries.ts', 'src/app/session.ts', ...TESTS],
+    ignores: ['src/services/**', 'src/modules/*/*[qQ]ueries.ts', ...TESTS],
     rules: restrictImports(deepRelativeImport, firebaseImport),
   },
 ];

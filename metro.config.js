@@ -8,6 +8,7 @@ const { FileStore } = require('metro-cache');
 const cacheVersion = createHash('sha1')
   .update(readFileSync(path.join(__dirname, 'babel.config.js')))
   .update(require('react-native-worklets/package.json').version)
+  .update(require('@babel/runtime/package.json').version)
   .digest('hex');
 
 const escapedRoot = __dirname.replace(/[^\w/]/g, '\\$&');

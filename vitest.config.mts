@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
-// The same aliases as `paths` in tsconfig.json.
+// The same aliases as `paths` in tsconfig.base.json.
 const alias = {
   '@': path.join(import.meta.dirname, 'src'),
   '@domain': path.join(import.meta.dirname, 'domain'),

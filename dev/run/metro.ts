@@ -35,6 +35,6 @@ export function createFileCountReporter(
   return (compiledCount, totalCount) => {
     if (Date.now() - reportedAt < PROGRESS_INTERVAL_MS) return;
     reportedAt = Date.now();
-    onProgress?.(`  ${compiledCount} of ${totalCount} files found so far`);
+    onProgress?.(`  Compiled ${compiledCount} of the ${totalCount} files found so far`);
   };
 }

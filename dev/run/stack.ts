@@ -40,6 +40,11 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     await ensurePack({ report: onProgress });
     running.push(await startMailServer());
 
+    if (app) onProgress?.('Compiling the app, which takes a few minutes the first time');
+    const appStarted = app && serveApp(app, onProgress).then(server => running.push(server));
+    // Metro works while the emulators start. Its failure is thrown by the `await` below.
+    appStarted?.catch(() => {});
+
     onProgress?.('Starting the Firebase emulators');
     const emulators = await startEmulators({ ...emulatorOptions, only: EMULATORS });
     running.push(emulators);
@@ -60,10 +65,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
       onProgress?.('Putting the simulated drivers online');
       running.push(await startFleet());
     }
-    if (app) {
-      onProgress?.('Compiling the app, which takes a few minutes the first time');
-      running.push(await serveApp(app, onProgress));
-    }
+    await appStarted;
     return { ended: emulators.ended, stop };
   } catch (error) {
     await stop();

@@ -11,6 +11,8 @@ const transformer = createTransformer({
   plugins,
   // Babel applies presets last to first.
   presets: [inlineRequiresPreset, ...presets],
+  // Source maps of the libraries would take a third of a first run's compile time.
+  overrides: [{ test: /node_modules/, sourceMaps: false, inputSourceMap: false }],
 });
 
 module.exports = {
