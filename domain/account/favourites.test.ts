@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { favouriteSchema, findFavourite, freeLabel, refusalOfEdit, withEdit } from './favourites';
+import {
+  favouriteSchema,
+  findFavourite,
+  freeLabel,
+  isEditApplied,
+  refusalOfEdit,
+  withEdit,
+} from './favourites';
 
 const place = (label: string, id = label) => ({ id, label, address: '', lat: 60, lng: 5 });
 
@@ -57,4 +64,16 @@ it.each([
   ['a neighbour of the same name', { label: 'Bryggen', lat: 60.0001 }, undefined],
 ])('matches a favourite by position and name: %s', (_title, fields, expected) => {
   expect(findFavourite([BRYGGEN], { lat: 60, lng: 5, ...fields })).toBe(expected);
+});
+
+it.each([
+  { action: 'add', ...place('Hytta') },
+  { action: 'rename', id: 'Hjem', label: 'Heime' },
+  { action: 'delete', id: 'Hjem' },
+] as const)('knows when the edit $action has been applied', edit => {
+  const before = [place('Hjem')];
+  expect([before, withEdit(before, edit)].map(list => isEditApplied(list, edit))).toEqual([
+    false,
+    true,
+  ]);
 });

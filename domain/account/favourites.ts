@@ -64,6 +64,16 @@ export function findFavourite(
   );
 }
 
+/** True when `favourites` already shows what `edit` asks for, as after the first tap of two. */
+export function isEditApplied(favourites: readonly Favourite[], edit: FavouriteEdit): boolean {
+  if (edit.action === 'add') {
+    const sameLabel = favourites.filter(({ label }) => label === edit.label);
+    return findFavourite(sameLabel, { ...edit, label: edit.address }) !== undefined;
+  }
+  const current = favourites.find(({ id }) => id === edit.id);
+  return edit.action === 'delete' ? !current : current?.label === edit.label;
+}
+
 function shortened(text: string, length: number): string {
   if (text.length <= length) return text;
   const kept = text.slice(0, length - 1).replace(/[\s,\ud800-\udbff]+$/, '');

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   favouriteEditSchema,
   favouriteSchema,
+  isEditApplied,
   refusalOfEdit,
   withEdit,
   type Favourite,
@@ -63,6 +64,7 @@ export function editFavourites(typed: FavouriteEdit): ErrorCode | null {
     useFavouriteStore.getState().saved,
     useOutbox.getState().entries,
   );
+  if (isEditApplied(favourites, edit)) return null;
   const errorCode = refusalOfEdit(favourites, edit);
   if (!errorCode) enqueueEdit(edit);
   return errorCode;

@@ -1,6 +1,6 @@
 import { getBookingReference } from '@domain/account/reference';
 import { expect, test } from '../fixtures';
-import { doubleTap, dropNextReply } from '../support/commands';
+import { doubleTap, doubleTapAndDropReply } from '../support/commands';
 import { confirmButton, serviceRow } from '../support/ride';
 import type { World } from '../support/world';
 import { button, completeRide, field, openTab, text } from './steps';
@@ -26,8 +26,7 @@ test('rates from trip detail through a double tap and a lost reply, and shows th
   await page.getByRole('checkbox', { name: 'Scenic' }).click();
   await field(page, 'Comment (optional)').fill('Fin tur!');
 
-  await dropNextReply(page, 'rateTrip');
-  await doubleTap(button(page, 'Submit'));
+  await doubleTapAndDropReply(page, 'rateTrip', button(page, 'Submit'));
   await expect(text(page, 'We could not reach Fjordvei')).toBeVisible();
   await doubleTap(button(page, 'Submit'));
   await expect(text(page, 'Thank you for your rating')).toBeVisible();
@@ -48,8 +47,7 @@ test('reports a lost item once, through a double tap and a lost reply', async ({
   await page.getByRole('radio', { name: 'Lost item' }).click();
   await field(page, 'What happened?').fill('En blå sekk i baksetet');
 
-  await dropNextReply(page, 'reportProblem');
-  await doubleTap(button(page, 'Send report'));
+  await doubleTapAndDropReply(page, 'reportProblem', button(page, 'Send report'));
   await expect(text(page, 'We could not reach Fjordvei')).toBeVisible();
   await button(page, 'Send report').click();
   await expect(text(page, 'We have received your report')).toBeVisible();

@@ -1,4 +1,6 @@
 import { expect, setOffline, test } from '../fixtures';
+import { doubleTapAndDropReply } from '../support/commands';
+import { openHomeWithFavourite } from '../support/ride';
 import type { Rider } from '../support/actors';
 import type { World } from '../support/world';
 import { button, confirmSheet, field, openFromProfile, text, TRIP } from './steps';
@@ -59,4 +61,14 @@ test('edits made offline survive a restart, are sent later, and a refused one is
   await expect(text(page, 'The favourite Hytta was not saved')).toBeVisible();
   await expect.poll(() => labelsOf(world, rider)).toEqual(['Heime', 'Jobb', 'hytta']);
   await expect(button(page, 'Jobb')).toBeVisible();
+});
+
+test('deletes a favourite once, through a double tap and a lost reply', async ({ world }) => {
+  const rider = await world.rider();
+  const page = await openHomeWithFavourite(world, rider);
+  await openFromProfile(page, 'Favourites');
+  await button(page, 'Delete Cabin').click();
+  await doubleTapAndDropReply(page, 'editFavourite', button(page, 'Delete'));
+  await expect(text(page, 'No favourites yet')).toBeVisible();
+  expect(await labelsOf(world, rider)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { devCardToken } from '../../../dev/functions/documents';
 import { HOUR, MINUTE } from '@domain/shared/time';
 import { expect, setOffline, test } from '../fixtures';
-import { doubleTap } from '../support/commands';
+import { doubleTapAndDropReply } from '../support/commands';
 import {
   button,
   confirmSheet,
@@ -65,21 +65,22 @@ test('adds a card and makes it the default, and removes a card only once no book
   await button(page, /Mastercard 4444/).click();
   await expect(text(page, 'The bank did not answer')).toBeVisible();
   // The retry sends the same token, with no second sheet.
-  await doubleTap(button(page, 'Add card'));
-  await button(page, 'Make default').click();
+  await doubleTapAndDropReply(page, 'addCard', button(page, 'Add card'));
+  await doubleTapAndDropReply(page, 'setDefaultCard', button(page, 'Make default'));
   const cards = world.db.collection('paymentMethods').where('userId', '==', rider.uid);
   async function getDefaultCardDigits() {
     const { docs } = await cards.get();
     return docs.filter(card => card.get('isDefault')).map(card => card.get('last4'));
   }
   await expect.poll(getDefaultCardDigits).toEqual(['4444']);
+  await expect(text(page, 'We could not reach Fjordvei')).toBeHidden();
 
   await button(page, /^Remove Visa/).click();
   await confirmSheet(page, 'Remove');
   await expect(text(page, 'An open booking relies on this card')).toBeVisible();
   await rider.call('cancelRide', { bookingId, seenFeeOre: 0 });
   await expect.poll(async () => (await world.booking(bookingId)).paymentStatus).toBe('released');
-  await confirmSheet(page, 'Remove');
+  await doubleTapAndDropReply(page, 'removeCard', button(page, 'Remove'));
   await expect(text(page, 'Visa')).toHaveCount(0);
   expect((await cards.get()).size).toBe(1);
 });
@@ -109,8 +110,7 @@ test('settles a payment due with the new default card, after one added on the sp
   const newDefault = await rider.call('addCard', { token: devCardToken('visa', '1111') });
   await rider.call('setDefaultCard', { paymentMethodId: newDefault.id });
   await expect(page.getByRole('radio', { name: /1111/ })).toBeChecked();
-  await button(page, /^Pay NOK/).click();
-  await expect(text(page, 'Paid. Thank you!')).toBeVisible();
+  await doubleTapAndDropReply(page, 'payWithCard', button(page, /^Pay NOK/));
   expect(await paymentStatus()).toBe('paid');
   await expect(button(page, 'Pay now')).toBeHidden();
   await expect(text(page, /Visa ••\s1111/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { adminAuth } from '../../../dev/admin';
 import { expect, setOffline, test } from '../fixtures';
-import { dropNextReply, routeCommand } from '../support/commands';
+import { doubleTapAndDropReply, routeCommand } from '../support/commands';
 import { getDeviceCalls } from '../support/phone';
 import {
   button,
@@ -37,7 +37,7 @@ test('signs up from scratch, by way of the emailed link', async ({ world }) => {
 
   await field(page, 'Full name').fill('Åse Ødegård');
   await field(page, 'Phone number').fill('0047 406 12 345');
-  await button(page, 'Continue').click();
+  await doubleTapAndDropReply(page, 'createAccount', button(page, 'Continue'));
   await expect(text(page, 'Hello, Åse')).toBeVisible();
   const { docs } = await world.db.collection('users').where('email', '==', email).get();
   expect(docs.map(user => user.data())).toMatchObject([{ phone: '+4740612345', roles: ['rider'] }]);
@@ -48,11 +48,13 @@ test('claims no link when the mail failed, and moves on if verified while it was
 }) => {
   const email = `lukket-${Date.now()}@example.com`;
   const page = await world.open(null);
-  await refuseNextCall(page, 'sendVerification', 'mail_not_sent');
   await button(page, 'Create account').click();
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill('fjord og fjell');
-  await button(page, 'Sign up').click();
+  await doubleTapAndDropReply(page, 'sendVerification', button(page, 'Sign up'));
+  await expect(text(page, 'We could not reach Fjordvei')).toBeVisible();
+  await refuseNextCall(page, 'sendVerification', 'mail_not_sent');
+  await button(page, 'Send a new link').click();
   await expect(text(page, 'We could not send')).toBeVisible();
   await expect(text(page, 'link we sent')).toBeHidden();
 
@@ -128,9 +130,11 @@ test('keeps the form when sign-in fails, and lets the rider in after a password 
   await setOffline(page, false);
 
   await button(page, 'Forgot password?').click();
+  await doubleTapAndDropReply(page, 'sendPasswordReset', button(page, 'Send link'));
+  await mailTo(world, email);
   await button(page, 'Send link').click();
   // The Auth emulator has no page for this, and takes the password in the link.
-  const link = linkIn(await mailTo(world, email));
+  const link = linkIn(await mailTo(world, email, 2));
   link.searchParams.set('newPassword', login.password);
   await fetch(link);
 
@@ -153,9 +157,8 @@ for (const [provider, appleRevocationCount] of [
     await field(page, 'Phone number').fill('+46 70 123 45 67');
     await button(page, 'Continue').click();
 
-    await dropNextReply(page, 'deleteAccount');
     await openFromProfile(page, 'Delete account');
-    await confirmSheet(page, 'Delete for good');
+    await doubleTapAndDropReply(page, 'deleteAccount', button(page, 'Delete for good'));
     await expect(text(page, 'Your account is deleted')).toBeVisible();
     await expect(button(page, 'Sign in')).toBeVisible();
     expect(await getDeviceCalls(page)).toMatchObject({ appleRevocationCount });

@@ -1,6 +1,7 @@
 import { formats } from '@domain/shared/format';
 import { HOUR } from '@domain/shared/time';
 import { expect, setOffline, test } from '../fixtures';
+import { doubleTapAndDropReply } from '../support/commands';
 import { button, completeRide, field, mailTo, openTab, startRide, text, TRIP } from './steps';
 
 test('check 7: Completed opens Rate Trip, four stars are saved, and a second rating is refused', async ({
@@ -51,7 +52,7 @@ test('check 8: the receipt arrives by mail, and the trip shows "Receipt sent"', 
   await openTab(page, 'Trips');
   await button(page, /Completed/).click();
   await expect(text(page, 'Receipt sent')).toBeVisible();
-  await button(page, 'Resend receipt').click();
+  await doubleTapAndDropReply(page, 'resendReceipt', button(page, 'Resend receipt'));
   expect((await mailTo(world, rider.email, 2)).text).toBe(receipt.text);
 });
 

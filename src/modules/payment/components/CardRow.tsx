@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCard, formatCardBrand, formatCardNumber } from '@domain/account/card';
-import { Button, Fill, Icon, Row, Sheet, Text, Touchable, Failure } from '@/components';
+import { Button, Fill, Icon, Row, Sheet, showToast, Text, Touchable, Failure } from '@/components';
+import { errorText } from '@/i18n/errors';
 import { useStacked } from '@/theme';
 import { CardOptions } from './CardOptions';
 import { useAddCard, type CardChoice } from '../hooks/cards';
@@ -23,13 +24,18 @@ export function CardRow({ card, onChoose, compact = false }: Props): ReactElemen
   if (!card) {
     return (
       <>
-        <Failure error={add.error} />
+        {!compact && <Failure error={add.error} />}
         <Button
           variant="outlined"
-          icon="card-outline"
+          icon={compact ? undefined : 'card-outline'}
+          style={compact && styles.compactAdd}
           label={t('add')}
           busy={add.isPending}
-          onPress={add.mutate}
+          onPress={() =>
+            add.mutate(undefined, {
+              onError: error => compact && showToast(errorText(error), 'danger'),
+            })
+          }
         />
       </>
     );

@@ -9,4 +9,10 @@ export const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.well,
   },
   compact: { paddingHorizontal: 10, paddingVertical: 0 },
+  compactAdd: {
+    flexGrow: 1,
+    maxWidth: 104,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 }));

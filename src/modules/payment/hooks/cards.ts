@@ -25,8 +25,9 @@ export function useCardChoice(): CardChoice {
   };
 }
 
-function getCardCount(): number {
-  return useCards.getState().cards?.length ?? 0;
+function isOutcomeUnknown(error: Error | null): boolean {
+  const code = errorCodeOf(error);
+  return code === 'unreachable' || code === 'payment_timeout';
 }
 
 /**
@@ -35,24 +36,25 @@ function getCardCount(): number {
  */
 export function useAddCard(
   onAdded: (card: PaymentMethod) => void,
-): UseMutationResult<void, Error, void> {
+): Pick<UseMutationResult<void, Error, void>, 'mutate' | 'isPending' | 'error'> {
   const { firebase, cardSheet } = useServices();
-  const unanswered = useRef<{ token: string; cardCount: number }>(null);
-  return useAction({
+  const cardCount = useCards(({ cards }) => cards?.length ?? 0);
+  const [unanswered, setUnanswered] = useState<{ token: string; cardCount: number } | null>(null);
+  if (unanswered && unanswered.cardCount !== cardCount) setUnanswered(null);
+
+  const { mutate, isPending, error } = useAction({
     async mutationFn() {
       if (!cardSheet) throw new CommandError('payments_not_set_up');
-      const cardCount = getCardCount();
-      const earlier = unanswered.current;
-      const token = earlier?.cardCount === cardCount ? earlier.token : await cardSheet.present();
+      const token = unanswered?.token ?? (await cardSheet.present());
       if (token === null) return;
-      unanswered.current = { token, cardCount };
+      setUnanswered({ token, cardCount });
       const card = await call(firebase, 'addCard', { token });
       rememberCard(card);
       onAdded(card);
     },
-    onSettled(_result, error) {
-      const code = error && errorCodeOf(error);
-      if (code !== 'unreachable' && code !== 'payment_timeout') unanswered.current = null;
+    onSettled(_result, failure) {
+      if (!isOutcomeUnknown(failure)) setUnanswered(null);
     },
   });
+  return { mutate, isPending, error: isOutcomeUnknown(error) && !unanswered ? null : error };
 }
