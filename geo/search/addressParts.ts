@@ -57,11 +57,14 @@ function splitAddress(text: string): string[] {
     .filter(part => wordsOf(part).length > 0);
 }
 
-/** Whether `name` is the address's municipality or post town, or one of `places` is near it. */
+/** Whether `name` is the address's municipality or post town, or `places` has its town or district. */
 function isInLocality(address: Place, name: string, places: Place[]): boolean {
   const ownWords = wordsOf(`${address.municipality} ${address.keywords ?? ''}`);
   return (
     wordsOf(name).every(word => ownWords.includes(word)) ||
+    places.some(
+      ({ kind, municipality }) => kind === 'town' && municipality === address.municipality,
+    ) ||
     places.some(place => distanceM(place, address) <= DISTRICT_RADIUS_M)
   );
 }

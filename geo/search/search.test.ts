@@ -60,7 +60,7 @@ describe('in the bundled places', () => {
     expect(first('togstasjon', { near: first('Voss') }).name).toBe('Voss stasjon');
   });
 
-  test.each(['', '  , ', '🚕', 'xyzzy', 'Oslo '.repeat(17), 'o'.repeat(100_000)])(
+  test.each(['', '  , ', '🚕', 'xyzzy', 'b e r g v', 'Oslo '.repeat(17), 'o'.repeat(100_000)])(
     'text that names nothing finds nothing (%#)',
     text => expect(search(text)).toEqual([]),
   );

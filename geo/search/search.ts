@@ -15,6 +15,8 @@ export const DEFAULT_LIMIT = 10;
 /** Well above the longest address. Longer text names no place. */
 const MAX_WORDS = 16;
 const MAX_CHARACTERS = 300;
+/** More one-letter words than this are not expanded, since each is the prefix of thousands. */
+const MAX_INITIAL_COUNT = 3;
 /** The fewest letters of a word with a typo. Other words beside it make a guess safer. */
 const MIN_TYPO_LETTERS = { alone: 3, amongOthers: 2 };
 
@@ -105,15 +107,19 @@ function lookUpWords(
   wholeWords: string[],
 ): TypedWord[] {
   const minLetters = words.length > 1 ? MIN_TYPO_LETTERS.amongOthers : MIN_TYPO_LETTERS.alone;
+  const initials = words.filter(word => /^\D$/.test(word));
+  const literalWords =
+    initials.length > MAX_INITIAL_COUNT ? [...wholeWords, ...initials] : wholeWords;
+
+  function getTolerance(word: string): Tolerance {
+    if (literalWords.includes(word)) return 'word';
+    return tolerance === 'typo' && word.length < minLetters ? 'prefix' : tolerance;
+  }
+
   // Longest first, so that the "s" of "s stavanger" doesn't take the word that "stavanger" needs.
   const longestFirst = [...words].sort((a, b) => b.length - a.length);
   return longestFirst.map(word => {
-    const isTooShort = tolerance === 'typo' && word.length < minLetters;
-    const usualTolerance = isTooShort ? 'prefix' : tolerance;
-    const { ids, costs } = vocabulary.findMeanings(
-      word,
-      wholeWords.includes(word) ? 'word' : usualTolerance,
-    );
+    const { ids, costs } = vocabulary.findMeanings(word, getTolerance(word));
     return { ids, costs, fillerCost: Math.min(...costs.subarray(0, FILLERS.length)) };
   });
 }

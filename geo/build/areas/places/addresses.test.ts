@@ -44,7 +44,15 @@ addHouse([120, 890], 'Tunvegen', '50');
 map.node([600, 0], { place: 'village', name: 'Myrbygda', 'name:sma': 'Pluevie' });
 map.node([600, 500], { place: 'hamlet', name: 'Sáttoluokta - Sandbukta' });
 
-const { geo, packDir } = packOf(map.toPbf());
+const tromso = new Sketch({ lat: 69.69, lng: 18.97 });
+tromso.way({ highway: 'residential', name: 'Rypestien' }, [0, 0], [200, 0]);
+tromso.node([0, 10], {
+  'addr:street': 'Rypestien',
+  'addr:housenumber': '2',
+  'addr:city': 'Tromsø',
+});
+
+const { geo, packDir } = packOf(map.toPbf(), tromso.toPbf());
 const search = (text, from = near) => summarizeSearch(geo.search(text, { near: from }));
 
 test.each([
@@ -62,6 +70,7 @@ test.each([
   ['Ealgageaidnu 11', 'Elgvegen 11'],
   ['Hirventie 11', 'Elgvegen 11'],
   ['Tråkket 11', 'Elgvegen 11'],
+  ['Rypestien 2, Romsa', 'Rypestien 2'],
   ['Pluevie', 'Myrbygda'],
   ['Sandbukta', 'Sáttoluokta - Sandbukta'],
   ['Verksgata 10B, Oslo, 0150', 'Verksgata 10B'],
