@@ -43,9 +43,9 @@ export function searchAddressParts(
   const localities = [...suffixes, ...prefixes];
 
   const near = localities[0]?.places[0] ?? options.near;
-  return search(parts[addressIndex]!, { ...options, near }).filter(({ row }) =>
-    localities.every(({ name, places }) => isInLocality(row, name, places)),
-  );
+  return search(parts[addressIndex]!, { ...options, near })
+    .filter(({ row }) => localities.every(({ name, places }) => isInLocality(row, name, places)))
+    .map(match => ({ ...match, isDistant: match.isDistant && localities.length === 0 }));
 }
 
 const isTown = ({ kind }: Place) => kind === 'town' || kind === 'village';
