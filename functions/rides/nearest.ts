@@ -2,7 +2,7 @@ import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-ad
 import { driverProfileSchema } from '@domain/account/driverProfile';
 import type { Ride } from '@domain/booking/booking';
 import type { RideCode } from '@domain/booking/fleet';
-import { MAX_APPROACH_M, MAX_DRIVER_DISTANCE_M } from '@domain/ride/dispatch';
+import { MAX_APPROACH_M } from '@domain/ride/dispatch';
 import type { DriverStatus } from '@domain/ride/driverStatus';
 import { buildCommitment, fitsSchedule } from '@domain/ride/reservation';
 import { distanceM, type Point } from '@domain/shared/geometry';
@@ -10,13 +10,13 @@ import { SECOND } from '@domain/shared/time';
 import { parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
 import type { DriverClaim } from './claims';
+import { scanDrivers, type DriverScan } from './driverScan';
 import { driverLockRef } from './locks';
-import { isFresh, scanDrivers, type DriverScan } from './positions';
+import { isFresh } from './positions';
 import { findRoute } from './routing';
 import { getScheduleRef, listOtherCommitments } from './schedules';
 import { parseUsableVehicle } from './vehicles';
 
-const FIRST_SCAN = { minRadiusM: 100, maxRadiusM: 3000 };
 /** Once this many drivers have proved too far by route, their neighbours are not routed. */
 const FAR_SIDE = { driverCount: 20, neighbourM: 1000 };
 const MAX_BATCH_SIZE = 32;
@@ -108,17 +108,16 @@ function isEligible(
   return fitsSchedule(commitment, listOtherCommitments(schedule, bookingId));
 }
 
-/** For each demand's service, the nearest eligible driver in `scan`. The demands share their reads. */
+/** For each demand's service, the nearest eligible driver in its scan. They share round trips. */
 export async function selectDrivers(
   services: Services,
-  demands: readonly Demand[],
-  scan: DriverScan,
+  searches: readonly { demand: Demand; scan: DriverScan }[],
   options: SearchOptions,
 ): Promise<Map<RideCode, Candidate>> {
   const { db, clock } = services;
   const { claim } = options;
   const selected = new Map<RideCode, Candidate>();
-  const queues = demands.map(demand => {
+  const queues = searches.map(({ demand, scan }) => {
     const nearestFirst = listNearestFirst(demand, scan, clock.now());
     return { demand, batches: batchReachableDrivers(services, demand, nearestFirst, options) };
   });
@@ -151,28 +150,25 @@ export async function findNearestDrivers(
 ): Promise<Map<RideCode, Candidate>> {
   const found = new Map<RideCode, Candidate>();
   const excludedDriverIds = [...options.excludedDriverIds];
-  let { minRadiusM, maxRadiusM } = FIRST_SCAN;
+  const scanners = demands.map(demand => ({
+    demand,
+    scans: scanDrivers(services, demand.serviceCode, demand.pickup),
+  }));
 
   for (;;) {
-    const unmet = demands.filter(({ serviceCode }) => !found.has(serviceCode));
-    const centre = unmet[0]?.pickup;
-    if (!centre) return found;
-    // A vessel's pickup is a quay, a short way from a car's.
-    const marginM = Math.ceil(Math.max(...unmet.map(({ pickup }) => distanceM(centre, pickup))));
-    const { statuses, radiusM } = await scanDrivers(
-      services,
-      unmet.map(({ serviceCode }) => serviceCode),
-      centre,
-      { minRadiusM: minRadiusM + marginM, maxRadiusM: maxRadiusM + marginM },
-    );
+    const unmet = scanners.filter(({ demand }) => !found.has(demand.serviceCode));
+    const nextScans = await Promise.all(unmet.map(({ scans }) => scans.next()));
+    const searches = unmet.flatMap(({ demand }, index) => {
+      const scan = nextScans[index]?.value;
+      return scan ? { demand, scan } : [];
+    });
+    if (searches.length === 0) return found;
 
-    const scan = { statuses, radiusM: radiusM - marginM };
-    const selected = await selectDrivers(services, unmet, scan, { ...options, excludedDriverIds });
+    const selected = await selectDrivers(services, searches, { ...options, excludedDriverIds });
     for (const [serviceCode, candidate] of selected) found.set(serviceCode, candidate);
-    if (scan.radiusM >= MAX_DRIVER_DISTANCE_M) return found;
-
-    const rejected = unmet.flatMap(demand => listNearestFirst(demand, scan, services.clock.now()));
-    excludedDriverIds.push(...rejected.map(({ driverId }) => driverId));
-    [minRadiusM, maxRadiusM] = [2 * scan.radiusM, MAX_DRIVER_DISTANCE_M];
+    for (const { demand, scan } of searches) {
+      const examined = listNearestFirst(demand, scan, services.clock.now());
+      excludedDriverIds.push(...examined.map(({ driverId }) => driverId));
+    }
   }
 }

@@ -13,7 +13,8 @@ import { parseDocuments } from '../core/documents';
 import type { Caller } from '../core/module';
 import type { Services } from '../core/services';
 import { isDriverActive } from '../fleet/fleet';
-import { findLastPosition, restrictToSquare } from './positions';
+import { restrictToSquare } from './driverScan';
+import { findLastPosition } from './positions';
 import { getScheduleRef, parseSchedule } from './schedules';
 
 /** The index is ordered by position, so the soonest rides are found by reading these spans in turn. */
@@ -58,8 +59,8 @@ function describeSoonest(services: Services, rides: ListedRide[], vehicles: Vehi
       bookingId: ride.id,
       serviceCode: ride.serviceCode,
       scheduledFor: ride.scheduledFor,
-      pickupDistrict: services.geo().nameDistrict!(ride.pickup),
-      dropoffDistrict: services.geo().nameDistrict!(ride.dropoff),
+      pickupDistrict: services.geo().nameDistrict(ride.pickup),
+      dropoffDistrict: services.geo().nameDistrict(ride.dropoff),
       stopCount: ride.stops.length,
       passengers: ride.passengers,
       needs: ride.needs,

@@ -72,7 +72,7 @@ function priceLegs(services: Services, tariff: ServiceType, trip: Trip): PricedT
 
 function priceByRoad(services: Services, tariff: ServiceType, trip: Trip): Pricing {
   const isOffshore = (stop: Point): boolean =>
-    services.geo().getOffshoreDistanceM!(stop) > SHORE_TOLERANCE_M;
+    services.geo().getOffshoreDistanceM(stop) > SHORE_TOLERANCE_M;
   if (trip.stops.some(isOffshore)) return NOT_BY_ROAD;
   return priceLegs(services, tariff, trip) ?? NOT_BY_ROAD;
 }
@@ -88,7 +88,7 @@ function priceByWater(
   const stops = trip.stops.map((stop, index) => {
     const nearby = quays[index + 1];
     if (nearby && nearby.distanceM <= AT_QUAY_M) return nearby.quay;
-    return services.geo().getOffshoreDistanceM!(stop) >= -SHORE_TOLERANCE_M ? stop : null;
+    return services.geo().getOffshoreDistanceM(stop) >= -SHORE_TOLERANCE_M ? stop : null;
   });
   if (!from || !to || !stops.every(stop => stop !== null)) return NOT_BY_WATER;
 

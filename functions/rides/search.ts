@@ -44,8 +44,8 @@ export async function findNextDriver(
   const reservedStatus = await findLastPosition(services, reservation?.driverId ?? null);
   if (reservedStatus) {
     const scan = { statuses: [reservedStatus], radiusM: MAX_DRIVER_DISTANCE_M };
-    const candidate = (await selectDrivers(services, [ride], scan, options)).get(serviceCode);
-    if (candidate) return candidate;
+    const selected = await selectDrivers(services, [{ demand: ride, scan }], options);
+    if (selected.has(serviceCode)) return selected.get(serviceCode);
   }
   return (await findNearestDrivers(services, [ride], options)).get(serviceCode);
 }
