@@ -4,7 +4,7 @@ import { encodePath, type Point } from '../shared/geometry';
 import { MINUTE, SECOND } from '../shared/time';
 import type { DetourReason } from './booking';
 import { isAtWaypoint } from './stops';
-import { isPossible, withoutJumps, type TrackPoint } from './track';
+import { isPossible, removeJumps, type TrackPoint } from './track';
 import { dropAfterDestination, dropApproach } from './trackBounds';
 import { collapseStandstills, getArrivalTime } from './trackHalts';
 import { joinPaths, measurePath, measureTrack, type MeasuredPath } from './trackMeasurement';
@@ -65,7 +65,7 @@ function getFinalFix({ position, at }: TripReport): TrackPoint | null {
 
 /** The plausible fixes from the pickup to Completed. Empty if the track is unusable. */
 function cleanTrack(ride: QuotedRide, report: TripReport): TrackPoint[] {
-  const plausible = withoutJumps(report.track.concat(getFinalFix(report) ?? []));
+  const plausible = removeJumps(report.track.concat(getFinalFix(report) ?? []));
   const startedAtPickup = (ride.reachedPickupAt ?? Infinity) <= (ride.startedAt ?? 0);
   const fixes = startedAtPickup ? plausible : dropApproach(plausible, ride.pickup);
 

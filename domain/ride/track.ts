@@ -29,10 +29,10 @@ interface Chain {
  * The most points that one vehicle could have passed through, in order of time. Empty when so many
  * are impossible that the rest cannot be trusted.
  */
-export function withoutJumps(track: readonly TrackPoint[]): TrackPoint[] {
-  const inOrder = [...new Map(track.map(point => [point.at, point])).values()].sort(
-    (a, b) => a.at - b.at,
-  );
+export function removeJumps(track: readonly TrackPoint[]): TrackPoint[] {
+  // One fix a second at most, which also bounds the work of finding halts.
+  const fixesBySecond = new Map(track.map(point => [Math.floor(point.at / SECOND), point]));
+  const inOrder = [...fixesBySecond.values()].sort((a, b) => a.at - b.at);
   const chains: Chain[] = [];
   let longest: Chain | undefined;
   for (const point of inOrder) {

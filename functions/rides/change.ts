@@ -71,6 +71,8 @@ export async function changeRide(
     intent: { kind: 'change', requestHash: hashRequest(request) },
     reserve({ now }, ride, ledger) {
       if (hasPlan(ride, priced)) return null;
+      // `priced` holds the fields that the request left out, as they were before another change.
+      if (ride.changeCount !== booked.changeCount) throw new CommandError('request_conflict');
       requireStillValid(ride, priced, now);
       const attempts = ledger.attempts.filter(({ intent }) => intent.kind === 'change');
       if (attempts.length >= MAX_CHANGE_ATTEMPTS) throw new CommandError('too_many_changes');

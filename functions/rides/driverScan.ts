@@ -94,7 +94,9 @@ export async function* scanDrivers(
   while (scan.radiusM < MAX_DRIVER_DISTANCE_M) {
     const doubledM = Math.min(2 * scan.radiusM, MAX_DRIVER_DISTANCE_M);
     const isEmpty = scan.statuses.length === 0;
-    scan = await (isEmpty ? readUnlessDense(MAX_DRIVER_DISTANCE_M, doubledM) : readSquare(doubledM));
+    scan = await (isEmpty
+      ? readUnlessDense(MAX_DRIVER_DISTANCE_M, doubledM)
+      : readSquare(doubledM));
     yield scan;
   }
 }

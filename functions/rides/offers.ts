@@ -64,6 +64,7 @@ export async function acceptOffer(
       vehicleId,
       vehicle: vehicleSummary(vehicle),
       search: { ...ride.search, offer: null },
+      reservation: null,
       approach: {
         acceptedAt: now,
         etaAt: now + Math.round(route?.durationS ?? offer.toPickupS) * SECOND,

@@ -1,8 +1,4 @@
-import {
-  FieldValue,
-  type DocumentReference,
-  type Firestore,
-} from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { hasJustEnded } from '@domain/booking/booking';
 import { vehicleSchema } from '@domain/booking/fleet';
 import { POSITION_FRESH_MS } from '@domain/ride/dispatch';

@@ -5,6 +5,7 @@ import { CommandError } from '@domain/errors';
 import type { NearbyQuay, UnreachableOption } from '@domain/ride/quote';
 import { isSameWaypoint, listWaypoints, type Itinerary } from '@domain/ride/stops';
 import { encodePath, type Point } from '@domain/shared/geometry';
+import type { Geo } from '@geo/types';
 import type { Services } from '../core/services';
 import { findNearestQuays } from './quays';
 import { findRoute } from './routing';
@@ -70,10 +71,17 @@ function priceLegs(services: Services, tariff: ServiceType, trip: Trip): PricedT
   };
 }
 
+/** A narrow fjord is all within the tolerance, so a trip from quay to quay is given none. */
+function hasStopAfloat(geo: Geo, { pickup, stops, dropoff }: Itinerary): boolean {
+  const isAtQuay = (point: Point): boolean => geo.harboursNear(point, AT_QUAY_M).length > 0;
+  return stops.some(stop => {
+    const toleranceM = isAtQuay(pickup) && isAtQuay(dropoff) ? 0 : SHORE_TOLERANCE_M;
+    return !isAtQuay(stop) && geo.getOffshoreDistanceM(stop) > toleranceM;
+  });
+}
+
 function priceByRoad(services: Services, tariff: ServiceType, trip: Trip): Pricing {
-  const isOffshore = (stop: Point): boolean =>
-    services.geo().getOffshoreDistanceM(stop) > SHORE_TOLERANCE_M;
-  if (trip.stops.some(isOffshore)) return NOT_BY_ROAD;
+  if (hasStopAfloat(services.geo(), trip)) return NOT_BY_ROAD;
   return priceLegs(services, tariff, trip) ?? NOT_BY_ROAD;
 }
 

@@ -203,6 +203,16 @@ describe('a new time', () => {
   });
 });
 
+test('a change that another has overtaken is refused, and does not undo it', async () => {
+  const server = await setUpPreorder();
+  vi.spyOn(server.db, 'runTransaction').mockImplementationOnce(async update => {
+    await changeRide(server, FARTHER);
+    return server.db.runTransaction(update);
+  });
+  expect(await changeRide(server, { scheduledFor: TOMORROW + HOUR })).toBe('request_conflict');
+  expect(await server.booking(bookingId)).toMatchObject(FARTHER);
+});
+
 test('declined changes count towards the limit for one ride', async () => {
   const server = await setUpPreorder();
   const request = await buildChangeRequest(server, FARTHER);

@@ -200,6 +200,17 @@ describe('the search for a reserved ride', () => {
     expect((await server.booking(bookingId)).reservation).toBeNull();
   });
 
+  test('turns the reservation into a job when its driver accepts', async () => {
+    const server = await setUpReservation();
+    await startSearch(server, 5000);
+    await acceptPendingOffer(server);
+    expect(await server.booking(bookingId)).toMatchObject({
+      driverId: 'driver',
+      reservation: null,
+    });
+    expect(await listScheduledBookingIds(server)).toEqual([]);
+  });
+
   test('does not tell the rider of a lost reservation when its driver accepts', async () => {
     const server = await setUpReservation();
     await startSearch(server, 5000);
