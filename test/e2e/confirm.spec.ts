@@ -1,7 +1,7 @@
 import { MINUTE } from '@domain/shared/time';
 import { expect, test } from './fixtures';
-import { dropNextReply } from './support/commands';
-import { bookingsOf, button, confirmButton, openPicker, shown } from './support/ride';
+import { doubleTapAndDropReply, routeCommand } from './support/commands';
+import { bookingsOf, button, confirmButton, openPicker, serviceRow, shown } from './support/ride';
 
 const STEP = 5 * MINUTE;
 const inOslo = instant =>
@@ -92,10 +92,17 @@ test('a new card, a changed price, a decline and a time-out lose nothing of the 
   expect(await bookingsOf(world, rider)).toEqual([]);
 
   // This time the server books, and its answer is lost on the way.
-  await dropNextReply(page, 'confirmRide');
-  await confirmButton(page).click();
+  await doubleTapAndDropReply(page, 'confirmRide', confirmButton(page));
   await expect(shown(page, 'Finding a driver')).toBeVisible();
   expect(await bookingsOf(world, rider)).toMatchObject([
     { quoteOre: 2000_00, note: 'By the clock tower, with skis' },
   ]);
+});
+
+test('service and time are locked while Confirm is pending', async ({ world }) => {
+  const page = await openPicker(world, await world.rider());
+  await routeCommand(page, 'confirmRide', () => undefined);
+  await confirmButton(page).click();
+  await expect(serviceRow(page, 'Limo')).toBeDisabled();
+  await expect(page.getByRole('radio', { name: 'Schedule' })).toBeDisabled();
 });

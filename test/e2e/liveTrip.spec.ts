@@ -1,7 +1,7 @@
 import { shifted } from '@domain/shared/geometry';
 import { MINUTE } from '@domain/shared/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
-import { routeCommand } from './support/commands';
+import { doubleTapAndDropReply, routeCommand } from './support/commands';
 import {
   ACROSS_THE_FJORD,
   button,
@@ -110,6 +110,39 @@ test('the fee is shown before it is charged', async ({ world }) => {
     state: 'cancelled_by_rider',
     finalOre: 50_00,
   });
+});
+
+test('a cancel sheet that is open as the free minutes end asks again', async ({ world }) => {
+  const { page, bookingId } = await acceptedRide(world);
+  await expect(shown(page, 'Your driver is on the way')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Cancel for free')).toBeVisible();
+
+  await world.advanceClock(2 * MINUTE);
+  await expect(shown(page, 'Cancelling is no longer free.')).toBeVisible();
+  await button(page, 'Continue').click();
+  await doubleTapAndDropReply(page, 'cancelRide', button(page, 'Cancel and pay NOK 50'));
+  await expect(button(page, 'Where to?')).toBeVisible();
+  expect((await world.booking(bookingId)).finalOre).toBe(50_00);
+});
+
+test('Safety dates an old fix, uses the driver’s only while aboard, and closes with the trip', async ({
+  world,
+}) => {
+  const { page, driver, bookingId } = await acceptedRide(world);
+  await button(page, 'Safety').click();
+  await setDevice(page, { position: null });
+  const threeMinutesOn = Date.now() + 3 * MINUTE;
+  await page.clock.setSystemTime(threeMinutesOn);
+  await world.db.doc(`driverStatus/${driver.uid}`).update({ updatedAt: threeMinutesOn });
+  await expect(shown(page, 'Measured 3 min ago')).toBeVisible();
+
+  await driver.pickUp(bookingId, PICKUP);
+  await expect(shown(page, 'Your position, from the driver')).toBeVisible();
+
+  await driver.complete(bookingId);
+  await expect(shown(page, /^How was it with/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('on water Safety offers coast radio, and a skipper’s cancel is explained', async ({

@@ -58,7 +58,7 @@ export function OptionCard({
         disabled && styles.disabled,
       ]}
     >
-      <Row stacks style={styles.row}>
+      <Row stacks style={[styles.row, leading === false && styles.besideTick]}>
         {leading !== false && (
           <View style={disabled && styles.faded}>
             {leading ?? <Tick on={selected} shape="round" />}

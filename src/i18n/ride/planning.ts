@@ -68,8 +68,8 @@ export const planning = defineTexts(
       seats_other: '{{count}} seats',
       changePlaces: 'Change places',
       closed: 'No rides are offered at the moment.',
-      offerFromQuay: 'Go from {{quay}}, {{distance}}',
-      offerToQuay: 'Go to {{quay}} instead',
+      offerFromQuay: 'Go from {{quay}}',
+      offerToQuay: 'Go to {{quay}}',
     },
     confirm: {
       pricing: 'Working out prices',
@@ -188,8 +188,8 @@ export const planning = defineTexts(
       seats_other: '{{count}} plasser',
       changePlaces: 'Endre steder',
       closed: 'Ingen turer tilbys akkurat nå.',
-      offerFromQuay: 'Reis fra {{quay}}, {{distance}}',
-      offerToQuay: 'Reis til {{quay}} i stedet',
+      offerFromQuay: 'Reis fra {{quay}}',
+      offerToQuay: 'Reis til {{quay}}',
     },
     confirm: {
       pricing: 'Regner ut priser',

@@ -1,15 +1,11 @@
-export { BookAgainButton } from './components/BookAgainButton/BookAgainButton';
 export { CancelRideSheet } from './components/CancelRideSheet/CancelRideSheet';
 export { RideItinerary } from './components/RideItinerary/RideItinerary';
 export { RideStatusNotice } from './components/RideStatusNotice/RideStatusNotice';
-export { crewOf } from './crew';
-export { useEndingWords } from './hooks/useEndingWords';
 export { useMapRoute } from './hooks/useMapRoute';
 export { useBookAgain } from './hooks/useOpenServicePicker';
 export { usePartyFacts } from './hooks/usePartyFacts';
 export { RidesTab } from './navigation/RidesTab';
 export { rideScreens } from './navigation/rideScreens';
-export { toServicePicker } from './navigation/routes';
 export { useFollowRides } from './navigation/useFollowRides';
 export { useLastSeen } from './stores/driverPosition';
 export { useRecentPlaces } from './stores/recentPlaces';

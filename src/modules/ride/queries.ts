@@ -19,6 +19,11 @@ export const QUOTE_REFRESH_MS = 30 * SECOND;
 
 type QuoteQuery = UseQueryOptions<RideOption[], CommandError>;
 
+/** Whether a quote was refused for its places, so that asking again cannot help. */
+export function isPlaceError({ code }: CommandError): boolean {
+  return code === 'outside_service_area' || code === 'same_place';
+}
+
 /** A price depends on positions alone, so a better name or another language needs no new quote. */
 function toAnonymousStop({ lat, lng }: Point): Stop {
   return { lat, lng, label: `${lat}, ${lng}` };

@@ -2,7 +2,7 @@ import { getSearchStartTime } from '@domain/ride/schedule';
 import { formats } from '@domain/shared/format';
 import { MINUTE } from '@domain/shared/time';
 import { expect, test } from '../fixtures';
-import { doubleTap, dropNextReply } from '../support/commands';
+import { doubleTap, doubleTapAndDropReply } from '../support/commands';
 import {
   bookingsOf,
   button,
@@ -89,8 +89,7 @@ test('a new destination shows its price first, and a decline changes nothing', a
   });
 
   const buttonText = await confirmButton(page).innerText();
-  await dropNextReply(page, 'changeRide');
-  await doubleTap(confirmButton(page));
+  await doubleTapAndDropReply(page, 'changeRide', confirmButton(page));
   await expect(button(page, 'Safety')).toBeVisible();
   const changed = await world.booking(bookingId);
   expect(changed).toMatchObject({ dropoff: { label: 'Hamar' }, changeCount: 1 });

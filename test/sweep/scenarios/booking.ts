@@ -39,7 +39,7 @@ export const visitPlaceSearch: Scenario = async (world, captureState) => {
   abortRequests();
   await captureState('search-error', button(page, 'Try again'));
   await page.unrouteAll();
-  await searchField.fill('Qxzwq');
+  await searchField.fill('Qxzq');
   await captureState('search-empty', shown(page, 'We could not find it'));
 
   await searchField.fill('Thereses gate 20');

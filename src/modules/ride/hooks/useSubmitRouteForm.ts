@@ -44,7 +44,7 @@ export function useSubmitRouteForm(onIncomplete: (form: RouteForm) => void): Rou
 
   function choose(form: RouteForm, value: Waypoint | 'position'): void {
     if (value !== 'position' && isNamed(value) && value.tour) {
-      return openServicePicker(createTourDraft(value.label, value.tour));
+      return openServicePicker(createTourDraft(value, value.tour));
     }
     if (getFieldRole(form) === 'pickup') setHomePickup(value === 'position' ? null : value);
     submit(chooseValue(form, value));

@@ -56,10 +56,10 @@ describe('replaceRoute', () => {
     ).toMatchObject(choices);
   });
 
-  it('drops the tour name and the accepted quays, which belonged to the old route', () => {
-    const tour = createTourDraft('Nærøyfjord', { pickup: QUAY, stops: [AIRPORT], dropoff: QUAY });
+  it('drops the tour and the accepted quays, which belonged to the old route', () => {
+    const tour = createTourDraft(QUAY, { pickup: QUAY, stops: [AIRPORT], dropoff: QUAY });
     expect(replaceRoute({ ...tour, usesQuays: true }, FROM_POSITION)).toMatchObject({
-      tourName: null,
+      tour: null,
       usesQuays: false,
     });
   });

@@ -4,7 +4,7 @@ import type { RideCode } from '@domain/booking/fleet';
 import type { TravelParty } from '@domain/ride/party';
 import { distanceM, type Point } from '@domain/shared/geometry';
 import type { Tour } from '@domain/shared/places';
-import { flattenRoute, followsRider, mapRoute, type Route } from './waypoint';
+import { flattenRoute, followsRider, mapRoute, type ChosenPlace, type Route } from './waypoint';
 
 /** A shorter move leaves the pickup alone, so that the price stands while the rider walks about. */
 export const FOLLOW_THRESHOLD_M = 100;
@@ -13,7 +13,8 @@ export const FOLLOW_THRESHOLD_M = 100;
 export interface Draft extends TravelParty {
   id: string;
   route: Route;
-  tourName: string | null;
+  /** The listed tour that `route` is, for its name. */
+  tour: ChosenPlace | null;
   /** Null until the rider chooses, which selects the first bookable row. */
   serviceCode: RideCode | null;
   /** The rider has accepted the nearby quays, for the water rows only. */
@@ -28,7 +29,7 @@ export function createDraft(route: Route): Draft {
   return {
     id: nanoid(),
     route,
-    tourName: null,
+    tour: null,
     serviceCode: null,
     usesQuays: false,
     scheduledFor: null,
@@ -39,8 +40,8 @@ export function createDraft(route: Route): Draft {
   };
 }
 
-export function createTourDraft(tourName: string, tour: Tour): Draft {
-  return { ...createDraft(tour), tourName, serviceCode: 'boat' };
+export function createTourDraft(tour: ChosenPlace, route: Tour): Draft {
+  return { ...createDraft(route), tour, serviceCode: 'boat' };
 }
 
 /** A ride that did not take place keeps its note, and its time unless that has passed. */
@@ -54,7 +55,7 @@ export function createDraftFromRide(ride: Ride, now: number): Draft {
 }
 
 export function replaceRoute(draft: Draft, route: Route): Draft {
-  return { ...draft, route, tourName: null, usesQuays: false, adjustment: null };
+  return { ...draft, route, tour: null, usesQuays: false, adjustment: null };
 }
 
 /** Moves the waypoints that stand for the rider's position. Returns `draft` itself if none moves. */

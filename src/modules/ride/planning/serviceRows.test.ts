@@ -28,8 +28,9 @@ const greyedBoat: RideOption = {
   instead: { pickup: { quay: QUAY, distanceM: 840 }, dropoff: null },
 };
 
-it('lists bookable rows first', () => {
-  expect(listServiceRows([greyedBoat, taxi])).toEqual([taxi, greyedBoat]);
+it('lists bookable rows first, then those that offer a quay', () => {
+  const greyedLimo: RideOption = { ...greyedBoat, serviceCode: 'limo', instead: null };
+  expect(listServiceRows([greyedLimo, greyedBoat, taxi])).toEqual([taxi, greyedBoat, greyedLimo]);
 });
 
 it('moves only the end that needs a quay', () => {

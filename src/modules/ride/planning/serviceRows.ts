@@ -20,7 +20,13 @@ export function moveToQuays(route: Route<Point>, { pickup, dropoff }: Quays): Ro
   };
 }
 
-/** One row a service, bookable rows first. Only water rows are taken from the quote `viaQuays`. */
+/** Bookable rows come first, then those that offer a quay. */
+function getRowRank(row: RideOption): number {
+  if (row.available) return 0;
+  return row.instead ? 1 : 2;
+}
+
+/** One row a service. Only water rows are taken from the quote `viaQuays`. */
 export function listServiceRows(
   direct: readonly RideOption[],
   viaQuays: readonly RideOption[] = [],
@@ -29,7 +35,7 @@ export function listServiceRows(
   const rows = direct.map(
     option => waterRows.find(({ serviceCode }) => serviceCode === option.serviceCode) ?? option,
   );
-  return [...rows.filter(row => row.available), ...rows.filter(row => !row.available)];
+  return rows.sort((a, b) => getRowRank(a) - getRowRank(b));
 }
 
 /** The row of `serviceCode` if it is bookable, or else the first that is. */

@@ -15,7 +15,7 @@ import { useNow } from '@/services/useNow';
 import { useNamedRoute } from '../../hooks/useNamedPoint';
 import { buildItinerary, findOfferedQuays } from '../../planning/serviceRows';
 import { mapRoute, type Route } from '../../planning/waypoint';
-import { buildChangeQuoteQuery } from '../../queries';
+import { buildChangeQuoteQuery, isPlaceError } from '../../queries';
 
 interface RideChange {
   /** The ride's ends and stops after the change. */
@@ -79,14 +79,12 @@ export function useRideChange(
 
   const obstacle = getObstacle();
   const option = !obstacle && row?.available ? row : undefined;
-  const isQuoteRefused =
-    quote.error?.code === 'same_place' || quote.error?.code === 'outside_service_area';
   return {
     itinerary: buildItinerary({ ...plan, pickup: ride.pickup }, option),
     option,
     obstacle,
     offeredQuay: findOfferedQuays(quote.data)?.dropoff?.quay,
-    retryQuote: quote.error && !isQuoteRefused ? () => void quote.refetch() : undefined,
+    retryQuote: quote.error && !isPlaceError(quote.error) ? () => void quote.refetch() : undefined,
     confirm: () =>
       option &&
       command.mutate({ ...change, bookingId: ride.id, seenPriceOre: option.fare.totalOre }),

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOnWater } from '@domain/booking/fleet';
 import { formatPhone } from '@domain/account/profile';
 import type { Ride } from '@domain/booking/booking';
 import { rideCancellation } from '@domain/ride/cancellation';
@@ -10,9 +9,9 @@ import { callNumber } from '@/components/links';
 import { useServices } from '@/services/services';
 import { useNow } from '@/services/useNow';
 import { useStacked } from '@/theme';
-import { SafetySheet } from '@/modules/booking';
 import { CancelRideSheet } from '../../components/CancelRideSheet/CancelRideSheet';
 import { driverPosition } from '../../stores/driverPosition';
+import { RideSafetySheet } from './RideSafetySheet';
 import { useStyles } from './styles';
 
 /** Call, Safety, and Cancel or Help. While searching there is only Cancel. */
@@ -21,7 +20,7 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation(['ride', 'common', 'booking']);
   const { operator } = useServices();
   const [open, setOpen] = useState<'safety' | 'cancel' | 'help' | null>(null);
-  const { driver, vehicle, pickup, dropoff } = ride;
+  const { driver, vehicle } = ride;
   const position = driverPosition(ride.id);
   const cancellable = rideCancellation(ride, position?.at ?? null, useNow(30 * SECOND)).allowed;
   const close = (): void => setOpen(null);
@@ -52,19 +51,7 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
               <Action icon="help-circle" label={t('help.title')} onPress={() => setOpen('help')} />
             )}
           </Row>
-          <SafetySheet
-            visible={open === 'safety'}
-            onWater={isOnWater(ride.tariff.code)}
-            pickup={pickup}
-            vehiclePosition={ride.state === 'in_progress' ? position : undefined}
-            details={t('live.shared', {
-              from: pickup.label,
-              to: dropoff.label,
-              driver: driver.name,
-              vehicle: `${vehicle.model}, ${vehicle.plateOrName}`,
-            })}
-            onClose={close}
-          />
+          {open === 'safety' && <RideSafetySheet ride={ride} onClose={close} />}
         </>
       ) : (
         <Button label={t('cancel.action')} variant="danger" onPress={() => setOpen('cancel')} />

@@ -119,9 +119,9 @@ export function ConfirmBar({
           waitsFor={waitsFor}
         />
       )}
-      {!card && <CardRow {...payment} />}
+      {!card && isStacked && <CardRow {...payment} />}
       <Row style={styles.confirmRow}>
-        {card && !isStacked && <CardRow compact {...payment} />}
+        {!isStacked && <CardRow compact {...payment} />}
         <Fill>
           <Button
             label={t('common:confirm') + (option ? ` · ${format.money(option.fare.totalOre)}` : '')}

@@ -49,7 +49,7 @@ export function ConfirmNotes({
   }
 
   function describeWay(): string | null {
-    if (!draft.tourName)
+    if (!draft.tour)
       return stops.length > 0 ? t('via', { places: stops.map(getStopLabel).join(', ') }) : null;
     return isSameWaypoint(pickup, dropoff)
       ? t('confirm.roundTrip')

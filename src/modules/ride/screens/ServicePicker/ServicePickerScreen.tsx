@@ -90,7 +90,7 @@ function ServicePicker({ draft }: { draft: Draft }): ReactElement {
       <MapTop {...room.top}>
         <TripHeader
           itinerary={itinerary}
-          tourName={draft.tourName}
+          tour={draft.tour}
           isTight={room.tight}
           onBack={navigation.goBack}
           onPress={changePlaces}

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { PricedOption, RideOption } from '@domain/ride/quote';
 import { HOUR, SECOND } from '@domain/shared/time';
 import { Icon, OptionCard, Row, Text, VehicleDrawing } from '@/components';
 import { refusalText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/format';
-import { useStacked } from '@/theme';
+import { useTextScale } from '@/theme';
 import type { Quays } from '../../planning/serviceRows';
 import { updateDraft } from '../../stores/draft';
 
 /** Beyond this, a time of day does not tell the day of arrival. */
 const LONG_TRIP_MS = 12 * HOUR;
+/** The drawing gets the width that two unbroken lines of text leave, or else gives way. */
+const DRAWING_WIDTH = { min: 44, max: 68 };
+const TEXT_WIDTH = 236;
+const PADDING_WIDTH = 70;
 
 interface Props {
   option: RideOption;
@@ -23,7 +28,10 @@ interface Props {
 export function ServiceRow({ option, isSelected, scheduledFor, now }: Props): ReactElement {
   const { t } = useTranslation(['ride', 'common']);
   const format = useFormat();
-  const isStacked = useStacked();
+  const drawingWidth = Math.min(
+    useSafeAreaFrame().width - PADDING_WIDTH - TEXT_WIDTH * useTextScale(),
+    DRAWING_WIDTH.max,
+  );
 
   function describeTimes({ etaS, durationS }: PricedOption): string {
     const tripTime = t('picker.tripTime', { time: format.duration(durationS) });
@@ -36,11 +44,7 @@ export function ServiceRow({ option, isSelected, scheduledFor, now }: Props): Re
   }
 
   function describeOffer({ pickup, dropoff }: Quays): string {
-    if (pickup)
-      return t('picker.offerFromQuay', {
-        quay: pickup.quay.label,
-        distance: format.distance(pickup.distanceM),
-      });
+    if (pickup) return t('picker.offerFromQuay', { quay: pickup.quay.label });
     return t('picker.offerToQuay', { quay: dropoff?.quay.label ?? '' });
   }
 
@@ -60,7 +64,11 @@ export function ServiceRow({ option, isSelected, scheduledFor, now }: Props): Re
       label={[title, price, detail, offer, t('picker.seats', { count: capacity })]
         .filter(Boolean)
         .join(', ')}
-      leading={isStacked ? false : <VehicleDrawing service={serviceCode} width={68} />}
+      leading={
+        drawingWidth >= DRAWING_WIDTH.min && (
+          <VehicleDrawing service={serviceCode} width={drawingWidth} />
+        )
+      }
       besideTitle={
         <Row gap="xs">
           <Icon name="person-outline" size="small" tone="muted" />

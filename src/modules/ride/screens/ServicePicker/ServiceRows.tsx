@@ -1,17 +1,14 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ErrorCode } from '@domain/errors';
 import { SECOND } from '@domain/shared/time';
 import { Banner, Column, LoadingState, TextScaleCap } from '@/components';
 import { errorText } from '@/i18n/errors';
 import { useOnline } from '@/services/connectionStore';
 import { useNow } from '@/services/useNow';
+import { isPlaceError } from '../../queries';
 import { ServiceRow } from './ServiceRow';
 import type { ServiceChoice } from './useServiceChoice';
-
-/** Asking again cannot help with these. */
-const PLACE_ERROR_CODES: ErrorCode[] = ['outside_service_area', 'same_place'];
 
 interface Props {
   choice: ServiceChoice;
@@ -48,10 +45,10 @@ export function ServiceRows({
         <Banner
           status="danger"
           title={errorText(error)}
-          action={PLACE_ERROR_CODES.includes(error.code) ? change : retry}
+          action={isPlaceError(error) ? change : retry}
         />
       )}
-      {isOnline && status === 'pricing' && <LoadingState rows={4} label={t('confirm.pricing')} />}
+      {isOnline && status === 'pricing' && <LoadingState label={t('confirm.pricing')} />}
       {status === 'no_service' && rows.length === 0 && (
         <Banner status="warning" title={t('picker.closed')} action={retry} />
       )}

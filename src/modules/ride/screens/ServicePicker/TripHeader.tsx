@@ -2,37 +2,43 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Itinerary } from '@domain/ride/stops';
 import { Card, IconButton, Row, Text } from '@/components';
+import { useStacked } from '@/theme';
+import { useNamedWaypoint } from '../../hooks/useNamedPoint';
 import { useStopLabel } from '../../hooks/useStopLabel';
+import type { ChosenPlace } from '../../planning/waypoint';
 import { useStyles } from './styles';
 
 interface Props {
   itinerary: Itinerary;
-  tourName: string | null;
-  /** There is room for one line. The sheet then lists both ends. */
+  tour: ChosenPlace | null;
+  /** There is room for one line at most. The sheet then lists both ends. */
   isTight: boolean;
   onBack: () => void;
   onPress: () => void;
 }
 
-export function TripHeader({ itinerary, tourName, isTight, onBack, onPress }: Props): ReactElement {
+export function TripHeader({ itinerary, tour, isTight, onBack, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['ride', 'common']);
+  const isStacked = useStacked();
   const getStopLabel = useStopLabel();
   const from = t('from', { place: getStopLabel(itinerary.pickup) });
-  const to = tourName ?? t('to', { place: getStopLabel(itinerary.dropoff) });
+  const to = useNamedWaypoint(tour)?.label ?? t('to', { place: getStopLabel(itinerary.dropoff) });
 
   return (
     <Row>
       <IconButton icon="arrow-back" variant="floating" label={t('common:back')} onPress={onBack} />
-      <Card
-        variant="floating"
-        label={`${from}, ${to}, ${t('picker.changePlaces')}`}
-        style={styles.trip}
-        onPress={onPress}
-      >
-        {!isTight && <Text tone="muted">{from}</Text>}
-        <Text variant="strong">{to}</Text>
-      </Card>
+      {!isStacked && (
+        <Card
+          variant="floating"
+          label={`${from}, ${to}, ${t('picker.changePlaces')}`}
+          style={styles.trip}
+          onPress={onPress}
+        >
+          {!isTight && <Text tone="muted">{from}</Text>}
+          <Text variant="strong">{to}</Text>
+        </Card>
+      )}
     </Row>
   );
 }
