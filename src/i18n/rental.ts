@@ -208,7 +208,6 @@ export const rental = defineTexts(
     },
     cancel: {
       action: 'Cancel rental',
-      title: 'Cancel this rental?',
       free: 'It is free, and everything held on your card is released.',
       fee: 'The start time has passed, so cancelling costs {{fee}}. The rest is released.',
       feeKept: 'It was changed after its start, so cancelling costs {{fee}}. The rest is released.',
@@ -454,7 +453,6 @@ export const rental = defineTexts(
     },
     cancel: {
       action: 'Avbestill leien',
-      title: 'Avbestille leien?',
       free: 'Det er gratis, og alt som er reservert på kortet, frigis.',
       fee: 'Starttiden er passert, så avbestilling koster {{fee}}. Resten frigis.',
       feeKept: 'Den ble endret etter starttiden, så avbestilling koster {{fee}}. Resten frigis.',

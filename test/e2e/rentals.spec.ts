@@ -5,7 +5,7 @@ import { formats } from '@domain/shared/format';
 import { addDays, dayOf, HOUR, MINUTE, norwegianClock, stepsOn } from '@domain/shared/time';
 import { expect, setOffline, test } from './fixtures';
 import { bookRental, handOverRental } from './rentalSteps';
-import { doubleTap, dropNextReply, recordInputs, routeCommand } from './support/commands';
+import { doubleTapAndDropReply, recordInputs, routeCommand } from './support/commands';
 import { button, shown } from './support/ride';
 import type { World } from './support/world';
 
@@ -102,8 +102,7 @@ test('a boat goes out with its code, is extended, and comes back with the deposi
 
   await sees(rider, 'Return by: Today, 12:30');
   await button(rider, 'Extend').click();
-  await dropNextReply(rider, 'extendRental');
-  await doubleTap(inSheet(rider, 'Add 1 hour'));
+  await doubleTapAndDropReply(rider, 'extendRental', inSheet(rider, 'Add 1 hour'));
   await sees(rider, 'Return by: Today, 13:30');
 
   await button(host, 'Take back').click();
@@ -189,8 +188,7 @@ test('a Confirm whose reply is lost is one booking, with its code at hand offlin
   await routeCommand(rider, 'confirmRental', route => route.abort(), 1);
   await inSheet(rider, 'Confirm').click();
   await sees(rider, 'No answer yet');
-  await dropNextReply(rider, 'confirmRental');
-  await inSheet(rider, 'Try again').click();
+  await doubleTapAndDropReply(rider, 'confirmRental', inSheet(rider, 'Try again'));
   const code = await rider.getByTestId('pickup-code').innerText();
 
   await setOffline(rider, true);
@@ -201,7 +199,7 @@ test('a Confirm whose reply is lost is one booking, with its code at hand offlin
 
   await setOffline(rider, false);
   await button(rider, 'Cancel rental').click();
-  await inSheet(rider, 'Cancel for free').click();
+  await doubleTapAndDropReply(rider, 'cancelRental', inSheet(rider, 'Cancel for free'));
   await sees(rider, 'You were not charged');
   expect(await rentals(world)).toMatchObject([{ state: 'cancelled_by_rider', finalOre: 0 }]);
   expect(sentInputs).toEqual(Array(3).fill(sentInputs[0]));
@@ -219,8 +217,7 @@ test('a family books four bikes, moves them an hour, collects them with one code
 
   await button(rider, /^Change rental/).click();
   await radio(rider, '11:30').click();
-  await dropNextReply(rider, 'changeRental');
-  await doubleTap(button(rider, 'Save'));
+  await doubleTapAndDropReply(rider, 'changeRental', button(rider, 'Save'));
   await expect(rider.getByTestId('pickup-code')).toBeVisible();
   await sees(rider, 'Today, 11:30–13:30');
 
@@ -229,10 +226,9 @@ test('a family books four bikes, moves them an hour, collects them with one code
   await button(host, 'Hand over').click();
   await sees(host, '#1, #2, #3, #4');
   await host.getByLabel('Pickup code').fill(code);
-  await doubleTap(inSheet(host, 'Hand over'));
+  await doubleTapAndDropReply(host, 'handOverRental', inSheet(host, 'Hand over'));
   await button(host, 'Take back').click();
-  await dropNextReply(host, 'takeBackRental');
-  await doubleTap(inSheet(host, 'Complete return'));
+  await doubleTapAndDropReply(host, 'takeBackRental', inSheet(host, 'Complete return'));
 
   const totalOre = 4 * 2 * BIKE.perHourOre;
   await sees(host, `Returned · ${money(totalOre)}`);
@@ -299,4 +295,47 @@ test('a second rental keeps the day, and says what it overlaps and which boat st
   await expect(shown(rider, 'The closest match is Ulriken, with 7 seats')).toBeInViewport();
   await expect(summary).toContainText('Ulriken · Vågen');
   await expect(summary).toContainText('Instead of Stilla');
+});
+
+test('Home shows that a booked boat is withdrawn, and the renter takes another', async ({
+  world,
+}) => {
+  const renter = await world.rider();
+  const { vehicleId } = await world.booking(await bookRental(world, renter, 'Terna'));
+  const rider = await world.open(renter);
+  await world.db.doc(`vehicles/${vehicleId}`).update({ active: false });
+  await button(rider, /^Your rental: Terna.*No longer available$/).click();
+  await doubleTapAndDropReply(rider, 'swapRentalVehicle', button(rider, 'Take Stilla instead'));
+  await sees(rider, 'Rental confirmed');
+  expect(await rentals(world)).toMatchObject([{ vehicle: { plateOrName: 'Stilla' } }]);
+});
+
+test('a host clears the bookings that a block names, blocks the boat and lifts the block', async ({
+  world,
+}) => {
+  const renter = await world.rider();
+  const { endsAt } = await world.booking(await bookRental(world, renter, 'Terna'));
+  await bookRental(world, renter, 'Terna', { start: endsAt });
+  await world.advanceClock(HOUR);
+  const host = await hostsPhone(world);
+  await button(host, 'Fleet').click();
+  await button(host, /^Terna/).click();
+  await button(host, 'Block').click();
+
+  await button(host, /^Terna, 10:30/).click();
+  await button(host, 'No-show').click();
+  await doubleTapAndDropReply(host, 'markNoShow', inSheet(host, 'Mark no-show'));
+  await sees(host, 'Cancellation fee');
+  await button(host, 'Back').click();
+  await button(host, /^Terna, 12:30/).click();
+  await button(host, 'Cancel rental').click();
+  await radio(host, /^Problem with/).click();
+  await doubleTapAndDropReply(host, 'cancelHosting', inSheet(host, 'Cancel rental'));
+  await sees(host, 'You cancelled: a fault');
+  await button(host, 'Back').click();
+
+  await doubleTapAndDropReply(host, 'blockVehicle', button(host, 'Block'));
+  await button(host, /^Terna.*Block ends: Tomorrow, 11:00$/).click();
+  await doubleTapAndDropReply(host, 'unblockVehicle', button(host, 'Lift the block'));
+  await expect(button(host, 'Lift the block')).toBeHidden();
 });

@@ -109,7 +109,7 @@ export const rentalErrors: Wording<RentalErrorCode> = {
     nb: `En sperring må slutte etter at den starter, fram i tid og innen ${BLOCK_HORIZON_YEARS} år.`,
   },
   block_meets_booking: {
-    en: 'It is booked in that time, so nothing was blocked.',
+    en: 'It is booked in that time, so the block was not added.',
     nb: 'Den er bestilt i det tidsrommet, så ingenting er sperret.',
   },
   too_many_blocks: {

@@ -3,7 +3,7 @@ import type { CommandInput } from '@domain/commands';
 import { calculateReturnFare } from '@domain/rental/terms';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
-import { enqueueCommand, type OutboxHandlers } from '@/services/outbox';
+import { enqueueCommand, getQueuedInputs, useOutbox, type OutboxHandlers } from '@/services/outbox';
 import { useHosted } from './store';
 
 type ReturnInput = CommandInput<'takeBackRental'>;
@@ -29,7 +29,10 @@ export function dismissRefusedReturn(bookingId: string): void {
   }));
 }
 
+/** Ignores a second return of a rental while the first is queued, as a double tap would send. */
 export function enqueueReturn(input: ReturnInput): void {
+  const queued = getQueuedInputs(useOutbox.getState().entries, 'takeBackRental');
+  if (queued.some(({ bookingId }) => bookingId === input.bookingId)) return;
   dismissRefusedReturn(input.bookingId);
   enqueueCommand('returns', 'takeBackRental', input);
 }

@@ -22,7 +22,7 @@ export const visitHostScreens: Scenario = async (world, captureState) => {
   await closeSheet(page);
   await tapButton(page, /^Solgang/);
   await captureState('host-booking', shown(page, 'Booked for'));
-  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Cancel rental');
   await captureState('host-cancel', getSheet(page, 'Cancel this rental?'));
   await closeSheet(page);
   await tapButton(page, 'Back');
@@ -30,7 +30,7 @@ export const visitHostScreens: Scenario = async (world, captureState) => {
   await tapButton(page, 'Fleet');
   await tapButton(page, /^Havørn/);
   await tapButton(page, 'Block');
-  await captureState('host-vehicles', shown(page, 'Blocked until'));
+  await captureState('host-vehicles', shown(page, 'Block ends'));
   await tapButton(page, /^Havørn/);
   await captureState('host-block', button(page, 'Lift the block'));
   await tapButton(page, 'Lift the block');
@@ -38,7 +38,7 @@ export const visitHostScreens: Scenario = async (world, captureState) => {
   await tapButton(page, 'Back');
   await tapButton(page, /^Solgang/);
   await tapButton(page, 'Block');
-  await captureState('host-block-refused', shown(page, 'nothing was blocked'));
+  await captureState('host-block-refused', shown(page, 'block was not added'));
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
 

@@ -33,7 +33,9 @@ export const visitRentalSearch: Scenario = async (world, captureState) => {
 
   await getRadio(page, /^Bike/).click();
   await tapButton(page, /^Buddy M1/);
-  await captureState('rental-form-bike', button(page, 'Confirm'));
+  await tapButton(page, 'Next photo');
+  await tapButton(page, 'Bikes: more');
+  await captureState('rental-form-bike', shown(page, '2 / 3'));
   await tapButton(page, 'Switch');
   await captureState('rental-form-switch', getSheet(page, 'Choose another bike'));
   await closeSheet(page);
@@ -62,6 +64,14 @@ export const visitRentalSearch: Scenario = async (world, captureState) => {
   await captureState('rental-form-clash', shown(page, 'Someone just booked'));
   await closeSheet(page);
   await captureState('rental-form-taken', shown(page, 'is taken at that time'));
+
+  await tapButton(page, /^Today, 10:30/);
+  await tapButton(page, /choose another day$/);
+  await captureState('rentals-days', shown(page, 'days ahead'));
+  await closeSheet(page);
+  await getRadio(page, '23:00').click();
+  await tapButton(page, 'Done');
+  await captureState('rental-form-dark', shown(page, 'navigation lights'));
 };
 
 export const visitBookedRental: Scenario = async (world, captureState) => {

@@ -10,14 +10,19 @@ import { useTask, type TaskProps } from './task';
 export function CancelSheet({ rental, onClose }: TaskProps): ReactElement {
   const { t } = useTranslation('host');
   const [reason, setReason] = useState<HostCancelReason>();
-  const cancel = useTask('cancelHosting', t('cancel.done'), onClose);
+  const cancel = useTask(
+    'cancelHosting',
+    t('cancel.done'),
+    onClose,
+    sent => rental.cancelReason === sent.reason,
+  );
   return (
     <ConfirmSheet
       visible
       danger
       title={t('cancel.title')}
       message={t('cancel.message', { name: rental.rider.name })}
-      confirmLabel={t('cancel.confirm')}
+      confirmLabel={t('cancel.action')}
       cancelLabel={t('cancel.keep')}
       disabled={!reason}
       busy={cancel.isPending}
@@ -42,7 +47,12 @@ export function CancelSheet({ rental, onClose }: TaskProps): ReactElement {
 export function NoShowSheet({ rental, now, onClose }: TaskProps): ReactElement {
   const { t } = useTranslation('host');
   const format = useFormat();
-  const mark = useTask('markNoShow', t('noShow.done'), onClose);
+  const mark = useTask(
+    'markNoShow',
+    t('noShow.done'),
+    onClose,
+    () => rental.cancelReason === 'no_show',
+  );
   const feeOre = calculateRentalCancelFeeOre(rental, now);
   const { name } = rental.rider;
   return (

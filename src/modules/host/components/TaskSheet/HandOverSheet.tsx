@@ -14,7 +14,12 @@ import { useTask, type TaskProps } from './task';
 export function HandOverSheet({ rental, onClose }: TaskProps): ReactElement {
   const { t } = useTranslation('host');
   const isOnline = useOnline();
-  const handOver = useTask('handOverRental', t('handOver.done'), onClose);
+  const handOver = useTask(
+    'handOverRental',
+    t('handOver.done'),
+    onClose,
+    () => rental.state === 'active',
+  );
   const { control, handleSubmit, setError } = useForm<HandOverForm>({
     resolver: zodResolver(handOverSchema(rental)),
     defaultValues: { by: 'code', code: '', idChecked: false, licenceChecked: false },

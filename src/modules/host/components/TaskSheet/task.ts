@@ -1,7 +1,8 @@
 import type { Rental } from '@domain/booking/booking';
-import type { CommandName } from '@domain/commands';
+import type { CommandInput, CommandName } from '@domain/commands';
 import { showToast } from '@/components';
-import { useCommand } from '@/services/useCommand';
+import { useRentalCommand } from '@/modules/rental';
+import type { CommandMutation } from '@/services/useCommand';
 
 export interface TaskProps {
   rental: Rental;
@@ -14,10 +15,11 @@ export function useTask<Name extends CommandName>(
   name: Name,
   doneText: string,
   onClose: () => void,
-): ReturnType<typeof useCommand<Name>> {
-  return useCommand(name, {
-    locksInput: true,
-    onSuccess() {
+  hasTakenEffect: (input: CommandInput<Name>) => boolean,
+): CommandMutation<Name> {
+  return useRentalCommand(name, {
+    hasTakenEffect,
+    onDone() {
       onClose();
       showToast(doneText);
     },

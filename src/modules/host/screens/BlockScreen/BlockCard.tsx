@@ -16,13 +16,12 @@ export function BlockCard({ now, ...block }: Props): ReactElement {
   const format = useFormat();
   const unblock = useRentalCommand('unblockVehicle', {
     onSuccess: () => showToast(t('block.lifted')),
-    onError: error => showToast(errorText(error), 'danger'),
   });
   return (
     <Banner
-      status="warning"
+      status={unblock.error ? 'danger' : 'warning'}
       icon="build-outline"
-      title={t('block.current')}
+      title={unblock.error ? errorText(unblock.error) : t('block.current')}
       message={`${format.dayTime(block.from, now)} – ${format.dayTime(block.until, now)}`}
       action={{
         label: t('block.lift'),

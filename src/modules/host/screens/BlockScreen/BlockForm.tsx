@@ -50,7 +50,9 @@ export function BlockForm({ vehicle, onBack, onOpenRental }: Props): ReactElemen
   const name = `${vehicle.model}, ${vehicle.plateOrName}`;
   const block = useRentalCommand('blockVehicle', {
     onError: () => page.current?.scrollTo({ y: 0 }),
-    onSuccess() {
+    hasTakenEffect: sent =>
+      vehicle.blocks.some(span => span.from === sent.from && span.until === sent.until),
+    onDone() {
       showToast(t('block.done', { name }));
       onBack();
     },
@@ -58,13 +60,18 @@ export function BlockForm({ vehicle, onBack, onOpenRental }: Props): ReactElemen
 
   const from = laterStart ?? Math.floor(now / HALF_HOUR) * HALF_HOUR;
   const until = calculateBlockEnd(from, length, unit);
-  const metRentals = (useHostedRentals() ?? []).filter(
+  const rentals = useHostedRentals() ?? [];
+  const metRentals = rentals.filter(
     rental =>
       !hasEnded(rental) &&
       listVehicleIds(rental).includes(vehicle.id) &&
       overlaps(getHeldSpan(rental), { from, until }),
   );
   const isRefusedForBooking = block.error?.code === 'block_meets_booking';
+  const isConflictCleared =
+    isRefusedForBooking &&
+    metRentals.length === 0 &&
+    rentals.some(({ id }) => id === block.error?.bookingId);
 
   const footer = (
     <>
@@ -83,7 +90,7 @@ export function BlockForm({ vehicle, onBack, onOpenRental }: Props): ReactElemen
 
   return (
     <Screen title={name} onBack={onBack} footer={footer} scrollRef={page}>
-      {block.error && (
+      {block.error && !isConflictCleared && (
         <Banner
           status="danger"
           title={errorText(block.error)}

@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import type { Rental } from '@domain/booking/booking';
 import { isTransientError } from '@domain/errors';
 import { countAvailable } from '@domain/rental/availability';
 import { findReturnDarkness } from '@domain/rental/darkness';
 import { calculateDepositOre } from '@domain/rental/deposit';
 import { formatRentalName, listingName } from '@domain/rental/names';
-import { endOf, getPeriod, spanOf } from '@domain/rental/period';
+import { endOf, getPeriod, spanOf, type Period } from '@domain/rental/period';
 import {
   calculateRentalCancelFeeOre,
   calculateRentalFare,
@@ -43,8 +43,17 @@ export function ChangeForm({ rental, onBack, onChanged }: Props): ReactElement {
   const [quantity, setQuantity] = useState(rental.quantity);
   const [day, setDay] = useState(dayOf(start));
   const { vehicles, station, pendingQuery } = useBookedPool(rental, day);
+  const isAsBooked = (terms: Partial<Period & { quantity: number }>): boolean =>
+    terms.start === rental.scheduledFor &&
+    terms.hours === rental.rentalHours &&
+    terms.quantity === rental.quantity;
   const change = useRentalCommand('changeRental', {
+    hasTakenEffect: isAsBooked,
     onError: () => page.current?.scrollTo({ y: 0 }),
+    onDone() {
+      showToast(t('change.done'));
+      onChanged();
+    },
   });
 
   const { tariff } = rental;
@@ -53,21 +62,6 @@ export function ChangeForm({ rental, onBack, onChanged }: Props): ReactElement {
   const depositOre = calculateDepositOre({ tariff, quantity });
   const cancelFeeOre = calculateRentalCancelFeeOre(rental, now);
   const darkness = findReturnDarkness(rental.serviceCode, rental.pickup, endOf(period));
-  const isAsBooked =
-    start === rental.scheduledFor && hours === rental.rentalHours && quantity === rental.quantity;
-
-  // The listener also shows that the change went through when its reply is lost.
-  const sent = change.variables;
-  const isDone =
-    change.isSuccess ||
-    (isAsBooked && sent?.start === start && sent.hours === hours && sent.quantity === quantity);
-  const reportDone = useEffectEvent(() => {
-    showToast(t('change.done'));
-    onChanged();
-  });
-  useEffect(() => {
-    if (isDone) reportDone();
-  }, [isDone]);
 
   function describeProblem(at: number): string | null {
     if (vehicles.length === 0) return refusalText('vehicle_inactive');
@@ -80,7 +74,9 @@ export function ChangeForm({ rental, onBack, onChanged }: Props): ReactElement {
 
   function getObstacle(): string | null {
     if (pendingQuery || dayOf(start) !== day) return t('when.choose');
-    return describeProblem(start) ?? (isAsBooked ? t('change.nothing') : null);
+    return (
+      describeProblem(start) ?? (isAsBooked({ ...period, quantity }) ? t('change.nothing') : null)
+    );
   }
 
   const footer = (
@@ -92,7 +88,7 @@ export function ChangeForm({ rental, onBack, onChanged }: Props): ReactElement {
       obstacle={getObstacle()}
       warning={darkness ? t('dark.title') : undefined}
       actionLabel={t('common:save')}
-      isBusy={change.isPending || isDone}
+      isBusy={change.isPending || change.isSuccess}
       onPress={() =>
         change.mutate({
           bookingId: rental.id,
@@ -118,9 +114,11 @@ export function ChangeForm({ rental, onBack, onChanged }: Props): ReactElement {
         />
       )}
       <Card variant="tinted">
-        <Text tone="muted">{t('change.current')}</Text>
-        <Text variant="strong">{words.period(getPeriod(rental), now)}</Text>
-        <Text>{`${formatRentalName(rental)} · ${format.money(rental.quoteOre)}`}</Text>
+        <View accessible>
+          <Text tone="muted">{t('change.current')}</Text>
+          <Text variant="strong">{words.period(getPeriod(rental), now)}</Text>
+          <Text>{`${formatRentalName(rental)} · ${format.money(rental.quoteOre)}`}</Text>
+        </View>
       </Card>
       {cancelFeeOre > 0 && (
         <Banner title={t('change.keepsFee', { fee: format.money(cancelFeeOre) })} />

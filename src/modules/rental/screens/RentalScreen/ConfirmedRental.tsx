@@ -24,6 +24,8 @@ export function ConfirmedRental({ rental, onChange, onSearch }: Props): ReactEle
   const [isCancelling, setIsCancelling] = useState(false);
   const { isWithdrawn, declaration, serviceCode } = rental;
   const needsReplacement = isWithdrawn || rental.delay === 'waiting';
+  // Fewer bikes, or another time, may still fit a pool that has shrunk.
+  const canChange = !isWithdrawn || serviceCode === 'bike_rental';
   const cause = isWithdrawn ? 'withdrawn' : 'delay';
   const cancelButton = (
     <Button label={t('cancel.action')} variant="danger" onPress={() => setIsCancelling(true)} />
@@ -49,20 +51,22 @@ export function ConfirmedRental({ rental, onChange, onSearch }: Props): ReactEle
       {!isWithdrawn && <PickupCode bookingId={rental.id} />}
       {declaration && <Banner icon="id-card-outline" title={t(`licence.bring.${declaration}`)} />}
       <VehicleRow rental={rental} hidesNumbers />
-      <ListGroup>
-        <ListRow
-          icon="create-outline"
-          title={t('change.title')}
-          detail={t(serviceCode === 'bike_rental' ? 'change.bikeHint' : 'change.hint')}
-          onPress={onChange}
-        />
-        <ListRow
-          icon="add"
-          title={t('booked.addAnother')}
-          detail={t('booked.addAnotherHint')}
-          onPress={onSearch}
-        />
-      </ListGroup>
+      {canChange && (
+        <ListGroup>
+          <ListRow
+            icon="create-outline"
+            title={t('change.title')}
+            detail={t(serviceCode === 'bike_rental' ? 'change.bikeHint' : 'change.hint')}
+            onPress={onChange}
+          />
+          <ListRow
+            icon="add"
+            title={t('booked.addAnother')}
+            detail={t('booked.addAnotherHint')}
+            onPress={onSearch}
+          />
+        </ListGroup>
+      )}
       <OpenSections rental={rental} />
       {!needsReplacement && cancelButton}
       {isCancelling && <CancelRental rental={rental} onClose={() => setIsCancelling(false)} />}

@@ -7,6 +7,7 @@ import { getReturnTime } from '@domain/rental/terms';
 import { Banner, Button, Column, LabelValue, Section, Text } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { RatingRow, ReceiptRow } from '@/modules/trips';
+import { BookingCard } from '@/modules/payment';
 import { FareBreakdown } from '@/modules/booking';
 import { VehicleRow } from '../../components/VehicleRow/VehicleRow';
 import { Headline } from './sections';
@@ -61,6 +62,7 @@ export function EndedRental({ rental, onRate, onRentAgain }: Props): ReactElemen
             value={format.money(releasedOre)}
           />
         )}
+        <BookingCard booking={rental} />
         {depositKept && (
           <Banner
             status="warning"

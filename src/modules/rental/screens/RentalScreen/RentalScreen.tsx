@@ -10,6 +10,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/stack';
 import { PaymentNotice } from '@/modules/payment';
 import { useBooking } from '@/modules/booking';
+import { BookingHelp } from '@/modules/trips';
 import { useOnline } from '@/services/connectionStore';
 import { serverNow } from '@/services/serverClock';
 import { useCatalogue } from '../../hooks/useCatalogue';
@@ -85,6 +86,7 @@ export function RentalScreen({ navigation, route }: ScreenProps<'Rental'>): Reac
           onRentAgain={() => rentAgain(rental)}
         />
       )}
+      <BookingHelp booking={rental} />
       {helping && <RentalSafetySheet rental={rental} onClose={() => setHelping(false)} />}
       {extendingFrom === rental.rentalHours && !hasEnded(rental) && (
         <ExtendSheet rental={rental} onClose={() => setExtendingFrom(null)} />

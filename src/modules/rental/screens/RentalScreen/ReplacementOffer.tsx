@@ -7,7 +7,7 @@ import { getHeldSpan, getPeriod, validatePeriod } from '@domain/rental/period';
 import type { Station } from '@domain/rental/station';
 import { distanceM } from '@domain/shared/geometry';
 import { dayOf } from '@domain/shared/time';
-import { Button, Card, Column, QueryState, showToast, Text } from '@/components';
+import { Banner, Button, Card, Column, QueryState, showToast, Text } from '@/components';
 import { errorText } from '@/i18n/errors';
 import { VehicleFacts } from '../../components/VehicleFacts/VehicleFacts';
 import { useCatalogue } from '../../hooks/useCatalogue';
@@ -45,7 +45,6 @@ export function ReplacementOffer({ rental, onSearch }: Props): ReactElement {
   const fleet = useFleet(station?.id, rental.serviceCode, dayOf(rental.scheduledFor), rental.id);
   const swap = useRentalCommand('swapRentalVehicle', {
     onSuccess: () => showToast(t('change.done')),
-    onError: error => showToast(errorText(error), 'danger'),
   });
   if (!catalogue.data) return <QueryState query={catalogue} />;
   if (station && !fleet.data) return <QueryState query={fleet} />;
@@ -73,6 +72,7 @@ export function ReplacementOffer({ rental, onSearch }: Props): ReactElement {
 
   return (
     <Column gap="sm">
+      {swap.error && <Banner status="danger" title={errorText(swap.error)} />}
       {offers.map(vehicle => (
         <Card key={vehicle.id}>
           <Column gap="sm">

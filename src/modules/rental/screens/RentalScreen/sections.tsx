@@ -19,6 +19,7 @@ import { useFormat } from '@/i18n/format';
 import { callNumber, openDirections } from '@/components/links';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { FareBreakdown } from '@/modules/booking';
+import { BookingCard } from '@/modules/payment';
 import { useNow } from '@/services/useNow';
 import type { Status } from '@/theme';
 import { DarknessWarning } from '../../components/DarknessWarning/DarknessWarning';
@@ -98,6 +99,7 @@ export function OpenSections({ rental }: Props): ReactElement {
           label={t('booked.depositHeld')}
           value={format.money(calculateDepositOre(rental))}
         />
+        <BookingCard booking={rental} />
         <Text tone="muted">{t('booked.chargedAtReturn')}</Text>
       </Section>
     </>
