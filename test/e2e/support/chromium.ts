@@ -4,6 +4,28 @@ import { SetupError } from '../../../scripts/command';
 import { HOST } from '../../../dev/emulator/ports';
 import { findProgram } from '../../../dev/emulator/prerequisites';
 
+/** Chromium reads only the last `--disable-features`, so this list repeats Playwright's own. */
+const DISABLED_FEATURES = [
+  // The address bar's hidden pages, which take a second of CPU in each new browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright's.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 /** The system's Chromium, able to reach nothing but this machine. */
 export function launchOptions(): LaunchOptions {
   const executablePath =
@@ -19,6 +41,7 @@ export function launchOptions(): LaunchOptions {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${HOST}`,
       '--no-proxy-server',
       '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       // The map needs WebGL, which is drawn in software where there is no graphics card.
       '--enable-unsafe-swiftshader',
       '--disable-gpu',
