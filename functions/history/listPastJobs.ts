@@ -21,8 +21,8 @@ function toPastJob(services: Services, booking: Booking): PastJob {
   return {
     ...job,
     kind: 'ride',
-    pickupDistrict: services.geo().nameDistrict!(pickup),
-    dropoffDistrict: services.geo().nameDistrict!(booking.dropoff),
+    pickupDistrict: services.geo().nameDistrict(pickup),
+    dropoffDistrict: services.geo().nameDistrict(booking.dropoff),
   };
 }
 

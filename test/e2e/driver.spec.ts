@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@domain/shared/time';
 import { confirmSheet, openTab } from './accounts/steps';
 import { CITY_TRIP, goOnline, openDriverApp, OSLO_S } from './driverSteps';
 import { expect, setDevice, test } from './fixtures';
-import { doubleTap, dropNextReply } from './support/commands';
+import { doubleTapAndDropReply } from './support/commands';
 import { getDeviceCalls } from './support/phone';
 import { button, PICKUP, shown, TRIP, TWO_KM_AWAY } from './support/ride';
 
@@ -112,8 +112,7 @@ test('a declined offer goes to the next driver, and signing out ends the shift',
   const next = await world.driver({ at: shifted(PICKUP, 3000, 0) });
   const bookingId = await rider.book(CITY_TRIP);
 
-  await dropNextReply(page, 'declineOffer');
-  await doubleTap(button(page, 'Decline'));
+  await doubleTapAndDropReply(page, 'declineOffer', button(page, 'Decline'));
   expect(await next.nextOffer()).toMatchObject({ bookingId });
 
   await openTab(page, 'Profile');

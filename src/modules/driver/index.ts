@@ -1,5 +1,5 @@
 export { driverOutboxHandlers } from './job/outboxHandlers';
-export { storedTracks, storedTracks as useTrack } from './job/storedTracks';
+export { storedTracks } from './job/storedTracks';
 export { DriverNavigator } from './navigation/DriverNavigator';
 export { liveJob } from './shift/choices';
 export { useDriver } from './store';

@@ -30,8 +30,15 @@ export const visitDriverScreens: Scenario = async (world, captureState) => {
   await toggle.click();
   await captureState('driver-online', shown(page, 'Waiting for offers'));
 
+  const cancelledId = await rider.book(TRIP);
+  await tapButton(page, 'Accept');
+  await button(page, 'Arrived').waitFor();
+  await rider.call('cancelRide', { bookingId: cancelledId, seenFeeOre: 0 });
+  await captureState('driver-rider-cancelled', shown(page, 'The rider cancelled'));
+  await tapButton(page, 'Done');
+
   await vehicle.update({ features: ['child_seat'] });
-  const firstBookingId = await rider.book({
+  const bookingId = await rider.book({
     ...TRIP,
     stops: [STOP],
     passengers: 3,
@@ -56,7 +63,7 @@ export const visitDriverScreens: Scenario = async (world, captureState) => {
   await captureState('driver-at-pickup', button(page, 'Started'));
   await tapButton(page, 'Started');
   await captureState('driver-to-stop', button(page, 'Stop reached'));
-  const change = { bookingId: firstBookingId, dropoff: TYPED_ADDRESS };
+  const change = { bookingId, dropoff: TYPED_ADDRESS };
   const { options } = await rider.call('quoteRide', change);
   await rider.call('changeRide', { ...change, seenPriceOre: options[0].fare.totalOre });
   await captureState('driver-changed', button(page, 'Got it'));
@@ -65,7 +72,7 @@ export const visitDriverScreens: Scenario = async (world, captureState) => {
   await tapButton(page, 'Stop reached');
   await captureState('driver-on-trip', button(page, 'Completed'));
   await tapButton(page, 'Completed');
-  await captureState('driver-end-early', getSheet(page, 'End the trip here?'));
+  await captureState('driver-end-early', getSheet(page, 'Mark as completed?'));
   await closeSheet(page);
 
   const detour = new TrackRecorder({ seed: 1, start: STOP }).drive([
@@ -84,11 +91,6 @@ export const visitDriverScreens: Scenario = async (world, captureState) => {
   await captureState('driver-completed', shown(page, 'Trip completed'));
   await tapButton(page, 'Done');
 
-  const bookingId = await rider.book(TRIP);
-  await tapButton(page, 'Accept');
-  await button(page, 'Arrived').waitFor();
-  await rider.call('cancelRide', { bookingId, seenFeeOre: 0 });
-  await captureState('driver-rider-cancelled', shown(page, 'The rider cancelled'));
   await openTab(page, 'History');
   await captureState('driver-history', shown(page, 'Today · 2 jobs'));
 };

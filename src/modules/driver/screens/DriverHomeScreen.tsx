@@ -16,6 +16,7 @@ import type { MapInsets } from '@/map/types';
 import { useMapRoom } from '@/map/useMapRoom';
 import { useOnline } from '@/services/connectionStore';
 import { useServices } from '@/services/services';
+import { HEADER_TEXT_SCALE } from '@/theme';
 import { HomeSummary } from '../components/HomeSummary/HomeSummary';
 import { JobOutcome } from '../components/JobOutcome/JobOutcome';
 import { OnlineToggle } from '../components/OnlineToggle/OnlineToggle';
@@ -29,7 +30,7 @@ import { useDriver } from '../store';
 import { styles } from './styles';
 
 /** The heights of what the collapsed sheet shows, in points. */
-const PEEK = { toggle: 150, summary: 210 };
+const PEEK = { toggle: 150, summaryAndVehicle: 265 };
 
 export function DriverHomeScreen({
   navigation,
@@ -45,13 +46,15 @@ export function DriverHomeScreen({
       <MapTop {...room.top} />
       <MapSheet
         {...room.sheet}
-        peek={PEEK.toggle + PEEK.summary}
+        peek={PEEK.toggle + PEEK.summaryAndVehicle}
         minPeek={PEEK.toggle}
         title={
           <>
-            <Text variant="heading" role="heading">
-              {t('home.title')}
-            </Text>
+            <TextScaleCap max={HEADER_TEXT_SCALE}>
+              <Text variant="heading" role="heading">
+                {t('home.title')}
+              </Text>
+            </TextScaleCap>
             {vehicle && !room.tight && (
               <Text tone="muted">
                 {t(`common:service.${vehicle.serviceCode}`)} · {vehicle.plateOrName}
