@@ -208,6 +208,33 @@ test('a gap in the track is bridged by the router', () => {
   expectQuote(ride, completeTrip(ride, recorder, { findRoute }));
 });
 
+describe('a gap that the router can only estimate', () => {
+  const findRoute = (from, to) => ({
+    ...findStraightRoute(from, to),
+    distanceM: 1.4 * distanceM(from, to),
+    estimated: true,
+  });
+
+  test('is billed as a straight line', () => {
+    const ride = createRide({ dropoff: createPoint(4800), estimated: true });
+    const recorder = startPerfectRecorder()
+      .drive([createPoint(0, 2700), createPoint(500, 2700)])
+      .driveInTunnel([createPoint(4300, 2700)])
+      .drive([createPoint(4800, 2700), ride.dropoff]);
+    const { fareChange } = completeTrip(ride, recorder, { findRoute, detourReason: 'diversion' });
+    expect(fareChange.distanceM).toBeLessThanOrEqual(10_200);
+  });
+
+  test('does not make a trip that arrived shorter', () => {
+    const ride = createRide({ estDistanceM: 7000, estimated: true });
+    const recorder = startRecorder(1)
+      .drive([createPoint(200)])
+      .driveInTunnel([createPoint(200, 1000), createPoint(4800, 1000), createPoint(4800)])
+      .drive([ride.dropoff]);
+    expectQuote(ride, completeTrip(ride, recorder, { findRoute }));
+  });
+});
+
 describe.each(SEEDS)('driving on after a halt at the destination (seed %i)', seed => {
   const ride = createRide();
   const recorder = startRecorder(seed)
@@ -226,6 +253,25 @@ describe.each(SEEDS)('driving on after a halt at the destination (seed %i)', see
   test('is counted when the rider asked for it', () => {
     const { fareChange } = completeTrip(ride, recorder, { detourReason: 'rider_request' });
     expectWithinPercent(fareChange.distanceM, 20_000, 3);
+  });
+
+  test('is not counted when the driver circles the block', () => {
+    const block = [createPoint(5200), createPoint(5200, 200), createPoint(5000, 200), ride.dropoff];
+    const circling = startRecorder(seed)
+      .drive([ride.dropoff])
+      .halt(MINUTE)
+      .drive([...block, ...block, ...block]);
+    expectQuote(ride, completeTrip(ride, circling));
+  });
+
+  test('has the driver asked after a halt 150 m short of it and a return to it', () => {
+    const returning = startRecorder(seed)
+      .drive([createPoint(4850)])
+      .halt(MINUTE)
+      .drive([createPoint(4850, 3000), ride.dropoff])
+      .halt(MINUTE);
+    const expected = { totalOre: ride.quoteOre, isDriverAsked: true };
+    expect(completeTrip(ride, returning)).toMatchObject(expected);
   });
 
   test('is not counted when the driver returns there before Completed', () => {
@@ -281,12 +327,24 @@ describe('a return trip', () => {
     expectQuote(ride, completeTrip(ride, driveThereAndBack()));
   });
 
+  test('costs the quote when the GPS is lost just after the start', () => {
+    const { track } = startRecorder(1).drive([createPoint(150)]);
+    expectQuote(ride, completeTrip(ride, { track, now: 15 * MINUTE }));
+  });
+
   test('ends at the halt that follows its last stop', () => {
     const recorder = driveThereAndBack()
       .halt(MINUTE)
       .drive([createPoint(0, 6000)]);
     expectQuote(ride, completeTrip(ride, recorder));
   });
+});
+
+test('a track that ends in a car park, out of reach of the destination, is billed', () => {
+  const ride = createRide({ dropoff: createPoint(55_000) });
+  const { track, now } = startRecorder(1).drive([createPoint(20_000)]);
+  const { fareChange } = completeTrip(ride, { track, now: now + 70 * SECOND });
+  expectWithinPercent(fareChange.distanceM, 20_000, 3);
 });
 
 describe('a 55 km trip of 54 minutes with no usable track', () => {
@@ -322,6 +380,12 @@ describe('a 55 km trip of 54 minutes with no usable track', () => {
   test('costs the quote when the GPS was lost early and the trip took its time', () => {
     const { track } = startRecorder(1).drive([createPoint(2000)]);
     expectQuote(ride, completeTrip(ride, { track, now: 50 * MINUTE }));
+  });
+
+  test('costs the quote when Completed has no time, and the driver was seen to arrive', () => {
+    const { track } = startRecorder(1).drive([createPoint(400)]);
+    const options = { at: undefined, sharedPosition: { ...ride.dropoff, at: 50 * MINUTE } };
+    expectQuote(ride, completeTrip(ride, { track, now: 50 * MINUTE }, options));
   });
 
   test('costs the quote when the track is too long for the time since Started', () => {

@@ -1,11 +1,11 @@
 import type { Ride } from '../booking/booking';
 import { calculateRideFare, sumOfLines, type TripMeasure } from '../booking/fare';
-import { encodePath, type Point } from '../shared/geometry';
+import { distanceM, encodePath, type Point } from '../shared/geometry';
 import { MINUTE, SECOND } from '../shared/time';
 import type { DetourReason } from './booking';
 import { isAtWaypoint } from './stops';
 import { isPossible, removeJumps, type TrackPoint } from './track';
-import { dropAfterDestination, dropApproach } from './trackBounds';
+import { dropAfterDestination, dropApproach, endsAtDestination } from './trackBounds';
 import { collapseStandstills, getArrivalTime } from './trackHalts';
 import { joinPaths, measurePath, measureTrack, type MeasuredPath } from './trackMeasurement';
 
@@ -34,7 +34,7 @@ export type QuotedRide = Pick<
 export type FinalFare = Pick<Ride, 'fareLines' | 'fareChange' | 'drivenPath'>;
 type FareChange = NonNullable<Ride['fareChange']>;
 type MeasuredTrip = MeasuredPath & TripMeasure;
-type RouteFinder = (from: Point, to: Point) => MeasuredTrip | null;
+type RouteFinder = (from: Point, to: Point) => (MeasuredPath & { estimated: boolean }) | null;
 
 /** What the driver's app reports with Completed. */
 export interface TripReport {
@@ -59,20 +59,35 @@ function limitRouterCalls(findRoute: RouteFinder): RouteFinder {
   return (from, to) => (callCount++ < MAX_ROUTER_CALLS ? findRoute(from, to) : null);
 }
 
+/** An estimate allows for bends that the vehicle may never have driven, so it is not billed. */
+function rejectEstimates(findRoute: RouteFinder): RouteFinder {
+  return (from, to) => {
+    const route = findRoute(from, to);
+    return route?.estimated ? null : route;
+  };
+}
+
 function getFinalFix({ position, at }: TripReport): TrackPoint | null {
   return position && at !== undefined ? { ...position, at } : null;
 }
 
 /** The plausible fixes from the pickup to Completed. Empty if the track is unusable. */
-function cleanTrack(ride: QuotedRide, report: TripReport): TrackPoint[] {
+function cleanTrack(
+  ride: QuotedRide,
+  report: TripReport,
+  { sharedPosition }: FareContext,
+): TrackPoint[] {
   const plausible = removeJumps(report.track.concat(getFinalFix(report) ?? []));
   const startedAtPickup = (ride.reachedPickupAt ?? Infinity) <= (ride.startedAt ?? 0);
   const fixes = startedAtPickup ? plausible : dropApproach(plausible, ride.pickup);
 
   const last = fixes.at(-1);
   if (!last || fixes.length < 2) return [];
-  const lostSignal = (report.at ?? last.at) - last.at > MAX_LAST_FIX_AGE_MS;
-  if (lostSignal && !isAtWaypoint(ride.dropoff, last)) return [];
+  const isSeenAtDropoff = sharedPosition && isAtWaypoint(ride.dropoff, sharedPosition);
+  const silenceMs = (report.at ?? (isSeenAtDropoff ? sharedPosition.at : last.at)) - last.at;
+  const mayHaveDrivenOn =
+    silenceMs > MAX_LAST_FIX_AGE_MS && isPossible(distanceM(last, ride.dropoff), silenceMs);
+  if (mayHaveDrivenOn && !endsAtDestination(fixes, ride)) return [];
   return collapseStandstills(fixes);
 }
 
@@ -160,19 +175,28 @@ export function calculateFinalFare(
 ): FinalFare {
   const { detourReason } = report;
   const elapsedMs = Math.max(0, context.completedAt - (ride.startedAt ?? context.completedAt));
-  const wholeTrack = cleanTrack(ride, report);
-  const track = detourReason
-    ? wholeTrack
-    : dropAfterDestination(wholeTrack, ride.stops, ride.dropoff);
-  const trip = measureTrip(ride, track, elapsedMs, context.findRoute);
+  const wholeTrack = cleanTrack(ride, report, context);
+  const hasArrived = endsAtDestination(wholeTrack, ride);
+  // The quote is the ceiling of a lowest price, so a red light is not taken for a drop-off there.
+  const isWholeTrackBilled = detourReason || (ride.tariff.lowestPriceApplies && hasArrived);
+  const track = isWholeTrackBilled ? wholeTrack : dropAfterDestination(wholeTrack, ride);
+  const trip = measureTrip(ride, track, elapsedMs, rejectEstimates(context.findRoute));
   if (!trip) return priceWithoutTrack(ride, report, context, elapsedMs);
   if (ride.tariff.lowestPriceApplies) return repriceTrip(ride, trip, { reason: 'lowest_price' });
 
   const reason = classifyDistance(ride, trip);
-  if (reason === 'longer' && detourReason) return repriceTrip(ride, trip, { reason, detourReason });
-  // Without street data, a longer track may be the usual route and our estimate the error.
-  const isChanged = reason === 'shorter' || (reason === 'longer' && !ride.estimated);
-  return isChanged ? repriceTrip(ride, trip, { reason }) : getQuotedFare(ride);
+  if (reason === 'longer') {
+    if (detourReason) return repriceTrip(ride, trip, { reason, detourReason });
+    // Without street data, a longer track may be the usual route and our estimate the error.
+    if (!ride.estimated) return repriceTrip(ride, trip, { reason });
+  }
+  if (reason === 'shorter') {
+    // `trip` is a lower bound. One that arrived must be shorter by the upper bound too.
+    const upperBound = hasArrived && measureTrip(ride, wholeTrack, elapsedMs, context.findRoute);
+    const isShorter = !upperBound || classifyDistance(ride, upperBound) === 'shorter';
+    if (isShorter) return repriceTrip(ride, trip, { reason });
+  }
+  return getQuotedFare(ride);
 }
 
 /**

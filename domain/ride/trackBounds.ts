@@ -1,8 +1,9 @@
-import { distanceM, type Point } from '../shared/geometry';
+import { distanceM, pathLengthM, type Point } from '../shared/geometry';
 import { SECOND } from '../shared/time';
 import { AT_PICKUP_M } from './dispatch';
-import type { TrackPoint } from './track';
-import { findHalts, type HaltThresholds } from './trackHalts';
+import { isAtWaypoint, type Itinerary } from './stops';
+import { removeJitter, type TrackPoint } from './track';
+import { findHalts, type Halt, type HaltThresholds } from './trackHalts';
 
 /** The shortest halt in which a rider can get out. */
 const DROP_OFF: HaltThresholds = { radiusM: 25, minDurationMs: 15 * SECOND };
@@ -36,20 +37,29 @@ export function dropApproach(track: TrackPoint[], pickup: Point): TrackPoint[] {
  */
 export function dropAfterDestination(
   track: TrackPoint[],
-  stops: readonly Point[],
-  dropoff: Point,
+  { stops, dropoff }: Itinerary,
 ): TrackPoint[] {
-  const end = track.at(-1);
-  if (!end) return track;
   const lastStopIndex = stops.reduce((index, stop) => findVisitIndex(track, stop, index), 0);
-  const getRank = (point: Point): number => Math.max(distanceM(point, dropoff), DOORSTEP_M);
-  // A red light that is further from the destination than the track's end was no drop-off.
-  const maxRank = Math.min(AT_PICKUP_M, getRank(end));
+  const halts = findHalts(track, DROP_OFF).filter(
+    ({ centre, firstIndex }) => firstIndex > lastStopIndex && isAtWaypoint(dropoff, centre),
+  );
+  const [firstHalt] = halts;
+  if (!firstHalt) return track;
 
-  const [halt] = findHalts(track, DROP_OFF)
-    .filter(({ centre, firstIndex }) => firstIndex > lastStopIndex && getRank(centre) <= maxRank)
-    .sort((a, b) => getRank(a.centre) - getRank(b.centre) || a.firstIndex - b.firstIndex);
-  const droveOn =
-    halt && track.slice(halt.lastIndex).some(fix => distanceM(fix, halt.centre) > AT_PICKUP_M);
-  return droveOn ? track.slice(0, halt.lastIndex + 1) : track;
+  // Of the halts before the vehicle left again, those further from the door were red lights.
+  const isSameVisit = ({ firstIndex }: Halt): boolean =>
+    track.slice(firstHalt.lastIndex, firstIndex).every(fix => isAtWaypoint(dropoff, fix));
+  const getRank = ({ centre }: Halt): number => Math.max(distanceM(centre, dropoff), DOORSTEP_M);
+  const { lastIndex } = halts
+    .filter(isSameVisit)
+    .reduce((best, halt) => (getRank(halt) < getRank(best) ? halt : best));
+  const droveOn = pathLengthM(removeJitter(track.slice(lastIndex))) > AT_PICKUP_M;
+  return droveOn ? track.slice(0, lastIndex + 1) : track;
+}
+
+/** Whether `track` passes every stop and ends at the dropoff. */
+export function endsAtDestination(track: readonly Point[], { stops, dropoff }: Itinerary): boolean {
+  const last = track.at(-1);
+  const isPassed = (stop: Point): boolean => track.some(fix => isAtWaypoint(stop, fix));
+  return last !== undefined && isAtWaypoint(dropoff, last) && stops.every(isPassed);
 }
