@@ -95,7 +95,7 @@ function ChangeRide({
         </Card>
       )}
       <Card flush style={styles.map}>
-        <ItineraryMap itinerary={itinerary} option={option} />
+        <ItineraryMap itinerary={itinerary} option={option} isPricing={!option && !obstacle} />
       </Card>
       <RideItinerary
         ride={{ ...ride, ...itinerary }}

@@ -8,6 +8,7 @@ import { useMapRoom } from '@/map/useMapRoom';
 import { useBookings } from '@/modules/booking';
 import { CardRow, PaymentNotice, useCardChoice } from '@/modules/payment';
 import { spacing, useStacked } from '@/theme';
+import { ItineraryMap } from '../../components/ItineraryMap/ItineraryMap';
 import { useNamedRoute } from '../../hooks/useNamedPoint';
 import type { Draft } from '../../planning/draft';
 import { activateField, addStop, createDraftForm } from '../../planning/routeForm';
@@ -17,7 +18,6 @@ import { clearDraft, useDraft } from '../../stores/draft';
 import { ConfirmBar } from './ConfirmBar';
 import { NoteSheet } from './NoteSheet';
 import { PartySheet } from './PartySheet';
-import { PickerMap } from './PickerMap';
 import { PriceSheet } from './PriceSheet';
 import { RideControls, RideDetailRows, type DetailSheet } from './RideControls';
 import { ServiceRows } from './ServiceRows';
@@ -81,7 +81,7 @@ function ServicePicker({ draft }: { draft: Draft }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <PickerMap
+      <ItineraryMap
         itinerary={itinerary}
         option={option}
         isPricing={choice.status === 'pricing'}
