@@ -19,7 +19,7 @@ export const useStyles = makeStyles(({ colours }) => ({
   compactSelected: { paddingVertical: 2 },
   disabled: { borderColor: colours.well, backgroundColor: colours.well },
   row: { gap: 12 },
-  besideTick: { paddingLeft: 8 },
+  besideTick: { paddingLeft: 14 },
   titleRow: { rowGap: 0 },
   faded: { opacity: 0.4 },
   corner: { position: 'absolute', top: -6, left: -8 },

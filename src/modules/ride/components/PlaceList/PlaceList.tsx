@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { distanceM, type Point } from '@domain/shared/geometry';
 import type { FoundPlace, PlaceKind } from '@domain/shared/places';
-import { IconButton, ListGroup, ListRow, type IconName } from '@/components';
+import { IconButton, ListGroup, ListRow, TextScaleCap, type IconName } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { refusalText } from '@/i18n/errors';
 import { useFavourites } from '@/modules/favourites';
+
+/** Beyond this, one syllable of a place name can be wider than a small phone. */
+const MAX_TEXT_SCALE = 3;
 
 const ICONS: Record<PlaceKind, IconName> = {
   town: 'business-outline',
@@ -51,29 +54,31 @@ export function PlaceList({ places, from, onChoose }: Props): ReactElement {
   }
 
   return (
-    <ListGroup>
-      {places.map(place => (
-        <ListRow
-          key={`${place.label} ${place.lat},${place.lng}`}
-          icon={getIcon(place)}
-          title={place.label}
-          detail={[
-            place.tour && t('search.tour'),
-            place.municipality,
-            from && format.distance(distanceM(from, place)),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          description={place.match === 'street' ? t('search.numberNotMapped') : place.line}
-          badge={
-            place.inNorway
-              ? undefined
-              : { label: refusalText('outside_service_area'), status: 'danger' }
-          }
-          trailing={place.inNorway && !place.tour && place.match !== 'street' && starFor(place)}
-          onPress={() => onChoose(place)}
-        />
-      ))}
-    </ListGroup>
+    <TextScaleCap max={MAX_TEXT_SCALE}>
+      <ListGroup>
+        {places.map(place => (
+          <ListRow
+            key={`${place.label} ${place.lat},${place.lng}`}
+            icon={getIcon(place)}
+            title={place.label}
+            detail={[
+              place.tour && t('search.tour'),
+              place.municipality,
+              from && format.distance(distanceM(from, place)),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            description={place.match === 'street' ? t('search.numberNotMapped') : place.line}
+            badge={
+              place.inNorway
+                ? undefined
+                : { label: refusalText('outside_service_area'), status: 'danger' }
+            }
+            trailing={place.inNorway && !place.tour && place.match !== 'street' && starFor(place)}
+            onPress={() => onChoose(place)}
+          />
+        ))}
+      </ListGroup>
+    </TextScaleCap>
   );
 }

@@ -119,19 +119,25 @@ export function ConfirmBar({
           waitsFor={waitsFor}
         />
       )}
-      {!card && isStacked && <CardRow {...payment} />}
-      <Row style={styles.confirmRow}>
-        {!isStacked && <CardRow compact {...payment} />}
-        <Fill>
-          <Button
-            label={t('common:confirm') + (option ? ` · ${format.money(option.fare.totalOre)}` : '')}
-            detail={summary ?? waitsFor}
-            disabled={blocker !== null}
-            busy={booking.isBusy}
-            onPress={() => request && booking.confirm(request)}
-          />
-        </Fill>
-      </Row>
+      {/* With no room for two buttons, Add card stands in for Confirm until there is a card. */}
+      {!card && isStacked ? (
+        <CardRow {...payment} />
+      ) : (
+        <Row style={styles.confirmRow}>
+          {!isStacked && <CardRow compact {...payment} />}
+          <Fill>
+            <Button
+              label={
+                t('common:confirm') + (option ? ` · ${format.money(option.fare.totalOre)}` : '')
+              }
+              detail={summary ?? waitsFor}
+              disabled={blocker !== null}
+              busy={booking.isBusy}
+              onPress={() => request && booking.confirm(request)}
+            />
+          </Fill>
+        </Row>
+      )}
       {isDuplicate && request && (
         <AnotherVehicleSheet
           priceOre={request.seenPriceOre}

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VEHICLE_FEATURES, type VehicleFeature } from '@domain/booking/fleet';
 import { MAX_PASSENGERS, normalizeNeeds, type TravelParty } from '@domain/ride/party';
-import { Button, Checkbox, Column, Sheet, Stepper, Text } from '@/components';
+import { Button, Checkbox, Column, Sheet, Stepper, Text, TextScaleCap } from '@/components';
+import { HEADER_TEXT_SCALE } from '@/theme';
 import { updateDraft } from '../../stores/draft';
 
 interface Props {
@@ -34,14 +35,16 @@ export function PartySheet({ party, onClose }: Props): ReactElement {
       onClose={saveAndClose}
       footer={<Button label={t('common:done')} onPress={saveAndClose} />}
     >
-      <Stepper
-        label={t('party.passengers')}
-        value={passengers}
-        valueText={t('party.count', { count: passengers })}
-        min={1}
-        max={MAX_PASSENGERS}
-        onChange={setPassengers}
-      />
+      <TextScaleCap max={HEADER_TEXT_SCALE}>
+        <Stepper
+          label={t('party.passengers')}
+          value={passengers}
+          valueText={t('party.count', { count: passengers })}
+          min={1}
+          max={MAX_PASSENGERS}
+          onChange={setPassengers}
+        />
+      </TextScaleCap>
       <Column gap="sm">
         {VEHICLE_FEATURES.map(feature => (
           <Checkbox

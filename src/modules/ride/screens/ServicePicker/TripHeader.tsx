@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Itinerary } from '@domain/ride/stops';
 import { Card, IconButton, Row, Text } from '@/components';
 import { useStacked } from '@/theme';
@@ -7,6 +8,8 @@ import { useNamedWaypoint } from '../../hooks/useNamedPoint';
 import { useStopLabel } from '../../hooks/useStopLabel';
 import type { ChosenPlace } from '../../planning/waypoint';
 import { useStyles } from './styles';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 interface Props {
   itinerary: Itinerary;
@@ -20,7 +23,8 @@ interface Props {
 export function TripHeader({ itinerary, tour, isTight, onBack, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['ride', 'common']);
-  const isStacked = useStacked();
+  const isShort = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const hasRoom = !useStacked() || !isShort;
   const getStopLabel = useStopLabel();
   const from = t('from', { place: getStopLabel(itinerary.pickup) });
   const to = useNamedWaypoint(tour)?.label ?? t('to', { place: getStopLabel(itinerary.dropoff) });
@@ -28,7 +32,7 @@ export function TripHeader({ itinerary, tour, isTight, onBack, onPress }: Props)
   return (
     <Row>
       <IconButton icon="arrow-back" variant="floating" label={t('common:back')} onPress={onBack} />
-      {!isStacked && (
+      {hasRoom && (
         <Card
           variant="floating"
           label={`${from}, ${to}, ${t('picker.changePlaces')}`}
