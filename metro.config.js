@@ -11,14 +11,22 @@ const cacheVersion = createHash('sha1')
   .update(require('@babel/runtime/package.json').version)
   .digest('hex');
 
+// Generated output, which Metro would otherwise crawl and watch.
+const ignoredDirectories = [
+  '\\.cache',
+  '\\.dev-data',
+  'dist',
+  'test-results',
+  'geo/pack/server',
+  'geo/pack/app/tiles',
+];
 const escapedRoot = __dirname.replace(/[^\w/]/g, '\\$&');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   cacheStores: [new FileStore({ root: path.join(__dirname, '.cache/metro') })],
   cacheVersion,
   resolver: {
-    // Generated output, which Metro would otherwise crawl and watch.
-    blockList: [new RegExp(`^${escapedRoot}/(\\.cache|\\.dev-data|dist|test-results)/`)],
+    blockList: [new RegExp(`^${escapedRoot}/(${ignoredDirectories.join('|')})/`)],
   },
   transformer: {
     // The default is an absolute path, which would tie the cache to one checkout.

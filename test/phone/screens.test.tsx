@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { getAuth } from 'firebase/auth';
-import { NativeModules, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { sampleRentals } from '../../dev/sample/rentals';
 import { sampleVehicle } from '../../dev/sample/vehicles';
 import { getNativeMap, install, press, recordRerenders, settle, type } from './support/app';
@@ -19,7 +20,8 @@ const rentals = sampleRentals('host');
 const boat = Object.values(rentals).find(({ serviceCode }) => serviceCode === 'boat_rental');
 const host = { name: 'Host Sample', photoUrl: '', rating: null };
 
-const open = install({ ...settings, APPLE_SIGN_IN: 'true' });
+const TERMS_URL = 'https://fjordvei.test/terms';
+const open = install({ ...settings, APPLE_SIGN_IN: 'true', TERMS_URL });
 const errors = jest.spyOn(console, 'error');
 const sees = text => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
@@ -33,7 +35,7 @@ beforeEach(async () => {
       places: [{ ...taxiOption.dropoff, municipality: 'Oslo', kind: 'district', inNorway: true }],
     },
     locatePoint: { label: pickup.label, inNorway: true },
-    rentalAvailability: { vehicles: [{ ...boat, host, taken: [] }] },
+    rentalAvailability: { vehicles: [{ ...boat, host, taken: [], blocked: [] }] },
     quoteRide: { options: [taxiOption] },
   });
   await getAuth().signOut();
@@ -46,6 +48,12 @@ describe('signed out', () => {
   it('offers only the sign-in providers that are set up', () => {
     const labels = screen.queryAllByText(/^Continue with/).map(({ props }) => props.children);
     expect(labels).toEqual(Platform.OS === 'ios' ? ['Continue with Apple'] : []);
+  });
+
+  it('links to the operator’s terms at sign-up', async () => {
+    await press('Create account');
+    await press(/^Terms/);
+    expect(Linking.openURL).toHaveBeenCalledWith(TERMS_URL);
   });
 
   it.each([
@@ -95,6 +103,13 @@ describe('signed in', () => {
     sees('EX 10001');
     await moveTo('completed');
     sees('Tap a star');
+  });
+
+  it('saves a live ride on the device', async () => {
+    await settle(() => backend.put({ 'bookings/ride': ride({ state: 'driver_arriving' }) }));
+    const keys = await AsyncStorage.getAllKeys();
+    const values = await Promise.all(keys.map(key => AsyncStorage.getItem(key)));
+    expect(values).toContainEqual(expect.stringContaining('"state":"driver_arriving"'));
   });
 
   it('re-renders only the marker and the ETA when the driver moves', async () => {
