@@ -9,25 +9,24 @@ import { licenceFor, mayOperate } from '@domain/rental/licence';
 import { validatePeriod } from '@domain/rental/period';
 import { confirmBooking, type Draft } from '../payments/confirmBooking';
 import { transitionBooking } from '../bookings/transition';
-import { activeTariff } from '../fleet/fleet';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import type { TransactionContext } from '../core/transact';
 import { allocateNewRental } from './allocation';
 import { isConflict, retryOnConflict } from './conflicts';
-import { buildPoolFields, requirePool, type Pool } from './fleet';
+import { requireOffer, type RentalOffer } from './offer';
 import { checkRiderLimit } from './riderLimit';
 import { pickupCodeRef } from './slots';
 import { buildTerms } from './store';
 
 type Request = CommandRequest<'confirmRental'>;
 
-async function draftRental(
+function draftRental(
   services: Services,
   { uid }: Caller,
   request: Request,
-  pool: Pool,
-): Promise<Draft<Rental>> {
+  { pool, tariff, poolFields }: RentalOffer,
+): Draft<Rental> {
   const { station, vehicle } = pool;
   const { quantity } = request;
   if (quantity > 1 && vehicle.serviceCode !== 'bike_rental')
@@ -35,11 +34,8 @@ async function draftRental(
   const problem = validatePeriod(request, station, services.clock.now());
   if (problem) throw new CommandError(problem);
   if (!mayOperate(vehicle, request.declaration)) throw new CommandError('licence_needed');
+  if (vehicle.driverId === uid) throw new CommandError('own_vehicle');
 
-  const [tariff, poolFields] = await Promise.all([
-    activeTariff(services, vehicle.serviceCode),
-    buildPoolFields(services, pool, uid),
-  ]);
   const terms = buildTerms(tariff, request);
   if (calculateDepositOre({ tariff, quantity }) !== request.seenDepositOre) {
     throw new CommandError('price_changed', terms.quoteOre);
@@ -82,19 +78,19 @@ export function confirmRental(
 ): Promise<TransitionResult> {
   return retryOnConflict(async isRetry => {
     // `draft` sets it, and has succeeded before any slot is taken.
-    let pool!: Pool;
+    let offer!: RentalOffer;
     try {
       return await confirmBooking<Rental>(services, caller, request, {
         async draft() {
-          pool = await requirePool(services, request);
-          return draftRental(services, caller, request, pool);
+          offer = await requireOffer(services, request);
+          return draftRental(services, caller, request, offer);
         },
         checkConflicts: checkRiderLimit,
-        reserve: (context, rental) => allocateNewRental(context, pool, rental, isRetry),
+        reserve: (context, rental) => allocateNewRental(context, offer.pool, rental, isRetry),
         promote,
       });
     } catch (error) {
-      const isOnlyVehicleTaken = isConflict(error) && pool.vehicles.length === 1;
+      const isOnlyVehicleTaken = isConflict(error) && offer.pool.vehicles.length === 1;
       throw isOnlyVehicleTaken ? new CommandError('time_taken') : error;
     }
   });

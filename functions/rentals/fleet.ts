@@ -20,7 +20,7 @@ export interface Pool {
 }
 
 /** The fields of a rental that follow from its pool. */
-type PoolFields = Pick<
+export type PoolFields = Pick<
   Rental,
   'stationId' | 'pickup' | 'vehicle' | 'driverId' | 'visibleToDriver' | 'driver'
 >;
@@ -95,10 +95,8 @@ export async function requireBookedPool(reader: Reader, rental: Rental): Promise
 export async function buildPoolFields(
   reader: Reader,
   { station, vehicle }: Pool,
-  riderId: string,
 ): Promise<PoolFields> {
   const { driverId } = vehicle;
-  if (driverId === riderId) throw new CommandError('own_vehicle');
   const driver = await driverSummary(reader, driverId);
   if (!driver) throw new CommandError('vehicle_inactive');
   return {

@@ -71,7 +71,7 @@ async function findRelocation(
   const pool = await findBookedPool(context, rental);
   if (!pool) return null;
   const changes = {
-    ...(await buildPoolFields(context, pool, rental.riderId)),
+    ...(await buildPoolFields(context, pool)),
     isWithdrawn: false,
     delay: getDelay(rental, [], context.now),
   };

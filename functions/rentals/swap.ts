@@ -28,13 +28,14 @@ async function swapVehicle(
   if (!needsSwap && getPoolKey(pool.vehicle) === getBookedPoolKey(rental)) return;
   if (!needsSwap) throw new CommandError('wrong_state');
   if (rental.extendingTo !== null) throw new CommandError('extension_pending');
+  if (pool.vehicle.driverId === rental.riderId) throw new CommandError('own_vehicle');
   if (!canReplace(pool.vehicle, rental)) throw new CommandError('no_replacement');
   const problem = validatePeriod(getPeriod(rental), pool.station, rental.scheduledFor);
   if (problem && stationId !== rental.stationId) throw new CommandError(problem);
 
   const { now } = context;
   const changes = {
-    ...(await buildPoolFields(context, pool, rental.riderId)),
+    ...(await buildPoolFields(context, pool)),
     isWithdrawn: false,
     delay: getDelay(rental, [], now),
   };
