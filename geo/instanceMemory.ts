@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { areaFiles } from './storage/areaFiles';
 import { measureDirectoryBytes } from './storage/directorySize';
 
-/** A loaded pack takes up to four times its size on disk: indexes, and the routers' work arrays. */
+/** A loaded pack takes about twice its size on disk, and the rest of an instance serves requests. */
 const MAX_SMALL_AREAS_BYTES = 120e6;
 
 /** The memory for a Cloud Function that opens the pack in `packDir`. Reads only file sizes. */

@@ -27,7 +27,7 @@ const light = {
   street: '#FFFFFF',
   streetEdge: '#DAD4C6',
   mainStreet: '#FFF5D3',
-  mainStreetEdge: '#E0CF9F',
+  mainStreetEdge: '#D5BF8C',
   highway: '#FBDD94',
   highwayEdge: '#DDB665',
   streetName: '#454B53',

@@ -20,7 +20,8 @@ function drawShores(streetEnd = QUAY) {
   return map;
 }
 
-const addRoadRound = map => map.way({ highway: 'primary' }, HOME, [0, 6000], [8000, 6000], VILLAGE);
+const addRoadRound = map =>
+  map.way({ highway: 'primary' }, HOME, [0, 10_000], [8000, 10_000], VILLAGE);
 const routeAcross = map => openRouter(map).getRoute(HOME, VILLAGE);
 
 describe('a ferry', () => {

@@ -4,10 +4,10 @@ import type { StreetSpot } from './spots';
 import { DISTANCE_COST_S_PER_M } from './trafficRules';
 
 /** Costlier than any drive through town, or a beeline across the area would beat its streets. */
-const OFF_COURSE_S_PER_M = 0.35 + 2 * DISTANCE_COST_S_PER_M;
+const OFF_COURSE_S_PER_M = 0.8 + 4 * DISTANCE_COST_S_PER_M;
 const ON_COURSE_S_PER_M = 0.06 + DISTANCE_COST_S_PER_M;
 /** A long trip leaves by a main road, unless a side street saves this much. */
-const SIDE_STREET_S = 300;
+const SIDE_STREET_S = 1800;
 /** The course is joined at one of this many points, counted from the streets. */
 const JOINING_POINTS = 60;
 

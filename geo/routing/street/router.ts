@@ -20,7 +20,7 @@ const COVERED_M = 1000;
 const LAST_STREET_M = { outside: 3000, inside: 20_000 };
 const COURSE_STEP_M = 300;
 /** Each metre between a moving car and a road makes it less likely to be on that one. */
-const OFF_ROAD_S_PER_M = 1;
+const OFF_ROAD_S_PER_M = 3;
 
 interface StreetSources {
   graph: StreetGraph;

@@ -12,13 +12,13 @@ export interface Profile {
 }
 
 /** A route's cost is its time plus this for each metre, since the rider pays for both. */
-export const DISTANCE_COST_S_PER_M = 0.14;
+export const DISTANCE_COST_S_PER_M = 0.3;
 /** Multiplies that cost, by `edgeRank`: drivers do not cut through side streets to save a little. */
-const RANK_FACTORS = [1, 1.05, 1.2, 1.4, 1.55, 1.7, 2];
+const RANK_FACTORS = [1, 1.1, 1.25, 1.55, 1.75, 2, 2.4];
 
 const DELAY_S = { right: 4, left: 8, uTurn: 25 };
 /** Added to a route's cost, and not to its time. */
-const PENALTY_S = { uTurnInTraffic: 300, enterLocalRoad: 5000 };
+const PENALTY_S = { uTurnInTraffic: 500, boardFerry: 1500, enterLocalRoad: 10_000 };
 /** 40 degrees, in the units of `laneBearing`. */
 const MAX_STRAIGHT_ANGLE = 28;
 
@@ -100,11 +100,11 @@ export class TrafficRules {
   }
 
   getTurnDelayS(lane: number, next: number): number {
-    const { edgeFlags, laneBearing } = this.graph;
+    const { laneBearing } = this.graph;
     const { siblings } = this.topology;
     const back = lane ^ 1;
     if (next === back) return DELAY_S.uTurn;
-    if (edgeFlags[next >> 1]! & ~edgeFlags[lane >> 1]! & isFerry) return FERRY_WAIT_S;
+    if (this.boardsFerry(lane, next)) return FERRY_WAIT_S;
     const isJunction = siblings[siblings[back]!] !== back;
     if (!isJunction) return 0;
     const clockwiseAngle = ((laneBearing[next]! - laneBearing[back]!) & 255) - 128;
@@ -116,9 +116,15 @@ export class TrafficRules {
     const flags = this.laneFlags[lane]!;
     const delayS = this.getTurnDelayS(lane, next);
     if (next === (lane ^ 1)) return flags & isDeadEnd ? delayS : delayS + PENALTY_S.uTurnInTraffic;
+    if (this.boardsFerry(lane, next)) return delayS + PENALTY_S.boardFerry;
     const entersLocalRoad =
       !(flags & isLocal) && (this.laneFlags[next]! & isLocal || flags & isExitLocal);
     return entersLocalRoad ? delayS + PENALTY_S.enterLocalRoad : delayS;
+  }
+
+  private boardsFerry(lane: number, next: number): boolean {
+    const { edgeFlags } = this.graph;
+    return (edgeFlags[next >> 1]! & ~edgeFlags[lane >> 1]! & isFerry) !== 0;
   }
 
   private canTurnRound(lane: number): boolean {

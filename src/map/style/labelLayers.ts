@@ -102,6 +102,7 @@ export function labelLayers(
   });
 
   const fjords = labels('fjords', ['fjord'], colours.harbour, {
+    ...sidestepping,
     'text-size': byZoom({ 6: 11, 11: 15 }),
     'text-letter-spacing': 0.14,
   });

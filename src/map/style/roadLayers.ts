@@ -14,13 +14,13 @@ const WIDTHS: Record<RoadClass, number[]> = {
   path: [0, 0, 0, 1, 2.5],
   lane: [0, 0, 0, 2.2, 14],
   pedestrian: [0, 0, 1.2, 4.5, 24],
-  street: [0, 0.3, 2, 6.5, 36],
-  through: [0.3, 1, 3, 8.5, 42],
+  street: [0, 0.6, 2, 6.5, 36],
+  through: [0.8, 1.6, 3, 8.5, 42],
   ramp: [0, 0.5, 1.8, 5, 28],
-  main: [0.8, 1.8, 3.8, 10, 46],
-  highway: [1.6, 2.6, 4.4, 10, 46],
+  main: [1.4, 2.4, 3.8, 10, 46],
+  highway: [2, 3, 4.4, 10, 46],
 };
-const EDGE_WIDTHS = [0.5, 0.7, 1.1, 1.6, 2.4];
+const EDGE_WIDTHS = [1, 1, 1.1, 1.6, 2.4];
 
 /** The roads at one level: all their edges, then their surfaces, so that junctions are open. */
 export function roadLayers(

@@ -62,6 +62,8 @@ const TAXI_HIGHWAYS = new Map(
     pedestrian: { rank: 6, usual: 12, top: 20 },
   }),
 );
+/** Minutes on board are billed too, so a ferry must save more than distance to be chosen. */
+const FERRY_RANK = 3;
 /** These ships take cars, but call once a day and sell cabins. */
 const COASTAL_SHIPS = /hurtigrut|kystrut|havila/i;
 
@@ -117,7 +119,7 @@ export function ferryRules(tags: Tags, kmh: number): RoadRules | undefined {
   return (
     directions && {
       directions,
-      rank: 0,
+      rank: FERRY_RANK,
       closedSeason: getClosedSeason(tags),
       isFerry: true,
       isMain: true,
