@@ -2,7 +2,7 @@ import { addDays, dayOf, norwegianClock, startOfDay } from '../shared/time';
 
 const DAYS_PER_WEEK = 7;
 
-/** The jobs that ended in a period, cancelled ones included. */
+/** The jobs that ended in a period with a fare or a fee. */
 export interface WorkTotal {
   jobCount: number;
   amountOre: number;

@@ -10,7 +10,7 @@ import { queryEndedJobs, requireDriverRole } from './endedJobs';
 /** An aggregation is billed as one read for each 1,000 jobs. */
 async function sumJobs(jobs: Query): Promise<WorkTotal> {
   const fields = { jobCount: AggregateField.count(), amountOre: AggregateField.sum('finalOre') };
-  return (await jobs.aggregate(fields).get()).data();
+  return (await jobs.where('finalOre', '>', 0).aggregate(fields).get()).data();
 }
 
 export async function getWorkSummary(services: Services, { uid }: Caller): Promise<WorkSummary> {

@@ -135,6 +135,12 @@ test('a cancellation fee counts towards the total', async () => {
   });
 });
 
+test('a free cancellation is not counted as a job', async () => {
+  const server = await createServerWithJobs([{ state: 'cancelled_by_driver', finalOre: 0 }]);
+
+  expect((await server.call('driver', 'getWorkSummary', {})).today.jobCount).toBe(0);
+});
+
 test('a driver with no jobs has zero totals and their rating', async () => {
   const server = await createServerWithJobs([]);
   await put(server, { 'driverProfiles/driver': { active: true, rating: 4.7 } });

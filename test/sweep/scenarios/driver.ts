@@ -92,7 +92,7 @@ export const visitDriverScreens: Scenario = async (world, captureState) => {
   await tapButton(page, 'Done');
 
   await openTab(page, 'History');
-  await captureState('driver-history', shown(page, 'Today · 2 jobs'));
+  await captureState('driver-history', shown(page, 'Today · 1 job'));
 };
 
 export const visitDriverLists: Scenario = async (world, captureState) => {

@@ -60,6 +60,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen title={t('history.title')} scroll={false}>
       <FlatList
+        tabIndex={0}
         data={jobs.data}
         keyExtractor={job => job.bookingId}
         renderItem={({ item }) => <PastJobCard job={item} now={now} />}
