@@ -60,6 +60,7 @@ export const rideFields = {
   estimated: z.boolean(),
   /** How many times the rider has changed the ride. */
   changeCount: z.int().default(0),
+  changedAt: instantSchema.nullable().default(null),
   /** The driver who is asked first. Null again once any driver accepts, or this one drops out. */
   reservation: reservationSchema.nullable().default(null),
   /** The ride that takes over after this one's driver cancelled. It exists only once `booked`. */

@@ -340,6 +340,13 @@ describe('a return trip', () => {
   });
 });
 
+test('a change made after Completed was tapped does not shorten the trip that was driven', () => {
+  const recorder = startRecorder(1).driveInTraffic([createPoint(30_000)]);
+  const changedAt = recorder.now + MINUTE;
+  const ride = createRide({ dropoff: createPoint(400), estimated: true, changedAt });
+  expectWithinPercent(completeTrip(ride, recorder).fareChange.distanceM, 30_000, 3);
+});
+
 test('a track that ends in a car park, out of reach of the destination, is billed', () => {
   const ride = createRide({ dropoff: createPoint(55_000) });
   const { track, now } = startRecorder(1).drive([createPoint(20_000)]);

@@ -28,6 +28,7 @@ export type QuotedRide = Pick<
   | 'estDistanceM'
   | 'estDurationS'
   | 'estimated'
+  | 'changedAt'
   | 'reachedPickupAt'
   | 'startedAt'
 >;
@@ -177,8 +178,11 @@ export function calculateFinalFare(
   const elapsedMs = Math.max(0, context.completedAt - (ride.startedAt ?? context.completedAt));
   const wholeTrack = cleanTrack(ride, report, context);
   const hasArrived = endsAtDestination(wholeTrack, ride);
+  // Completed can wait for a signal. The driver could not be asked about a change made meanwhile.
+  const isChangedAfterEnd = (ride.changedAt ?? 0) > context.completedAt;
   // The quote is the ceiling of a lowest price, so a red light is not taken for a drop-off there.
-  const isWholeTrackBilled = detourReason || (ride.tariff.lowestPriceApplies && hasArrived);
+  const isWholeTrackBilled =
+    detourReason || isChangedAfterEnd || (ride.tariff.lowestPriceApplies && hasArrived);
   const track = isWholeTrackBilled ? wholeTrack : dropAfterDestination(wholeTrack, ride);
   const trip = measureTrip(ride, track, elapsedMs, rejectEstimates(context.findRoute));
   if (!trip) return priceWithoutTrack(ride, report, context, elapsedMs);
@@ -188,7 +192,7 @@ export function calculateFinalFare(
   if (reason === 'longer') {
     if (detourReason) return repriceTrip(ride, trip, { reason, detourReason });
     // Without street data, a longer track may be the usual route and our estimate the error.
-    if (!ride.estimated) return repriceTrip(ride, trip, { reason });
+    if (!ride.estimated || isChangedAfterEnd) return repriceTrip(ride, trip, { reason });
   }
   if (reason === 'shorter') {
     // `trip` is a lower bound. One that arrived must be shorter by the upper bound too.

@@ -146,7 +146,7 @@ export const rideNotices: NoticeDefinitions<typeof RIDE_NOTICE_EVENTS> = {
   replacement_failed: {
     getRecipients: notifyWhen('rider', hasReplacementFailed),
     isCurrent: () => true,
-    mail: 'if_scheduled',
+    mail: 'always',
     text: {
       en: facts => ['No other driver is coming', describeFailedReplacement(facts)],
       nb: facts => ['Det kommer ingen ny sjåfør', describeFailedReplacement(facts)],
@@ -207,11 +207,11 @@ export const rideNotices: NoticeDefinitions<typeof RIDE_NOTICE_EVENTS> = {
     text: {
       en: facts => [
         'Your reservation has ended',
-        `${summarizeForDriver(facts)}. ${isOpen(facts.booking) ? 'The ride was changed, or you were not available in time.' : 'The ride is off.'}`,
+        `${summarizeForDriver(facts)}. ${isOpen(facts.booking) ? 'The ride was changed, or you or your vehicle were not available.' : 'The ride is off.'}`,
       ],
       nb: facts => [
         'Reservasjonen er falt bort',
-        `${summarizeForDriver(facts)}. ${isOpen(facts.booking) ? 'Turen ble endret, eller du var ikke tilgjengelig i tide.' : 'Turen blir ikke noe av.'}`,
+        `${summarizeForDriver(facts)}. ${isOpen(facts.booking) ? 'Turen ble endret, eller du eller kjøretøyet var ikke tilgjengelig.' : 'Turen blir ikke noe av.'}`,
       ],
     },
   },

@@ -86,6 +86,7 @@ export async function changeRide(
       return updateBooking<Ride>(context, ride, {
         ...priced,
         changeCount: ride.changeCount + 1,
+        changedAt: context.now,
         reservation: keepsReservation ? ride.reservation : null,
       });
     },

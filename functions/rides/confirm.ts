@@ -31,6 +31,7 @@ export const NEW_RIDE_FIELDS = {
   vehicle: null,
   passedStopCount: 0,
   changeCount: 0,
+  changedAt: null,
   reservation: null,
   replacement: null,
   search: null,

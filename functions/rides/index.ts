@@ -19,7 +19,7 @@ import { markArrived, markOnTheWay, passStop, startTrip } from './steps';
 import { watchDriver } from './watch';
 
 export { revokeVehicleStatuses } from './positions';
-export { releaseWithdrawnDriver } from './reservations';
+export { releaseUnsuitableVehicle, releaseWithdrawnDriver } from './reservations';
 
 export const rides: ServerModule = {
   commands: {

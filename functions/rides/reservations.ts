@@ -21,6 +21,7 @@ import { enqueueNotice } from '../notifications/events';
 import { findLastPosition } from './positions';
 import type { PricedTrip } from './pricing';
 import { getScheduleRef, listOtherCommitments, parseSchedule } from './schedules';
+import { parseUsableVehicle } from './vehicles';
 
 /** Longer than for an offer, so that a tunnel does not cost a driver their reservation. */
 const MAX_SILENCE_MS = 10 * MINUTE;
@@ -132,6 +133,27 @@ export async function releaseWithdrawnDriver(services: Services, driverId: strin
     await removeReservation(services, bookingId, driverId);
   }
   await schedule.ref.delete();
+}
+
+/** Frees the rides reserved with a vehicle that can no longer take them. */
+export async function releaseUnsuitableVehicle(
+  services: Services,
+  vehicleId: string,
+): Promise<void> {
+  const { db } = services;
+  const [vehicleDocument, { docs }] = await Promise.all([
+    db.doc(`vehicles/${vehicleId}`).get(),
+    db.collection('bookings').where('reservation.vehicleId', '==', vehicleId).select().get(),
+  ]);
+  for (const { id } of docs) {
+    await transact(services, async context => {
+      const ride = await findBooking(context, id, 'ride');
+      if (ride?.reservation?.vehicleId !== vehicleId || hasEnded(ride)) return;
+      if (parseUsableVehicle(context, vehicleDocument, ride.reservation.driverId, ride)) return;
+      notifyReservationEnded(context, ride);
+      updateBooking(context, ride, { reservation: null });
+    });
+  }
 }
 
 /** Lets a reservation lapse if its driver is not online in time. */

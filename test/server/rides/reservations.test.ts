@@ -128,6 +128,16 @@ describe('a reservation', () => {
     expect((await server.booking(bookingId)).reservation).toBeNull();
   });
 
+  test.each([
+    [{ active: false }, false],
+    [{ driverId: 'other' }, false],
+    [{ photoUrl: 'https://example.com/taxi.jpg' }, true],
+  ])('after the operator writes %j to its vehicle stands: %s', async (changes, expected) => {
+    const server = await setUpReservation();
+    await server.operatorWrites('vehicles/driver-vehicle', changes);
+    expect((await server.booking(bookingId)).reservation !== null).toBe(expected);
+  });
+
   test('has both reminded an hour before', async () => {
     const server = await setUpReservation();
     await server.advance(23 * HOUR - 1);
