@@ -1,5 +1,5 @@
 import { devCardToken } from '../../../dev/functions/documents';
-import { HOUR, MINUTE } from '@domain/shared/time';
+import { HOUR, MINUTE, SECOND } from '@domain/shared/time';
 import { expect, setOffline, test } from '../fixtures';
 import { doubleTapAndDropReply } from '../support/commands';
 import {
@@ -37,6 +37,36 @@ test('a profile edit made offline survives a restart and is sent later', async (
       textScale: 1.25,
       language: 'nb',
     });
+});
+
+/** Runs in the page. What Firestore's listeners hear arrives late, as on a congested connection. */
+function delayListenerStream(delayMs: number) {
+  const originalFetch = window.fetch;
+  window.fetch = async (...parameters) => {
+    const response = await originalFetch(...parameters);
+    if (response.url.includes('/Listen/')) await new Promise(resolve => setTimeout(resolve, delayMs));
+    return response;
+  };
+}
+
+test('stays signed in when an offline edit is acknowledged before the User has been read', async ({ world }) => {
+  const rider = await world.rider();
+  const page = await world.open(rider);
+  await openTab(page, 'Profile');
+  await setOffline(page, true);
+  await page.getByRole('radio', { name: 'Large', exact: true }).click();
+
+  // The SDK now reports the User as missing, and the app checks that with a transaction.
+  const appUrl = page.url();
+  await page.goto('about:blank');
+  await setOffline(page, false);
+  await page.addInitScript(delayListenerStream, 2 * SECOND);
+  const serverCheck = page.waitForResponse(/documents:commit/);
+  await page.goto(appUrl);
+  await serverCheck;
+
+  await world.db.doc(`users/${rider.uid}`).update({ name: 'Åse Ødegård' });
+  await expect(text(page, 'Hello, Åse')).toBeVisible();
 });
 
 test('saving a name keeps what another device changed meanwhile', async ({ world }) => {
