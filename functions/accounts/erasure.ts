@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { userSchema } from '@domain/account/user';
 import { rideSchema } from '@domain/booking/booking';
 import type { Job } from '@domain/jobs';
+import { MINUTE } from '@domain/shared/time';
 import { queryOpenBookingsOfDriver } from '../bookings/store';
 import { cardsOf, unsettledBookings } from '../cards/cards';
 import type { JobHandler } from '../core/module';
 import type { Services } from '../core/services';
 import type { TransactionContext } from '../core/transact';
-import { enqueue, enqueueForSweep, getJobId } from '../jobs/job';
+import { enqueue, enqueueForSweep, getJobCollection, getJobId } from '../jobs/job';
 import { sendWithRetries, type RunningJob } from '../jobs/retries';
 import { runJob } from '../jobs/runner';
 import { findBill } from '../payments/bills';
@@ -17,6 +18,8 @@ import { findReceipt, issueReceipt, receiptRef } from '../receipts/receipts';
 import { sendReceipt, type ReceiptRecipient } from '../receipts/sendReceipt';
 import { releaseWithdrawnDriver } from '../rides';
 import { findUser, userRef } from '../users/users';
+
+const REPORT_POLL_MS = 5 * MINUTE;
 
 /** `erasures/{uid}`: an account that is closed and not yet erased, and where its last receipts go. */
 const erasureSchema = z.object({
@@ -81,6 +84,19 @@ async function listByRider(
   return (await query.select(...fields).get()).docs;
 }
 
+/** A report's mail needs the report and its booking, and its job exists until it is sent or given up. */
+async function hasUnmailedReport(db: Firestore, uid: string): Promise<boolean> {
+  const reports = await listByRider(db, 'reports', uid);
+  const jobs = await Promise.all(
+    reports.map(({ id }) =>
+      getJobCollection(db)
+        .doc(getJobId({ kind: 'mailReport', reportId: id }))
+        .get(),
+    ),
+  );
+  return jobs.some(({ exists }) => exists);
+}
+
 /** Resolves to the bookings that are left, because their receipts have yet to be mailed. */
 async function eraseHistory({ db }: Services, uid: string): Promise<DocumentReference[]> {
   const [bookings, receipts, ratings, reports] = await Promise.all([
@@ -128,13 +144,14 @@ export const eraseAccount: JobHandler<'eraseAccount'> = async (services, job) =>
   if (!erasure.exists) return;
   const { recipient } = erasureSchema.parse(erasure.data());
 
-  const [waitingBookings] = await Promise.all([
-    eraseHistory(services, userId),
+  await Promise.all([
     deleteLogin(services, userId),
     db.recursiveDelete(userRef(db, userId)),
     releaseWithdrawnDriver(services, userId),
   ]);
-  for (const booking of waitingBookings) {
+  if (await hasUnmailedReport(db, userId)) return services.clock.now() + REPORT_POLL_MS;
+
+  for (const booking of await eraseHistory(services, userId)) {
     const isSent = await mailLastReceipt(services, job, booking.id, recipient);
     await db
       .batch()

@@ -100,7 +100,7 @@ function describeCancellation(facts: NoticeFacts): string {
 export const cancellationNotice: NoticeDefinition = {
   getRecipients,
   isCurrent: () => true,
-  mail: 'if_scheduled',
+  mail: { rider: 'always', driver: 'if_scheduled' },
   text: {
     en: facts => ['Booking cancelled', describeCancellation(facts)],
     nb: facts => ['Bestillingen er avlyst', describeCancellation(facts)],

@@ -21,13 +21,15 @@ export interface NoticeFacts {
 
 export type Recipient = Omit<NoticeRequest, 'event'>;
 
+/** `if_scheduled`: nobody watches the app for a booking made ahead. `only`: not in the app. */
+type MailPolicy = 'if_scheduled' | 'always' | 'only';
+
 export interface NoticeDefinition {
   /** Who is told of this change. Without it, the notice is sent only by `enqueueNotice`. */
   getRecipients?(before: Booking, after: Booking): Recipient[];
   /** False once the news would mislead, since a job can run late. */
   isCurrent(booking: Booking, now: number): boolean;
-  /** `if_scheduled`: nobody watches the app for a booking made ahead. `only`: not in the app. */
-  mail?: 'if_scheduled' | 'always' | 'only';
+  mail?: MailPolicy | Record<Party, MailPolicy>;
   /** Attaches the booking to the mail as a calendar file. */
   calendar?: boolean;
   text: Record<Language, (facts: NoticeFacts) => [title: string, body: string]>;

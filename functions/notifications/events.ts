@@ -20,7 +20,8 @@ export function enqueueNotice(
   booking: Booking,
   request: NoticeRequest,
 ): void {
-  const { mail } = NOTICES[request.event];
+  const policies = NOTICES[request.event].mail;
+  const mail = typeof policies === 'object' ? policies[request.party] : policies;
   const isMailed = mail === 'if_scheduled' ? booking.scheduledFor !== null : mail !== undefined;
   const payload = { ...request, bookingId: booking.id };
   if (mail !== 'only') enqueue(context, { ...payload, kind: 'sendNotice' });

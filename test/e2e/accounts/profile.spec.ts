@@ -44,12 +44,15 @@ function delayListenerStream(delayMs: number) {
   const originalFetch = window.fetch;
   window.fetch = async (...parameters) => {
     const response = await originalFetch(...parameters);
-    if (response.url.includes('/Listen/')) await new Promise(resolve => setTimeout(resolve, delayMs));
+    if (response.url.includes('/Listen/'))
+      await new Promise(resolve => setTimeout(resolve, delayMs));
     return response;
   };
 }
 
-test('stays signed in when an offline edit is acknowledged before the User has been read', async ({ world }) => {
+test('stays signed in when an offline edit is acknowledged before the User has been read', async ({
+  world,
+}) => {
   const rider = await world.rider();
   const page = await world.open(rider);
   await openTab(page, 'Profile');

@@ -122,6 +122,19 @@ describe('deleteAccount', () => {
     ]);
   });
 
+  it('still mails a report that is waiting', async () => {
+    const smtp = await testSmtp();
+    const server = await createServerWithRider({ mailer: smtp.mailer });
+    await rideAt(server, 'completed');
+    await server.runJobs();
+    smtp.failuresLeft = 4;
+    const report = { bookingId: 'ride', reportId: 'a', category: 'safety', text: 'Kjørte fort' };
+    await server.call('rider', 'reportProblem', report);
+    expect(await deleteAccount(server)).toBe('ok');
+    await expectErased(server);
+    expect(smtp.mails.at(-1).text).toContain(report.text);
+  });
+
   it('first issues a receipt that is still waiting for its number', async () => {
     const server = await testServer();
     await rideAt(server, 'completed');

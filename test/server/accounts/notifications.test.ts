@@ -99,7 +99,9 @@ it('tells the other side of a cancellation, and drops news that it overtook', as
       body: 'Taxi, Aker Brygge. The driver cancelled because of a technical fault. We are finding you another. You have not been charged.',
     },
   ]);
-  expect(server.mails).toEqual([]);
+  expect(server.mails).toMatchObject([
+    { to: { address: 'rider@example.com' }, text: expect.stringContaining('a technical fault') },
+  ]);
 });
 
 it('mails a rider whose scheduled ride found no driver, but not one who watched the search', async () => {

@@ -87,7 +87,13 @@ export function TripCard({ booking, now, onPress }: Props): ReactElement {
             </>
           )}
         </Fill>
-        {!tight && <VehicleDrawing service={serviceCode} width={DRAWING_WIDTH} />}
+        {!tight && (
+          <VehicleDrawing
+            service={serviceCode}
+            colour={booking.vehicle?.colour}
+            width={DRAWING_WIDTH}
+          />
+        )}
       </Row>
       <Row wrap spread style={[styles.band, styles.lastBand]}>
         <Text>{when}</Text>
