@@ -2,12 +2,25 @@ import { defineConfig } from '@playwright/test';
 import { fromRoot } from '../../scripts/root';
 import { launchOptions } from './support/chromium';
 
+/** Acceptance check 11 uses the sweep's measurements, and runs with the other ten. */
+const LARGEST_TEXT_SPEC = '**/sweep/largestText.spec.ts';
+
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   projects: [
-    // `npm test` runs the two at the same time, and a run empties its output directory.
-    { name: 'flows', testDir: '.', outputDir: fromRoot('test-results/flows') },
-    { name: 'sweep', testDir: '../sweep', outputDir: fromRoot('test-results/sweep') },
+    // A run empties its output directory, so each project has its own.
+    {
+      name: 'flows',
+      testDir: '..',
+      testMatch: ['**/test/e2e/**/*.spec.ts', LARGEST_TEXT_SPEC],
+      outputDir: fromRoot('test-results/flows'),
+    },
+    {
+      name: 'sweep',
+      testDir: '../sweep',
+      testIgnore: LARGEST_TEXT_SPEC,
+      outputDir: fromRoot('test-results/sweep'),
+    },
   ],
   outputDir: fromRoot('test-results'),
   globalSetup: fromRoot('test/e2e/support/globalSetup.ts'),
