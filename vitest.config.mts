@@ -23,6 +23,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts',
+            'test/e2e/*.test.ts',
             'test/{lint,native}/*.test.ts',
           ],
           globalSetup: ['test/setup/pack.ts'],
