@@ -2,6 +2,6 @@ import type { Ride } from '@domain/booking/booking';
 import { isOnWater } from '@domain/booking/fleet';
 
 /** What to call the one at the wheel. */
-export function crewOf({ serviceCode }: Pick<Ride, 'serviceCode'>): 'driver' | 'skipper' {
+export function getCrewRole({ serviceCode }: Pick<Ride, 'serviceCode'>): 'driver' | 'skipper' {
   return isOnWater(serviceCode) ? 'skipper' : 'driver';
 }

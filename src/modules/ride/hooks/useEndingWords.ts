@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Ride } from '@domain/booking/booking';
 import { RIDE_CANCEL_REASONS } from '@domain/ride/booking';
 import { useFormat } from '@/i18n/format';
-import { crewOf } from '../crew';
+import { getCrewRole } from '../crew';
 
 /** With these reasons, neither the rider nor the driver cancelled. */
 const SYSTEM_REASONS = ['driver_silent', 'card_failed', 'operator'] as const;
@@ -16,10 +16,12 @@ export function useEndingWords(ride: Ride): { title: string; message: string } {
   const reason = EXPLAINED_REASONS.find(candidate => candidate === cancelReason);
 
   function getTitle(): string {
-    if (state === 'no_driver') return t(`${crewOf(ride)}.no_driver`);
+    if (state === 'no_driver') return t(`${getCrewRole(ride)}.no_driver`);
     if (SYSTEM_REASONS.some(candidate => candidate === reason)) return t('ending.bySystem');
     if (cancelReason !== null && !reason) return t('ending.cancelled');
-    return state === 'cancelled_by_rider' ? t('ending.byRider') : t(`${crewOf(ride)}.cancelled`);
+    return state === 'cancelled_by_rider'
+      ? t('ending.byRider')
+      : t(`${getCrewRole(ride)}.cancelled`);
   }
 
   const message = [

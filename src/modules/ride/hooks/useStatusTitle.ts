@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Ride } from '@domain/booking/booking';
-import { crewOf } from '../crew';
+import { getCrewRole } from '../crew';
 
 const STATES_WITH_DRIVER = ['accepted', 'driver_arriving', 'arrived', 'in_progress'] as const;
 
@@ -8,7 +8,7 @@ const STATES_WITH_DRIVER = ['accepted', 'driver_arriving', 'arrived', 'in_progre
 export function useStatusTitle(): (ride: Ride) => string {
   const { t } = useTranslation('ride');
   return ride => {
-    const crew = crewOf(ride);
+    const crew = getCrewRole(ride);
     if (ride.state === 'scheduled') {
       const name = ride.reservation?.driver.name;
       return name ? t('reservation.title', { name }) : t(`${crew}.notReserved`);

@@ -4,7 +4,7 @@ import { hasEnded, type Ride } from '@domain/booking/booking';
 import { Banner, Card, LiveText, Text } from '@/components';
 import { useEndingWords } from '../../hooks/useEndingWords';
 import { useStatusTitle } from '../../hooks/useStatusTitle';
-import { crewOf } from '../../crew';
+import { getCrewRole } from '../../crew';
 import { DriverCard, Plate } from '../DriverCard/DriverCard';
 import { OperatorHelp } from './OperatorHelp';
 
@@ -26,7 +26,7 @@ function Reservation({ ride }: { ride: Ride }): ReactElement {
   return (
     <Card variant="tinted">
       <LiveText variant="strong" tone="primary">
-        {t(`${crewOf(ride)}.reserved`)}
+        {t(`${getCrewRole(ride)}.reserved`)}
       </LiveText>
       <DriverCard driver={reservation.driver} vehicle={reservation.vehicle} />
       <Plate vehicle={reservation.vehicle} />

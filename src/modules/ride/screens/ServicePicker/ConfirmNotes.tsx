@@ -7,7 +7,7 @@ import { isSameWaypoint, listWaypoints, type Itinerary } from '@domain/ride/stop
 import { FieldError, ScrollArea, Text } from '@/components';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useFormat } from '@/i18n/format';
-import { crewOf } from '../../crew';
+import { getCrewRole } from '../../crew';
 import { usePartyFacts } from '../../hooks/usePartyFacts';
 import { useStopLabel } from '../../hooks/useStopLabel';
 import type { Draft } from '../../planning/draft';
@@ -66,7 +66,7 @@ export function ConfirmNotes({
       }),
     quays?.pickup && describeQuay('fromQuay', quays.pickup),
     quays?.dropoff && describeQuay('toQuay', quays.dropoff),
-    draft.scheduledFor !== null && !errorMessage && t(`${crewOf(option)}.notPromised`),
+    draft.scheduledFor !== null && !errorMessage && t(`${getCrewRole(option)}.notPromised`),
   ]
     .filter(Boolean)
     .join('\n');
