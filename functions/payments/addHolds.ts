@@ -18,8 +18,11 @@ interface HoldRequest {
 
 export interface FurtherHolds<B extends Booking> {
   bookingId: string;
-  /** Names what they are for. A second call with the same intent joins one that is under way. */
-  intent: PaymentIntent;
+  /**
+   * Names what they are for. A second call with the same intent joins one that is under way.
+   * A function runs before any other step, so it can also refuse the caller.
+   */
+  intent: PaymentIntent | ((booking: B) => PaymentIntent);
   /**
    * Checks the booking, takes any locks, and says what to hold, or null when nothing is needed.
    * The module's rollback gives the locks up.
@@ -36,11 +39,18 @@ export interface FurtherHolds<B extends Booking> {
 /** Takes further holds for a booking, in Confirm's three steps. Check first whose booking it is. */
 export async function addHolds<B extends Booking>(
   services: Services,
-  { bookingId, intent, reserve, promote = (_context, booking) => booking }: FurtherHolds<B>,
+  {
+    bookingId,
+    intent: intentSource,
+    reserve,
+    promote = (_context, booking) => booking,
+  }: FurtherHolds<B>,
 ): Promise<void> {
   cardVendor(services);
   const ledger = await transact(services, async context => {
     const bill = await requireBill(context, bookingId);
+    const intent =
+      typeof intentSource === 'function' ? intentSource(bill.booking as B) : intentSource;
     const underWay = openAttempt(bill.ledger);
     if (isDeepStrictEqual(underWay?.intent, intent)) return bill.ledger;
     if (underWay) throw new CommandError('payment_timeout');

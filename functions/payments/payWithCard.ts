@@ -1,7 +1,6 @@
 import { hasEnded } from '@domain/booking/booking';
 import type { CommandRequest, CommandResult } from '@domain/commands';
 import { CommandError } from '@domain/errors';
-import { requireOwnedBooking } from '../bookings/store';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import { transact } from '../core/transact';
@@ -57,10 +56,14 @@ export async function payWithCard(
   caller: Caller,
   { bookingId, paymentMethodId }: CommandRequest<'payWithCard'>,
 ): Promise<PaymentResult> {
-  const isSettling = hasEnded(await requireOwnedBooking(services, caller, 'rider', bookingId));
+  let isSettling = false;
   await addHolds(services, {
     bookingId,
-    intent: { kind: isSettling ? 'settle' : 'new_card' },
+    intent(booking) {
+      if (booking.riderId !== caller.uid) throw new CommandError('not_allowed');
+      isSettling = hasEnded(booking);
+      return { kind: isSettling ? 'settle' : 'new_card' };
+    },
     async reserve(context, booking, ledger) {
       const cover = getMissingCover({ booking, ledger });
       if (!cover) return null;
