@@ -53,6 +53,8 @@ export const rideFields = {
   rentalHours: z.null(),
   stationId: z.null(),
   note: z.string(),
+  /** The rider has said that this ride is meant to duplicate another. */
+  anotherVehicle: z.boolean().default(false),
   /** The quoted route, as an encoded path. */
   path: z.string(),
   /** For each stop: its index in `path`, and the quoted time from the pickup to it. */

@@ -1,5 +1,6 @@
-import type { Ride } from '../booking/booking';
+import type { Booking, Ride } from '../booking/booking';
 import { DAY, MINUTE } from '../shared/time';
+import { isSameWaypoint } from './stops';
 
 export const MIN_AHEAD_MS = 30 * MINUTE;
 export const MAX_AHEAD_MS = 30 * DAY;
@@ -28,4 +29,18 @@ export function scheduleProblem(
 ): 'too_soon' | 'too_far_ahead' | null {
   if (scheduledFor - now < MIN_AHEAD_MS) return 'too_soon';
   return scheduledFor - now > MAX_AHEAD_MS ? 'too_far_ahead' : null;
+}
+
+/** Whether `other` has the same service, time and ends as `ride`. */
+export function isDuplicateRide(
+  ride: Pick<Ride, 'serviceCode' | 'scheduledFor' | 'pickup' | 'dropoff'>,
+  other: Booking,
+): other is Ride {
+  return (
+    other.kind === 'ride' &&
+    other.serviceCode === ride.serviceCode &&
+    other.scheduledFor === ride.scheduledFor &&
+    isSameWaypoint(other.pickup, ride.pickup) &&
+    isSameWaypoint(other.dropoff, ride.dropoff)
+  );
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Ride } from '@domain/booking/booking';
+import { bookingSchema, type Ride } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
@@ -9,6 +9,7 @@ import {
   validateChange,
   type RidePlan,
 } from '@domain/ride/change';
+import { isDuplicateRide } from '@domain/ride/schedule';
 import { requireOwnedBooking, updateBooking } from '../bookings/store';
 import type { Caller } from '../core/module';
 import { hashRequest } from '../core/requestHash';
@@ -46,6 +47,21 @@ function requireStillValid(ride: Ride, priced: PricedTrip, now: number): void {
   }
 }
 
+/** Two pre-orders may coincide only if the rider booked one of them as another vehicle. */
+async function requireNoDuplicate({ db }: Services, changed: Ride): Promise<void> {
+  if (changed.state !== 'scheduled' || changed.anotherVehicle) return;
+  const { docs } = await db
+    .collection('bookings')
+    .where('riderId', '==', changed.riderId)
+    .where('state', '==', 'scheduled')
+    .get();
+  const hasDuplicate = docs
+    .filter(({ id }) => id !== changed.id)
+    .map(document => bookingSchema.parse(document.data()))
+    .some(other => isDuplicateRide(changed, other) && !other.anotherVehicle);
+  if (hasDuplicate) throw new CommandError('duplicate_ride');
+}
+
 /** A ride that waits for another card gets its whole hold from that card. */
 function calculateShortfallOre(ride: Ride, ledger: Ledger, quoteOre: number): number {
   const heldOre = holdsIn(ledger, 'held').reduce((sum, hold) => sum + hold.amountOre, 0);
@@ -65,6 +81,7 @@ export async function changeRide(
   const { quoteOre } = isRepeat ? booked : priced;
   if (quoteOre !== seenPriceOre) throw new CommandError('price_changed', quoteOre);
   if (isRepeat) return { state: booked.state };
+  await requireNoDuplicate(services, { ...booked, ...priced });
 
   await addHolds<Ride>(services, {
     bookingId,

@@ -1,9 +1,8 @@
-import { isLiveRide, type Booking, type Ride } from '@domain/booking/booking';
+import { isLiveRide, type Ride } from '@domain/booking/booking';
 import type { CommandRequest } from '@domain/commands';
 import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
-import { scheduleProblem } from '@domain/ride/schedule';
-import { isSameWaypoint } from '@domain/ride/stops';
+import { isDuplicateRide, scheduleProblem } from '@domain/ride/schedule';
 import { transitionBooking } from '../bookings/transition';
 import { alreadyExists } from '../core/documents';
 import type { Caller } from '../core/module';
@@ -87,7 +86,7 @@ export async function bookAndSearch(
 }
 
 async function draftRide(services: Services, request: Request): Promise<Draft<Ride>> {
-  const { serviceCode, scheduledFor, note, passengers, needs } = request;
+  const { serviceCode, scheduledFor, note, passengers, needs, anotherVehicle } = request;
   const scheduleError =
     scheduledFor !== null && scheduleProblem(scheduledFor, services.clock.now());
   if (scheduleError) throw new CommandError(scheduleError);
@@ -108,19 +107,10 @@ async function draftRide(services: Services, request: Request): Promise<Draft<Ri
     note,
     passengers,
     needs,
+    anotherVehicle,
     replacesBookingId: null,
     cancelledDriverIds: [],
   };
-}
-
-function isDuplicateRide(draft: Draft<Ride>, other: Booking): boolean {
-  return (
-    other.kind === 'ride' &&
-    other.serviceCode === draft.serviceCode &&
-    other.scheduledFor === draft.scheduledFor &&
-    isSameWaypoint(other.pickup, draft.pickup) &&
-    isSameWaypoint(other.dropoff, draft.dropoff)
-  );
 }
 
 export function confirmRide(

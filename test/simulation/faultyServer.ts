@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { PaymentOutcome } from '../../dev/functions/documents';
 import type { Booking } from '@domain/booking/booking';
 import { errorCodeOf, CommandError } from '@domain/errors';
@@ -21,6 +21,15 @@ const TIME_OUTS = ['timeout_before', 'timeout_after'] as const;
 
 /** Carries out a commit or an outside call, unless the function dies just before or just after. */
 type Step = <Result>(name: string, effect: () => Promise<Result>) => Promise<Result>;
+
+/**
+ * In the emulator, a query can lose its lock on a whole collection. The SDK retries a transaction
+ * that production has ended, but does not know the emulator's wording.
+ */
+function rethrowAsInProduction(error: Error): never {
+  const isClosed = error.message.includes('Transaction is invalid or closed');
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
 
 /** The test server in a world where functions die, queues lose work and vendors fail. */
 export class FaultyServer extends TestServer {
@@ -115,7 +124,7 @@ export class FaultyServer extends TestServer {
         unlock();
         unlock = this.readLocks.guard(tx);
         this.uncommitted.set(tx, (versions = []));
-        return change(tx);
+        return change(tx).catch(rethrowAsInProduction);
       })
       .finally(() => unlock());
     for (const booking of versions) {

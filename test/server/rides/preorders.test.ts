@@ -22,6 +22,19 @@ describe('a second pre-order', () => {
     expect(await outcomeOf(bookRide(await setUpPreorder(), request))).toBe(expected);
   });
 
+  test.each([
+    [false, 'duplicate_ride'],
+    [true, 'ok'],
+  ])(
+    'with anotherVehicle %s, when the first is moved onto it, gives %s',
+    async (anotherVehicle, expected) => {
+      const server = await setUpPreorder();
+      const scheduledFor = TOMORROW + HOUR;
+      await bookRide(server, { bookingId: 'second', scheduledFor, anotherVehicle });
+      expect(await changeRide(server, { scheduledFor })).toBe(expected);
+    },
+  );
+
   test('that arrives together with its duplicate takes no hold', async () => {
     const server = await setUpPreorder();
     const book = bookingId =>
