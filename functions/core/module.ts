@@ -70,9 +70,10 @@ export interface ServerModule {
   triggers?: Record<string, Trigger>;
   /** Run before each sweep, so about once a minute. They enqueue work that no command causes. */
   periodicTasks?: readonly ((services: Services) => Promise<void>)[];
-  effects?: readonly BookingEffect[];
   rollbacks?: readonly BookingRollback[];
 }
 
 /** Every module's contributions together. */
-export type Registry = Required<ServerModule>;
+export interface Registry extends Required<ServerModule> {
+  effects: readonly BookingEffect[];
+}

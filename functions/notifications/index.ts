@@ -1,7 +1,8 @@
 import type { ServerModule } from '../core/module';
 import { mailNotice, sendNotice } from './deliver';
-import { enqueueNotices } from './events';
 import { forgetPushToken, savePushToken } from './pushTokens';
+
+export { enqueueNotices } from './events';
 
 export const notifications: ServerModule = {
   commands: {
@@ -9,5 +10,4 @@ export const notifications: ServerModule = {
     forgetPushToken: { run: forgetPushToken, public: true },
   },
   jobs: { sendNotice: { run: sendNotice }, mailNotice: { run: mailNotice } },
-  effects: [enqueueNotices],
 };

@@ -7,16 +7,12 @@ import { confirmRental } from './confirm';
 import { dropExtension, extendRental } from './extend';
 import { fleetTriggers } from './fleetTriggers';
 import { handOverRental, takeBackRental } from './handOver';
-import { freeSlotsAtEnd, freeSlotsIfUnconfirmed } from './slots';
+import { freeSlotsIfUnconfirmed } from './slots';
 import { swapRentalVehicle } from './swap';
-import {
-  endWaiting,
-  enqueueEndWaiting,
-  enqueueReminder,
-  enqueueWatch,
-  remindRenter,
-  watchRental,
-} from './watch';
+import { endWaiting, remindRenter, watchRental } from './watch';
+
+export { freeSlotsAtEnd } from './slots';
+export { enqueueEndWaiting, enqueueReminder, enqueueWatch } from './watch';
 
 export { fleetTriggers };
 
@@ -43,6 +39,5 @@ export const rentals: ServerModule = {
     remindRenter: { run: remindRenter },
   },
   triggers: fleetTriggers,
-  effects: [freeSlotsAtEnd, enqueueWatch, enqueueEndWaiting, enqueueReminder],
   rollbacks: [freeSlotsIfUnconfirmed, dropExtension],
 };

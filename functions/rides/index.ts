@@ -3,20 +3,24 @@ import { cancelJob, cancelRide } from './cancel';
 import { changeRide } from './change';
 import { completeTrip, deleteDrivenPath } from './complete';
 import { confirmRide } from './confirm';
-import { freeLocksAtEnd, freeLocksIfUnconfirmed } from './locks';
+import { freeLocksIfUnconfirmed } from './locks';
 import { acceptOffer, declineOffer } from './offers';
-import { syncPendingOffer } from './offerStore';
-import { alertUnreserved, alertUnserved, enqueueOperatorAlerts } from './operatorAlerts';
-import { updatePositionAccess } from './positions';
-import { enqueuePreorderJobs, remindOfRide } from './preorderJobs';
+import { alertUnreserved, alertUnserved } from './operatorAlerts';
+import { remindOfRide } from './preorderJobs';
 import { listPreorders } from './preorderList';
 import { quoteRide } from './quote';
 import { REPLACEMENT_LEASE_MS, replaceRide } from './replacement';
 import { checkReservation, releaseRide, reserveRide } from './reservations';
-import { syncDriverSchedule } from './schedules';
 import { continueSearch, SEARCH_LEASE_MS } from './search';
 import { markArrived, markOnTheWay, passStop, startTrip } from './steps';
 import { watchDriver } from './watch';
+
+export { freeLocksAtEnd } from './locks';
+export { syncPendingOffer } from './offerStore';
+export { enqueueOperatorAlerts } from './operatorAlerts';
+export { updatePositionAccess } from './positions';
+export { enqueuePreorderJobs } from './preorderJobs';
+export { syncDriverSchedule } from './schedules';
 
 export { revokeVehicleStatuses } from './positions';
 export { releaseUnsuitableVehicle, releaseWithdrawnDriver } from './reservations';
@@ -49,13 +53,5 @@ export const rides: ServerModule = {
     alertUnserved: { run: alertUnserved },
     deleteDrivenPath: { run: deleteDrivenPath },
   },
-  effects: [
-    syncPendingOffer,
-    freeLocksAtEnd,
-    updatePositionAccess,
-    syncDriverSchedule,
-    enqueuePreorderJobs,
-    enqueueOperatorAlerts,
-  ],
   rollbacks: [freeLocksIfUnconfirmed],
 };
