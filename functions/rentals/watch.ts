@@ -1,4 +1,4 @@
-import type { Booking, Rental } from '@domain/booking/booking';
+import { hasJustEnded, type Booking, type Rental } from '@domain/booking/booking';
 import { handOverFrom, isOverdue, REMINDER_LEAD_MS } from '@domain/rental/terms';
 import { listVehicleIds } from '@domain/rental/vehicles';
 import { DAY } from '@domain/shared/time';
@@ -85,16 +85,18 @@ export const enqueueWatch: BookingEffect = (context, before, after) => {
 
 export const enqueueEndWaiting: BookingEffect = (context, before, after) => {
   if (before.kind !== 'rental' || after.kind !== 'rental') return;
-  if (isOverdue(before, context.now) && !isOverdue(after, context.now)) {
+  const isNoLongerOverdue = isOverdue(before, context.now) && !isOverdue(after, context.now);
+  const freesBikes = after.serviceCode === 'bike_rental' && hasJustEnded(before, after);
+  if (isNoLongerOverdue || freesBikes) {
     enqueue(context, { kind: 'endWaiting', bookingId: after.id });
   }
 };
 
-/** Follows a rental that has stopped being overdue, for whoever was waiting at its station. */
+/** Follows a rental that has stopped being overdue or has freed bikes, for whoever was waiting at its station. */
 export const endWaiting: JobHandler<'endWaiting'> = async (services, { bookingId }) => {
   const late = await findBooking(services, bookingId, 'rental');
   const coming = late ? await listStationRentals(services, late.stationId, 'confirmed') : [];
-  const waiting = coming.filter(({ delay }) => delay === 'waiting');
+  const waiting = coming.filter(({ delay, isWithdrawn }) => delay === 'waiting' || isWithdrawn);
   await enqueueReviews(services, waiting);
 };
 

@@ -161,3 +161,16 @@ describe('a withdrawn bike', () => {
     expect(await getVehicleIds(server, 'kari')).toEqual(['bike2', 'bike3', 'bike4']);
   });
 });
+
+it("a withdrawn bike is replaced once another renter's cancellation frees one", async () => {
+  const server = await createServerWithBikes(2);
+  await rentBikes(server, 'ola', { quantity: 1 });
+  const [withdrawnId] = await getVehicleIds(server, 'kari');
+  await editInConsole(server, `vehicles/${withdrawnId}`, { active: false });
+
+  await server.call('ola', 'cancelRental', { bookingId: 'ola', seenFeeOre: 0 });
+  await server.runJobs();
+
+  expect(await server.booking('kari')).toMatchObject({ isWithdrawn: false });
+  expect(await getVehicleIds(server, 'kari')).not.toContain(withdrawnId);
+});
