@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Vehicle } from '../booking/fleet';
 
-const LICENCE_ABOVE_M = 8;
-const LICENCE_ABOVE_HP = 25;
-const CERTIFICATE_FROM_M = 15;
+export const LICENCE_ABOVE_M = 8;
+export const LICENCE_ABOVE_HP = 25;
+export const CERTIFICATE_FROM_M = 15;
 
 export type LicenceRequirement = 'none' | 'boating_licence' | 'skipper_certificate';
 

@@ -117,9 +117,9 @@ export const rental = defineTexts(
       skipper_certificate: 'Skipper’s certificate',
       why: {
         boating_licence:
-          'Above 8 m or 25 hp, anyone born in 1980 or later needs a boating licence. Bring proof for the host.',
+          'Above {{licenceM}} m or {{licenceHp}} hp, anyone born in 1980 or later needs a boating licence. Bring proof for the host.',
         skipper_certificate:
-          'From 15 m, everyone needs a skipper’s certificate. Bring it for the host.',
+          'From {{certificateM}} m, everyone needs a skipper’s certificate. Bring it for the host.',
       },
       declare: {
         boating_licence: 'I have a boating licence',
@@ -365,9 +365,9 @@ export const rental = defineTexts(
       skipper_certificate: 'Skippersertifikat',
       why: {
         boating_licence:
-          'Over 8 m eller 25 hk må alle født i 1980 eller senere ha båtførerbevis. Ta med bevis til verten.',
+          'Over {{licenceM}} m eller {{licenceHp}} hk må alle født i 1980 eller senere ha båtførerbevis. Ta med bevis til verten.',
         skipper_certificate:
-          'Fra 15 m må alle ha skippersertifikat for fritidsbåt. Ta det med til verten.',
+          'Fra {{certificateM}} m må alle ha skippersertifikat for fritidsbåt. Ta det med til verten.',
       },
       declare: {
         boating_licence: 'Jeg har båtførerbevis',

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RentalVehicle } from '@domain/rental/availability';
-import { declarationsFor, licenceFor, mayOperate, type Declaration } from '@domain/rental/licence';
+import {
+  CERTIFICATE_FROM_M,
+  declarationsFor,
+  LICENCE_ABOVE_HP,
+  LICENCE_ABOVE_M,
+  licenceFor,
+  mayOperate,
+  type Declaration,
+} from '@domain/rental/licence';
 import { Column, FieldError, OptionCard, Section, Text } from '@/components';
 import { refusalText } from '@/i18n/errors';
 
@@ -22,7 +30,13 @@ export function LicenceSection({ vehicle, value, onChange, insist }: Props): Rea
       {insist && !mayOperate(vehicle, value) && (
         <FieldError message={refusalText('licence_needed')} />
       )}
-      <Text tone="muted">{t(`licence.why.${requirement}`)}</Text>
+      <Text tone="muted">
+        {t(`licence.why.${requirement}`, {
+          licenceM: LICENCE_ABOVE_M,
+          licenceHp: LICENCE_ABOVE_HP,
+          certificateM: CERTIFICATE_FROM_M,
+        })}
+      </Text>
       <Column gap="sm" role="radiogroup" aria-label={t('licence.title')}>
         {declarationsFor(vehicle).map(each => (
           <OptionCard
