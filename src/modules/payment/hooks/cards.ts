@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { PaymentMethod } from '@domain/account/user';
 import { CommandError, errorCodeOf } from '@domain/errors';
 import { call } from '@/services/commands';
