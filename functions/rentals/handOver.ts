@@ -24,7 +24,8 @@ async function checkReady(context: TransactionContext, rental: Rental): Promise<
 
   const untilEnd = { from: context.now, until: endsAt };
   const reservations = await listReservations(context, listVehicleIds(rental), untilEnd);
-  const out = await listStationRentals(context, rental.stationId, 'active');
+  // Read without locks: the slots above already exclude a concurrent hand-over of these vehicles.
+  const out = await listStationRentals({ db: context.db }, rental.stationId, 'active');
   const isAnothersTime = reservations.some(({ bookingId }) => bookingId !== rental.id);
   if (isAnothersTime || out.some(other => sharesVehicle(other, rental))) {
     throw new CommandError('vehicle_out');
