@@ -168,6 +168,14 @@ describe('an address', () => {
     expect(getLength(HOME, [400, 35])).toBe(1650);
   });
 
+  it('far along the pedestrian part of its street is reached from the cross street', () => {
+    const map = drawFramvegen();
+    map.way({ highway: 'pedestrian', name: 'Framvegen' }, WORK, [1200, 0]);
+    map.way({ ...STREET, name: 'Tverrgata' }, HOME, [0, 300], [1200, 300], [1200, 0]);
+    map.node([1180, 10], HOUSE);
+    expect(openRouter(map).getLength(HOME, [1180, 10])).toBeCloseTo(1790, -1);
+  });
+
   it('at the end of a long driveway is reached by the driveway', () => {
     const map = drawFramvegen();
     map.way({ highway: 'service' }, [300, 0], [300, 200]);

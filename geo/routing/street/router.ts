@@ -14,6 +14,8 @@ import { Topology, TrafficRules } from './trafficRules';
 const ROADSIDE_M = 50;
 /** Inside an area, as in a park or a pedestrian zone, the rider walks this far to the car. */
 const WALK_M = 250;
+/** An address's own street is used unless it is this much further away than the nearest one. */
+const MAX_EXTRA_WALK_M = 100;
 /** With no street this near, a place is beyond the data even if it is within an area's bounds. */
 const COVERED_M = 1000;
 /** How far from a place off the streets they may be left: outside the areas, and inside them. */
@@ -140,13 +142,19 @@ class TripPlanner {
     return !this.estimate(point, point) && this.estimate(street, street) ? [] : nearest;
   }
 
-  /** Empty unless `point` is an address, and also for a house at the end of a long driveway. */
+  /**
+   * Empty unless `point` is an address. Also empty for a house at the end of a long driveway, or
+   * far along a part of its street that is closed to cars.
+   */
   private findKerbsOnOwnStreet(point: Point, nearest?: StreetSpot): StreetSpot[] {
     const { graph, spots, findStreetAccess } = this.streets;
     const access = findStreetAccess(point);
     if (!access) return [];
+    const place = toXy(point);
+    const accessM = gapM(toXy(access), place);
     const isByDriveway = nearest && !(graph.edgeFlags[nearest.edge]! & EDGE.isNamed);
-    if (isByDriveway && gapM(toXy(access), toXy(point)) > ROADSIDE_M) return [];
+    if (isByDriveway && accessM > ROADSIDE_M) return [];
+    if (nearest && accessM > gapM(nearest, place) + MAX_EXTRA_WALK_M) return [];
     return spots.kerbs(this.rules, toXy(access), ROADSIDE_M);
   }
 
