@@ -10,12 +10,20 @@ export function startConsoleListener(
   db: Firestore,
   changeTypes: readonly DocumentChangeType[],
 ): () => void {
+  let isStopped = false;
+  function reportFailure(error: unknown): void {
+    if (!isStopped) console.warn('The console triggers did not run.', error);
+  }
+
   const unsubscribers = CONSOLE_COLLECTIONS.map(collection =>
     db.collection(collection).onSnapshot(snapshot => {
       const changes = snapshot.docChanges().filter(({ type }) => changeTypes.includes(type));
       const ids = changes.map(({ doc }) => doc.id);
-      if (ids.length > 0) runConsoleTriggers({ collection, ids }).catch(console.warn);
-    }, console.warn),
+      if (ids.length > 0) runConsoleTriggers({ collection, ids }).catch(reportFailure);
+    }, reportFailure),
   );
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  return () => {
+    isStopped = true;
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
 }
