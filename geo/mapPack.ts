@@ -113,7 +113,7 @@ export const ROAD_CLASSES = [
 ] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
-/** The folders under `glyphs/`. */
+/** The directories under `glyphs/`. */
 export const MAP_FONTS = { regular: 'Inter-Regular', strong: 'Inter-SemiBold', icons: 'Ionicons' };
 
 /**

@@ -5,8 +5,8 @@ import { HOST, PORTS, PROJECT_ID, type PortName } from './ports';
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions';
 
-/** Where the functions' dev build goes, inside the emulators' folder. */
-export const FUNCTIONS_FOLDER = 'functions';
+/** Where the functions' dev build goes, inside the emulators' directory. */
+export const FUNCTIONS_DIRECTORY = 'functions';
 
 const PORTS_OF: Record<EmulatorName, PortName[]> = {
   auth: ['auth', 'authInternal'],
@@ -31,7 +31,7 @@ function writeJson(file: string, value: unknown): void {
   writeFileSync(file, JSON.stringify(value));
 }
 
-/** Writes the CLI's settings into a private folder, and returns the environment that uses them. */
+/** Writes the CLI's settings into a private directory, and returns the environment that uses them. */
 export function configureCli(
   workDir: string,
   { isProxied }: { isProxied: boolean },
@@ -40,7 +40,7 @@ export function configureCli(
   const getAddress = (name: EmulatorName) => at(isProxied ? `${name}Internal` : name);
   writeJson(path.join(workDir, 'firebase.json'), {
     firestore: { rules: fromRoot('firestore.rules') },
-    functions: { source: FUNCTIONS_FOLDER },
+    functions: { source: FUNCTIONS_DIRECTORY },
     emulators: {
       auth: getAddress('auth'),
       firestore: { ...getAddress('firestore'), websocketPort: PORTS.firestoreWebsocket },

@@ -8,14 +8,20 @@ import { stripVTControlCharacters } from 'node:util';
 import { SetupError } from '../../scripts/command';
 import { buildDevFunctions } from '../../scripts/functions/dev';
 import { fromRoot } from '../../scripts/root';
-import { ADMIN_ENV, configureCli, FUNCTIONS_FOLDER, portsFor, type EmulatorName } from './config';
+import {
+  ADMIN_ENV,
+  configureCli,
+  FUNCTIONS_DIRECTORY,
+  portsFor,
+  type EmulatorName,
+} from './config';
 import { PORTS, PROJECT_ID, urlOf } from './ports';
 import { requireFreePorts, requireProgram } from './prerequisites';
 import { startProxy } from './proxy';
 
 export interface EmulatorOptions {
   only: readonly EmulatorName[];
-  /** Accounts and documents are read from this folder at the start, and saved to it at the end. */
+  /** Accounts and documents are read from this directory at the start, and saved to it at the end. */
   dataDir?: string;
   /**
    * Runs calls side by side, at the price of a cold start and a process for every function.
@@ -99,7 +105,10 @@ async function buildFunctions(
 ): Promise<(() => Promise<void>) | undefined> {
   if (!only.includes('functions')) return undefined;
   try {
-    return await buildDevFunctions(path.join(workDir, FUNCTIONS_FOLDER), { watch, withoutAreas });
+    return await buildDevFunctions(path.join(workDir, FUNCTIONS_DIRECTORY), {
+      watch,
+      withoutAreas,
+    });
   } catch (error) {
     rmSync(workDir, { recursive: true });
     throw error;

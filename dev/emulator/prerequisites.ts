@@ -6,8 +6,10 @@ import { HOST, PORTS, type PortName } from './ports';
 
 /** The full path of the first of these programs that is on PATH. */
 export function findProgram(...names: string[]): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  return names.flatMap(name => folders.map(folder => path.join(folder, name))).find(existsSync);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  return names
+    .flatMap(name => directories.map(directory => path.join(directory, name)))
+    .find(existsSync);
 }
 
 export function requireProgram(name: string, advice: string): void {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-export interface Folders {
+export interface Directories {
   dataDir: string;
   areasDir: string;
   outDir: string;
@@ -8,7 +8,7 @@ export interface Folders {
 
 export const GEO_DIR = join(__dirname, '..');
 
-export const DEFAULT_FOLDERS: Folders = {
+export const DEFAULT_DIRECTORIES: Directories = {
   dataDir: join(GEO_DIR, 'data'),
   areasDir: join(GEO_DIR, 'areas'),
   outDir: join(GEO_DIR, 'pack'),

@@ -15,37 +15,37 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { openGeo } from '../open';
 import { ensurePack } from './ensurePack';
 import { fingerprintOf, readStamp, writeStamp } from './fingerprint';
-import { DEFAULT_FOLDERS } from './folders';
+import { DEFAULT_DIRECTORIES } from './directories';
 
 let root;
-let folders;
+let directories;
 
 beforeEach(async () => {
   root = mkdtempSync(join(tmpdir(), 'pack-'));
-  folders = {
+  directories = {
     dataDir: join(root, 'data'),
     areasDir: join(root, 'areas'),
     outDir: join(root, 'pack'),
   };
-  cpSync(DEFAULT_FOLDERS.dataDir, folders.dataDir, { recursive: true });
-  mkdirSync(folders.areasDir);
-  mkdirSync(folders.outDir);
-  writeStamp(folders.outDir, await fingerprintOf(folders));
+  cpSync(DEFAULT_DIRECTORIES.dataDir, directories.dataDir, { recursive: true });
+  mkdirSync(directories.areasDir);
+  mkdirSync(directories.outDir);
+  writeStamp(directories.outDir, await fingerprintOf(directories));
 });
 afterEach(() => rmSync(root, { recursive: true }));
 
-const addLink = row => appendFileSync(join(folders.dataDir, 'road-links.csv'), `${row}\n`);
+const addLink = row => appendFileSync(join(directories.dataDir, 'road-links.csv'), `${row}\n`);
 
 it('builds nothing when a file is touched but the same', async () => {
-  utimesSync(join(folders.dataDir, 'road-links.csv'), 1, 1);
+  utimesSync(join(directories.dataDir, 'road-links.csv'), 1, 1);
   const report = vi.fn();
-  expect(await ensurePack({ ...folders, report })).toBe(folders.outDir);
+  expect(await ensurePack({ ...directories, report })).toBe(directories.outDir);
   expect(report).not.toHaveBeenCalled();
 });
 
 it('counts a new area as a change', async () => {
-  writeFileSync(join(folders.areasDir, 'town.osm.pbf'), 'bytes');
-  expect(await fingerprintOf(folders)).not.toBe(readStamp(folders.outDir));
+  writeFileSync(join(directories.areasDir, 'town.osm.pbf'), 'bytes');
+  expect(await fingerprintOf(directories)).not.toBe(readStamp(directories.outDir));
 });
 
 it('builds again when a list changes', { timeout: 180_000 }, async () => {
@@ -54,30 +54,30 @@ it('builds again when a list changes', { timeout: 180_000 }, async () => {
   utimesSync(abandoned, 1, 1);
   addLink('Øybåten,ferry,59.9035,10.7410,59.8955,10.7310');
 
-  const geo = openGeo(await ensurePack(folders));
+  const geo = openGeo(await ensurePack(directories));
   const toHovedoya = geo.road({ lat: 59.912, lng: 10.746 }, { lat: 59.8955, lng: 10.732 });
   expect(toHovedoya.durationS).toBeGreaterThan(15 * 60);
-  expect(readStamp(folders.outDir)).toBe(await fingerprintOf(folders));
+  expect(readStamp(directories.outDir)).toBe(await fingerprintOf(directories));
   expect(readdirSync(root).sort()).toEqual(['areas', 'data', 'pack']);
 });
 
 it('keeps the last good pack when a row is bad', async () => {
-  const before = readStamp(folders.outDir);
+  const before = readStamp(directories.outDir);
   addLink('Brua,bridge,59.9,ti,59.91,10.71');
-  await expect(ensurePack(folders)).rejects.toThrow(/^road-links.csv, line \d+: from_lng "ti"/);
-  expect(readStamp(folders.outDir)).toBe(before);
+  await expect(ensurePack(directories)).rejects.toThrow(/^road-links.csv, line \d+: from_lng "ti"/);
+  expect(readStamp(directories.outDir)).toBe(before);
   expect(readdirSync(root).sort()).toEqual(['areas', 'data', 'pack']);
 });
 
-it('never replaces a folder that is not a pack', async () => {
-  await expect(ensurePack({ ...folders, outDir: folders.dataDir })).rejects.toThrow(
+it('never replaces a directory that is not a pack', async () => {
+  await expect(ensurePack({ ...directories, outDir: directories.dataDir })).rejects.toThrow(
     'holds other files than a pack',
   );
-  expect(existsSync(join(folders.dataDir, 'road-links.csv'))).toBe(true);
+  expect(existsSync(join(directories.dataDir, 'road-links.csv'))).toBe(true);
 });
 
-it('refuses a mistyped areas folder rather than building without streets', async () => {
-  await expect(ensurePack({ ...folders, areasDir: join(root, 'araes') })).rejects.toThrow(
-    'There is no folder',
+it('refuses a mistyped areas directory rather than building without streets', async () => {
+  await expect(ensurePack({ ...directories, areasDir: join(root, 'araes') })).rejects.toThrow(
+    'There is no directory',
   );
 });

@@ -11,31 +11,31 @@ import { basename, dirname, join, resolve } from 'node:path';
 import { InputError } from '../inputError';
 import { checkTotalSize } from './areas/extracts';
 import { fingerprintOf, readStamp, writeStamp } from './fingerprint';
-import { DEFAULT_FOLDERS, type Folders } from './folders';
+import { DEFAULT_DIRECTORIES, type Directories } from './directories';
 import { STEPS } from './steps';
 
 const ABANDONED_AFTER_MS = 6 * 60 * 60 * 1000;
 
-export interface PackOptions extends Partial<Folders> {
+export interface PackOptions extends Partial<Directories> {
   /** Builds even when the pack is up to date. */
   force?: boolean;
   report?(line: string): void;
 }
 
 /**
- * Builds the pack unless it is up to date, and returns its folder. The new pack is made beside
+ * Builds the pack unless it is up to date, and returns its directory. The new pack is made beside
  * the old one and takes its place only when whole, so a failure leaves the last good pack.
  */
 export async function ensurePack(options: PackOptions = {}): Promise<string> {
   const { force = false, report = () => {} } = options;
-  const dataDir = resolve(options.dataDir ?? DEFAULT_FOLDERS.dataDir);
-  const areasDir = resolve(options.areasDir ?? DEFAULT_FOLDERS.areasDir);
-  const outDir = resolve(options.outDir ?? DEFAULT_FOLDERS.outDir);
+  const dataDir = resolve(options.dataDir ?? DEFAULT_DIRECTORIES.dataDir);
+  const areasDir = resolve(options.areasDir ?? DEFAULT_DIRECTORIES.areasDir);
+  const outDir = resolve(options.outDir ?? DEFAULT_DIRECTORIES.outDir);
   for (const dir of [options.dataDir, options.areasDir]) {
-    if (dir && !existsSync(dir)) throw new InputError(`There is no folder ${dir}.`);
+    if (dir && !existsSync(dir)) throw new InputError(`There is no directory ${dir}.`);
   }
   if (existsSync(outDir) && !readStamp(outDir) && readdirSync(outDir).length > 0) {
-    throw new InputError(`${outDir} holds other files than a pack. Name a new or empty folder.`);
+    throw new InputError(`${outDir} holds other files than a pack. Name a new or empty directory.`);
   }
 
   // Before the fingerprint, which would read an oversized file to its end.

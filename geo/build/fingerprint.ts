@@ -8,14 +8,14 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { GEO_DIR, type Folders } from './folders';
+import { GEO_DIR, type Directories } from './directories';
 
 const STAMP = 'fingerprint';
 /** Paths under geo/ that hold no code that a build runs. */
 const NOT_BUILD_CODE = /^(pack.*|data|areas|sources|cli)$|\.test\.ts$/;
 
 /** A hash of everything that a pack is made from: the data, the areas and the code. */
-export async function fingerprintOf({ dataDir, areasDir }: Folders): Promise<string> {
+export async function fingerprintOf({ dataDir, areasDir }: Directories): Promise<string> {
   const inputs = [
     { dir: dataDir, files: filesIn(dataDir) },
     { dir: areasDir, files: filesIn(areasDir) },
@@ -31,7 +31,7 @@ export async function fingerprintOf({ dataDir, areasDir }: Folders): Promise<str
   return hash.digest('hex');
 }
 
-/** Undefined when the folder holds no pack. */
+/** Undefined when the directory holds no pack. */
 export function readStamp(packDir: string): string | undefined {
   const file = join(packDir, STAMP);
   return existsSync(file) ? readFileSync(file, 'utf8') : undefined;
@@ -41,11 +41,11 @@ export function writeStamp(packDir: string, fingerprint: string): void {
   writeFileSync(join(packDir, STAMP), fingerprint);
 }
 
-function filesIn(root: string, leaveOut?: RegExp, folder = ''): string[] {
+function filesIn(root: string, leaveOut?: RegExp, directory = ''): string[] {
   if (!existsSync(root)) return [];
-  return readdirSync(join(root, folder))
+  return readdirSync(join(root, directory))
     .filter(name => !name.startsWith('.'))
-    .map(name => join(folder, name))
+    .map(name => join(directory, name))
     .filter(path => !leaveOut?.test(path))
     .sort()
     .flatMap(path =>

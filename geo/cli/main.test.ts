@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_FOLDERS } from '../build/folders';
+import { DEFAULT_DIRECTORIES } from '../build/directories';
 import { openBase } from '../open';
 import { answer } from './answer';
 
-const geo = openBase(DEFAULT_FOLDERS.outDir);
+const geo = openBase(DEFAULT_DIRECTORIES.outDir);
 const number = expect.any(Number);
 
 describe('a request', () => {
@@ -68,7 +68,7 @@ describe('the command', () => {
   });
 
   it('takes a request as arguments, a southern point too', () => {
-    const { stdout } = command(['--pack', DEFAULT_FOLDERS.outDir, 'locate', '-33.86,151.21']);
+    const { stdout } = command(['--pack', DEFAULT_DIRECTORIES.outDir, 'locate', '-33.86,151.21']);
     expect(JSON.parse(stdout).inNorway).toBe(false);
   });
 

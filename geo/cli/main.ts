@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { ensurePack } from '../build/ensurePack';
 import { readStamp } from '../build/fingerprint';
-import { DEFAULT_FOLDERS } from '../build/folders';
+import { DEFAULT_DIRECTORIES } from '../build/directories';
 import { InputError } from '../inputError';
 import { openGeo } from '../open';
 import { answer, REQUESTS } from './answer';
@@ -23,7 +23,7 @@ run(async () => {
   });
   if (values.help) return console.log(USAGE);
 
-  const packDir = values.pack ?? DEFAULT_FOLDERS.outDir;
+  const packDir = values.pack ?? DEFAULT_DIRECTORIES.outDir;
   if (!readStamp(packDir)) {
     if (values.pack) throw new InputError(`There is no pack in ${packDir}. Run npm run geo:build.`);
     await ensurePack({ report: console.error });

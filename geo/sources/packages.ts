@@ -4,10 +4,10 @@ import type { Place } from '../places/place';
 
 export const DATA_DIR = join(__dirname, '../data');
 
-/** A file under the node_modules folder that is named on the command line. */
+/** A file under the node_modules directory that is named on the command line. */
 export function packageFile(file: string): string {
   const packages = process.argv[2];
-  if (!packages) throw new Error('Name the node_modules folder that holds the source packages.');
+  if (!packages) throw new Error('Name the node_modules directory that holds the source packages.');
   return resolve(packages, file);
 }
 

@@ -2,7 +2,7 @@
  * Cuts the sea, lakes, glaciers and land in geo/data out of their worldwide sources.
  * docs/geodata.md says how to get those.
  *
- *   npx tsx geo/sources/terrain.ts <node_modules folder> <Natural Earth folder>
+ *   npx tsx geo/sources/terrain.ts <node_modules directory> <Natural Earth directory>
  */
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
@@ -15,7 +15,7 @@ const SMALLEST_FOREIGN_LAKE_M2 = 20_000_000;
 
 const mapshaper = packageFile('mapshaper/bin/mapshaper');
 const naturalEarth = process.argv[3];
-if (!naturalEarth) throw new Error('Name the Natural Earth folder too.');
+if (!naturalEarth) throw new Error('Name the Natural Earth directory too.');
 
 function cut(source: string, name: string, commands: string[][], bounds = TERRAIN_BOUNDS): void {
   const steps = [

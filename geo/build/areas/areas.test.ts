@@ -1,7 +1,7 @@
 import { mkdirSync, readdirSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { foldersWith, packOf } from '../../../test/osm/pack';
+import { createDirectories, packOf } from '../../../test/osm/pack';
 import { encodePbf } from '../../../test/osm/pbf';
 import { Sketch } from '../../../test/osm/sketch';
 import { gridTown } from '../../../test/osm/town';
@@ -27,11 +27,15 @@ function streetAt(origin, tags = {}) {
 
 it('builds a pack with an area, and reports what it found', { timeout: 180_000 }, async () => {
   const lines = [];
-  const folders = foldersWith({ 'Min by.osm.pbf': whole, 'README.md': '', '.DS_Store': '' });
-  const geo = openGeo(await ensurePack({ ...folders, report: line => lines.push(line) }));
+  const directories = createDirectories({
+    'Min by.osm.pbf': whole,
+    'README.md': '',
+    '.DS_Store': '',
+  });
+  const geo = openGeo(await ensurePack({ ...directories, report: line => lines.push(line) }));
 
   expect(geo.road(...trip).estimated).toBe(false);
-  expect(readJson(join(folders.outDir, 'app/map.json')).areas).toHaveLength(1);
+  expect(readJson(join(directories.outDir, 'app/map.json')).areas).toHaveLength(1);
   expect(lines.join('\n')).toMatch(
     /Reading Min by.osm.pbf.*Roads: \d+ km.*100 addresses, 20 streets.*\d MB to the app.*Pack: /s,
   );
@@ -45,16 +49,16 @@ it('adds nothing to the server without an extract', () => {
 });
 
 describe('a bad extract is refused before anything is built, and the last pack stays', () => {
-  async function expectRefusal(folders, message) {
-    mkdirSync(folders.outDir);
-    writeStamp(folders.outDir, 'last good');
+  async function expectRefusal(directories, message) {
+    mkdirSync(directories.outDir);
+    writeStamp(directories.outDir, 'last good');
     const lines = [];
-    const error = await ensurePack({ ...folders, report: line => lines.push(line) }).catch(
+    const error = await ensurePack({ ...directories, report: line => lines.push(line) }).catch(
       one => one,
     );
     expect(error).toBeInstanceOf(InputError);
     expect(error.message).toContain(message);
-    expect([lines, readStamp(folders.outDir)]).toEqual([[], 'last good']);
+    expect([lines, readStamp(directories.outDir)]).toEqual([[], 'last good']);
   }
 
   it.each([
@@ -69,7 +73,10 @@ describe('a bad extract is refused before anything is built, and the last pack s
     ['covers an area outside Norway', streetAt({ lat: 58.94, lng: 11.17 }).toPbf()],
     ['covers an area outside Norway', streetAt({ lat: 78.22, lng: 15.63 }).toPbf()],
   ])('%s (%#)', (fault, content) =>
-    expectRefusal(foldersWith({ 'a.osm.pbf': whole, 'b.osm.pbf': content }), `b.osm.pbf ${fault}`),
+    expectRefusal(
+      createDirectories({ 'a.osm.pbf': whole, 'b.osm.pbf': content }),
+      `b.osm.pbf ${fault}`,
+    ),
   );
 
   it.each([
@@ -82,9 +89,9 @@ describe('a bad extract is refused before anything is built, and the last pack s
       'Only one file may be the national one',
     ],
   ])('%j of %i MB each', (names, megabytes, message) => {
-    const folders = foldersWith(Object.fromEntries(names.map(name => [name, whole])));
-    for (const name of names) truncateSync(join(folders.areasDir, name), megabytes * 1e6);
-    return expectRefusal(folders, message);
+    const directories = createDirectories(Object.fromEntries(names.map(name => [name, whole])));
+    for (const name of names) truncateSync(join(directories.areasDir, name), megabytes * 1e6);
+    return expectRefusal(directories, message);
   });
 });
 

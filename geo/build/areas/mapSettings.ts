@@ -7,7 +7,7 @@ import { boundsOf, type Area } from '../../mapPack';
 import type { Place } from '../../places/place';
 import { wordsOf } from '../../search/words';
 import { DataError, decimalCell, readCsv } from '../csv';
-import { DEFAULT_FOLDERS } from '../folders';
+import { DEFAULT_DIRECTORIES } from '../directories';
 import { readPlaces } from '../places';
 
 export const TOWNS_FILE = 'street-towns.csv';
@@ -50,7 +50,7 @@ export function readMapSettings(dataDir: string): MapSettings {
 
 /** A `--data` directory need not have these files. */
 function findSettingsFile(dataDir: string, name: string): string {
-  return join(existsSync(join(dataDir, name)) ? dataDir : DEFAULT_FOLDERS.dataDir, name);
+  return join(existsSync(join(dataDir, name)) ? dataDir : DEFAULT_DIRECTORIES.dataDir, name);
 }
 
 /** `places` are largest first. Each town is a square that reaches its radius from the place. */

@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { linkBasePack } from '../../../scripts/basePack';
-import { foldersWith } from '../../../test/osm/pack';
+import { createDirectories } from '../../../test/osm/pack';
 import { encodePbf } from '../../../test/osm/pbf';
 import { Sketch } from '../../../test/osm/sketch';
 import { gridTown } from '../../../test/osm/town';
@@ -46,11 +46,11 @@ function drawPadding() {
 }
 
 function prepareBuild(extract, dataFiles = {}) {
-  const folders = foldersWith({ 'norway-latest.osm.pbf': extract });
-  const dataDir = join(folders.areasDir, '../data');
-  cpSync(folders.dataDir, dataDir, { recursive: true });
+  const directories = createDirectories({ 'norway-latest.osm.pbf': extract });
+  const dataDir = join(directories.areasDir, '../data');
+  cpSync(directories.dataDir, dataDir, { recursive: true });
   for (const [name, text] of Object.entries(dataFiles)) writeFileSync(join(dataDir, name), text);
-  return { ...folders, dataDir, report: vi.fn() };
+  return { ...directories, dataDir, report: vi.fn() };
 }
 
 function buildPack(extract, dataFiles?) {

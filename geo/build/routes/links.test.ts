@@ -5,13 +5,13 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { gapM, lineLengthM, toXy } from '../../routing/mesh/plane';
 import { openTerrain } from '../../routing/mesh/terrain';
 import { isOverland } from '../../routing/mesh/ways';
-import { DEFAULT_FOLDERS } from '../folders';
+import { DEFAULT_DIRECTORIES } from '../directories';
 import { readBorder } from '../places';
 import { drawnWays } from './drawnWays';
 import { drivableBodies, linkWays } from './links';
 import { weave } from './weave';
 
-const { dataDir, outDir } = DEFAULT_FOLDERS;
+const { dataDir, outDir } = DEFAULT_DIRECTORIES;
 const { mesh } = openTerrain(outDir);
 const terrain = { mesh, network: weave(mesh, []) };
 const border = readBorder(dataDir);

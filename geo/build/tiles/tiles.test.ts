@@ -36,11 +36,11 @@ it('writes tiles only where there is more than filler, each feature from its own
     },
   );
 
-  const folder = path.join(outDir, 'app/tiles/sample');
-  const files = readdirSync(folder, { recursive: true }).filter(file => file.endsWith('.pbf'));
+  const directory = path.join(outDir, 'app/tiles/sample');
+  const files = readdirSync(directory, { recursive: true }).filter(file => file.endsWith('.pbf'));
   expect(files.sort()).toEqual(['8/135/74.pbf', '9/271/148.pbf'].map(path.normalize));
   const [far, near] = files.map(
-    file => new VectorTile(new PbfReader(readFileSync(path.join(folder, file)))).layers,
+    file => new VectorTile(new PbfReader(readFileSync(path.join(directory, file)))).layers,
   );
   expect([far.places.length, near.places.length, near.ground.length]).toEqual([1, 2, 1]);
   const { properties, geometry } = near.places.feature(1).toGeoJSON(271, 148, 9);

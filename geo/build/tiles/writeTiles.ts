@@ -58,9 +58,9 @@ export function writeTiles(
 
   function save(z: number, x: number, y: number, content: Record<string, GeoJSONVTTile>): void {
     const bytes = fromGeojsonVt(content, { version: 2, extent: EXTENT });
-    const folder = path.join(getTileSetDir(outDir, tileSet), `${z}/${x}`);
-    mkdirSync(folder, { recursive: true });
-    writeFileSync(path.join(folder, `${y}.pbf`), bytes);
+    const directory = path.join(getTileSetDir(outDir, tileSet), `${z}/${x}`);
+    mkdirSync(directory, { recursive: true });
+    writeFileSync(path.join(directory, `${y}.pbf`), bytes);
     count.tiles += 1;
     count.bytes += bytes.length;
   }

@@ -7,12 +7,12 @@ import { sightsNear } from '../../device';
 import { openBase } from '../../open';
 import { toXy } from '../../routing/mesh/plane';
 import { openTerrain } from '../../routing/mesh/terrain';
-import { DEFAULT_FOLDERS } from '../folders';
+import { DEFAULT_DIRECTORIES } from '../directories';
 import { readFjords, readHarbours } from '../places';
 import { checkTours } from '.';
 import { readTours } from './list';
 
-const { dataDir, outDir } = DEFAULT_FOLDERS;
+const { dataDir, outDir } = DEFAULT_DIRECTORIES;
 const geo = openBase(outDir);
 const { mesh } = openTerrain(outDir);
 const harbours = readHarbours(dataDir);
@@ -148,13 +148,13 @@ describe("an operator's tours.csv", () => {
     ['A;59,43;10,54', 'Flåm kai and A are over 100 km apart'],
   ])('refuses the stops "%s"', (stops, message) => {
     writeTours(`Flåm kai;Flåm kai;${stops}`);
-    const context = { ...DEFAULT_FOLDERS, dataDir: listsDir, report: () => {} };
+    const context = { ...DEFAULT_DIRECTORIES, dataDir: listsDir, report: () => {} };
     expect(() => checkTours(context)).toThrow(`tours.csv, line 2: ${message}`);
   });
 
   test('refuses a stop on a lake', () => {
     writeTours('Aker Brygge;Aker Brygge;Mjøsa;60,68;11,03');
-    const context = { ...DEFAULT_FOLDERS, dataDir: listsDir, report: () => {} };
+    const context = { ...DEFAULT_DIRECTORIES, dataDir: listsDir, report: () => {} };
     expect(() => checkTours(context)).toThrow('no boat can sail between Aker Brygge and Mjøsa');
   });
 });

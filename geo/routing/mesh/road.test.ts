@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { distanceM, pathLengthM, shifted } from '@domain/shared/geometry';
-import { DEFAULT_FOLDERS } from '../../build/folders';
+import { DEFAULT_DIRECTORIES } from '../../build/directories';
 import { readPlaces } from '../../build/places';
 import { openBase } from '../../open';
 
-const geo = openBase(DEFAULT_FOLDERS.outDir);
-const places = readPlaces(DEFAULT_FOLDERS.dataDir).filter(place => !place.foreign);
+const geo = openBase(DEFAULT_DIRECTORIES.outDir);
+const places = readPlaces(DEFAULT_DIRECTORIES.dataDir).filter(place => !place.foreign);
 const towns = places.filter(place => place.kind === 'town');
 const named = name => places.find(place => place.name === name) ?? expect.unreachable(`No ${name}`);
 const trip = (from, to, day = '2027-07-15') =>

@@ -2,20 +2,20 @@ import fc from 'fast-check';
 import Flatbush from 'flatbush';
 import { describe, expect, it } from 'vitest';
 import { distanceM } from '@domain/shared/geometry';
-import { DEFAULT_FOLDERS } from '../../build/folders';
+import { DEFAULT_DIRECTORIES } from '../../build/directories';
 import { readHarbours } from '../../build/places';
 import { readSea } from '../../build/terrain';
 import { openBase } from '../../open';
 
-const geo = openBase(DEFAULT_FOLDERS.outDir);
-const harbours = readHarbours(DEFAULT_FOLDERS.dataDir);
+const geo = openBase(DEFAULT_DIRECTORIES.outDir);
+const harbours = readHarbours(DEFAULT_DIRECTORIES.dataDir);
 const at = (lat, lng) => ({ lat, lng });
 const AKER_BRYGGE = at(59.9102, 10.7295);
 const NESODDTANGEN = at(59.8708, 10.6571);
 
 /** Checks against the source's own shoreline, sharing no code with the router. */
 function shoreCrossingTest() {
-  const legs = readSea(DEFAULT_FOLDERS.dataDir)
+  const legs = readSea(DEFAULT_DIRECTORIES.dataDir)
     .features.flatMap(feature => feature.geometry.coordinates)
     .flatMap(ring => ring.slice(1).map((to, index) => [ring[index], to]));
   const boxOf = (a, b) => [

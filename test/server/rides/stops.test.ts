@@ -4,7 +4,7 @@ import { calculateRideFare } from '@domain/booking/fare';
 import { listLegs } from '@domain/ride/stops';
 import { distanceM } from '@domain/shared/geometry';
 import { ensurePack } from '@geo/build/ensurePack';
-import { DEFAULT_FOLDERS } from '@geo/build/folders';
+import { DEFAULT_DIRECTORIES } from '@geo/build/directories';
 import { readHarbours } from '@geo/build/places';
 import { readTours } from '@geo/build/tours/list';
 import { openBase } from '@geo/open';
@@ -69,7 +69,7 @@ test('passStop counts a stop once, and not one that the rider has replaced', asy
 test('with the real geodata, every listed tour is quoted by boat and by yacht alone', async () => {
   const server = await testServer();
   server.geo = openBase(await ensurePack());
-  const { dataDir } = DEFAULT_FOLDERS;
+  const { dataDir } = DEFAULT_DIRECTORIES;
   const tours = readTours(dataDir, readHarbours(dataDir));
   expect(tours.length).toBeGreaterThan(15);
   for (const { place } of tours) {

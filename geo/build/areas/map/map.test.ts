@@ -26,13 +26,13 @@ const square = ([east, north], half) =>
 
 /** The features of all tiles of one zoom, by layer. */
 function drawn(extracts, zoom = 14) {
-  const folder = join(packOf(...extracts).packDir, 'app/tiles/streets', String(zoom));
+  const directory = join(packOf(...extracts).packDir, 'app/tiles/streets', String(zoom));
   const layers = {};
-  for (const file of readdirSync(folder, { recursive: true }).filter(name =>
+  for (const file of readdirSync(directory, { recursive: true }).filter(name =>
     name.endsWith('.pbf'),
   )) {
     const [x, y] = file.match(/\d+/g).map(Number);
-    const tile = new VectorTile(new PbfReader(readFileSync(join(folder, file))));
+    const tile = new VectorTile(new PbfReader(readFileSync(join(directory, file))));
     for (const [name, layer] of Object.entries(tile.layers)) {
       for (let at = 0; at < layer.length; at++)
         (layers[name] ??= []).push(layer.feature(at).toGeoJSON(x, y, zoom));
