@@ -8,7 +8,7 @@ import type { FirebaseClient } from './firebase';
 import type { Unsubscribe } from './listen';
 
 /** A network over which the server has not been heard for this long counts as none. */
-const STALL_TIMEOUT_MS = 10 * SECOND;
+export const STALL_TIMEOUT_MS = 10 * SECOND;
 
 /** Tells the app, the query cache and Firestore when the network and the app's focus come and go. */
 export function subscribeToConnection({ db }: FirebaseClient): Unsubscribe {
