@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RENTAL_TARIFFS } from '../../dev/sample/rentals';
 import type { CommandInput } from '@domain/commands';
+import { rentalVehicleSchema } from '@domain/rental/availability';
 import { HALF_HOUR } from '@domain/shared/time';
 import type { Actor, Rider } from './support/actors';
 import type { World } from './support/world';
@@ -13,12 +14,13 @@ export async function bookRental(
   overrides: Partial<CommandInput<'confirmRental'>> = {},
 ): Promise<string> {
   const { docs } = await world.db.collection('vehicles').where('plateOrName', '==', name).get();
-  const { perHourOre, depositOre } = RENTAL_TARIFFS[docs[0].get('serviceCode')];
+  const vehicle = rentalVehicleSchema.parse({ ...docs[0]?.data(), id: docs[0]?.id });
+  const { perHourOre, depositOre } = RENTAL_TARIFFS[vehicle.serviceCode];
   const bookingId = randomUUID();
   await rider.call('confirmRental', {
     bookingId,
-    stationId: docs[0].get('stationId'),
-    vehicleId: docs[0].id,
+    stationId: vehicle.stationId,
+    vehicleId: vehicle.id,
     start: Math.ceil((await world.now()) / HALF_HOUR) * HALF_HOUR,
     hours: 2,
     declaration: null,

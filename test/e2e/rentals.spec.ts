@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import { RENTAL_TARIFFS } from '../../dev/sample/rentals';
 import { rentalSchema } from '@domain/booking/booking';
 import { formats } from '@domain/shared/format';
-import { addDays, dayOf, HOUR, MINUTE, norwegianClock, stepsOn } from '@domain/shared/time';
+import { HOUR, MINUTE } from '@domain/shared/time';
 import { expect, setOffline, test } from './fixtures';
+import { getTomorrowMorning, setServerTime } from './support/clock';
 import { bookRental, handOverRental } from './rentalSteps';
 import { doubleTapAndDropReply, recordInputs, routeCommand } from './support/commands';
 import { button, shown } from './support/ride';
@@ -46,11 +47,7 @@ async function rentals({ db }: World) {
 }
 
 // Every test begins at 10:05, so the first start on offer is 10:30.
-test.beforeEach(async ({ world }) => {
-  const now = await world.now();
-  const ten = stepsOn(addDays(dayOf(now), 1), HOUR).find(at => norwegianClock(at).hour() === 10)!;
-  await world.advanceClock(ten + 5 * MINUTE - now);
-});
+test.beforeEach(({ world }) => setServerTime(world, getTomorrowMorning()));
 
 test('check 9: a boat for 3 h costs three times the hourly price, and an overlap is refused', async ({
   world,

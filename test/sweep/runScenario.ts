@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { DEV_CLOCK } from '../../dev/functions/documents';
-import { addDays, dayOf, HOUR, MINUTE, norwegianClock, SECOND, stepsOn } from '@domain/shared/time';
+import { SECOND } from '@domain/shared/time';
+import { getTomorrowMorning, setServerTime } from '../e2e/support/clock';
 import type { World } from '../e2e/support/world';
 import { applyConfig, DEFAULT_CONFIG } from './displayConfigs';
 import { injectChecks, waitForStableLayout } from './violations';
@@ -24,16 +24,6 @@ export type Scenario = (world: World, captureState: CaptureState) => Promise<voi
 
 const CLOCK_RESET_INTERVAL_MS = 4 * SECOND;
 
-/** 10:05 tomorrow, when every rental station is open. */
-function getStartTime(): number {
-  const hours = stepsOn(addDays(dayOf(Date.now()), 1), HOUR);
-  return hours.find(time => norwegianClock(time).hour() === 10)! + 5 * MINUTE;
-}
-
-async function setServerTime(world: World, time: number): Promise<void> {
-  await world.db.doc(DEV_CLOCK).set({ offsetMs: time - Date.now() });
-}
-
 /** Keeps resetting the server's clock, so that no offer or search expires while `action` runs. */
 async function runWithClockPaused(world: World, action: () => Promise<void>): Promise<void> {
   const pausedAt = await world.now();
@@ -54,7 +44,7 @@ export async function runScenario(
   world: World,
   onState: (state: ScreenState) => Promise<void>,
 ): Promise<void> {
-  await setServerTime(world, getStartTime());
+  await setServerTime(world, getTomorrowMorning());
 
   await scenario(world, async (name, readyLocator, triggerToast) => {
     const page = readyLocator.page();

@@ -28,7 +28,7 @@ export function dropNextReply(page: Page, name: CommandName): Promise<void> {
 
 /** Returns a list that grows by the input of each call of the command. */
 export function recordInputs(page: Page, name: CommandName) {
-  const inputs = [];
+  const inputs: Record<string, unknown>[] = [];
   page.on('request', request => {
     if (isCommandRequest(request, name)) inputs.push(request.postDataJSON().data.input);
   });
@@ -38,7 +38,7 @@ export function recordInputs(page: Page, name: CommandName) {
 /** Two taps with no render between them, as on a slow phone. */
 export async function doubleTap(control: Locator): Promise<void> {
   await control.click({ trial: true });
-  await control.evaluate(element => {
+  await control.evaluate((element: HTMLElement) => {
     element.click();
     element.click();
   });
@@ -54,7 +54,7 @@ export async function doubleTapAndDropReply(
   control: Locator,
 ): Promise<void> {
   const inputs = recordInputs(page, name);
-  let outcome;
+  let outcome: { callCount: number; status: number } | undefined;
   await routeCommand(
     page,
     name,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { routeCommand } from '../../e2e/support/commands';
 import type { Page } from '@playwright/test';
+import type { CommandName } from '@domain/commands';
 import type { Actor, Rider } from '../../e2e/support/actors';
+import { routeCommand } from '../../e2e/support/commands';
 import type { PhoneOptions } from '../../e2e/support/phone';
 import { button, shown } from '../../e2e/support/ride';
 import type { World } from '../../e2e/support/world';
@@ -35,7 +36,7 @@ export async function closeSheet(page: Page, buttonName = 'Close') {
 }
 
 /** Keeps requests for `command` pending. Returns a function that aborts them and all later ones. */
-export async function suspendRequests(page: Page, command: string): Promise<() => void> {
+export async function suspendRequests(page: Page, command: CommandName): Promise<() => void> {
   let abortRequests = () => {};
   const aborted = new Promise<void>(resolve => {
     abortRequests = resolve;
