@@ -68,8 +68,6 @@ export function configureCli(
     METADATA_SERVER_DETECTION: 'none',
     // The CLI finds its running emulators through a file here, so each set needs its own.
     TMPDIR: workDir,
-    // In parallel, each call in flight takes a whole Node process.
-    FUNCTIONS_EMULATOR_PARALLEL: '4',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   };
 }

@@ -23,11 +23,13 @@ export interface EmulatorOptions {
   only: readonly EmulatorName[];
   /** Accounts and documents are read from this directory at the start, and saved to it at the end. */
   dataDir?: string;
-  /**
-   * Runs calls side by side, at the price of a cold start and a process for every function.
-   * Without it, all functions take turns in one process, which a debugger can attach to.
-   */
+  /** Runs up to four calls at a time, each in its own process. Otherwise they run one at a time. */
   parallel?: boolean;
+  /**
+   * Runs all functions in one process, which a debugger can attach to. In this mode the emulator
+   * occasionally delivers a request to the function that ran before.
+   */
+  inspect?: boolean;
   /** Rebuilds and reloads the functions when their source changes. */
   watch?: boolean;
   /** Hides the operator's extracts from the functions, so that tests get the same answers anywhere. */
@@ -67,7 +69,10 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     fromRoot('dev/emulator/supervisor.cjs'),
     [workDir, ...startArguments(options)],
     {
-      env: configureCli(workDir, { isProxied }),
+      env: {
+        ...configureCli(workDir, { isProxied }),
+        FUNCTIONS_EMULATOR_PARALLEL: options.parallel ? '4' : '1',
+      },
       execArgv: [],
       detached: true,
       stdio: ['ignore', 'pipe', 'ignore', 'ipc'],
@@ -115,9 +120,9 @@ async function buildFunctions(
   }
 }
 
-function startArguments({ only, dataDir, parallel }: EmulatorOptions): string[] {
+function startArguments({ only, dataDir, inspect }: EmulatorOptions): string[] {
   const args = ['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')];
-  if (!parallel) args.push('--inspect-functions', String(PORTS.inspector));
+  if (inspect) args.push('--inspect-functions', String(PORTS.inspector));
   if (dataDir && existsSync(path.join(dataDir, 'firebase-export-metadata.json'))) {
     args.push('--import', dataDir);
   }

@@ -35,12 +35,17 @@ function askedToStop(): Promise<void> {
 
 runCommand(async () => {
   const { values } = parseArgs({
-    options: { 'no-fleet': { type: 'boolean' }, temporary: { type: 'boolean' } },
+    options: {
+      'no-fleet': { type: 'boolean' },
+      temporary: { type: 'boolean' },
+      inspect: { type: 'boolean' },
+    },
   });
   const choices = { fleet: !values['no-fleet'], temporary: values.temporary ?? false };
   const stack = await startStack({
     app: 'live',
     watch: true,
+    inspect: values.inspect,
     fleet: choices.fleet,
     dataDir: choices.temporary ? undefined : fromRoot('.dev-data'),
     onProgress: console.log,
