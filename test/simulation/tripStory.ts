@@ -61,7 +61,10 @@ async function recordTrip(town: Town, ride: Ride, course: Course): Promise<Track
 }
 
 function getPriceRangeOre({ quoteOre, tariff }: Ride, course: Course): [number, number] {
-  if (course === 'with a detour') return [quoteOre + 1, 6 * quoteOre];
+  if (course === 'with a detour') {
+    // A short trip can stay under the minimum fare even with its detour.
+    return [quoteOre === tariff.minFareOre ? quoteOre : quoteOre + 1, 6 * quoteOre];
+  }
   return [course === 'cut short' ? tariff.minFareOre : quoteOre, quoteOre];
 }
 
