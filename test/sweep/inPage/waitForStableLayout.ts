@@ -1,9 +1,12 @@
+/** A countdown never stops changing, and a slow machine draws few frames between its ticks. */
+const TIMEOUT_MS = 5000;
+
 /** react-native-web calls `onLayout` from a timer set during the frame, so this waits for two. */
 function waitForFrame(): Promise<void> {
   return new Promise(resolve => requestAnimationFrame(() => setTimeout(() => setTimeout(resolve))));
 }
 
-/** Resolves after `frameCount` consecutive frames without a DOM mutation. */
+/** Resolves after `frameCount` consecutive frames without a DOM mutation, or at the timeout. */
 export async function waitForStableLayout(frameCount: number): Promise<void> {
   let hasMutated = false;
   const observer = new MutationObserver(() => {
@@ -16,8 +19,9 @@ export async function waitForStableLayout(frameCount: number): Promise<void> {
     characterData: true,
   });
 
+  const deadline = performance.now() + TIMEOUT_MS;
   let stableFrameCount = 0;
-  while (stableFrameCount < frameCount) {
+  while (stableFrameCount < frameCount && performance.now() < deadline) {
     hasMutated = false;
     await waitForFrame();
     const finiteAnimations = document
