@@ -9,7 +9,8 @@ import {
   ListGroup,
   ListRow,
   Screen,
-  Text, UnloadedList
+  Text,
+  UnloadedList,
 } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
 import { useOnline } from '@/services/connectionStore';

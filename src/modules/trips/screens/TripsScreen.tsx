@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { isLiveRide, type Booking } from '@domain/booking/booking';
 import { MINUTE } from '@domain/shared/time';
-import { Banner, Button, Column, EmptyState, Screen, Segmented, TextScaleCap, Failure, UnloadedList } from '@/components';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  Screen,
+  Segmented,
+  TextScaleCap,
+  Failure,
+  UnloadedList,
+} from '@/components';
 import { useNow } from '@/services/useNow';
 import { rememberBookings } from '@/modules/booking';
 import { useOnline } from '@/services/connectionStore';
