@@ -2,6 +2,7 @@ import { getSearchStartTime } from '@domain/ride/schedule';
 import { formats } from '@domain/shared/format';
 import { MINUTE } from '@domain/shared/time';
 import { expect, test } from '../fixtures';
+import { getTomorrowMorning, setServerTime } from '../support/clock';
 import { doubleTap, doubleTapAndDropReply } from '../support/commands';
 import {
   bookingsOf,
@@ -24,6 +25,7 @@ async function listStates(world, rider) {
 test('a second identical scheduled ride is booked only when the rider asks for another vehicle', async ({
   world,
 }) => {
+  await setServerTime(world, getTomorrowMorning());
   const rider = await world.rider();
   const page = await openPicker(world, rider);
   async function confirmForTomorrow() {

@@ -17,6 +17,9 @@ export const visitSignIn: Scenario = async (world, captureState) => {
   await tapButton(page, 'Forgot password?');
   await captureState('sign-in-reset', button(page, 'Send link'));
   await tapButton(page, 'Send link');
+  await button(page, 'Back to sign-in').waitFor();
+  // The reset's job must run before the account exists, or it would mail a link.
+  await world.advanceClock(0);
   await captureState('sign-in-reset-sent', button(page, 'Back to sign-in'));
   await tapButton(page, 'Back to sign-in');
 
