@@ -35,7 +35,10 @@ test('a second identical scheduled ride is booked only when the rider asks for a
       .getByRole('dialog')
       .getByRole('radio', { name: /^Tomorrow/ })
       .click();
+    // A closing dialog gives focus back to its button, which scrolls the page under a click.
+    await expect(page.locator('[aria-modal]')).toHaveCount(0);
     await page.getByRole('radio', { name: '14:30' }).click();
+    await expect(page.getByRole('radio', { name: '14:30' })).toBeChecked();
     await button(page, 'Use this time').click();
     await doubleTap(confirmButton(page));
   }
