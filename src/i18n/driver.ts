@@ -25,7 +25,7 @@ export const driver = defineTexts(
       noNextRide: 'None. See pre-orders',
     },
     notice: { title: 'You are online', text: 'Fjordvei shares your position to give you rides.' },
-    trouble: {
+    shiftError: {
       denied: 'Location is off',
       deniedHelp: 'You need to allow location for Fjordvei to go online and be seen by riders.',
       settings: 'Open settings',
@@ -184,7 +184,7 @@ export const driver = defineTexts(
       noNextRide: 'Ingen. Se planlagte turer',
     },
     notice: { title: 'Du er på vakt', text: 'Fjordvei deler posisjonen din for å gi deg turer.' },
-    trouble: {
+    shiftError: {
       denied: 'Posisjon er slått av',
       deniedHelp:
         'Du må gi Fjordvei tilgang til posisjonen for å gå på vakt og bli sett av passasjerer.',

@@ -21,7 +21,7 @@ import { HomeSummary } from '../components/HomeSummary/HomeSummary';
 import { JobOutcome } from '../components/JobOutcome/JobOutcome';
 import { OnlineToggle } from '../components/OnlineToggle/OnlineToggle';
 import { RefusedSteps } from '../components/RefusedSteps/RefusedSteps';
-import { TroubleBanner } from '../components/TroubleBanner/TroubleBanner';
+import { ShiftErrorBanner } from '../components/ShiftErrorBanner/ShiftErrorBanner';
 import { VehicleChoice } from '../components/VehicleChoice/VehicleChoice';
 import { useOwnPosition } from '../hooks/useOwnPosition';
 import type { DriverTabProps } from '../navigation/routes';
@@ -72,7 +72,7 @@ export function DriverHomeScreen({
             <OnlineToggle vehicleId={vehicle.id} />
           </TextScaleCap>
         )}
-        <TroubleBanner />
+        <ShiftErrorBanner />
         {vehicle ? (
           <>
             <HomeSummary

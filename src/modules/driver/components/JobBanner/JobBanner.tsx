@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n/format';
 import type { LiveJob } from '../../job/steps';
 import { hasUnseenChange } from '../../shift/choices';
 import { useDriver } from '../../store';
-import { TroubleBanner } from '../TroubleBanner/TroubleBanner';
+import { ShiftErrorBanner } from '../ShiftErrorBanner/ShiftErrorBanner';
 
 interface Props {
   job: LiveJob;
@@ -31,7 +31,7 @@ export function JobBanner({ job, compact }: Props): ReactElement {
       />
     );
   }
-  if (!isChanged) return <TroubleBanner floating />;
+  if (!isChanged) return <ShiftErrorBanner floating />;
 
   const route = [...job.stops.slice(job.passedStopCount), job.dropoff]
     .map(stop => formatStopLabel(stop, job.pickup))

@@ -34,7 +34,7 @@ function WaypointStep({ job, name }: WaypointStepProps): ReactElement {
     if (!isNear && !isConfirmed) setIsAsking(true);
     else if (name === 'passStop') passStop(job.passedStopCount);
     else if (position) takePickupStep(name, position);
-    else showToast(t('trouble.noPosition'), 'warning');
+    else showToast(t('shiftError.noPosition'), 'warning');
   }
 
   return (

@@ -6,7 +6,7 @@ import { useOnline } from '@/services/connectionStore';
 import { useDriver, useDriverSignals } from '../../store';
 
 /** The worst thing that stands between the driver and the riders. Over a map it is kept short. */
-export function TroubleBanner({ floating }: { floating?: boolean }): ReactElement | null {
+export function ShiftErrorBanner({ floating }: { floating?: boolean }): ReactElement | null {
   const { t } = useTranslation(['driver', 'common']);
   const onDuty = useDriver(driver => driver.online);
   const hasNetwork = useOnline();
@@ -20,9 +20,9 @@ export function TroubleBanner({ floating }: { floating?: boolean }): ReactElemen
         floating={floating}
         status="danger"
         icon="location-outline"
-        title={t('trouble.denied')}
-        message={floating ? undefined : t('trouble.deniedHelp')}
-        action={{ label: t('trouble.settings'), onPress: openAppSettings }}
+        title={t('shiftError.denied')}
+        message={floating ? undefined : t('shiftError.deniedHelp')}
+        action={{ label: t('shiftError.settings'), onPress: openAppSettings }}
       />
     );
   }
@@ -41,8 +41,8 @@ export function TroubleBanner({ floating }: { floating?: boolean }): ReactElemen
       <Banner
         floating={floating}
         status="danger"
-        title={t('trouble.refused')}
-        message={floating ? undefined : t('trouble.refusedHelp')}
+        title={t('shiftError.refused')}
+        message={floating ? undefined : t('shiftError.refusedHelp')}
       />
     );
   }
@@ -52,7 +52,7 @@ export function TroubleBanner({ floating }: { floating?: boolean }): ReactElemen
         floating={floating}
         status="warning"
         icon="locate-outline"
-        title={t('trouble.noGps')}
+        title={t('shiftError.noGps')}
       />
     );
   }
