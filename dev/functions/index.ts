@@ -12,8 +12,7 @@ import { CONSOLE_COLLECTIONS } from '../../functions/operator/validate';
 import { registry } from '../../functions/registry';
 import { HOST, PORTS, REGION } from '../emulator/ports';
 import type { ConsoleChanges } from './runDueJobs';
-import { paymentStandIn } from './paymentStandIn';
-import { recordingPushSender, SAMPLE_SELLER, storedClock, storedPaymentBook } from './standIns';
+import { loadStandIns, recordingPushSender, SAMPLE_SELLER } from './standIns';
 
 /** How long to wait for jobs that another worker is running. */
 const JOB_WAIT_TIMEOUT_MS = 20 * SECOND;
@@ -38,8 +37,7 @@ const standIns = {
 };
 
 async function services(): Promise<Services> {
-  const [clock, book] = await Promise.all([storedClock(db), storedPaymentBook(db)]);
-  return { ...platform, ...standIns, registry, clock, payments: paymentStandIn(book) };
+  return { ...platform, ...standIns, registry, ...(await loadStandIns(db)) };
 }
 
 async function anyJobRunning({ clock }: Services): Promise<boolean> {

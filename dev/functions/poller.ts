@@ -2,12 +2,12 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getJobCollection } from '../../functions/jobs/job';
 import { sweepJobs } from './runDueJobs';
-import { storedClock } from './standIns';
+import { loadStandIns } from './standIns';
 
 const POLL_INTERVAL_MS = 1000;
 
 async function anyJobDue(db: Firestore): Promise<boolean> {
-  const clock = await storedClock(db);
+  const { clock } = await loadStandIns(db);
   return !(await getJobCollection(db).where('dueAt', '<=', clock.now()).limit(1).select().get())
     .empty;
 }

@@ -1,6 +1,7 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { Seller } from '@domain/account/receipt';
 import { alreadyExists } from '../../functions/core/documents';
+import type { PaymentService } from '../../functions/core/paymentService';
 import type { Clock } from '../../functions/core/services';
 import type { PushSender } from '../../functions/core/pushSender';
 import {
@@ -12,8 +13,9 @@ import {
   type DevPush,
   type PaymentCall,
   type PaymentOutcome,
+  type PaymentPlan,
 } from './documents';
-import { summarizeHold, type PaymentBook } from './paymentStandIn';
+import { paymentStandIn, summarizeHold, type PaymentBook } from './paymentStandIn';
 
 /** The push stand-in treats this token as one of an uninstalled app. */
 export const EXPIRED_PUSH_TOKEN = 'dev-expired';
@@ -24,16 +26,26 @@ export const SAMPLE_SELLER: Seller = {
   organisationNumber: '999 999 999',
 };
 
-/** The real time, moved by the offset that is stored at this moment. */
-export async function storedClock(db: Firestore): Promise<Clock> {
-  const { offsetMs = 0 }: Partial<DevClock> = (await db.doc(DEV_CLOCK).get()).data() ?? {};
+function parseClock(document: DocumentSnapshot | undefined): Clock {
+  const { offsetMs = 0 }: Partial<DevClock> = document?.data() ?? {};
   return { now: () => Date.now() + Math.round(offsetMs) };
 }
 
-/** Follows the payment plan that is stored at this moment, and dates calls by the stored clock. */
-export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
+/** The real time moved by the stored offset, and a card vendor that follows the stored payment plan. */
+export async function loadStandIns(
+  db: Firestore,
+): Promise<{ clock: Clock; payments: PaymentService }> {
+  const [clockDocument, planDocument] = await db.getAll(
+    db.doc(DEV_CLOCK),
+    db.doc(DEV_PAYMENT_PLAN),
+  );
+  const clock = parseClock(clockDocument);
+  const book = createPaymentBook(db, planDocument?.data() ?? {}, clock);
+  return { clock, payments: paymentStandIn(book) };
+}
+
+function createPaymentBook(db: Firestore, initialPlan: PaymentPlan, clock: Clock): PaymentBook {
   const plan = db.doc(DEV_PAYMENT_PLAN);
-  const planned = await plan.get();
   const calls = db.collection(DEV_PAYMENT_CALLS);
 
   async function listCalls(field: 'userId' | 'holdId', value: string): Promise<PaymentCall[]> {
@@ -43,7 +55,7 @@ export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
 
   return {
     async nextOutcome(action) {
-      if (!planned.get(action)?.length) return 'approve';
+      if (!initialPlan[action]?.length) return 'approve';
       return db.runTransaction(async tx => {
         const [next = 'approve', ...later]: PaymentOutcome[] =
           (await tx.get(plan)).get(action) ?? [];
@@ -53,7 +65,7 @@ export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
     },
     async record(call) {
       const ref = calls.doc(encodeURIComponent(call.key));
-      const dated = { ...call, at: (await storedClock(db)).now() };
+      const dated = { ...call, at: clock.now() };
       try {
         await ref.create(dated);
         return dated;
@@ -64,8 +76,7 @@ export async function storedPaymentBook(db: Firestore): Promise<PaymentBook> {
     },
     callsOf: userId => listCalls('userId', userId),
     async getHeldOre(holdId) {
-      const [holdCalls, clock] = await Promise.all([listCalls('holdId', holdId), storedClock(db)]);
-      return summarizeHold(holdCalls, clock.now())?.heldOre ?? null;
+      return summarizeHold(await listCalls('holdId', holdId), clock.now())?.heldOre ?? null;
     },
   };
 }

@@ -39,6 +39,10 @@ function parseInput<Name extends CommandName>(name: Name, input: unknown): Comma
   return parsed.data as CommandRequest<Name>;
 }
 
+async function requireValidSession(request: IncomingRequest): Promise<void> {
+  if (await request.isSessionRevoked()) throw new CommandError('signed_out');
+}
+
 /** Applies the checks that all commands share, then the handler. Rejects only with a `CommandError`. */
 export function createCommandRouter(): CommandRouter {
   const countCall = createBurstLimiter();
@@ -64,10 +68,14 @@ export function createCommandRouter(): CommandRouter {
     }
     countCall(`${name}:${caller.uid}`, perMinute, services.clock.now());
     const parsed = parseInput(name, input);
-    if (handler.checkRevoked && (await request.isSessionRevoked())) {
-      throw new CommandError('signed_out');
-    }
-    return handler.run(services, caller, parsed);
+    if (!handler.checkRevoked) return handler.run(services, caller, parsed);
+
+    const sessionCheck = requireValidSession(request);
+    const result = handler.run({ ...services, sessionCheck }, caller, parsed);
+    await Promise.allSettled([sessionCheck, result]);
+    // A revoked session gets `signed_out`, whatever the handler returned or threw.
+    await sessionCheck;
+    return result;
   }
 
   return async (services, request) => {

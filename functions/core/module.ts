@@ -28,7 +28,10 @@ interface CommandOptions {
   perMinute?: number;
   /** A step of signing up, which runs before the email is verified. */
   allowUnverified?: boolean;
-  /** Refuses a session revoked since its token was issued. For commands that add or charge a card. */
+  /**
+   * Refuses a session revoked since its token was issued. For commands that add or charge a card.
+   * The check runs concurrently with the handler, whose first side effect must be a `transact`.
+   */
   checkRevoked?: boolean;
 }
 

@@ -43,4 +43,6 @@ export interface Providers {
 export interface Services extends Providers {
   /** Lets shared code reach each feature's handlers and effects without importing them. */
   registry: Registry;
+  /** Set for a command with `checkRevoked`. `transact` commits only once it has resolved. */
+  sessionCheck?: Promise<void>;
 }

@@ -48,7 +48,9 @@ export async function transact<Result>(
   const { db, log, registry, clock } = services;
   const { result, wakeUps } = await db.runTransaction(async tx => {
     const context = { db, log, registry, tx, now: clock.now(), wakeUps: new Map<string, number>() };
-    return { result: await change(context), wakeUps: context.wakeUps };
+    const changeResult = await change(context);
+    await services.sessionCheck;
+    return { result: changeResult, wakeUps: context.wakeUps };
   });
   await Promise.all([...wakeUps].map(([jobId, dueAt]) => scheduleWakeUp(services, jobId, dueAt)));
   return result;

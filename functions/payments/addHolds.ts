@@ -7,7 +7,7 @@ import { beginAttempt, finishAttempt, type Promote } from './attempts';
 import { requireBill } from './bills';
 import type { ChosenCard } from './cards';
 import type { PaymentIntent } from './intent';
-import { openAttempt, type Cover, type Ledger } from './ledger';
+import { openAttempt, type Bill, type Cover, type Ledger } from './ledger';
 import { cardVendor } from '../core/paymentService';
 
 interface HoldRequest {
@@ -36,7 +36,10 @@ export interface FurtherHolds<B extends Booking> {
   promote?: Promote<B>;
 }
 
-/** Takes further holds for a booking, in Confirm's three steps. Check first whose booking it is. */
+/**
+ * Takes further holds for a booking, in Confirm's three steps. Check first whose booking it is.
+ * Resolves to the bill with the new holds, or to null if none were needed.
+ */
 export async function addHolds<B extends Booking>(
   services: Services,
   {
@@ -45,7 +48,7 @@ export async function addHolds<B extends Booking>(
     reserve,
     promote = (_context, booking) => booking,
   }: FurtherHolds<B>,
-): Promise<void> {
+): Promise<Bill | null> {
   cardVendor(services);
   const ledger = await transact(services, async context => {
     const bill = await requireBill(context, bookingId);
@@ -62,5 +65,5 @@ export async function addHolds<B extends Booking>(
     if (!card) throw new CommandError('card_missing');
     return beginAttempt(context, bill, intent, card, request.cover).ledger;
   });
-  if (ledger) await finishAttempt(services, ledger, promote);
+  return ledger && finishAttempt(services, ledger, promote);
 }

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { hasEnded, type Booking } from '@domain/booking/booking';
 import { errorCodeOf, CommandError } from '@domain/errors';
 import { bookingRef, updateBooking } from '../bookings/store';
+import { retryOnConflict } from '../core/conflicts';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import { enqueue, enqueueForSweep, getJobId } from '../jobs/job';
 import { runJob } from '../jobs/runner';
-import { readRecords, saveLedger } from './bills';
+import { readRecords, saveLedger, type Records } from './bills';
 import type { ChosenCard } from './cards';
 import type { PaymentIntent } from './intent';
 import {
@@ -27,9 +28,11 @@ import { cardVendor } from '../core/paymentService';
 /** With these intents the new holds take the place of all earlier ones. */
 const REPLACING: PaymentIntent['kind'][] = ['confirm', 'renew', 'new_card', 'rebook'];
 
+/** May read before it writes. It runs again, with `isRetry`, if a lock that it creates is taken. */
 export type Promote<B extends Booking> = (
   context: TransactionContext,
   booking: B,
+  isRetry: boolean,
 ) => B | Promise<B>;
 
 /** Step one: notes the holds that are about to be asked for, and when to give up on them. */
@@ -98,9 +101,9 @@ async function askVendor(
   }
 }
 
-function resultOf({ outcome }: Attempt, booking: Booking | null): Booking | Failure {
-  if (outcome === 'kept' || outcome === 'open') return booking ?? 'payment_timeout';
-  return outcome;
+function getAttemptResult({ outcome }: Attempt, { booking, ledger }: Records): Bill | Failure {
+  if (outcome !== 'kept' && outcome !== 'open') return outcome;
+  return booking ? { booking, ledger } : 'payment_timeout';
 }
 
 /** Decides an attempt in one transaction, unless another caller has. Either way, tells the result. */
@@ -112,13 +115,13 @@ function closeAttempt(
     booking: Booking | null,
     ledger: Ledger,
   ) => Promise<[Attempt, Booking | null]>,
-): Promise<Booking | Failure> {
+): Promise<Bill | Failure> {
   const index = attempts.length - 1;
   return transact(services, async context => {
     const { booking: before, ledger } = await readRecords(context, bookingId);
     const stored = ledger.attempts[index];
     if (!stored) return 'payment_timeout';
-    if (stored.outcome !== 'open') return resultOf(stored, before);
+    if (stored.outcome !== 'open') return getAttemptResult(stored, { booking: before, ledger });
 
     const [attempt, booking] = await decide(context, before, ledger);
     ledger.attempts[index] = attempt;
@@ -127,21 +130,22 @@ function closeAttempt(
     // A first Confirm leaves nothing to capture or release, and `payWithCard` captures for itself.
     const leavesWork = index > 0 && attempt.intent.kind !== 'settle';
     if (attempt.outcome !== 'kept' || leavesWork) enqueue(context, holdsJob(bookingId));
-    return resultOf(attempt, booking);
+    return getAttemptResult(attempt, { booking, ledger });
   });
 }
 
 /** Step three. */
-function keep<B extends Booking>(
+function keepHolds<B extends Booking>(
   services: Services,
   asked: Ledger,
   attempt: Attempt,
   promote: Promote<B>,
-): Promise<Booking | Failure> {
+  isRetry: boolean,
+): Promise<Bill | Failure> {
   return closeAttempt(services, asked, async (context, before, ledger) => {
     if (!before) throw new CommandError('not_found');
     const kept: Attempt = { ...attempt, outcome: 'kept' };
-    const booking: Booking = await promote(context, before as B);
+    const booking: Booking = await promote(context, before as B, isRetry);
     if (!REPLACING.includes(attempt.intent.kind) || hasEnded(booking)) return [kept, booking];
 
     for (const replaced of holdsIn(ledger, 'held')) replaced.status = 'spare';
@@ -165,7 +169,7 @@ export function abandon(
   asked: Ledger,
   attempt: Attempt,
   outcome: Failure,
-): Promise<Booking | Failure> {
+): Promise<Bill | Failure> {
   const holds = attempt.holds.map((hold): Hold =>
     hold.status === 'held' ? { ...hold, status: 'spare' } : hold,
   );
@@ -183,14 +187,16 @@ export async function finishAttempt<B extends Booking>(
   services: Services,
   ledger: Ledger,
   promote: Promote<B>,
-): Promise<Booking> {
+): Promise<Bill> {
   const attempt = openAttempt(ledger);
   if (!attempt) throw new Error(`Booking ${ledger.bookingId} has no open attempt.`);
 
   const failure = await askVendor(services, ledger, attempt);
   const result = failure
     ? await abandon(services, ledger, attempt, failure)
-    : await keep(services, ledger, attempt, promote).catch(async (error: unknown) => {
+    : await retryOnConflict('payment_timeout', isRetry =>
+        keepHolds(services, ledger, attempt, promote, isRetry),
+      ).catch(async (error: unknown) => {
         await abandon(services, ledger, attempt, 'payment_timeout');
         throw error;
       });

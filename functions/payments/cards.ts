@@ -1,4 +1,5 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { bookingSchema, type Booking } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import { HOUR } from '@domain/shared/time';
 import { paymentMethodSchema } from '@domain/account/user';
@@ -27,4 +28,24 @@ export function presentCard(
   recordRateLimitUse(context, counter, CARD_TRIES);
   const { id, providerId, brand, last4 } = card;
   return { paymentMethodId: id, providerId, card: { brand, last4 } };
+}
+
+/**
+ * The rider's open and unpaid bookings, read concurrently with `cardRead`: the transaction's read of
+ * `cardRefs`. The query takes no lock. But every `presentCard` writes the card counter, so a concurrent
+ * command is either in this list, or conflicts with the transaction and is in the list on its retry.
+ */
+export async function listOpenOrUnpaidBookings(
+  db: Firestore,
+  riderId: string,
+  cardRead: Promise<DocumentSnapshot[]>,
+): Promise<Booking[]> {
+  const query = db
+    .collection('bookings')
+    .where('riderId', '==', riderId)
+    .where('paymentStatus', 'in', ['pending', 'held', 'needs_card', 'due']);
+  const [snapshot, [, counter]] = await Promise.all([query.get(), cardRead]);
+  const isStale = counter?.updateTime !== undefined && counter.updateTime > snapshot.readTime;
+  const { docs } = isStale ? await query.get() : snapshot;
+  return docs.map(document => bookingSchema.parse(document.data()));
 }

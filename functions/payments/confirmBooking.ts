@@ -5,10 +5,10 @@ import { hashRequest } from '../core/requestHash';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import { transact, type TransactionContext } from '../core/transact';
-import { parseUser } from '../users/users';
-import { beginAttempt, finishAttempt } from './attempts';
+import { parseUser, userRef } from '../users/users';
+import { beginAttempt, finishAttempt, type Promote } from './attempts';
 import { ledgerIn, ledgerRef } from './bills';
-import { cardRefs, presentCard } from './cards';
+import { cardRefs, listOpenOrUnpaidBookings, presentCard } from './cards';
 import { fullCover, type Bill } from './ledger';
 import { cardVendor } from '../core/paymentService';
 import { parseBooking, bookingRef } from '../bookings/store';
@@ -54,17 +54,8 @@ export interface ConfirmSteps<B extends Booking> {
    * field. The module's rollback gives the locks up.
    */
   reserve(context: TransactionContext, booking: B): void | Promise<B>;
-  /** Moves the booking on from `requested`, once it has all its holds. It may read first. */
-  promote(context: TransactionContext, booking: B): B | Promise<B>;
-}
-
-async function listOpenOrUnpaid({ db }: Services, riderId: string): Promise<Booking[]> {
-  const { docs } = await db
-    .collection('bookings')
-    .where('riderId', '==', riderId)
-    .where('paymentStatus', 'in', ['pending', 'held', 'needs_card', 'due'])
-    .get();
-  return docs.map(document => bookingSchema.parse(document.data()));
+  /** Moves the booking on from `requested`, once it has all its holds. */
+  promote: Promote<B>;
 }
 
 function validateDraft<B extends Booking>(
@@ -99,15 +90,18 @@ export async function confirmBooking<B extends Booking>(
 
   const bill = await transact(services, async (context): Promise<Bill> => {
     const { db, tx, now } = context;
-    const [bookingDocument, ledgerDocument, userDocument, ...cardDocuments] = await tx.getAll(
+    const documentRead = tx.getAll(
+      ...cardRefs(db, riderId, paymentMethodId),
       bookingRef(db, id),
       ledgerRef(db, id),
-      db.doc(`users/${riderId}`),
-      ...cardRefs(db, riderId, paymentMethodId),
+      userRef(db, riderId),
     );
-    // Every Confirm writes the rider's card counter, which was read above. So a concurrent Confirm is
-    // either in this list, or conflicts with this transaction and is in the list on its retry.
-    const [others, [draft]] = await Promise.all([listOpenOrUnpaid(services, riderId), drafting]);
+    const [documents, others, [draft]] = await Promise.all([
+      documentRead,
+      listOpenOrUnpaidBookings(db, riderId, documentRead),
+      drafting,
+    ]);
+    const [bookingDocument, ledgerDocument, userDocument] = documents.slice(-3);
     const existing = parseBooking(bookingDocument);
     const ledger = ledgerIn(ledgerDocument, existing ?? { id, riderId });
     const user = parseUser(userDocument);
@@ -126,7 +120,7 @@ export async function confirmBooking<B extends Booking>(
     const known = { id, riderId, rider, paymentMethodId, createdAt: now, updatedAt: now };
     const drafted = bookingSchema.parse({ ...draft.value, ...UNTOUCHED, ...known }) as B;
     const booking = (await steps.reserve(context, drafted)) ?? drafted;
-    const card = presentCard(context, riderId, cardDocuments);
+    const card = presentCard(context, riderId, documents);
     tx.create(bookingRef(db, id), booking);
     ledger.requestHash = requestHash;
     return beginAttempt(
@@ -139,6 +133,6 @@ export async function confirmBooking<B extends Booking>(
   });
 
   if (bill.booking.state !== 'requested') return { state: bill.booking.state };
-  const { state } = await finishAttempt(services, bill.ledger, steps.promote);
-  return { state };
+  const { booking } = await finishAttempt(services, bill.ledger, steps.promote);
+  return { state: booking.state };
 }

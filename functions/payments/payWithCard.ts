@@ -36,10 +36,9 @@ async function tryNextCapture(services: Services, bill: Bill): Promise<boolean> 
 }
 
 /** Captures before it answers, so that the answer is true. The holds job does whatever is left. */
-async function captureDuePayment(services: Services, bookingId: string): Promise<PaymentResult> {
-  if (await tryNextCapture(services, await requireBill(services, bookingId))) {
-    return { paymentStatus: 'paid' };
-  }
+async function captureDuePayment(services: Services, authorised: Bill): Promise<PaymentResult> {
+  if (await tryNextCapture(services, authorised)) return { paymentStatus: 'paid' };
+  const bookingId = authorised.booking.id;
   const bill = await transact(services, async context => {
     const current = await requireBill(context, bookingId);
     enqueue(context, holdsJob(bookingId));
@@ -57,7 +56,7 @@ export async function payWithCard(
   { bookingId, paymentMethodId }: CommandRequest<'payWithCard'>,
 ): Promise<PaymentResult> {
   let isSettling = false;
-  await addHolds(services, {
+  const bill = await addHolds(services, {
     bookingId,
     intent(booking) {
       if (booking.riderId !== caller.uid) throw new CommandError('not_allowed');
@@ -77,5 +76,6 @@ export async function payWithCard(
       return booking;
     },
   });
-  return isSettling ? captureDuePayment(services, bookingId) : { paymentStatus: 'held' };
+  if (!isSettling) return { paymentStatus: 'held' };
+  return captureDuePayment(services, bill ?? (await requireBill(services, bookingId)));
 }

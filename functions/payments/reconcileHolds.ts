@@ -55,8 +55,8 @@ function* renewalSteps(services: Services, { booking, ledger }: Bill): Generator
   }
 }
 
-function chargeRest(services: Services, bookingId: string): Promise<void> {
-  return addHolds(services, {
+async function chargeRest(services: Services, bookingId: string): Promise<void> {
+  await addHolds(services, {
     bookingId,
     intent: { kind: 'rest' },
     reserve(_context, booking, ledger) {

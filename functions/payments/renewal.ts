@@ -8,8 +8,8 @@ import { transact, type TransactionContext } from '../core/transact';
 import { addHolds } from './addHolds';
 import { fullCover } from './ledger';
 
-export function renewHolds(services: Services, bookingId: string): Promise<void> {
-  return addHolds(services, {
+export async function renewHolds(services: Services, bookingId: string): Promise<void> {
+  await addHolds(services, {
     bookingId,
     intent: { kind: 'renew' },
     reserve: (_context, booking, { renewAt }) =>

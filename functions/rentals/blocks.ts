@@ -6,13 +6,13 @@ import { isValidBlock, MAX_BLOCKS_PER_VEHICLE, type HostedVehicle } from '@domai
 import type { Span } from '@domain/rental/period';
 import { planPool, type Reservation } from '@domain/rental/pool';
 import { compareByNumber } from '@domain/rental/vehicles';
+import { retryOnConflict } from '../core/conflicts';
 import { parseDocument } from '../core/documents';
 import type { Caller } from '../core/module';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import { isDriverActive } from '../fleet/fleet';
 import { listBlocks, lockBlocks, saveBlocks } from './blockStore';
-import { retryOnConflict } from './conflicts';
 import { findFleet, findRentalVehicle } from './fleet';
 import {
   applyFields,
@@ -91,7 +91,9 @@ export async function blockVehicle(
   { vehicleId, ...span }: CommandRequest<'blockVehicle'>,
 ): Promise<null> {
   const vehicle = await requireHostedVehicle(services, caller, vehicleId);
-  await retryOnConflict(() => transact(services, context => addBlock(context, vehicle, span)));
+  await retryOnConflict('time_taken', () =>
+    transact(services, context => addBlock(context, vehicle, span)),
+  );
   return null;
 }
 

@@ -20,9 +20,11 @@ export async function getCurrentCancelFeeOre(
 ): Promise<number> {
   const { now } = context;
   if (rental.state !== 'confirmed' || calculateRentalCancelFeeOre(rental, now) === 0) return 0;
-  const out = await listStationRentals(context, rental.stationId, 'active');
-  const isWithdrawn = !(await isInService(context, rental));
-  const current = { ...rental, delay: getDelay(rental, out, now), isWithdrawn };
+  const [out, isOffered] = await Promise.all([
+    listStationRentals(context, rental.stationId, 'active'),
+    isInService(context, rental),
+  ]);
+  const current = { ...rental, delay: getDelay(rental, out, now), isWithdrawn: !isOffered };
   return waiveFeeIfWithdrawn(context, rental, calculateRentalCancelFeeOre(current, now));
 }
 

@@ -5,6 +5,7 @@ import { calculateDepositOre } from '@domain/rental/deposit';
 import { getPeriod } from '@domain/rental/period';
 import { validateNewPeriod } from '@domain/rental/terms';
 import { requireOwnedBooking } from '../bookings/store';
+import { retryOnConflict } from '../core/conflicts';
 import type { Caller } from '../core/module';
 import { hashRequest } from '../core/requestHash';
 import type { Services } from '../core/services';
@@ -14,9 +15,7 @@ import type { ChosenCard } from '../payments/cards';
 import { fullCover, type Cover } from '../payments/ledger';
 import { applyAllocation, type Allocation } from './allocation';
 import { getCurrentCancelFeeOre } from './cancel';
-import { retryOnConflict } from './conflicts';
-import { requireBookedPool } from './fleet';
-import { planWithinLimit } from './riderLimit';
+import { planWithinLimit, readPlanInputs } from './riderLimit';
 import { buildTerms, type Terms } from './store';
 
 type Request = CommandRequest<'changeRental'>;
@@ -64,15 +63,14 @@ async function planChange(
   const terms = buildRequestedTerms(rental, request);
   if (terms.quantity > 1 && rental.serviceCode !== 'bike_rental')
     throw new CommandError('invalid_input');
-  const pool = await requireBookedPool(context, rental);
+  const inputs = await readPlanInputs(context, rental);
   const period = getPeriod({ ...rental, ...terms });
-  const problem = validateNewPeriod(rental, period, pool.station, context.now);
+  const problem = validateNewPeriod(rental, period, inputs.pool.station, context.now);
   if (problem) throw new CommandError(problem);
   checkSeenAmounts(rental, request);
 
-  return planWithinLimit(context, pool, rental, {
+  return planWithinLimit(context, inputs, rental, {
     ...terms,
-    keepsCancelFee: (await getCurrentCancelFeeOre(context, rental)) > 0,
     delay: period.start === rental.scheduledFor ? rental.delay : null,
     isWithdrawn: false,
   });
@@ -90,8 +88,12 @@ function listAddedCover(rental: Rental, changed: Rental): Cover[] {
  * Plans the change before the card is asked, and again in the transaction that exchanges the slots.
  * Nothing is reserved in between, so whatever fails leaves the rental as it was.
  */
-function tryChange(services: Services, request: Request, strategy: HoldStrategy): Promise<void> {
-  return retryOnConflict(() =>
+async function tryChange(
+  services: Services,
+  request: Request,
+  strategy: HoldStrategy,
+): Promise<void> {
+  await retryOnConflict('time_taken', () =>
     addHolds<Rental>(services, {
       bookingId: request.bookingId,
       intent: { kind: strategy, requestHash: hashRequest(request) },
@@ -103,8 +105,10 @@ function tryChange(services: Services, request: Request, strategy: HoldStrategy)
         return { cover, card };
       },
       async promote(context, rental) {
+        const keepsCancelFee = (await getCurrentCancelFeeOre(context, rental)) > 0;
         const { allocation } = await planChange(context, rental, request);
-        return applyAllocation(context, allocation);
+        const changes = { ...allocation.changes, keepsCancelFee };
+        return applyAllocation(context, { ...allocation, changes });
       },
     }),
   );

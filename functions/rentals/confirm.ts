@@ -9,11 +9,11 @@ import { licenceFor, mayOperate } from '@domain/rental/licence';
 import { validatePeriod } from '@domain/rental/period';
 import { confirmBooking, type Draft } from '../payments/confirmBooking';
 import { transitionBooking } from '../bookings/transition';
+import { isConflict, retryOnConflict } from '../core/conflicts';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import type { TransactionContext } from '../core/transact';
 import { allocateNewRental } from './allocation';
-import { isConflict, retryOnConflict } from './conflicts';
 import { requireOffer, type RentalOffer } from './offer';
 import { checkRiderLimit } from './riderLimit';
 import { pickupCodeRef } from './slots';
@@ -76,7 +76,7 @@ export function confirmRental(
   caller: Caller,
   request: Request,
 ): Promise<TransitionResult> {
-  return retryOnConflict(async isRetry => {
+  return retryOnConflict('time_taken', async isRetry => {
     // `draft` sets it, and has succeeded before any slot is taken.
     let offer!: RentalOffer;
     try {

@@ -4,6 +4,7 @@ import { CommandError } from '@domain/errors';
 import { calculateRentalFare, validateNewPeriod } from '@domain/rental/terms';
 import { listVehicleIds } from '@domain/rental/vehicles';
 import { requireOwnedBooking, updateBooking } from '../bookings/store';
+import { retryOnConflict } from '../core/conflicts';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
 import type { TransactionContext, WriteContext } from '../core/transact';
@@ -11,9 +12,7 @@ import { addHolds } from '../payments/addHolds';
 import type { ChosenCard } from '../payments/cards';
 import type { Cover } from '../payments/ledger';
 import { applyAllocation } from './allocation';
-import { retryOnConflict } from './conflicts';
-import { requireBookedPool } from './fleet';
-import { planWithinLimit } from './riderLimit';
+import { planWithinLimit, readPlanInputs } from './riderLimit';
 import { replaceSlots } from './slots';
 import { buildTerms } from './store';
 
@@ -26,14 +25,17 @@ async function reserveExtension(
   const { tariff, quantity, rentalHours, scheduledFor: start } = rental;
   if (hasEnded(rental)) throw new CommandError('wrong_state');
   if (hours === rentalHours) return null;
-  const pool = await requireBookedPool(context, rental);
+  const inputs = await readPlanInputs(context, rental);
+  const { pool } = inputs;
   const problem = validateNewPeriod(rental, { start, hours }, pool.station, context.now);
   if (problem) throw new CommandError(problem);
   if (hours < rentalHours) throw new CommandError('request_conflict');
   const isInPool = listVehicleIds(rental).every(id => pool.vehicles.some(each => each.id === id));
   if (rental.state === 'active' && !isInPool) throw new CommandError('vehicle_inactive');
 
-  const { allocation, card } = await planWithinLimit(context, pool, rental, { extendingTo: hours });
+  const { allocation, card } = await planWithinLimit(context, inputs, rental, {
+    extendingTo: hours,
+  });
   applyAllocation(context, allocation);
   const { totalOre } = calculateRentalFare(tariff, { hours: hours - rentalHours, quantity });
   return { cover: [{ purpose: 'price', amountOre: totalOre }], card };
@@ -60,7 +62,7 @@ export async function extendRental(
   { bookingId, hours }: CommandRequest<'extendRental'>,
 ): Promise<null> {
   await requireOwnedBooking(services, caller, 'rider', bookingId, 'rental');
-  await retryOnConflict(() =>
+  await retryOnConflict('time_taken', () =>
     addHolds<Rental>(services, {
       bookingId,
       intent: { kind: 'extend', hours },

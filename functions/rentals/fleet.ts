@@ -1,3 +1,4 @@
+import type { QuerySnapshot } from 'firebase-admin/firestore';
 import { rentalSchema, type Rental } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
 import {
@@ -35,21 +36,32 @@ export async function findRentalVehicle(reader: Reader, id: string): Promise<Ren
   return rentalVehicleSchema.safeParse({ ...document.data(), id }).data ?? null;
 }
 
+function readStationVehicles({ db }: Reader, stationId: string): Promise<QuerySnapshot> {
+  return db.collection('vehicles').where('stationId', '==', stationId).get();
+}
+
+function parseVehiclesForRent(
+  reader: Reader,
+  snapshot: QuerySnapshot,
+  station: Station,
+): RentalVehicle[] {
+  return parseDocuments(reader, rentalVehicleSchema, snapshot)
+    .filter(vehicle => isForRent(vehicle, station))
+    .sort(compareByNumber);
+}
+
 /** A station and the vehicles that it rents out, or null if it takes no new work. */
 export async function findFleet(
   reader: Reader,
   stationId: string,
 ): Promise<Omit<Pool, 'vehicle'> | null> {
-  const [stationDocument, vehicleDocuments] = await Promise.all([
+  const [stationDocument, vehicleSnapshot] = await Promise.all([
     reader.db.doc(`rentalStations/${stationId}`).get(),
-    reader.db.collection('vehicles').where('stationId', '==', stationId).get(),
+    readStationVehicles(reader, stationId),
   ]);
   const station = parseDocument(reader, stationSchema, stationDocument);
   if (!station?.active) return null;
-  const vehicles = parseDocuments(reader, rentalVehicleSchema, vehicleDocuments)
-    .filter(vehicle => isForRent(vehicle, station))
-    .sort(compareByNumber);
-  return { station, vehicles };
+  return { station, vehicles: parseVehiclesForRent(reader, vehicleSnapshot, station) };
 }
 
 /** The pool of `vehicleId`, once it is clear that the vehicle is for rent at `stationId`. */
@@ -71,7 +83,7 @@ export async function requirePool(
   if (!vehicle || !isForRent(vehicle, station)) throw new CommandError('vehicle_inactive');
   if (vehicle.serviceCode !== 'bike_rental') return { station, vehicle, vehicles: [vehicle] };
 
-  const fleet = (await findFleet(reader, stationId))?.vehicles ?? [];
+  const fleet = parseVehiclesForRent(reader, await readStationVehicles(reader, stationId), station);
   const vehicles = fleet.filter(other => getPoolKey(other) === getPoolKey(vehicle));
   return { station, vehicle, vehicles };
 }
@@ -84,12 +96,6 @@ export async function findBookedPool(reader: Reader, rental: Rental): Promise<Po
   if (!fleet || !vehicle || vehicle.driverId === rental.riderId) return null;
   const hasHost = await isDriverActive(reader, vehicle.driverId);
   return hasHost ? { station: fleet.station, vehicle, vehicles } : null;
-}
-
-export async function requireBookedPool(reader: Reader, rental: Rental): Promise<Pool> {
-  const pool = await findBookedPool(reader, rental);
-  if (!pool) throw new CommandError('vehicle_inactive');
-  return pool;
 }
 
 export async function buildPoolFields(

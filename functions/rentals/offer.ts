@@ -1,6 +1,6 @@
-import type { Firestore } from 'firebase-admin/firestore';
 import type { Rental } from '@domain/booking/booking';
 import type { ServiceType } from '@domain/booking/fleet';
+import { createSingleFlight } from '../core/singleFlight';
 import { activeTariff, type Reader } from '../fleet/fleet';
 import { buildPoolFields, requirePool, type Pool, type PoolFields } from './fleet';
 
@@ -13,7 +13,7 @@ export interface RentalOffer {
 
 type VehicleAtStation = Pick<Rental, 'stationId' | 'vehicleId'>;
 
-const pendingReads = new WeakMap<Firestore, Map<string, Promise<RentalOffer>>>();
+const shareRead = createSingleFlight<RentalOffer>();
 
 async function readOffer(reader: Reader, vehicle: VehicleAtStation): Promise<RentalOffer> {
   const pool = await requirePool(reader, vehicle);
@@ -24,11 +24,7 @@ async function readOffer(reader: Reader, vehicle: VehicleAtStation): Promise<Ren
   return { pool, tariff, poolFields };
 }
 
-/** Concurrent calls for one vehicle share one read. Nothing is kept once it has settled. */
 export function requireOffer(reader: Reader, vehicle: VehicleAtStation): Promise<RentalOffer> {
-  const reads = pendingReads.get(reader.db) ?? new Map<string, Promise<RentalOffer>>();
   const key = `${vehicle.stationId}/${vehicle.vehicleId}`;
-  const read = reads.get(key) ?? readOffer(reader, vehicle).finally(() => reads.delete(key));
-  pendingReads.set(reader.db, reads.set(key, read));
-  return read;
+  return shareRead(reader.db, key, () => readOffer(reader, vehicle));
 }

@@ -41,10 +41,7 @@ function buildSlots(rentals: readonly Rental[]): Map<string, Partial<Reservation
   return slots;
 }
 
-/**
- * Exchanges the slots of `before` for those of `after`. A slot that is gained is created without being
- * read, so contenders never wait on each other's locks: the commit fails at once for all but the first.
- */
+/** Exchanges the slots of `before` for those of `after`. The commit fails if a gained slot is taken. */
 export function replaceSlots(
   { db, tx }: WriteContext,
   before: readonly Rental[],

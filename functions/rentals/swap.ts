@@ -4,11 +4,11 @@ import { CommandError } from '@domain/errors';
 import { canReplace, getBookedPoolKey, getPoolKey } from '@domain/rental/availability';
 import { getPeriod, validatePeriod } from '@domain/rental/period';
 import { requireOwnedBooking } from '../bookings/store';
+import { retryOnConflict } from '../core/conflicts';
 import type { Caller } from '../core/module';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import { applyAllocation, findAllocation } from './allocation';
-import { retryOnConflict } from './conflicts';
 import { buildPoolFields, findRentalVehicle, requirePool } from './fleet';
 import { listOutSpans } from './moves';
 import { getDelay } from './readiness';
@@ -51,7 +51,7 @@ export async function swapRentalVehicle(
   caller: Caller,
   { bookingId, vehicleId }: CommandRequest<'swapRentalVehicle'>,
 ): Promise<null> {
-  await retryOnConflict(() =>
+  await retryOnConflict('time_taken', () =>
     transact(services, async context => {
       const rental = await requireOwnedBooking(context, caller, 'rider', bookingId, 'rental');
       await swapVehicle(context, rental, vehicleId);

@@ -4,12 +4,12 @@ import { listVehicleIds } from '@domain/rental/vehicles';
 import { DAY } from '@domain/shared/time';
 import { transitionBooking } from '../bookings/transition';
 import { findBooking } from '../bookings/store';
+import { retryOnConflict } from '../core/conflicts';
 import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import type { BookingEffect, JobHandler } from '../core/module';
 import { enqueue } from '../jobs/job';
 import { enqueueNotice } from '../notifications/events';
-import { retryOnConflict } from './conflicts';
 import { reviewReadiness } from './readiness';
 import { listStationRentals } from './store';
 
@@ -49,7 +49,7 @@ function watchOut(context: TransactionContext, rental: Rental): number {
  * that is withdrawn or not back. At its end it is overdue if still out, and lapses if nobody has acted on it.
  */
 export const watchRental: JobHandler<'watchRental'> = (services, { bookingId }) =>
-  retryOnConflict(() =>
+  retryOnConflict('time_taken', () =>
     transact(services, async context => {
       const rental = await findBooking(context, bookingId, 'rental');
       if (rental?.state === 'active') return watchOut(context, rental);

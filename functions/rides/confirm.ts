@@ -47,7 +47,7 @@ interface SearchingSteps extends Pick<ConfirmSteps<Ride>, 'draft' | 'checkConfli
     context: TransactionContext,
     ride: Ride,
     candidate: Candidate | undefined,
-  ): Promise<Ride>;
+  ): Ride | Promise<Ride>;
 }
 
 /** Books a ride that searches at once. Its first driver is looked for while the bank is asked. */
@@ -74,7 +74,10 @@ export async function bookAndSearch(
       reserve({ db, tx }, { id, scheduledFor }) {
         if (scheduledFor === null) tx.create(riderLockRef(db, riderId), { bookingId: id });
       },
-      promote: async (context, ride) => startSearch(context, ride, await firstDriver),
+      async promote(context, ride, isRetry) {
+        const candidate = await (isRetry ? findNextDriver(services, ride, claim) : firstDriver);
+        return startSearch(context, ride, candidate);
+      },
     });
   } catch (error) {
     throw alreadyExists(error) ? new CommandError('ride_in_progress') : error;

@@ -63,7 +63,7 @@ async function bookReplacement(services: Services, cancelled: CancelledRide): Pr
       // The rider may have cancelled while the card was asked. Refusing releases the new hold.
       const current = await findCancelledRide(context, id);
       if (!current) throw new CommandError('wrong_state');
-      const searching = await dispatchNextOffer(context, ride, candidate);
+      const searching = dispatchNextOffer(context, ride, candidate);
       resolveReplacement(context, current, 'booked');
       return searching;
     },

@@ -11,12 +11,12 @@ import { getSearchStartTime, MAX_OVERDUE_MS } from '@domain/ride/schedule';
 import { SECOND } from '@domain/shared/time';
 import { findBooking, updateBooking } from '../bookings/store';
 import { transitionBooking } from '../bookings/transition';
+import { retryOnConflict } from '../core/conflicts';
 import type { Services } from '../core/services';
-import { transact, type TransactionContext } from '../core/transact';
+import { transact, type WriteContext } from '../core/transact';
 import { enqueue } from '../jobs/job';
 import { cancelIfCardless } from '../payments/renewal';
 import { DriverClaim } from './claims';
-import { driverLockRef } from './locks';
 import { findNearestDrivers, selectDrivers, type Candidate, type Demand } from './nearest';
 import { closeOffer, createOffer, type OfferFailure } from './offerStore';
 import { findLastPosition } from './positions';
@@ -55,26 +55,26 @@ function isSearchOver({ search, scheduledFor }: Ride, now: number): boolean {
   return search.askedDriverIds.length >= MAX_OFFERS || now >= search.startedAt + SEARCH_MS;
 }
 
-/** Starts or continues the search: asks the candidate if they are still free, or else waits. */
-export async function dispatchNextOffer(
-  context: TransactionContext,
+/**
+ * Starts or continues the search: offers the ride to `candidate`, or waits if there is none. The commit
+ * fails if another ride has locked `candidate`, so run it under `retryOnConflict`.
+ */
+export function dispatchNextOffer(
+  context: WriteContext,
   ride: Ride,
   candidate: Candidate | undefined,
   previousResult: OfferFailure = 'expired',
-): Promise<Ride> {
-  const { db, tx, now } = context;
-  const lock = candidate && (await tx.get(driverLockRef(db, candidate.status.driverId)));
+): Ride {
+  const { now } = context;
   const search: Search = { startedAt: now, askedDriverIds: [], ...ride.search, offer: null };
   const getDeadline = (ms: number): number => Math.min(now + ms, search.startedAt + SEARCH_MS);
 
   if (ride.search?.offer) closeOffer(context, ride.search.offer, previousResult);
-  if (candidate && !lock?.exists) {
+  if (candidate) {
     search.offer = createOffer(context, ride, candidate, getDeadline(OFFER_MS));
     search.askedDriverIds = [...search.askedDriverIds, candidate.status.driverId];
   }
-  // When another ride got to the candidate first, the next driver is looked for at once.
-  const nextRunAt = search.offer?.expiresAt ?? getDeadline(candidate ? 0 : LOOK_AGAIN_MS);
-  enqueue(context, searchJob(ride.id), nextRunAt);
+  enqueue(context, searchJob(ride.id), search.offer?.expiresAt ?? getDeadline(LOOK_AGAIN_MS));
 
   // A reservation is a right to the first offer, and ends with that offer.
   const keepsReservation =
@@ -85,43 +85,50 @@ export async function dispatchNextOffer(
   return transitionBooking(context, ride, 'searching', 'system', changes);
 }
 
+async function tryAdvanceSearch(
+  services: Services,
+  snapshot: Ride,
+  result: OfferFailure,
+  claim: DriverClaim,
+): Promise<number | void> {
+  const { id, state, search, scheduledFor } = snapshot;
+  const now = services.clock.now();
+  const isOver = isSearchOver(snapshot, now);
+  const candidate = isOver ? undefined : await findNextDriver(services, snapshot, claim);
+  if (search && !search.offer && !isOver && !candidate) {
+    return Math.min(now + LOOK_AGAIN_MS, search.startedAt + SEARCH_MS);
+  }
+
+  await transact(services, async context => {
+    const ride = await findBooking(context, id, 'ride');
+    if (ride?.state !== state || ride.scheduledFor !== scheduledFor) return;
+    if (ride.search?.askedDriverIds.length !== search?.askedDriverIds.length) return;
+    if (cancelIfCardless(context, ride) !== ride) return;
+    if (!isSearchOver(ride, context.now)) {
+      dispatchNextOffer(context, ride, candidate, result);
+      return;
+    }
+    if (ride.search?.offer) closeOffer(context, ride.search.offer, result);
+    transitionBooking(context, ride, 'no_driver', 'system', {
+      search: ride.search && { ...ride.search, offer: null },
+    });
+  });
+}
+
 /**
  * Closes the pending offer of `snapshot` as `result`, and asks the next driver or gives up. It does
  * nothing if the search has moved on since `snapshot` was read. If there is nothing to write, it
  * resolves to the time to look again.
  */
-export async function advanceSearch(
+export function advanceSearch(
   services: Services,
   snapshot: Ride,
   result: OfferFailure,
 ): Promise<number | void> {
-  const { id, state, search, scheduledFor } = snapshot;
-  const claim = new DriverClaim(services, id);
-  try {
-    const now = services.clock.now();
-    const isOver = isSearchOver(snapshot, now);
-    const candidate = isOver ? undefined : await findNextDriver(services, snapshot, claim);
-    if (search && !search.offer && !isOver && !candidate) {
-      return Math.min(now + LOOK_AGAIN_MS, search.startedAt + SEARCH_MS);
-    }
-
-    await transact(services, async context => {
-      const ride = await findBooking(context, id, 'ride');
-      if (ride?.state !== state || ride.scheduledFor !== scheduledFor) return;
-      if (ride.search?.askedDriverIds.length !== search?.askedDriverIds.length) return;
-      if (cancelIfCardless(context, ride) !== ride) return;
-      if (!isSearchOver(ride, context.now)) {
-        await dispatchNextOffer(context, ride, candidate, result);
-        return;
-      }
-      if (ride.search?.offer) closeOffer(context, ride.search.offer, result);
-      transitionBooking(context, ride, 'no_driver', 'system', {
-        search: ride.search && { ...ride.search, offer: null },
-      });
-    });
-  } finally {
-    claim.release();
-  }
+  const claim = new DriverClaim(services, snapshot.id);
+  return retryOnConflict('unexpected', () =>
+    tryAdvanceSearch(services, snapshot, result, claim),
+  ).finally(() => claim.release());
 }
 
 /** When the search next has something to do. Null once it is over. */

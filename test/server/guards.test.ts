@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { commands } from '@domain/commands';
 import { MAX_TRACK_POINTS } from '@domain/commands/ride';
@@ -5,7 +6,15 @@ import { HOUR, MINUTE } from '@domain/shared/time';
 import { consumeRateLimit } from '../../functions/core/limits';
 import { MAX_REQUEST_BYTES } from '../../functions/core/commandRouter';
 import { CARD_TRIES } from '../../functions/payments/cards';
-import { addDriver, addRider, bookRide, outcomeOf, rideAt, testServer } from './harness';
+import {
+  addDriver,
+  addRider,
+  bookRide,
+  outcomeOf,
+  rideAt,
+  rideRequest,
+  testServer,
+} from './harness';
 import { addQuay, rent } from './harness/rentals';
 import { accountRequests } from './requests/account';
 import { card, done, language, ride } from './requests/fields';
@@ -23,6 +32,37 @@ const REQUESTS = {
   ...accountRequests,
 };
 const rows = Object.entries(REQUESTS).map(([name, [input, owner]]) => ({ name, input, owner }));
+
+/** The rider, with a session from before a password reset. */
+async function createRevokedCaller(server) {
+  await server.auth.createUser({ uid: 'rider', email: 'rider@example.com' });
+  await server.auth.updateUser('rider', { password: 'a new password' });
+  return { uid: 'rider', emailVerified: true, signedInAt: Date.now() - MINUTE };
+}
+
+describe('a revoked session, when Authentication answers after the handler has read', () => {
+  async function createSlowAuthServer() {
+    const server = await testServer();
+    await addRider(server, 'rider');
+    const getUsers = server.auth.getUsers.bind(server.auth);
+    server.auth.getUsers = identifiers => sleep(500).then(() => getUsers(identifiers));
+    return { server, caller: await createRevokedCaller(server) };
+  }
+
+  test('creates no booking', async () => {
+    const { server, caller } = await createSlowAuthServer();
+    const request = await rideRequest(server);
+    expect(await outcomeOf(server.call(caller, 'confirmRide', request))).toBe('signed_out');
+    expect(await server.all('bookings')).toEqual([]);
+  });
+
+  test('does not reach the card vendor', async () => {
+    const { server, caller } = await createSlowAuthServer();
+    const [request] = REQUESTS.addCard;
+    expect(await outcomeOf(server.call(caller, 'addCard', request))).toBe('signed_out');
+    expect(server.bank.calls.size).toBe(0);
+  });
+});
 
 describe('every command', () => {
   test('is in this table, with a well-formed request', () => {
@@ -52,9 +92,7 @@ describe('every command', () => {
 
   test('that adds or charges a card refuses a session from before a password reset', async () => {
     const server = await testServer();
-    await server.auth.createUser({ uid: 'rider', email: 'rider@example.com' });
-    await server.auth.updateUser('rider', { password: 'a new password' });
-    const caller = { uid: 'rider', emailVerified: true, signedInAt: Date.now() - MINUTE };
+    const caller = await createRevokedCaller(server);
     const charging = /^(addCard|payWithCard|(confirm|change|extend)(Ride|Rental))$/;
     for (const { name, input } of rows.filter(row => charging.test(row.name))) {
       expect(await outcomeOf(server.call(caller, name, input)), name).toBe('signed_out');

@@ -9,31 +9,31 @@ import {
   type DevPush,
   type PaymentCall,
 } from '../../dev/functions/documents';
-import {
-  HOLD_LIFETIME_MS,
-  paymentStandIn,
-  summarizeHold,
-} from '../../dev/functions/paymentStandIn';
+import { HOLD_LIFETIME_MS, summarizeHold } from '../../dev/functions/paymentStandIn';
 import {
   EXPIRED_PUSH_TOKEN,
+  loadStandIns,
   recordingPushSender,
-  storedClock,
-  storedPaymentBook,
 } from '../../dev/functions/standIns';
 import type { Push } from '../../functions/core/pushSender';
 import { describePaymentServiceContract, type PaymentSandbox } from '../contracts/paymentService';
 import { describePushSenderContract } from '../contracts/pushSender';
 import { addRider, outcomeOf, put, testServer, TestServer } from './harness';
 
+/** The stand-in reads the clock and the plan once per function invocation. */
+async function loadPayments(server: TestServer) {
+  return (await loadStandIns(server.db)).payments;
+}
+
 describePaymentServiceContract('the stand-in', async () => {
   const server = await testServer();
   const sandbox: PaymentSandbox = {
-    payments: paymentStandIn(await storedPaymentBook(server.db)),
+    payments: await loadPayments(server),
     createCardToken: async kind =>
       devCardToken('Visa', kind === 'declining' ? DECLINED_LAST4 : '4242'),
     async getBalance(userId) {
       const calls = await server.all<PaymentCall>(DEV_PAYMENT_CALLS);
-      const now = (await storedClock(server.db)).now();
+      const now = (await loadStandIns(server.db)).clock.now();
       const holds = calls
         .filter(call => call.action === 'authorise' && call.userId === userId)
         .map(({ holdId }) => calls.filter(call => call.holdId === holdId))
@@ -46,10 +46,12 @@ describePaymentServiceContract('the stand-in', async () => {
     async dropNext(method, part) {
       const outcome = part === 'request' ? 'timeout_before' : 'timeout_after';
       await put(server, { [DEV_PAYMENT_PLAN]: { [method]: [outcome] } });
-      // A book reads the plan when it is created, once per function invocation.
-      sandbox.payments = paymentStandIn(await storedPaymentBook(server.db));
+      sandbox.payments = await loadPayments(server);
     },
-    expireHold: () => put(server, { [DEV_CLOCK]: { offsetMs: HOLD_LIFETIME_MS } }),
+    async expireHold() {
+      await put(server, { [DEV_CLOCK]: { offsetMs: HOLD_LIFETIME_MS } });
+      sandbox.payments = await loadPayments(server);
+    },
   };
   return sandbox;
 });
@@ -77,7 +79,7 @@ test('a test card that was declined once can be added at the next try', async ()
   const server = await testServer();
   await addRider(server, 'rider');
   await put(server, { [DEV_PAYMENT_PLAN]: { addMethod: ['decline'] } });
-  server.overrides.payments = paymentStandIn(await storedPaymentBook(server.db));
+  server.overrides.payments = await loadPayments(server);
   const input = { token: devCardToken('Mastercard', '4444') };
 
   expect(await outcomeOf(server.call('rider', 'addCard', input))).toBe('card_declined');

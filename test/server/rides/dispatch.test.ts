@@ -8,6 +8,7 @@ import {
   north,
   outcomeOf,
   pendingOffers,
+  put,
   rideAt,
   sendPosition,
   testServer,
@@ -116,6 +117,16 @@ describe('who is asked', () => {
     await Promise.all(riderIds.map(id => addRider(server, id)));
     await Promise.all(riderIds.map(id => bookRide(server, { bookingId: id }, id)));
     expect((await asked()).sort()).toEqual(['a', 'b', 'c']);
+  });
+
+  test('the next nearest, if another instance locks the nearest during the authorisation', async () => {
+    const { server, asked } = await withDrivers({ nearest: 100, next: 200 });
+    server.bank.plan('authorise', () =>
+      put(server, { 'driverLocks/nearest': { bookingId: 'other' } }),
+    );
+    await bookRide(server);
+    expect(await asked()).toEqual(['next']);
+    expect(server.bank.states()).toEqual(['open']);
   });
 
   test('one driver gets one offer or job at a time', async () => {
