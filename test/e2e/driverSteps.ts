@@ -4,6 +4,7 @@ import type { Point } from '@domain/shared/geometry';
 import { SECOND } from '@domain/shared/time';
 import type { DeviceRemote } from '../../dev/standIns/deviceState';
 import { openTab } from './accounts/steps';
+import { installDeviceClock } from './support/clock';
 import { setDevice, type PhoneOptions } from './support/phone';
 import { button, PICKUP, shown, TWO_KM_AWAY } from './support/ride';
 import type { World } from './support/world';
@@ -48,18 +49,9 @@ export async function pickUpRider(page: Page, position: Point = PICKUP) {
   await button(page, 'Started').click();
 }
 
-/** Runs in the page. The offset is in sessionStorage, so that it survives a reload. */
-function installClockOffset() {
-  if ('hasClockOffset' in window) return;
-  Object.assign(window, { hasClockOffset: true });
-  const getRealTime = Date.now;
-  Date.now = () => getRealTime() + Number(sessionStorage.clockOffsetMs ?? 0);
-}
-
 /** Feeds `track` to the GPS at once, and advances the device's and the server's clocks to match. */
 export async function replayTrack(world: World, page: Page, track: readonly TrackPoint[]) {
-  await page.addInitScript(installClockOffset);
-  await page.evaluate(installClockOffset);
+  await installDeviceClock(page);
   await page.evaluate(
     ({ fixes, intervalMs }) => {
       for (const { lat, lng } of fixes) {

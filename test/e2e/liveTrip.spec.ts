@@ -1,6 +1,7 @@
 import { shifted } from '@domain/shared/geometry';
 import { MINUTE } from '@domain/shared/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
+import { advanceDeviceClock } from './support/clock';
 import { doubleTapAndDropReply, routeCommand } from './support/commands';
 import {
   ACROSS_THE_FJORD,
@@ -133,7 +134,7 @@ test('Safety dates an old fix, uses the driver’s only while aboard, and closes
   await button(page, 'Safety').click();
   await setDevice(page, { position: null });
   const threeMinutesOn = Date.now() + 3 * MINUTE;
-  await page.clock.setSystemTime(threeMinutesOn);
+  await advanceDeviceClock(page, 3 * MINUTE);
   await world.db.doc(`driverStatus/${driver.uid}`).update({ updatedAt: threeMinutesOn });
   await expect(shown(page, 'Measured 3 min ago')).toBeVisible();
 

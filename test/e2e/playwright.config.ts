@@ -5,6 +5,12 @@ import { launchOptions } from './support/chromium';
 /** Acceptance check 11 uses the sweep's measurements, and runs with the other ten. */
 const LARGEST_TEXT_SPEC = '**/sweep/largestText.spec.ts';
 
+/** With these, the pages of a pooled context reuse its bytecode. No test runs long enough to gain from a JIT. */
+const COMPILE_ONCE_ARGS = [
+  '--process-per-site',
+  '--js-flags=--no-flush-bytecode --no-opt --no-maglev',
+];
+
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   projects: [
@@ -31,5 +37,9 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: launchOptions(COMPILE_ONCE_ARGS),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -27,9 +27,10 @@ const DISABLED_FEATURES = [
 ];
 
 /** The system's Chromium, able to reach nothing but this machine. */
-export function launchOptions(): LaunchOptions {
+export function launchOptions(extraArgs: string[] = []): LaunchOptions {
   const executablePath =
-    process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
+    process.env.CHROMIUM_PATH ??
+    findProgram('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
   if (!executablePath || !existsSync(executablePath)) {
     throw new SetupError(
       'Chromium was not found. Install it, or set CHROMIUM_PATH to its program.',
@@ -45,6 +46,7 @@ export function launchOptions(): LaunchOptions {
       // The map needs WebGL, which is drawn in software where there is no graphics card.
       '--enable-unsafe-swiftshader',
       '--disable-gpu',
+      ...extraArgs,
     ],
   };
 }

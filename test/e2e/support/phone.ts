@@ -9,6 +9,7 @@ import {
 import type { Language } from '@domain/shared/language';
 import { FIREBASE_OPTIONS } from '../../../dev/emulator/ports';
 import type { Actor } from './actors';
+import { acquireContext } from './contextPool';
 
 declare const fjordveiDev: DeviceRemote;
 
@@ -28,7 +29,7 @@ function storedSession({ firebase }: Actor): { name: string; value: string } {
   return { name: `firebase:authUser:${FIREBASE_OPTIONS.apiKey}:${appName}`, value };
 }
 
-/** Opens the app in a browser context of its own, signed in as `user` if there is one. */
+/** Opens the app with storage of its own, signed in as `user` if there is one. */
 export async function openPhone(
   browser: Browser,
   user: Actor | null,
@@ -37,7 +38,7 @@ export async function openPhone(
   const { language = user?.language, theme = 'light', viewport, context, ...device } = options;
   const localStorage = [{ name: DEVICE_STORAGE_KEY, value: JSON.stringify(device) }];
   if (user) localStorage.push(storedSession(user));
-  const phone = await browser.newContext({
+  const phone = await acquireContext(browser, {
     viewport: viewport ?? { width: 390, height: 844 },
     locale: language === 'nb' ? 'nb-NO' : 'en-GB',
     timezoneId: 'Europe/Oslo',
@@ -45,9 +46,9 @@ export async function openPhone(
     reducedMotion: 'reduce',
     // Chromium takes a page that was reloaded offline for a public one, barred from loopback.
     permissions: ['local-network-access'],
-    storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage }] },
     ...context,
   });
+  await phone.setStorageState({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
   const page = await phone.newPage();
   await page.goto(APP_URL);
   return page;

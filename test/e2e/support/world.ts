@@ -9,6 +9,7 @@ import { bookingSchema, type Booking } from '@domain/booking/booking';
 import { checkQueriesAreIndexed } from '../../emulator/indexes';
 import { PROJECT_ID } from '../../../dev/emulator/ports';
 import { actAs, newDriver, newRider, serverTime, type Actor } from './actors';
+import { releaseContext } from './contextPool';
 import { openPhone, type PhoneOptions } from './phone';
 import { resetStack } from './reset';
 
@@ -51,14 +52,7 @@ export async function openWorld(
     host: () => actAs(SAMPLE_PEOPLE.host).then(closeLater),
     async open(user, options) {
       const page = await openPhone(browser, user, { ...phoneDefaults, ...options });
-      const phone = page.context();
-      opened.push({
-        close: () =>
-          phone.unrouteAll({ behavior: 'ignoreErrors' }).then(
-            () => phone.close(),
-            () => {},
-          ),
-      });
+      opened.push({ close: () => releaseContext(page.context()) });
       return page;
     },
     booking: async id => bookingSchema.parse((await db.doc(`bookings/${id}`).get()).data()),
