@@ -7,10 +7,12 @@ const enableBabelRuntime = require('@babel/runtime/package.json').version;
 module.exports = {
   presets: [['module:@react-native/babel-preset', { enableBabelRuntime }]],
   plugins: [
-    ['module-resolver', { cwd: __dirname, alias }],
     // zod uses `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must come last.
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    { exclude: /node_modules/, plugins: [['module-resolver', { cwd: __dirname, alias }]] },
   ],
 };

@@ -8,6 +8,7 @@ const alias = {
   '@geo': path.join(import.meta.dirname, 'geo'),
 };
 
+const unitTimeouts = { testTimeout: 60_000, hookTimeout: 120_000 };
 // Without isolation, each worker imports the Firebase SDK once.
 const againstEmulator = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
 
@@ -22,13 +23,23 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: [
-            '{domain,geo,functions,src,dev,scripts,bench}/**/*.test.ts',
+            '{functions,src,dev,scripts,bench}/**/*.test.ts',
             'test/e2e/*.test.ts',
             'test/{lint,native}/*.test.ts',
           ],
           globalSetup: ['test/setup/pack.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 120_000,
+          ...unitTimeouts,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'unit-pure',
+          include: ['{domain,geo}/**/*.test.ts'],
+          globalSetup: ['test/setup/pack.ts', 'test/setup/temporaryDirectory.ts'],
+          // These modules keep no state, so each worker imports them once.
+          isolate: false,
+          ...unitTimeouts,
         },
       },
       {

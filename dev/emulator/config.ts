@@ -34,12 +34,12 @@ function writeJson(file: string, value: unknown): void {
 /** Writes the CLI's settings into a private directory, and returns the environment that uses them. */
 export function configureCli(
   workDir: string,
-  { isProxied }: { isProxied: boolean },
+  { isProxied, withoutRules }: { isProxied: boolean; withoutRules?: boolean },
 ): NodeJS.ProcessEnv {
   const at = (name: PortName) => ({ host: HOST, port: PORTS[name] });
   const getAddress = (name: EmulatorName) => at(isProxied ? `${name}Internal` : name);
   writeJson(path.join(workDir, 'firebase.json'), {
-    firestore: { rules: fromRoot('firestore.rules') },
+    firestore: withoutRules ? {} : { rules: fromRoot('firestore.rules') },
     functions: { source: FUNCTIONS_DIRECTORY },
     emulators: {
       auth: getAddress('auth'),

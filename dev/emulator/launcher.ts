@@ -34,6 +34,8 @@ export interface EmulatorOptions {
   watch?: boolean;
   /** Hides the operator's extracts from the functions, so that tests get the same answers anywhere. */
   withoutAreas?: boolean;
+  /** For tests that use only the Admin SDK. The emulator compiles the rules for each new project. */
+  withoutRules?: boolean;
   /** Gets the functions' logs and the emulators' warnings. */
   onOutput?(line: string): void;
 }
@@ -70,7 +72,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     [workDir, ...startArguments(options)],
     {
       env: {
-        ...configureCli(workDir, { isProxied }),
+        ...configureCli(workDir, { isProxied, withoutRules: options.withoutRules }),
         FUNCTIONS_EMULATOR_PARALLEL: options.parallel ? '4' : '1',
       },
       execArgv: [],

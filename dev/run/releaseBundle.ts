@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { transform } from 'esbuild';
 import { fromRoot } from '../../scripts/root';
 import {
   BROWSER_ENTRY,
@@ -61,7 +62,12 @@ async function buildBundle(onProgress?: ProgressListener): Promise<CachedBundle>
       onProgress: createFileCountReporter(onProgress),
     },
   );
-  return { code, inputs: [...inputs], inputHash: hashFiles([...inputs]) };
+  // Indentation and comments are over a third of the source, which every page load decodes and hashes.
+  const compacted = await transform(code, {
+    minifyWhitespace: true,
+    legalComments: 'none',
+  });
+  return { code: compacted.code, inputs: [...inputs], inputHash: hashFiles([...inputs]) };
 }
 
 function hashFiles(files: string[]): string {

@@ -8,7 +8,7 @@ const LARGEST_TEXT_SPEC = '**/sweep/largestText.spec.ts';
 /** With these, the pages of a pooled context reuse its bytecode. No test runs long enough to gain from a JIT. */
 const COMPILE_ONCE_ARGS = [
   '--process-per-site',
-  '--js-flags=--no-flush-bytecode --no-opt --no-maglev',
+  '--js-flags=--no-flush-bytecode --no-script-streaming --no-opt --no-maglev',
 ];
 
 export default defineConfig({

@@ -1,18 +1,14 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
+import { inject } from 'vitest';
 import { buildAreas } from '@geo/build/areas';
 import { DEFAULT_DIRECTORIES } from '@geo/build/directories';
 import { openGeo } from '@geo/open';
 import { linkBasePack } from '../../scripts/basePack';
 
-const root = mkdtempSync(join(tmpdir(), 'areas-'));
-afterAll(() => rmSync(root, { recursive: true }));
-
 /** Directories for a build, with these files among the areas. */
 export function createDirectories(files: Record<string, Buffer | string>) {
-  const dir = mkdtempSync(join(root, 'build-'));
+  const dir = mkdtempSync(join(inject('temporaryDirectory'), 'build-'));
   const areasDir = join(dir, 'areas');
   mkdirSync(areasDir);
   for (const [name, content] of Object.entries(files)) writeFileSync(join(areasDir, name), content);

@@ -1,10 +1,13 @@
 // Compiles as Metro does: the project's Babel config, then inline requires.
 const { createTransformer } = require('babel-jest');
 const { inlineRequiresPlugin } = require('metro-transform-plugins');
-const { plugins, presets } = require('../../../babel.config');
+const { overrides, plugins, presets } = require('../../../babel.config');
 
 const ignoredRequires = ['react', 'react/jsx-dev-runtime', 'react/jsx-runtime', 'react-native'];
-const inlineRequiresPreset = { plugins: [[inlineRequiresPlugin, { ignoredRequires }]] };
+// Jest's `require` is slow, so each module is looked up only at its first use.
+const inlineRequiresPreset = {
+  plugins: [[inlineRequiresPlugin, { ignoredRequires, memoizeCalls: true }]],
+};
 
 const transformer = createTransformer({
   configFile: false,
@@ -12,7 +15,7 @@ const transformer = createTransformer({
   // Babel applies presets last to first.
   presets: [inlineRequiresPreset, ...presets],
   // Source maps of the libraries would take a third of a first run's compile time.
-  overrides: [{ test: /node_modules/, sourceMaps: false, inputSourceMap: false }],
+  overrides: [...overrides, { test: /node_modules/, sourceMaps: false, inputSourceMap: false }],
 });
 
 module.exports = {
