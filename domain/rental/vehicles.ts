@@ -1,5 +1,7 @@
 import type { Rental } from '../booking/booking';
 
+const numericCollator = new Intl.Collator('nb', { numeric: true });
+
 export function listVehicleIds({
   vehicleId,
   extraVehicles,
@@ -9,7 +11,7 @@ export function listVehicleIds({
 
 /** Orders "#2" before "#10". */
 export function compareByNumber(a: { plateOrName: string }, b: { plateOrName: string }): number {
-  return a.plateOrName.localeCompare(b.plateOrName, 'nb', { numeric: true });
+  return numericCollator.compare(a.plateOrName, b.plateOrName);
 }
 
 export function sharesVehicle(a: Rental, b: Rental): boolean {

@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { driverProfileSchema } from '@domain/account/driverProfile';
 import type { Booking } from '@domain/booking/booking';
 import { CommandError } from '@domain/errors';
@@ -5,9 +6,12 @@ import type { ServiceCode, ServiceType, Vehicle } from '@domain/booking/fleet';
 import { strictTariffSchema } from '@domain/booking/tariff';
 import { parseDocument } from '../core/documents';
 import type { Services } from '../core/services';
+import { createSingleFlight } from '../core/singleFlight';
 import { parseUser } from '../users/users';
 
 export type Reader = Pick<Services, 'db' | 'log'>;
+
+const shareRead = createSingleFlight<DocumentSnapshot[]>();
 
 /** Those of the services that are on offer, in the order asked for. */
 export async function activeTariffs(
@@ -15,7 +19,9 @@ export async function activeTariffs(
   codes: readonly ServiceCode[],
 ): Promise<ServiceType[]> {
   const { db } = reader;
-  const documents = await db.getAll(...codes.map(code => db.doc(`serviceTypes/${code}`)));
+  const documents = await shareRead(db, codes.join(), () =>
+    db.getAll(...codes.map(code => db.doc(`serviceTypes/${code}`))),
+  );
   return documents.flatMap(document => {
     const tariff = parseDocument(reader, strictTariffSchema, document);
     return tariff?.active ? [tariff] : [];

@@ -16,23 +16,24 @@ import { hashRequest } from '../core/requestHash';
 import type { Services } from '../core/services';
 import { addHolds } from '../payments/addHolds';
 import { holdsIn, type Ledger } from '../payments/ledger';
-import { createTripPricer, requirePricedTrip, type PricedTrip, type Pricing } from './pricing';
+import { priceTrip, type PricedTrip } from './pricing';
 import { canKeepReservation, notifyReservationEnded } from './reservations';
+import { createTripRouter, requireRoutedTrip, type Routing } from './tripRouting';
 
 export function requireValidChange(ride: Ride, change: Partial<RidePlan>, now: number): void {
   const errorCode = validateChange(ride, applyChange(ride, change), now);
   if (errorCode) throw new CommandError(errorCode);
 }
 
-/** The booked tariff from the pickup, so that the price does not move with the vehicle. */
-export async function priceChange(
+/** Starts at the pickup, so that the price does not move with the vehicle. */
+export async function routeChange(
   services: Services,
   ride: Ride,
   change: Partial<RidePlan>,
-): Promise<Pricing> {
+): Promise<Routing> {
   const trip = { pickup: ride.pickup, ...applyChange(ride, change) };
-  const priceTrip = await createTripPricer(services, trip, [ride.serviceCode]);
-  return priceTrip(ride.tariff);
+  const routeTrip = await createTripRouter(services, trip, [ride.serviceCode]);
+  return routeTrip(ride.serviceCode);
 }
 
 function hasPlan(ride: Ride, plan: RidePlan): boolean {
@@ -75,7 +76,8 @@ export async function changeRide(
 ): Promise<TransitionResult> {
   const { bookingId, seenPriceOre } = request;
   const booked = await requireOwnedBooking(services, caller, 'rider', bookingId, 'ride');
-  const priced = requirePricedTrip(await priceChange(services, booked, request));
+  const routed = requireRoutedTrip(await routeChange(services, booked, request));
+  const priced = priceTrip(booked.tariff, routed);
   const isRepeat = hasPlan(booked, priced);
   if (!isRepeat) requireValidChange(booked, request, services.clock.now());
   const { quoteOre } = isRepeat ? booked : priced;

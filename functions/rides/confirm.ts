@@ -13,8 +13,9 @@ import { confirmBooking, type ConfirmSteps, type Draft } from '../payments/confi
 import { DriverClaim } from './claims';
 import { riderLockRef } from './locks';
 import type { Candidate } from './nearest';
-import { createTripPricer, requirePricedTrip } from './pricing';
-import { dispatchNextOffer, findNextDriver } from './search';
+import { priceTrip } from './pricing';
+import { dispatchNextOffer, findNextDriver, type SearchCriteria } from './search';
+import { createTripRouter, requireRoutedTrip, type RoutedTrip } from './tripRouting';
 import { validateParty } from './vehicles';
 
 type Request = CommandRequest<'confirmRide'>;
@@ -33,6 +34,8 @@ export const NEW_RIDE_FIELDS = {
   changedAt: null,
   reservation: null,
   replacement: null,
+  replacesBookingId: null,
+  cancelledDriverIds: [],
   search: null,
   approach: null,
   reachedPickupAt: null,
@@ -43,6 +46,8 @@ export const NEW_RIDE_FIELDS = {
 } satisfies Partial<Ride>;
 
 interface SearchingSteps extends Pick<ConfirmSteps<Ride>, 'draft' | 'checkConflicts'> {
+  /** What the search needs of the ride, which is known before its price. */
+  criteria: Promise<SearchCriteria>;
   startSearch(
     context: TransactionContext,
     ride: Ride,
@@ -55,21 +60,21 @@ export async function bookAndSearch(
   services: Services,
   riderId: string,
   request: Pick<Request, 'bookingId' | 'paymentMethodId' | 'seenPriceOre'>,
-  { draft: buildDraft, checkConflicts, startSearch }: SearchingSteps,
+  { criteria, draft, checkConflicts, startSearch }: SearchingSteps,
 ): Promise<TransitionResult> {
   const claim = new DriverClaim(services, request.bookingId);
-  let firstDriver: Promise<Candidate | undefined> | undefined;
+  // If the lookup fails, the search job looks again. If `criteria` rejects, so does `draft`.
+  const firstDriver = criteria
+    .then(ride => findNextDriver(services, ride, claim))
+    .catch(error => {
+      if (!(error instanceof CommandError)) {
+        services.log.warn(`No first driver was looked up for ${request.bookingId}.`, error);
+      }
+      return undefined;
+    });
   try {
     return await confirmBooking<Ride>(services, { uid: riderId }, request, {
-      async draft() {
-        const draft = await buildDraft();
-        // If this fails, the search job looks again.
-        firstDriver = findNextDriver(services, { ...draft, riderId }, claim).catch(error => {
-          services.log.warn(`No first driver was looked up for ${request.bookingId}.`, error);
-          return undefined;
-        });
-        return draft;
-      },
+      draft,
       checkConflicts,
       reserve({ db, tx }, { id, scheduledFor }) {
         if (scheduledFor === null) tx.create(riderLockRef(db, riderId), { bookingId: id });
@@ -88,22 +93,27 @@ export async function bookAndSearch(
   }
 }
 
-async function draftRide(services: Services, request: Request): Promise<Draft<Ride>> {
-  const { serviceCode, scheduledFor, note, passengers, needs, anotherVehicle } = request;
-  const scheduleError =
-    scheduledFor !== null && scheduleProblem(scheduledFor, services.clock.now());
-  if (scheduleError) throw new CommandError(scheduleError);
-  const [tariff, priceTrip, partyError] = await Promise.all([
+async function routeRequest(services: Services, request: Request): Promise<RoutedTrip> {
+  const routeTrip = await createTripRouter(services, request, [request.serviceCode]);
+  return requireRoutedTrip(routeTrip(request.serviceCode));
+}
+
+async function draftRide(
+  services: Services,
+  request: Request,
+  routing: Promise<RoutedTrip>,
+): Promise<Draft<Ride>> {
+  const { serviceCode, note, passengers, needs, anotherVehicle } = request;
+  const [tariff, routedTrip, partyError] = await Promise.all([
     activeTariff(services, serviceCode),
-    createTripPricer(services, request, [serviceCode]),
+    routing,
     validateParty(services, serviceCode, request),
   ]);
-  const pricedTrip = requirePricedTrip(priceTrip(tariff));
   if (partyError) throw new CommandError(partyError);
 
   return {
     ...NEW_RIDE_FIELDS,
-    ...pricedTrip,
+    ...priceTrip(tariff, routedTrip),
     kind: 'ride',
     serviceCode,
     tariff,
@@ -111,8 +121,6 @@ async function draftRide(services: Services, request: Request): Promise<Draft<Ri
     passengers,
     needs,
     anotherVehicle,
-    replacesBookingId: null,
-    cancelledDriverIds: [],
   };
 }
 
@@ -123,8 +131,15 @@ export function confirmRide(
 ): Promise<TransitionResult> {
   const { scheduledFor, anotherVehicle } = request;
   if (scheduledFor === null) {
+    const routing = routeRequest(services, request);
     return bookAndSearch(services, caller.uid, request, {
-      draft: () => draftRide(services, request),
+      criteria: routing.then(trip => ({
+        ...request,
+        ...NEW_RIDE_FIELDS,
+        ...trip,
+        riderId: caller.uid,
+      })),
+      draft: () => draftRide(services, request, routing),
       checkConflicts(_draft, openBookings) {
         if (openBookings.some(isLiveRide)) throw new CommandError('ride_in_progress');
       },
@@ -132,7 +147,11 @@ export function confirmRide(
     });
   }
   return confirmBooking<Ride>(services, caller, request, {
-    draft: () => draftRide(services, request),
+    async draft() {
+      const scheduleError = scheduleProblem(scheduledFor, services.clock.now());
+      if (scheduleError) throw new CommandError(scheduleError);
+      return draftRide(services, request, routeRequest(services, request));
+    },
     checkConflicts(draft, openBookings) {
       if (!anotherVehicle && openBookings.some(other => isDuplicateRide(draft, other))) {
         throw new CommandError('duplicate_ride');

@@ -6,32 +6,37 @@ import { requireOwnedBooking } from '../bookings/store';
 import type { Caller } from '../core/module';
 import type { Services } from '../core/services';
 import { activeTariffs } from '../fleet/fleet';
-import { priceChange, requireValidChange } from './change';
+import { requireValidChange, routeChange } from './change';
 import { findNearestDrivers, type Candidate } from './nearest';
-import { createTripPricer, type Pricing } from './pricing';
+import { priceTrip } from './pricing';
+import { createTripRouter, type Routing } from './tripRouting';
 import { validateParty } from './vehicles';
 
 type Request = CommandRequest<'quoteRide'>;
 
 function buildOption(
-  { code, capacity }: ServiceType,
-  pricing: Pricing,
+  tariff: ServiceType,
+  routing: Routing,
   passengers: number,
   nearest?: Candidate,
 ): RideOption {
+  const { code, capacity } = tariff;
   const serviceCode = rideCodeSchema.parse(code);
-  if ('reason' in pricing) return { serviceCode, capacity, available: false, ...pricing };
-  const { pickup, stops, dropoff, path, estimated } = pricing;
+  if ('reason' in routing) return { serviceCode, capacity, available: false, ...routing };
+  const { pickup, stops, dropoff, path, estimated, quoteOre, fareLines } = priceTrip(
+    tariff,
+    routing,
+  );
   return {
     serviceCode,
     capacity: Math.max(capacity, passengers),
     available: true,
-    fare: { totalOre: pricing.quoteOre, lines: pricing.fareLines },
+    fare: { totalOre: quoteOre, lines: fareLines },
     pickup,
     stops,
     dropoff,
-    distanceM: pricing.estDistanceM,
-    durationS: pricing.estDurationS,
+    distanceM: routing.estDistanceM,
+    durationS: routing.estDurationS,
     path,
     estimated,
     etaS: nearest ? 60 * Math.max(1, Math.ceil(nearest.toPickupS / 60)) : null,
@@ -44,27 +49,27 @@ async function quoteNewRide(
   trip: Extract<Request, { pickup: object }>,
 ): Promise<RideOption[]> {
   const { passengers, needs } = trip;
-  const [tariffs, priceTrip] = await Promise.all([
+  const [tariffs, routeTrip] = await Promise.all([
     activeTariffs(services, RIDE_CODES),
-    createTripPricer(services, trip, RIDE_CODES),
+    createTripRouter(services, trip, RIDE_CODES),
   ]);
   const rows = await Promise.all(
     tariffs.map(async tariff => {
       const serviceCode = rideCodeSchema.parse(tariff.code);
-      const pricing = priceTrip(tariff);
-      const reason = 'reason' in pricing ? null : await validateParty(services, serviceCode, trip);
-      return { tariff, serviceCode, pricing: reason ? { reason, instead: null } : pricing };
+      const routing = routeTrip(serviceCode);
+      const reason = 'reason' in routing ? null : await validateParty(services, serviceCode, trip);
+      return { tariff, serviceCode, routing: reason ? { reason, instead: null } : routing };
     }),
   );
 
-  const demands = rows.flatMap(({ serviceCode, pricing }) =>
-    'reason' in pricing || trip.scheduledFor !== null
+  const demands = rows.flatMap(({ serviceCode, routing }) =>
+    'reason' in routing || trip.scheduledFor !== null
       ? []
-      : { ...pricing, serviceCode, passengers, needs },
+      : { ...routing, serviceCode, passengers, needs },
   );
   const drivers = await findNearestDrivers(services, demands, { excludedDriverIds: [uid] });
-  return rows.map(({ tariff, serviceCode, pricing }) =>
-    buildOption(tariff, pricing, passengers, drivers.get(serviceCode)),
+  return rows.map(({ tariff, serviceCode, routing }) =>
+    buildOption(tariff, routing, passengers, drivers.get(serviceCode)),
   );
 }
 
@@ -75,7 +80,7 @@ async function quoteChange(
 ): Promise<RideOption[]> {
   const ride = await requireOwnedBooking(services, caller, 'rider', change.bookingId, 'ride');
   requireValidChange(ride, change, services.clock.now());
-  return [buildOption(ride.tariff, await priceChange(services, ride, change), ride.passengers)];
+  return [buildOption(ride.tariff, await routeChange(services, ride, change), ride.passengers)];
 }
 
 export async function quoteRide(

@@ -1,5 +1,4 @@
 import type { Ride } from '@domain/booking/booking';
-import { calculateRideFare } from '@domain/booking/fare';
 import { CommandError, type ErrorCode } from '@domain/errors';
 import { MAX_OVERDUE_MS } from '@domain/ride/schedule';
 import { SECOND } from '@domain/shared/time';
@@ -8,6 +7,7 @@ import type { JobHandler } from '../core/module';
 import type { Services } from '../core/services';
 import { transact, type Source, type WriteContext } from '../core/transact';
 import { bookAndSearch, NEW_RIDE_FIELDS } from './confirm';
+import { priceTrip } from './pricing';
 import { dispatchNextOffer } from './search';
 
 /** Longer than the card vendor's timeout, and short enough that the rider still waits. */
@@ -48,17 +48,16 @@ async function bookReplacement(services: Services, cancelled: CancelledRide): Pr
   if (services.clock.now() - neededAt > MAX_OVERDUE_MS) throw new CommandError('wrong_state');
 
   const request = { bookingId: replacement.bookingId, paymentMethodId, seenPriceOre: quoteOre };
+  const draft = {
+    ...cancelled,
+    ...NEW_RIDE_FIELDS,
+    fareLines: priceTrip(cancelled.tariff, cancelled).fareLines,
+    replacesBookingId: id,
+    cancelledDriverIds: [...cancelled.cancelledDriverIds, driverId],
+  };
   await bookAndSearch(services, riderId, request, {
-    draft: async () => ({
-      ...cancelled,
-      ...NEW_RIDE_FIELDS,
-      fareLines: calculateRideFare(cancelled.tariff, {
-        distanceM: cancelled.estDistanceM,
-        durationS: cancelled.estDurationS,
-      }).lines,
-      replacesBookingId: id,
-      cancelledDriverIds: [...cancelled.cancelledDriverIds, driverId],
-    }),
+    criteria: Promise.resolve(draft),
+    draft: async () => draft,
     async startSearch(context, ride, candidate) {
       // The rider may have cancelled while the card was asked. Refusing releases the new hold.
       const current = await findCancelledRide(context, id);

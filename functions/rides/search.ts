@@ -27,6 +27,9 @@ export const SEARCH_LEASE_MS = 10 * SECOND;
 
 type Search = NonNullable<Ride['search']>;
 
+export type SearchCriteria = Demand &
+  Pick<Ride, 'riderId' | 'search' | 'reservation' | 'cancelledDriverIds'>;
+
 export function searchJob(bookingId: string): Job {
   return { kind: 'search', bookingId };
 }
@@ -34,7 +37,7 @@ export function searchJob(bookingId: string): Job {
 /** The driver who has reserved the ride, if they can be asked, and otherwise the nearest. */
 export async function findNextDriver(
   services: Services,
-  ride: Demand & Pick<Ride, 'riderId' | 'search' | 'reservation' | 'cancelledDriverIds'>,
+  ride: SearchCriteria,
   claim: DriverClaim,
 ): Promise<Candidate | undefined> {
   const { riderId, serviceCode, search, reservation, cancelledDriverIds } = ride;
