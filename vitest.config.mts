@@ -63,7 +63,11 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{server,simulation}/**/*.test.ts'],
-          globalSetup: ['test/setup/pack.ts', 'test/setup/server.ts'],
+          globalSetup: [
+            'test/setup/pack.ts',
+            'test/setup/temporaryDirectory.ts',
+            'test/setup/server.ts',
+          ],
           // Each test has its own emulator project.
           maxWorkers: 2,
           sequence: { groupOrder: 1 },

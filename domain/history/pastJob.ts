@@ -14,4 +14,6 @@ export type PastJob = {
 } & (
   | { kind: 'ride'; pickupDistrict: string; dropoffDistrict: string }
   | { kind: 'rental'; stationName: string; vehicleModel: string }
+  /** The rider has deleted their account. */
+  | { kind: 'anonymous' }
 );

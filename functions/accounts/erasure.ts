@@ -10,6 +10,7 @@ import { cardsOf, unsettledBookings } from '../cards/cards';
 import type { JobHandler } from '../core/module';
 import type { Services } from '../core/services';
 import type { TransactionContext } from '../core/transact';
+import { anonymiseBooking, anonymousJobSchema } from '../history';
 import { enqueue, enqueueForSweep, getJobCollection, getJobId } from '../jobs/job';
 import { sendWithRetries, type RunningJob } from '../jobs/retries';
 import { runJob } from '../jobs/runner';
@@ -20,6 +21,7 @@ import { releaseWithdrawnDriver } from '../rides';
 import { findUser, userRef } from '../users/users';
 
 const REPORT_POLL_MS = 5 * MINUTE;
+const BOOKINGS_PER_BATCH = 250;
 
 /** `erasures/{uid}`: an account that is closed and not yet erased, and where its last receipts go. */
 const erasureSchema = z.object({
@@ -98,9 +100,9 @@ async function hasUnmailedReport(db: Firestore, uid: string): Promise<boolean> {
 }
 
 /** Resolves to the bookings that are left, because their receipts have yet to be mailed. */
-async function eraseHistory({ db }: Services, uid: string): Promise<DocumentReference[]> {
+async function eraseHistory({ db }: Services, uid: string): Promise<QueryDocumentSnapshot[]> {
   const [bookings, receipts, ratings, reports] = await Promise.all([
-    listByRider(db, 'bookings', uid, 'receiptStatus'),
+    listByRider(db, 'bookings', uid, 'receiptStatus', ...anonymousJobSchema.keyof().options),
     listByRider(db, 'receipts', uid),
     listByRider(db, 'ratings', uid),
     listByRider(db, 'reports', uid),
@@ -108,18 +110,21 @@ async function eraseHistory({ db }: Services, uid: string): Promise<DocumentRefe
   const waiting = bookings.filter(
     booking => receiptStatusSchema.parse(booking.data()).receiptStatus === 'queued',
   );
-  const deleted = [
-    ...bookings.filter(booking => !waiting.includes(booking)),
-    ...ratings,
-    ...reports,
-  ];
+  const finished = bookings.filter(booking => !waiting.includes(booking));
+  for (let index = 0; index < finished.length; index += BOOKINGS_PER_BATCH) {
+    const batch = db.batch();
+    for (const booking of finished.slice(index, index + BOOKINGS_PER_BATCH)) {
+      anonymiseBooking(batch, booking);
+    }
+    await batch.commit();
+  }
   const writer = db.bulkWriter();
   await Promise.all([
-    ...deleted.map(({ ref }) => writer.delete(ref)),
+    ...[...ratings, ...reports].map(({ ref }) => writer.delete(ref)),
     ...receipts.map(({ ref }) => writer.update(ref, { sentTo: '' })),
     writer.close(),
   ]);
-  return waiting.map(({ ref }) => ref);
+  return waiting;
 }
 
 async function mailLastReceipt(
@@ -153,11 +158,10 @@ export const eraseAccount: JobHandler<'eraseAccount'> = async (services, job) =>
 
   for (const booking of await eraseHistory(services, userId)) {
     const isSent = await mailLastReceipt(services, job, booking.id, recipient);
-    await db
-      .batch()
-      .delete(booking)
-      .update(receiptRef(db, booking.id), { status: isSent ? 'sent' : 'failed', sentTo: '' })
-      .commit();
+    const batch = db.batch();
+    anonymiseBooking(batch, booking);
+    batch.update(receiptRef(db, booking.id), { status: isSent ? 'sent' : 'failed', sentTo: '' });
+    await batch.commit();
   }
   await erasure.ref.delete();
 };

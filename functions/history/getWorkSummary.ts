@@ -8,9 +8,17 @@ import type { Services } from '../core/services';
 import { queryEndedJobs, requireDriverRole } from './endedJobs';
 
 /** An aggregation is billed as one read for each 1,000 jobs. */
-async function sumJobs(jobs: Query): Promise<WorkTotal> {
+async function sumJobs(queries: Query[]): Promise<WorkTotal> {
   const fields = { jobCount: AggregateField.count(), amountOre: AggregateField.sum('finalOre') };
-  return (await jobs.where('finalOre', '>', 0).aggregate(fields).get()).data();
+  const totals = await Promise.all(
+    queries.map(async query =>
+      (await query.where('finalOre', '>', 0).aggregate(fields).get()).data(),
+    ),
+  );
+  return {
+    jobCount: totals.reduce((sum, { jobCount }) => sum + jobCount, 0),
+    amountOre: totals.reduce((sum, { amountOre }) => sum + amountOre, 0),
+  };
 }
 
 export async function getWorkSummary(services: Services, { uid }: Caller): Promise<WorkSummary> {

@@ -1,15 +1,31 @@
-import { FieldPath } from 'firebase-admin/firestore';
-import { bookingSchema, type Booking } from '@domain/booking/booking';
+import { FieldPath, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { bookingSchema } from '@domain/booking/booking';
 import type { CommandRequest, CommandResult } from '@domain/commands';
 import { PAST_JOBS_PER_PAGE, type PastJob } from '@domain/history/pastJob';
 import type { Caller } from '../core/module';
 import type { Services } from '../core/services';
+import { ANONYMOUS_JOBS, anonymousJobSchema } from './anonymousJobs';
 import { queryEndedJobs, requireDriverRole } from './endedJobs';
 
-function toPastJob(services: Services, booking: Booking): PastJob {
-  const { id: bookingId, serviceCode, state, pickup } = booking;
-  const endedAt = booking.endedAt ?? booking.updatedAt;
-  const job = { bookingId, serviceCode, state, endedAt, amountOre: booking.finalOre ?? 0 };
+/** The order of the queries. Firestore compares ids by their UTF-8 bytes. */
+function compareLatestFirst(a: DocumentSnapshot, b: DocumentSnapshot): number {
+  return b.get('endedAt') - a.get('endedAt') || Buffer.from(b.id).compare(Buffer.from(a.id));
+}
+
+function toPastJob(services: Services, document: DocumentSnapshot): PastJob {
+  const fields = document.data();
+  const { id, serviceCode, state, endedAt, finalOre } = anonymousJobSchema.parse(fields);
+  const job = {
+    bookingId: id,
+    serviceCode,
+    state,
+    endedAt: endedAt ?? 0,
+    amountOre: finalOre ?? 0,
+  };
+  if (document.ref.parent.id === ANONYMOUS_JOBS) return { ...job, kind: 'anonymous' };
+
+  const booking = bookingSchema.parse(fields);
+  const { pickup } = booking;
   if (booking.kind === 'rental') {
     return {
       ...job,
@@ -33,14 +49,17 @@ export async function listPastJobs(
   { cursor }: CommandRequest<'listPastJobs'>,
 ): Promise<CommandResult<'listPastJobs'>> {
   await requireDriverRole(services, uid);
-  const ordered = queryEndedJobs(services.db, uid).orderBy(FieldPath.documentId(), 'desc');
-  const remaining = cursor ? ordered.startAfter(cursor.endedAt, cursor.bookingId) : ordered;
-  // The extra document shows whether another page follows.
-  const { docs } = await remaining.limit(PAST_JOBS_PER_PAGE + 1).get();
+  const snapshots = await Promise.all(
+    queryEndedJobs(services.db, uid).map(query => {
+      const ordered = query.orderBy(FieldPath.documentId(), 'desc');
+      const remaining = cursor ? ordered.startAfter(cursor.endedAt, cursor.bookingId) : ordered;
+      // The extra document shows whether another page follows.
+      return remaining.limit(PAST_JOBS_PER_PAGE + 1).get();
+    }),
+  );
+  const docs = snapshots.flatMap(snapshot => snapshot.docs).sort(compareLatestFirst);
 
-  const jobs = docs
-    .slice(0, PAST_JOBS_PER_PAGE)
-    .map(document => toPastJob(services, bookingSchema.parse(document.data())));
+  const jobs = docs.slice(0, PAST_JOBS_PER_PAGE).map(document => toPastJob(services, document));
   const lastJob = jobs.at(-1);
   if (!lastJob || docs.length === jobs.length) return { jobs, nextCursor: null };
   return { jobs, nextCursor: { endedAt: lastJob.endedAt, bookingId: lastJob.bookingId } };

@@ -21,6 +21,7 @@ export const RETENTION_RULES: RetentionRule[] = [
   { collection: 'reports', field: 'createdAt', years: 1 },
   { collection: 'operatorRequests', field: 'answeredAt', years: 1, isTimestamp: true },
   { collection: 'bookings', field: 'endedAt', years: 3 },
+  { collection: 'anonymousJobs', field: 'endedAt', years: 3 },
   { collection: 'ratings', field: 'createdAt', years: 3 },
   // Bookkeeping records are kept for five years after the end of their financial year.
   { collection: 'receipts', field: 'issuedAt', years: 6 },

@@ -52,6 +52,7 @@ const TABLE = {
   'driverSchedules/driver': {},
   'riderLocks/owner': {},
   'ledgers/owner': {},
+  'anonymousJobs/owner': {},
   'slots/owner': {},
   'vehicleBlocks/dinghy': {},
   'limits/owner': {},

@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { PAST_JOBS_PER_PAGE } from '@domain/history/pastJob';
 import { HOUR } from '@domain/shared/time';
+import { getJobId } from '../../functions/jobs/job';
+import { runJob } from '../../functions/jobs/runner';
+import { holdsJob } from '../../functions/payments/ledger';
 import { readDatabaseFixture } from '../fixtures/readFixture';
 import {
   addDriver,
@@ -158,4 +161,65 @@ test.each(['listPastJobs', 'getWorkSummary'])('%s needs the driver role', async 
   await addRider(server, 'driver');
 
   expect(await outcomeOf(server.call('driver', name, {}))).toBe('not_allowed');
+});
+
+describe('after the rider has deleted their account', () => {
+  test.each([
+    ['was mailed', server => server.runJobs()],
+    [
+      'was still queued',
+      server => server.run(services => runJob(services, getJobId(holdsJob('ride')))),
+    ],
+  ])(
+    "the driver's totals are unchanged, if the receipt %s",
+    async (_receiptState, settlePayment) => {
+      const server = await testServer();
+      const { finalOre } = await rideAt(server, 'completed');
+      await settlePayment(server);
+      await server.call('rider', 'deleteAccount', {});
+
+      expect(await server.all('bookings')).toEqual([]);
+      const { today } = await server.call('driver', 'getWorkSummary', {});
+      expect(today).toEqual({ jobCount: 1, amountOre: finalOre });
+    },
+  );
+
+  test('a rental is listed with its time and amount alone', async () => {
+    const rental = readStoredBooking('rentalReturnedLate', 'rental');
+    const server = await testServer();
+    await addDriver(server, 'host');
+    await put(server, {
+      'bookings/rental': { ...rental, paymentStatus: 'paid', receiptStatus: 'sent' },
+    });
+    await server.call(rental.riderId, 'deleteAccount', {});
+
+    expect((await server.call('host', 'listPastJobs', {})).jobs).toEqual([
+      {
+        bookingId: 'rental',
+        kind: 'anonymous',
+        serviceCode: 'boat_rental',
+        state: 'completed',
+        endedAt: rental.endedAt,
+        amountOre: 2550_00,
+      },
+    ]);
+  });
+
+  test("their jobs keep their order among other riders', across pages", async () => {
+    const server = await createServerWithJobs(
+      Array.from({ length: PAST_JOBS_PER_PAGE + 5 }, (_, index) => ({
+        riderId: index % 2 === 0 ? 'rider' : 'other',
+        endedAt: STORED_RIDE.endedAt - Math.floor(index / 3),
+      })),
+    );
+    async function listBookingIds() {
+      const first = await server.call('driver', 'listPastJobs', {});
+      const second = await server.call('driver', 'listPastJobs', { cursor: first.nextCursor });
+      return [...first.jobs, ...second.jobs].map(({ bookingId }) => bookingId);
+    }
+    const expectedIds = await listBookingIds();
+    await server.call('rider', 'deleteAccount', {});
+
+    expect(await listBookingIds()).toEqual(expectedIds);
+  });
 });

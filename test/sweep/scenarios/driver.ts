@@ -1,7 +1,10 @@
+import type { Route } from '@playwright/test';
+import { runDueJobs } from '../../../dev/functions/runDueJobs';
 import { shifted } from '@domain/shared/geometry';
 import { DAY } from '@domain/shared/time';
 import { openTab } from '../../e2e/accounts/steps';
 import { OSLO_S, replayTrack } from '../../e2e/driverSteps';
+import { routeCommand } from '../../e2e/support/commands';
 import { setDevice, setOffline } from '../../e2e/support/phone';
 import { button, PICKUP, shown, TRIP, TWO_KM_AWAY } from '../../e2e/support/ride';
 import { TrackRecorder } from '../../tracks';
@@ -93,14 +96,28 @@ export const visitDriverScreens: Scenario = async (world, captureState) => {
 
   await openTab(page, 'History');
   await captureState('driver-history', shown(page, 'Today · 1 job'));
+  await runDueJobs();
+  await rider.call('deleteAccount', {});
+  await page.reload();
+  await openTab(page, 'History');
+  await captureState('driver-history-anonymous', shown(page, 'Today · 1 job'));
 };
 
 export const visitDriverLists: Scenario = async (world, captureState) => {
   const [driver, rider] = await Promise.all([world.driver(), world.rider()]);
   const page = await openDriverMode(world, driver, { position: TWO_KM_AWAY });
+  const pendingRoutes: Route[] = [];
+  await routeCommand(page, 'listPastJobs', route => pendingRoutes.push(route), 1);
   await openTab(page, 'History');
+  await captureState('driver-history-loading', page.getByRole('progressbar'));
+  await pendingRoutes[0].abort();
+  await captureState('driver-history-error', button(page, 'Try again'));
+  await tapButton(page, 'Try again');
   await captureState('driver-history-empty', shown(page, 'No past jobs'));
+  await routeCommand(page, 'listPreorders', route => route.abort(), 1);
   await openTab(page, 'Planned');
+  await captureState('driver-preorders-error', shown(page, 'We could not reach Fjordvei'));
+  await tapButton(page, 'Refresh');
   await captureState('driver-preorders-empty', shown(page, 'No open pre-orders'));
 
   const now = await world.now();

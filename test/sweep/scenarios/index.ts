@@ -2,7 +2,7 @@ import type { Scenario } from '../runScenario';
 import { visitPlaceSearch, visitServicePicker, visitRideChange } from './booking';
 import { visitDriverScreens, visitDriverLists } from './driver';
 import { visitHostScreens } from './host';
-import { visitFailedPreorder, visitLiveTrip } from './liveTrip';
+import { visitDeclinedReplacement, visitFailedPreorder, visitLiveTrip } from './liveTrip';
 import { visitProfile, visitUncachedLists } from './profile';
 import { visitBookedRental, visitRentalSearch } from './rentals';
 import { visitSignIn } from './signIn';
@@ -15,6 +15,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'live trip': visitLiveTrip,
   'ride change': visitRideChange,
   'failed pre-order': visitFailedPreorder,
+  'declined replacement': visitDeclinedReplacement,
   'rental search': visitRentalSearch,
   'booked rental': visitBookedRental,
   trips: visitTrips,

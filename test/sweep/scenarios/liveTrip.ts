@@ -93,3 +93,15 @@ export const visitFailedPreorder: Scenario = async (world, captureState) => {
   await world.advanceClock(3 * MINUTE);
   await captureState('ride-failed-preorder', button(page, /^Call /));
 };
+
+export const visitDeclinedReplacement: Scenario = async (world, captureState) => {
+  const [rider, driver] = await Promise.all([world.rider(), world.driver({ at: TWO_KM_AWAY })]);
+  const bookingId = await rider.book(TRIP);
+  await driver.accept();
+  const page = await world.open(rider);
+  await button(page, 'Safety').waitFor();
+
+  await world.controls.planPayments({ authorise: ['decline'] });
+  await driver.call('cancelJob', { bookingId, reason: 'vehicle_problem' });
+  await captureState('ride-replacement-declined', shown(page, /your card was declined/));
+};

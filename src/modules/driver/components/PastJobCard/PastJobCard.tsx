@@ -4,10 +4,14 @@ import type { PastJob } from '@domain/history/pastJob';
 import { Card, ListRow } from '@/components';
 import { useFormat } from '@/i18n/format';
 
+function describeLocation(job: PastJob): string | undefined {
+  if (job.kind === 'ride') return `${job.pickupDistrict} – ${job.dropoffDistrict}`;
+  return job.kind === 'rental' ? job.stationName : undefined;
+}
+
 export function PastJobCard({ job, now }: { job: PastJob; now: number }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const format = useFormat();
-  const isRide = job.kind === 'ride';
 
   return (
     <Card flush>
@@ -15,11 +19,11 @@ export function PastJobCard({ job, now }: { job: PastJob; now: number }): ReactE
         title={format.dayTime(job.endedAt, now)}
         value={format.money(job.amountOre)}
         detail={
-          isRide
-            ? t(`common:service.${job.serviceCode}`)
-            : t('history.rental', { model: job.vehicleModel })
+          job.kind === 'rental'
+            ? t('history.rental', { model: job.vehicleModel })
+            : t(`common:service.${job.serviceCode}`)
         }
-        description={isRide ? `${job.pickupDistrict} – ${job.dropoffDistrict}` : job.stationName}
+        description={describeLocation(job)}
         badge={
           job.state === 'completed'
             ? undefined
