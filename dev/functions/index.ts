@@ -55,16 +55,14 @@ function addRetry({ collection, run }: Trigger): Trigger {
   };
 }
 
-/** consoleListener.ts runs these. The driver role stays a real trigger, for `npm run emulators`. */
-function isBatched([name, { collection }]: [string, Trigger]): boolean {
-  return name !== 'onDriverProfile' && CONSOLE_COLLECTIONS.some(each => each === collection);
+/** consoleListener.ts runs these. */
+function isBatched({ collection }: Trigger): boolean {
+  return CONSOLE_COLLECTIONS.some(each => each === collection);
 }
 
-const batchedTriggers = Object.entries(registry.triggers)
-  .filter(isBatched)
-  .map(([, trigger]) => addRetry(trigger));
+const batchedTriggers = Object.values(registry.triggers).filter(isBatched).map(addRetry);
 const emulatedTriggers = Object.entries(registry.triggers)
-  .filter(entry => !isBatched(entry))
+  .filter(([, trigger]) => !isBatched(trigger))
   .map(([name, trigger]): [string, Trigger] => [name, addRetry(trigger)]);
 
 const region = REGION;

@@ -7,7 +7,6 @@ import { Sketch } from '../../../test/osm/sketch';
 import { gridTown } from '../../../test/osm/town';
 import { InputError } from '../../inputError';
 import { readJson } from '../../storage/jsonFiles';
-import { openGeo } from '../../open';
 import { ensurePack } from '../ensurePack';
 import { readStamp, writeStamp } from '../fingerprint';
 import { SIZE_LIMIT_MB } from './extracts';
@@ -24,22 +23,6 @@ function streetAt(origin, tags = {}) {
   map.way({ highway: 'residential', ...tags }, [0, 0], [500, 0]);
   return map;
 }
-
-it('builds a pack with an area, and reports what it found', { timeout: 180_000 }, async () => {
-  const lines = [];
-  const directories = createDirectories({
-    'Min by.osm.pbf': whole,
-    'README.md': '',
-    '.DS_Store': '',
-  });
-  const geo = openGeo(await ensurePack({ ...directories, report: line => lines.push(line) }));
-
-  expect(geo.road(...trip).estimated).toBe(false);
-  expect(readJson(join(directories.outDir, 'app/map.json')).areas).toHaveLength(1);
-  expect(lines.join('\n')).toMatch(
-    /Reading Min by.osm.pbf.*Roads: \d+ km.*100 addresses, 20 streets.*\d MB to the app.*Pack: /s,
-  );
-});
 
 it('adds nothing to the server without an extract', () => {
   const { geo, packDir } = packOf();

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { adminDb, writeDocuments } from '../../../dev/admin';
+import { writeDocuments } from '../../../dev/admin';
 import { inbox } from '../../../dev/mail/inbox';
 import { sampleDocuments } from '../../../dev/sample';
 import { PROJECT_ID, urlOf } from '../../../dev/emulator/ports';
@@ -30,24 +30,17 @@ async function loadRules(content: string): Promise<void> {
   if (!response.ok) throw new Error(`The rules were not loaded: ${await response.text()}`);
 }
 
-/**
- * The emulator keeps the listeners of closed pages, and each adds about 10 ms to every write of a
- * booking. It removes a listener when the rules deny it an update.
- */
-async function removeBookingListeners(): Promise<void> {
+/** Back to the sample data, the real time and an empty inbox. */
+export async function resetStack(): Promise<void> {
+  // The emulator keeps the listeners of closed pages, and each adds up to 10 ms to every write in its
+  // collection. It removes a listener when the rules deny it an update.
   await loadRules(DENY_ALL_RULES);
   try {
-    const temporaryBooking = await adminDb().collection('bookings').add({});
-    await temporaryBooking.delete();
+    await writeDocuments({ 'bookings/temporary': {}, 'offers/temporary': {} });
+    await clearDatabase();
+    await writeDocuments(sampleDocuments());
   } finally {
     await loadRules(readFileSync(fromRoot('firestore.rules'), 'utf8'));
   }
-}
-
-/** Back to the sample data, the real time and an empty inbox. */
-export async function resetStack(): Promise<void> {
-  await removeBookingListeners();
-  await clearDatabase();
-  await writeDocuments(sampleDocuments());
   await inbox.clear();
 }

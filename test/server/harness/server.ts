@@ -92,12 +92,19 @@ export class TestServer {
     const until = this.now + ms;
     for (;;) {
       const due = getJobCollection(this.db).where('dueAt', '<=', until).orderBy('dueAt');
-      const job = (await due.get()).docs.find(next => !(next.get('leasedUntil') > until));
-      if (!job) break;
-      this.now = Math.max(this.now, job.get('dueAt'), job.get('leasedUntil') ?? 0);
-      await this.run(services => runJob(services, job.id)).catch(error => {
-        if (errorCodeOf(error) !== 'unreachable') throw error;
-      });
+      const jobs = (await due.get()).docs
+        .map(job => ({
+          id: job.id,
+          runAt: Math.max(job.get('dueAt'), job.get('leasedUntil') ?? 0),
+        }))
+        .filter(({ runAt }) => runAt <= until);
+      if (!jobs[0]) break;
+      this.now = Math.max(this.now, jobs[0].runAt);
+      for (const { id } of jobs.filter(({ runAt }) => runAt <= this.now)) {
+        await this.run(services => runJob(services, id)).catch(error => {
+          if (errorCodeOf(error) !== 'unreachable') throw error;
+        });
+      }
     }
     this.now = until;
   }
