@@ -1,6 +1,7 @@
 import { bookingSchema, MAX_OPEN_BOOKINGS, type Booking } from '@domain/booking/booking';
 import type { TransitionResult } from '@domain/commands/booking';
 import { CommandError } from '@domain/errors';
+import { createAdmissionQueue } from '../core/admissionQueue';
 import { hashRequest } from '../core/requestHash';
 import type { Services } from '../core/services';
 import type { Caller } from '../core/module';
@@ -18,6 +19,11 @@ interface ConfirmRequest {
   paymentMethodId: string;
   seenPriceOre: number;
 }
+
+/** About this many first steps keep one CPU busy while they wait for Firestore. */
+const MAX_CONCURRENT_FIRST_STEPS = 8;
+const MAX_SLOT_MS = 250;
+const admit = createAdmissionQueue(MAX_CONCURRENT_FIRST_STEPS, MAX_SLOT_MS);
 
 const UNTOUCHED = {
   state: 'requested',
@@ -71,24 +77,19 @@ function validateDraft<B extends Booking>(
   if (draft.quoteOre !== seenPriceOre) throw new CommandError('price_changed', draft.quoteOre);
 }
 
-/**
- * Confirm, in three steps: commit the booking as `requested`, authorise, promote. It ends as one
- * booking with all its holds, or as neither. A repeat with the same content joins the first call
- * or gets its result. One with other content is refused.
- */
-export async function confirmBooking<B extends Booking>(
+/** Step one. For a repeat, it resolves to the stored bill. */
+function createRequestedBooking<B extends Booking>(
   services: Services,
-  { uid: riderId }: Pick<Caller, 'uid'>,
+  riderId: string,
   request: ConfirmRequest,
   steps: ConfirmSteps<B>,
-): Promise<TransitionResult> {
-  cardVendor(services);
+): Promise<Bill> {
   const requestHash = hashRequest(request);
   const { bookingId: id, paymentMethodId } = request;
   // A refusal waits until we know that this is no repeat, which its own booking could block.
   const drafting = Promise.allSettled([steps.draft()]);
 
-  const bill = await transact(services, async (context): Promise<Bill> => {
+  return transact(services, async (context): Promise<Bill> => {
     const { db, tx, now } = context;
     const documentRead = tx.getAll(
       ...cardRefs(db, riderId, paymentMethodId),
@@ -131,7 +132,21 @@ export async function confirmBooking<B extends Booking>(
       fullCover(booking),
     );
   });
+}
 
+/**
+ * Confirm, in three steps: commit the booking as `requested`, authorise, promote. It ends as one
+ * booking with all its holds, or as neither. A repeat with the same content joins the first call
+ * or gets its result. One with other content is refused.
+ */
+export async function confirmBooking<B extends Booking>(
+  services: Services,
+  { uid: riderId }: Pick<Caller, 'uid'>,
+  request: ConfirmRequest,
+  steps: ConfirmSteps<B>,
+): Promise<TransitionResult> {
+  cardVendor(services);
+  const bill = await admit(() => createRequestedBooking(services, riderId, request, steps));
   if (bill.booking.state !== 'requested') return { state: bill.booking.state };
   const { booking } = await finishAttempt(services, bill.ledger, steps.promote);
   return { state: booking.state };
