@@ -34,7 +34,7 @@ export interface EmulatorOptions {
   watch?: boolean;
   /** Hides the operator's extracts from the functions, so that tests get the same answers anywhere. */
   withoutAreas?: boolean;
-  /** For tests that use only the Admin SDK. The emulator compiles the rules for each new project. */
+  /** For tests that bypass the rules or load their own. The emulator compiles them for each project. */
   withoutRules?: boolean;
   /** Gets the functions' logs and the emulators' warnings. */
   onOutput?(line: string): void;

@@ -33,6 +33,7 @@ function smtpServer(mailbox: Mailbox): SMTPServer {
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onMailFrom(_address, _session, done) {
       if (mailbox.failuresLeft <= 0) return done();

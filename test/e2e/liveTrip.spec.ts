@@ -1,5 +1,5 @@
 import { shifted } from '@domain/shared/geometry';
-import { MINUTE } from '@domain/shared/time';
+import { MINUTE, SECOND } from '@domain/shared/time';
 import { expect, setDevice, setOffline, test } from './fixtures';
 import { advanceDeviceClock } from './support/clock';
 import { doubleTapAndDropReply, routeCommand } from './support/commands';
@@ -74,6 +74,7 @@ test('Trip Live outlasts a silent driver, a lost network and a restart', async (
   const { page, driver, bookingId } = await acceptedRide(world);
   const reconnecting = page.getByText('Reconnecting');
   await expect(marker(page)).toBeVisible();
+  await world.advanceClock(20 * SECOND);
   await expect(reconnecting).toBeVisible();
   await driver.moveTo(shifted(PICKUP, 1500, 0));
   await expect(reconnecting).toBeHidden();

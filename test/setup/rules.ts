@@ -1,4 +1,5 @@
 import { startForTests } from '../emulator/forTests';
 import { startEmulators } from '../../dev/emulator/launcher';
 
-export default () => startForTests(() => startEmulators({ only: ['firestore'] }));
+export default () =>
+  startForTests(() => startEmulators({ only: ['firestore'], withoutRules: true }));

@@ -12,6 +12,7 @@ export async function testSmtp(login = '') {
     mails: [] as (ParsedMail & { recipients: string[]; greeting: string })[],
   };
   const server = new SMTPServer({
+    greetingDelay: 0,
     authOptional: true,
     allowInsecureAuth: true,
     onAuth: ({ username }, _session, done) => done(null, { user: username }),
