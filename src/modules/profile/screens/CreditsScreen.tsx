@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Screen, Text } from '@/components';
 import { openWebPage } from '@/components/links';
 import type { ScreenProps } from '@/navigation/stack';
+import { EnturLogo } from '../components/EnturLogo/EnturLogo';
 
 const LICENCE_URLS = {
   'ODbL 1.0': 'https://www.openstreetmap.org/copyright',
@@ -40,6 +41,7 @@ export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElem
               title={name}
               detail={t(id)}
               description={licence}
+              trailing={id === 'entur' && <EnturLogo />}
               onPress={licence && (() => openWebPage(LICENCE_URLS[licence]))}
             />
           ),
