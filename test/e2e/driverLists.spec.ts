@@ -56,6 +56,8 @@ test("a driver pages through past jobs, and Home shows today's total", async ({ 
 
   await openTab(page, 'History');
   await expect(shown(page, 'This week · 1 job')).toBeVisible();
+  // The first page's last row.
+  await shown(page, 'NOK 219').waitFor();
   await button(page, 'Show more').click();
   await expect(shown(page, 'NOK 220')).toBeVisible();
 

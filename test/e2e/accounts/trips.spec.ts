@@ -114,6 +114,8 @@ test('cancels an upcoming ride from its details, and pages through a long past',
     });
   }
   await batch.commit();
+  // The list renders in batches, which move the button until the page's last row is there.
+  await button(page, /Stop 12/).waitFor();
   await button(page, 'Show more').click();
   await expect(button(page, /Stop 10/)).toBeVisible();
   await expect(button(page, 'Show more')).toBeHidden();
