@@ -42,6 +42,8 @@ export function launchOptions(extraArgs: string[] = []): LaunchOptions {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${HOST}`,
       '--no-proxy-server',
       '--disable-quic',
+      // The headless shell would otherwise round glyph widths, and wrap text unlike the full browser.
+      '--font-render-hinting=none',
       `--disable-features=${DISABLED_FEATURES.join()}`,
       // The map needs WebGL, which is drawn in software where there is no graphics card.
       '--enable-unsafe-swiftshader',
