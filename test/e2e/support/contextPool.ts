@@ -36,8 +36,10 @@ export async function acquireContext(
 
 /** Closes the app's pages, undoes `setOffline`, and returns `context` to the pool. */
 export async function releaseContext(context: BrowserContext): Promise<void> {
-  await context.unrouteAll({ behavior: 'ignoreErrors' });
   const [, ...appPages] = context.pages();
+  // A route handler that is still waiting would throw when its page closes.
+  for (const target of [context, ...appPages])
+    await target.unrouteAll({ behavior: 'ignoreErrors' });
   await Promise.all(appPages.map(page => page.close()));
   await context.setOffline(false);
   const entry = entries.find(candidate => candidate.context === context);
