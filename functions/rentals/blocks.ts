@@ -5,7 +5,6 @@ import { getPoolKey, rentalVehicleSchema, type RentalVehicle } from '@domain/ren
 import { isValidBlock, MAX_BLOCKS_PER_VEHICLE, type HostedVehicle } from '@domain/rental/blocks';
 import type { Span } from '@domain/rental/period';
 import { planPool, type Reservation } from '@domain/rental/pool';
-import { compareByNumber } from '@domain/rental/vehicles';
 import { retryOnConflict } from '../core/conflicts';
 import { parseDocument } from '../core/documents';
 import type { Caller } from '../core/module';
@@ -13,7 +12,7 @@ import type { Services } from '../core/services';
 import { transact, type TransactionContext } from '../core/transact';
 import { isDriverActive } from '../fleet/fleet';
 import { listBlocks, lockBlocks, saveBlocks } from './blockStore';
-import { findFleet, findRentalVehicle } from './fleet';
+import { compareByNumber, findFleet, findRentalVehicle } from './fleet';
 import {
   applyFields,
   lockMoves,

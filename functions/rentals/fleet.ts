@@ -8,7 +8,6 @@ import {
   type RentalVehicle,
 } from '@domain/rental/availability';
 import { stationSchema, type Station } from '@domain/rental/station';
-import { compareByNumber } from '@domain/rental/vehicles';
 import { parseDocument, parseDocuments } from '../core/documents';
 import { driverSummary, isDriverActive, type Reader } from '../fleet/fleet';
 
@@ -25,6 +24,13 @@ export type PoolFields = Pick<
   Rental,
   'stationId' | 'pickup' | 'vehicle' | 'driverId' | 'visibleToDriver' | 'driver'
 >;
+
+const numericCollator = new Intl.Collator('nb', { numeric: true });
+
+/** Orders "#2" before "#10". */
+export function compareByNumber(a: { plateOrName: string }, b: { plateOrName: string }): number {
+  return numericCollator.compare(a.plateOrName, b.plateOrName);
+}
 
 function isForRent(vehicle: RentalVehicle, station: Station): boolean {
   const isOffered = station.active && station.serviceCodes.includes(vehicle.serviceCode);

@@ -7,13 +7,13 @@ import {
   type VehicleSpan,
 } from '@domain/rental/pool';
 import { isOverdue } from '@domain/rental/terms';
-import { compareByNumber, listVehicleIds } from '@domain/rental/vehicles';
+import { listVehicleIds } from '@domain/rental/vehicles';
 import { HALF_HOUR } from '@domain/shared/time';
 import { bookingRef, parseBooking, updateBooking } from '../bookings/store';
 import { StalePlanError } from '../core/conflicts';
 import type { TransactionContext, WriteContext } from '../core/transact';
 import { listBlocks, lockBlocks } from './blockStore';
-import type { Pool } from './fleet';
+import { compareByNumber, type Pool } from './fleet';
 import { listReservations, replaceSlots } from './slots';
 import { listStationRentals } from './store';
 
