@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { userSchema } from '@domain/account/user';
 import { rideSchema } from '@domain/booking/booking';
 import type { Job } from '@domain/jobs';
-import { MINUTE } from '@domain/shared/time';
+import { MINUTE, stepsBetween } from '@domain/shared/time';
 import { queryOpenBookingsOfDriver } from '../bookings/store';
 import { cardsOf, unsettledBookings } from '../cards/cards';
 import type { JobHandler } from '../core/module';
@@ -111,7 +111,7 @@ async function eraseHistory({ db }: Services, uid: string): Promise<QueryDocumen
     booking => receiptStatusSchema.parse(booking.data()).receiptStatus === 'queued',
   );
   const finished = bookings.filter(booking => !waiting.includes(booking));
-  for (let index = 0; index < finished.length; index += BOOKINGS_PER_BATCH) {
+  for (const index of stepsBetween(0, finished.length, BOOKINGS_PER_BATCH)) {
     const batch = db.batch();
     for (const booking of finished.slice(index, index + BOOKINGS_PER_BATCH)) {
       anonymiseBooking(batch, booking);
